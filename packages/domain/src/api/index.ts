@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+
+/** The body of every 4xx and 5xx response. `code` is for programs; `message` is for developers. */
+export const ErrorResponseSchema = v.object({
+  error: v.object({ code: v.string(), message: v.string() }),
+});
+export type ErrorResponse = v.InferOutput<typeof ErrorResponseSchema>;
+
+/** Present on every response, so that a client can tell the backend from a captive portal or a proxy's error page. */
+export const BACKEND_HEADER_NAME = 'Business-Travel-Api';
+
+/** The only error code that ends a session on the phone. */
+export const INVALID_SESSION_CODE = 'invalid_session';

@@ -1,0 +1,4 @@
+export * from './match-segments';
+export * from './match-trip';
+export * from './parsed-import';
+export * from './proposals';

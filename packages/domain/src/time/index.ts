@@ -1,0 +1,4 @@
+export * from './calendar-date';
+export * from './duration';
+export * from './schemas';
+export * from './zoned-time';

@@ -1,0 +1,45 @@
+import type { Airport } from '@business-travel/domain/places';
+import { normalizeSearchText } from '@business-travel/domain/text';
+import { compact, once, uniqBy } from 'es-toolkit';
+import serializedIndex from '../data/airports.json' with { type: 'json' };
+import { removeGenericAirportWords } from './airport-names';
+import { loadIndex, rankByNamePrefix } from './search-index';
+
+const getIndex = once(() => loadIndex(serializedIndex));
+
+function parseAirport(row: string[]): Airport {
+  const [iataCode = '', name = '', lat, lng, cityName = '', countryCode = '', zoneIndex, cityLat, cityLng] =
+    row;
+  const timeZone = serializedIndex.timeZones[Number(zoneIndex)] ?? '';
+  return {
+    iataCode,
+    name,
+    lat: Number(lat),
+    lng: Number(lng),
+    city: { name: cityName, countryCode, timeZone, lat: Number(cityLat), lng: Number(cityLng) },
+  };
+}
+
+export function findAirport(iataCode: string): Airport | undefined {
+  return getIndex()
+    .findRows(iataCode)
+    .map(parseAirport)
+    .find((airport) => airport.iataCode === iataCode);
+}
+
+/** The airports whose own name or city name equals `name`, largest first. */
+export function findAirportsByName(name: string): Airport[] {
+  return getIndex().findRows(removeGenericAirportWords(name)).map(parseAirport);
+}
+
+/** Matches codes, city names and airport names. An exact code comes first, then larger airports. */
+export function searchAirports(query: string, limit: number): Airport[] {
+  const codeMatch = findAirport(normalizeSearchText(query).toUpperCase());
+  const nameMatches = getIndex().searchRows(removeGenericAirportWords(query), limit).map(parseAirport);
+  const rankedMatches = rankByNamePrefix(nameMatches, query, (airport) => airport.city.name);
+  return uniqBy(compact([codeMatch, ...rankedMatches]), (airport) => airport.iataCode).slice(0, limit);
+}
+
+export function listAirports(): Airport[] {
+  return getIndex().listRows().map(parseAirport);
+}
