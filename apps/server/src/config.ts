@@ -1,0 +1,47 @@
+import { pickBy } from 'es-toolkit';
+import * as v from 'valibot';
+import {
+  createUrlSettingSchema,
+  HttpUrlSettingSchema,
+  IntegerSettingSchema,
+  PortSettingSchema,
+} from './config-schemas';
+import { OperatorError } from './operator-error';
+
+/** `.env.example` describes each setting. */
+const ConfigSchema = v.object(
+  {
+    DATABASE_URL: createUrlSettingSchema('postgres:', 'postgresql:'),
+    HOST: v.optional(v.string(), '127.0.0.1'),
+    PORT: v.optional(PortSettingSchema, '4000'),
+    TRUSTED_PROXY_COUNT: v.optional(IntegerSettingSchema, '0'),
+    LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
+    SMTP_URL: createUrlSettingSchema('smtps:', 'smtp:'),
+    MAIL_FROM: v.string(),
+    FORWARDING_DOMAIN: v.pipe(v.string(), v.toLowerCase(), v.domain('must be a domain name')),
+    BLOB_DIRECTORY: v.optional(v.string(), '.data/blobs'),
+    S3_BUCKET: v.optional(v.string()),
+    S3_ENDPOINT: v.optional(HttpUrlSettingSchema),
+  },
+  'is not set',
+);
+export type Config = v.InferOutput<typeof ConfigSchema>;
+
+/** An empty variable counts as unset. */
+function parseSettings<TSettings>(
+  schema: v.GenericSchema<unknown, TSettings>,
+  environment: NodeJS.ProcessEnv,
+): TSettings {
+  const result = v.safeParse(schema, pickBy(environment, Boolean));
+  if (result.success) return result.output;
+  const problems = result.issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
+  throw new OperatorError(['Invalid configuration; see .env.example.', ...problems].join('\n  '));
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseSettings(ConfigSchema, environment);
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseSettings(v.pick(ConfigSchema, ['DATABASE_URL']), environment).DATABASE_URL;
+}

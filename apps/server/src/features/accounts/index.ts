@@ -1,0 +1,1 @@
+export { createUser, findUserByEmail, generateForwardingAddress, type User } from './users';

@@ -1,0 +1,4 @@
+export { ApiError } from './api-error';
+export { defineRateLimit } from './rate-limit';
+export { definePublicRoute, defineRoute, type Route } from './route';
+export { createSessionToken, type SessionUser } from './sessions';

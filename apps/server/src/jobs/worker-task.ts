@@ -1,0 +1,34 @@
+import { once } from 'es-toolkit';
+import { Piscina } from 'piscina';
+
+interface WorkerTaskOptions {
+  /** A module whose default export is the task function. */
+  moduleUrl: URL;
+  timeoutMs: number;
+  maxHeapMb: number;
+}
+
+/** Matches the job concurrency, so that a task never spends its timeout in the queue. */
+const MAX_THREAD_COUNT = 8;
+const IDLE_THREAD_TIMEOUT_MS = 60_000;
+
+/** Runs CPU-bound work off the event loop. The promise rejects when the task exceeds `timeoutMs` or `maxHeapMb`. */
+export function defineWorkerTask<TInput, TOutput>({
+  moduleUrl,
+  timeoutMs,
+  maxHeapMb,
+}: WorkerTaskOptions): (input: TInput) => Promise<TOutput> {
+  const getPool = once(
+    () =>
+      new Piscina<TInput, TOutput>({
+        filename: new URL('worker-entry.js', import.meta.url).href,
+        workerData: moduleUrl.href,
+        execArgv: [],
+        minThreads: 0,
+        maxThreads: MAX_THREAD_COUNT,
+        idleTimeout: IDLE_THREAD_TIMEOUT_MS,
+        resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
+      }),
+  );
+  return (input) => getPool().run(input, { signal: AbortSignal.timeout(timeoutMs) });
+}

@@ -1,0 +1,67 @@
+import type { AddressInfo } from 'node:net';
+import { promisify } from 'node:util';
+import { serve, type ServerType } from '@hono/node-server';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { ServerContext } from './context';
+import { openDatabase } from './database';
+import { FEATURES, JOBS, ROUTES } from './features';
+import { createApp } from './http/create-app';
+import { startJobRunner } from './jobs';
+import type { ServerAdapters } from './ports';
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Finishes the requests and jobs in progress, then closes the database connections. */
+  stop(): Promise<void>;
+}
+
+export function startHttpServer(context: ServerContext): Promise<{ httpServer: ServerType; port: number }> {
+  const { HOST: hostname, PORT: port } = context.config;
+  return new Promise((resolve, reject) => {
+    const httpServer = serve(
+      { fetch: createApp(context, ROUTES).fetch, hostname, port, overrideGlobalObjects: false },
+      (address: AddressInfo) => resolve({ httpServer, port: address.port }),
+    );
+    httpServer.once('error', reject);
+  });
+}
+
+export async function createServerContext(
+  config: Config,
+  adapters: ServerAdapters,
+  logger: Logger,
+): Promise<ServerContext> {
+  const connection = await openDatabase(config.DATABASE_URL, (error) =>
+    logger.error({ error }, 'Database connection failed'),
+  );
+  return { config, adapters, logger, ...connection };
+}
+
+export async function startServer(
+  config: Config,
+  adapters: ServerAdapters,
+  logger: Logger,
+): Promise<RunningServer> {
+  const context = await createServerContext(config, adapters, logger);
+  const services = await Promise.all([
+    startJobRunner(context, JOBS),
+    ...FEATURES.flatMap((feature) => feature.startService?.(context) ?? []),
+  ]);
+  const { httpServer, port } = await startHttpServer(context);
+  logger.info({ host: config.HOST, port }, 'Server started');
+
+  async function stopServer(): Promise<void> {
+    await promisify(httpServer.close.bind(httpServer))();
+    await Promise.all(services.map((service) => service.stop()));
+    await context.database.destroy();
+  }
+  return { context, port, stop: stopServer };
+}
+
+export function stopOnSignal(server: Pick<RunningServer, 'stop'>): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.stop().then(() => process.exit()));
+  }
+}
