@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+import englishPermissions from './src/i18n/locales/en/system.json';
+
+const LOCALES = ['en', 'de', 'fr', 'es', 'it', 'pt-BR', 'nl', 'sv', 'pl', 'ru', 'ja', 'ko', 'zh-Hans', 'ar'];
+const APPLICATION_ID = 'com.example.businesstravel';
+const BRAND_COLOR = '#0B1A3A';
+const usageDescriptions = englishPermissions.ios;
+
+const config: ExpoConfig = {
+  name: 'Business Travel',
+  slug: 'business-travel',
+  scheme: 'businesstravel',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(LOCALES.map((locale) => [locale, `./src/i18n/locales/${locale}/system.json`])),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...usageDescriptions },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/logo.png',
+      monochromeImage: './assets/logo.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    '@maplibre/maplibre-react-native',
+    '@react-native-community/datetimepicker',
+    // `supportsRTL` stays unset: on iOS it resets the direction to the device's at every start.
+    ['expo-localization', { supportedLocales: LOCALES }],
+    [
+      'expo-location',
+      {
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1F55E0' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { AddTripScreen as default } from '../../../src/features/trips';

@@ -1,0 +1,1 @@
+export { TripListScreen as default } from '../../../src/features/trips';

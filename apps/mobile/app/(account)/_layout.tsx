@@ -1,0 +1,3 @@
+export { AccountLayout as default } from '../../src/shell/account-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { TripTabsLayout as default } from '../../../../src/features/trips';

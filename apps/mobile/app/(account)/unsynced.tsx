@@ -1,0 +1,1 @@
+export { RejectedRecordsScreen as default } from '../../src/features/sync-status';

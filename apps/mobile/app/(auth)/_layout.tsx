@@ -1,0 +1,3 @@
+export { AuthLayout as default } from '../../src/features/auth';
+
+export const unstable_settings = { anchor: 'sign-in' };

@@ -1,0 +1,8 @@
+import type { AppFeature } from '../../services';
+import { SettingsTabButton } from './settings-screen';
+
+export { EditProfileScreen } from './edit-profile-screen';
+export { OnboardingScreen } from './onboarding-screen';
+export { SettingsScreen } from './settings-screen';
+
+export const settingsFeature: AppFeature = { slots: { mainTab: SettingsTabButton } };

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails, useFormatter } from '../../i18n';
+import { Slot, useAccountServices, useCurrentUser, useSyncStatus, type SlotProps } from '../../services';
+import {
+  Avatar,
+  IconTile,
+  LargeHeader,
+  ListCard,
+  ListRow,
+  MainTabButton,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+} from '../../ui';
+import { useSignOut } from '../auth';
+import { PermissionRows } from './permission-rows';
+import { PreferenceRows } from './preference-rows';
+
+export function SettingsTabButton(props: SlotProps['mainTab']): ReactElement {
+  const { t } = useTranslation('settings');
+  return <MainTabButton {...props} routeName="settings" icon={Settings} label={t('title')} />;
+}
+
+function SyncRow(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { formatTimestamp } = useFormatter();
+  const { syncEngine } = useAccountServices();
+  const { failure, lastSyncedAt } = useSyncStatus();
+  const lastSync =
+    lastSyncedAt === null ? t('neverSynced') : t('lastSynced', { time: formatTimestamp(lastSyncedAt) });
+  return (
+    <ListRow
+      leading={<IconTile icon={RefreshCw} tone={failure ? 'warning' : 'success'} />}
+      title={t('syncNow')}
+      subtitle={joinDetails(failure && t(`failure.${failure}`), lastSync)}
+      trailing={null}
+      onPress={() => void syncEngine.requestSync()}
+    />
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'auth']);
+  const { session } = useAccountServices();
+  const { displayName } = useCurrentUser().profile;
+  const signOut = useSignOut();
+  return (
+    <Screen>
+      <LargeHeader title={t('title')} />
+      <ScrollContent>
+        <ListCard>
+          <ListRow
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            subtitle={session.email}
+            onPress={() => router.push('/edit-profile')}
+          />
+        </ListCard>
+        <SectionHeader title={t('sections.preferences')} />
+        <PreferenceRows />
+        <SectionHeader title={t('sections.permissions')} />
+        <PermissionRows />
+        <Slot name="settingsSection" props={{}} />
+        <SectionHeader title={t('sections.account')} />
+        <ListCard>
+          <SyncRow />
+          <ListRow
+            leading={<IconTile icon={LogOut} tone="danger" />}
+            title={t('auth:signOut.action')}
+            titleColor="danger"
+            trailing={null}
+            onPress={signOut}
+          />
+        </ListCard>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { segmentsTable, toSegmentDraft, type SegmentType } from '@business-travel/domain/trips';
+import type { ReactElement } from 'react';
+import { createRecord, updateRecord } from '../../../database';
+import { useAccountServices, useCurrentTime, useCurrentUser, useLocalQuery } from '../../../services';
+import { RecordLoader } from '../../../ui';
+import { segmentQuery, tripPlanQuery } from '../queries';
+import { useTripExtensionOffer } from '../trip-extension';
+import { createInitialDraft } from './form-values';
+import { SegmentForm } from './segment-form';
+
+export function AddSegmentScreen({ tripId, type }: { tripId: string; type: SegmentType }): ReactElement {
+  const { database } = useAccountServices();
+  const { homeAirport } = useCurrentUser().profile;
+  const { today } = useCurrentTime();
+  const offerTripExtension = useTripExtensionOffer();
+  return (
+    <RecordLoader query={useLocalQuery(tripPlanQuery, tripId)}>
+      {(plan) => (
+        <SegmentForm
+          initialDraft={createInitialDraft(type, plan, homeAirport, today)}
+          onSave={async (content) => {
+            await createRecord(database, segmentsTable, {
+              ...content,
+              tripId,
+              source: 'manual',
+              confirmationIssuedAt: null,
+            });
+            await offerTripExtension(plan.trip, content);
+          }}
+        />
+      )}
+    </RecordLoader>
+  );
+}
+
+export function EditSegmentScreen({ segmentId }: { segmentId: string }): ReactElement {
+  const { database } = useAccountServices();
+  const offerTripExtension = useTripExtensionOffer();
+  return (
+    <RecordLoader query={useLocalQuery(segmentQuery, segmentId)}>
+      {({ plan, segment }) => (
+        <SegmentForm
+          initialDraft={toSegmentDraft(segment)}
+          onSave={async (content) => {
+            await updateRecord(database, segmentsTable, segmentId, content);
+            await offerTripExtension(plan.trip, content);
+          }}
+        />
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,66 @@
+import { getLanguageCode, type Locale } from '@business-travel/domain/locales';
+import { getMinorUnitDigits } from '@business-travel/reference-data/currencies';
+import { memoize } from 'es-toolkit';
+import { getLocales } from 'expo-localization';
+
+export interface IntlFormats {
+  languageTag: string;
+  uses12HourClock: boolean;
+  time: Intl.DateTimeFormat;
+  month: Intl.DateTimeFormat;
+  dayMonth: Intl.DateTimeFormat;
+  dayMonthYear: Intl.DateTimeFormat;
+  weekdayDayMonth: Intl.DateTimeFormat;
+  weekdayDayMonthYear: Intl.DateTimeFormat;
+  number: Intl.NumberFormat;
+  relativeTime: Intl.RelativeTimeFormat;
+  getCurrencyFormat: (currencyCode: string) => Intl.NumberFormat;
+}
+
+/** Adds the device's region when the device uses the same language, as in en-US or de-CH. */
+function getRegionalLanguageTag(locale: Locale): string {
+  const regionCode = getLocales().find(
+    ({ languageCode }) => languageCode === getLanguageCode(locale),
+  )?.regionCode;
+  if (regionCode && !locale.includes('-')) return `${locale}-${regionCode}`;
+  return locale === 'en' ? 'en-GB' : locale;
+}
+
+/** The date formats read wall-clock values as UTC. Tickets and signs use Western digits and Gregorian dates everywhere. */
+export const getIntlFormats = memoize((locale: Locale): IntlFormats => {
+  const languageTag = `${getRegionalLanguageTag(locale)}${locale === 'ar' ? '-u-ca-gregory-nu-latn' : ''}`;
+
+  function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    return new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+  }
+
+  const uses12HourClock = !createDateFormat({ hour: 'numeric' })
+    .format(Date.UTC(2000, 0, 1, 13))
+    .includes('13');
+  return {
+    languageTag,
+    uses12HourClock,
+    time: createDateFormat({ hour: uses12HourClock ? 'numeric' : '2-digit', minute: '2-digit' }),
+    month: createDateFormat({ month: 'short' }),
+    dayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
+    dayMonthYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+    weekdayDayMonth: createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
+    weekdayDayMonthYear: createDateFormat({
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    }),
+    number: new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 }),
+    relativeTime: new Intl.RelativeTimeFormat(getLanguageCode(locale), { numeric: 'auto' }),
+    getCurrencyFormat: memoize((currency: string) => {
+      const digits = getMinorUnitDigits(currency);
+      return new Intl.NumberFormat(languageTag, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      });
+    }),
+  };
+});

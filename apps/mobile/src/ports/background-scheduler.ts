@@ -1,0 +1,4 @@
+export interface BackgroundScheduler {
+  /** Call once while the bundle loads, because the system can start the task without a React tree. */
+  scheduleRefresh(refresh: () => Promise<void>): void;
+}

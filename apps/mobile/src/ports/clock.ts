@@ -1,0 +1,5 @@
+import type { Instant } from '@business-travel/domain/time';
+
+export interface Clock {
+  now(): Instant;
+}

@@ -1,0 +1,18 @@
+import '../polyfills';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { FEATURES } from '../features';
+import type { AppAdapters } from '../ports';
+import { createAppServices } from '../services';
+import { App } from './app';
+
+export function registerApp(adapters: AppAdapters): void {
+  void preventAutoHideAsync();
+  const services = createAppServices(adapters, FEATURES);
+  adapters.backgroundScheduler.scheduleRefresh(async () => {
+    const account = await services.restoreAccount();
+    await account?.refreshAccount();
+  });
+  for (const feature of FEATURES) feature.initializeApp?.(services);
+  registerRootComponent(() => <App services={services} />);
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { radius, spacing, type ColorName } from './tokens';
+import { Touchable } from './touchable';
+
+interface StatTileProps {
+  icon: IconComponent;
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  detail?: string;
+  onPress?: () => void;
+}
+
+export function StatTile({ icon, label, value, valueColor, detail, onPress }: StatTileProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      <View style={styles.label}>
+        <Icon icon={icon} color="textSecondary" size={15} />
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+      </View>
+      <Text variant="title" color={valueColor}>
+        {value}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Tiles in two columns. */
+export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));
