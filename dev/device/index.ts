@@ -1,0 +1,9 @@
+import { createNativeAdapters } from '@business-travel/mobile/src/adapters';
+import { registerApp } from '@business-travel/mobile/src/shell/register-app';
+import Constants from 'expo-constants';
+
+/** The backend runs on the computer that serves the bundle. */
+const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+const adapters = createNativeAdapters(`http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`);
+
+registerApp(adapters);
