@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readDevConfig } from '@business-travel/dev-server/src/dev-config';
 import { createFakeAdapters } from '@business-travel/dev-server/src/fakes';
+import { createDevRoutes } from '@business-travel/dev-server/src/routes';
 import { seedTripPlans } from '@business-travel/dev-server/src/seed/trips';
 import { seedRecords, seedUser } from '@business-travel/dev-server/src/seed/users';
 import { JOBS } from '@business-travel/server/src/features';
@@ -15,6 +16,7 @@ import { createTestDatabase } from './test-databases';
 /** The real HTTP server on a loopback port, with its own database and fake providers. Jobs wait for `runJobs`. */
 export async function startTestServer({
   settings = {},
+  adapters: adapterOverrides = {},
   logger = createLogger(process.env.LOG_LEVEL ?? 'silent'),
 } = {}) {
   const blobDirectory = await mkdtemp(path.join(tmpdir(), 'business-travel-blobs-'));
@@ -24,9 +26,9 @@ export async function startTestServer({
     PORT: '0',
     ...settings,
   });
-  const adapters = createFakeAdapters(config);
+  const adapters = { ...createFakeAdapters(config), ...adapterOverrides };
   const context = await createServerContext(config, adapters, logger);
-  const { httpServer, port } = await startHttpServer(context);
+  const { httpServer, port } = await startHttpServer(context, createDevRoutes(adapters));
   const url = `http://127.0.0.1:${port}`;
   const anonymousApi = ky.create({ prefixUrl: url, throwHttpErrors: false, retry: 0, timeout: false });
 
@@ -52,6 +54,12 @@ export async function startTestServer({
     async pullRecords(user, table) {
       const { changes } = await createApi(user.token).get('sync?since=0').json();
       return changes[table.name]?.updated ?? [];
+    },
+    /** Returns the token, for `adapters.pushGateway.listMessages`. */
+    async registerPushToken(user) {
+      const token = `ExponentPushToken[${crypto.randomUUID()}]`;
+      await createApi(user.token).put('push-token', { json: { token } });
+      return token;
     },
     runJobs: () => runPendingJobs(context, JOBS),
     async stop() {

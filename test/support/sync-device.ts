@@ -9,6 +9,7 @@ import {
 } from '@business-travel/mobile/src/database';
 import { rejections, runSync } from '@business-travel/mobile/src/sync';
 import { onTestFinished } from 'vitest';
+import { createDirectoryFileStore } from './directory-file-store';
 import { createSqliteDriver } from './sqlite-driver';
 
 /** A reply that is not from the backend. The client does not retry it, so a test loses exactly one response. */
@@ -31,7 +32,17 @@ export function createDevice(
   const network = { apiBaseUrl: server.url, fetch: (request, init) => device.fetch(request, init) };
   const api = createApiClient(network, { token: user.token });
 
+  const fileStore = createDirectoryFileStore(`${databaseDriver.directory}/files`, network.fetch);
+
   const device = {
+    /** The part of `AccountServices` that works without React Native. */
+    account: {
+      session: user,
+      api,
+      database,
+      adapters: { clock, network, fileStore },
+      closeSignal: new AbortController().signal,
+    },
     database,
     databaseDriver,
     api,

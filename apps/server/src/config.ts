@@ -7,6 +7,12 @@ import {
   PortSettingSchema,
 } from './config-schemas';
 import { OperatorError } from './operator-error';
+import { EXPENSE_SETTINGS } from './settings/expense-settings';
+import { GUIDE_SETTINGS } from './settings/guide-settings';
+import { IMPORT_SETTINGS } from './settings/import-settings';
+import { MAP_SETTINGS } from './settings/map-settings';
+import { SAFETY_SETTINGS } from './settings/safety-settings';
+import { TRAVEL_DAY_SETTINGS } from './settings/travel-day-settings';
 
 /** `.env.example` describes each setting. */
 const ConfigSchema = v.object(
@@ -22,6 +28,14 @@ const ConfigSchema = v.object(
     BLOB_DIRECTORY: v.optional(v.string(), '.data/blobs'),
     S3_BUCKET: v.optional(v.string()),
     S3_ENDPOINT: v.optional(HttpUrlSettingSchema),
+    EXPO_ACCESS_TOKEN: v.optional(v.string()),
+    OPERATOR_CONTACT: v.string(),
+    ...IMPORT_SETTINGS,
+    ...TRAVEL_DAY_SETTINGS,
+    ...SAFETY_SETTINGS,
+    ...EXPENSE_SETTINGS,
+    ...MAP_SETTINGS,
+    ...GUIDE_SETTINGS,
   },
   'is not set',
 );

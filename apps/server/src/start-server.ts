@@ -6,6 +6,7 @@ import type { Config } from './config';
 import type { ServerContext } from './context';
 import { openDatabase } from './database';
 import { FEATURES, JOBS, ROUTES } from './features';
+import type { Route } from './http';
 import { createApp } from './http/create-app';
 import { startJobRunner } from './jobs';
 import type { ServerAdapters } from './ports';
@@ -17,11 +18,19 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export function startHttpServer(context: ServerContext): Promise<{ httpServer: ServerType; port: number }> {
+export function startHttpServer(
+  context: ServerContext,
+  additionalRoutes: Route[],
+): Promise<{ httpServer: ServerType; port: number }> {
   const { HOST: hostname, PORT: port } = context.config;
   return new Promise((resolve, reject) => {
     const httpServer = serve(
-      { fetch: createApp(context, ROUTES).fetch, hostname, port, overrideGlobalObjects: false },
+      {
+        fetch: createApp(context, [...ROUTES, ...additionalRoutes]).fetch,
+        hostname,
+        port,
+        overrideGlobalObjects: false,
+      },
       (address: AddressInfo) => resolve({ httpServer, port: address.port }),
     );
     httpServer.once('error', reject);
@@ -43,13 +52,14 @@ export async function startServer(
   config: Config,
   adapters: ServerAdapters,
   logger: Logger,
+  additionalRoutes: Route[] = [],
 ): Promise<RunningServer> {
   const context = await createServerContext(config, adapters, logger);
   const services = await Promise.all([
     startJobRunner(context, JOBS),
     ...FEATURES.flatMap((feature) => feature.startService?.(context) ?? []),
   ]);
-  const { httpServer, port } = await startHttpServer(context);
+  const { httpServer, port } = await startHttpServer(context, additionalRoutes);
   logger.info({ host: config.HOST, port }, 'Server started');
 
   async function stopServer(): Promise<void> {

@@ -7,6 +7,7 @@ const DEFAULT_SETTINGS = {
   SMTP_URL: 'smtp://127.0.0.1',
   MAIL_FROM: 'Business Travel <no-reply@example.com>',
   FORWARDING_DOMAIN: 'trips.example.com',
+  OPERATOR_CONTACT: 'operator@example.com',
   LOG_LEVEL: 'warn',
 };
 

@@ -7,6 +7,7 @@ import { startServer, type RunningServer } from '@business-travel/server/src/sta
 import { createDatabaseIfMissing } from './databases';
 import { readDevConfig } from './dev-config';
 import { createFakeAdapters } from './fakes';
+import { createDevRoutes } from './routes';
 import { seedDemoData } from './seed';
 import { DEMO_PASSWORD } from './seed/users';
 
@@ -41,7 +42,12 @@ await runCommand(async () => {
   adapters.mailer.onMail = ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`);
 
   await createDatabaseIfMissing();
-  const server = await startServer(config, adapters, createLogger(config.LOG_LEVEL));
+  const server = await startServer(
+    config,
+    adapters,
+    createLogger(config.LOG_LEVEL),
+    createDevRoutes(adapters),
+  );
   if (!(await findUserByEmail(server.context.database, `manager@${DEMO_DOMAIN}`)))
     await seedDemoData(server.context, DEMO_DOMAIN);
 

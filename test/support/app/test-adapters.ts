@@ -1,9 +1,12 @@
+import { createBackgroundLocation } from '@business-travel/dev-preview/src/stand-ins/background-location';
+import { createInMemoryNotifications } from '@business-travel/dev-preview/src/stand-ins/notifications';
 import { createStoredPermissions } from '@business-travel/dev-preview/src/stand-ins/permissions';
 import { createSecureStorage } from '@business-travel/dev-preview/src/stand-ins/secure-storage';
 import { FakeClock } from '@business-travel/dev-server/src/fakes/fake-clock';
 import { BACKEND_HEADER_NAME } from '@business-travel/domain/api';
 import { createElement } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
+import { createDirectoryFileStore } from '../directory-file-store';
 import { createSqliteDriver } from '../sqlite-driver';
 
 export function createBackendResponse(body, status = 200) {
@@ -33,6 +36,12 @@ function createDialogs() {
   return dialogs;
 }
 
+/** A test reads the props that the app passes with `screen.getByTestId(testID).props`. */
+function createNativeView(testID) {
+  return (props) => createElement(View, { ...props, testID });
+}
+
+/** A test that reaches any other port passes its own stand-in. */
 export function createTestAdapters({ now, handleRequest }) {
   const storedValues = new Map();
   const secureStorage = createSecureStorage({
@@ -41,15 +50,25 @@ export function createTestAdapters({ now, handleRequest }) {
   });
   const clock = new FakeClock();
   clock.setTime(now);
+  const databaseDriver = createSqliteDriver();
+  const network = createNetwork(handleRequest);
   return {
     backgroundScheduler: { scheduleRefresh: () => undefined },
     clock,
-    databaseDriver: createSqliteDriver(),
+    databaseDriver,
     DateTimePicker: ({ onConfirm }) =>
       createElement(TextInput, { testID: 'date-time-picker', onChangeText: onConfirm }),
     dialogs: createDialogs(),
     layoutDirection: { applyDirection: () => Promise.resolve() },
-    network: createNetwork(handleRequest),
+    network,
+    backgroundLocation: createBackgroundLocation(),
+    fileStore: createDirectoryFileStore(`${databaseDriver.directory}/files`, network.fetch),
+    geolocation: { getCurrentPosition: () => Promise.resolve(null), watchPosition: () => () => undefined },
+    notifications: createInMemoryNotifications(),
+    CameraView: createNativeView('camera-view'),
+    MapView: createNativeView('map-view'),
+    PdfView: createNativeView('pdf-view'),
+    WebView: createNativeView('web-view'),
     permissions: createStoredPermissions(secureStorage),
     secureStorage,
   };

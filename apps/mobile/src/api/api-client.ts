@@ -4,7 +4,7 @@ import { withTimeout } from 'es-toolkit';
 import ky, { HTTPError, type Options } from 'ky';
 import * as v from 'valibot';
 import type { Network } from '../ports/network';
-import { ApiError, UnreachableError } from './errors';
+import { ApiError, getErrorCode, UnreachableError } from './errors';
 
 /** `path` has no leading slash. Each method rejects with `ApiError` or `UnreachableError`. */
 export interface ApiClient {
@@ -29,6 +29,18 @@ function throwUnreachable(cause: unknown): never {
   throw new UnreachableError('The backend did not respond', { cause });
 }
 
+function readJson(response: Response): Promise<unknown> {
+  return withTimeout((): Promise<unknown> => response.json(), BODY_TIMEOUT_MS).catch(throwUnreachable);
+}
+
+/** Rejects with `UnreachableError` if another server sent `response`, and with `ApiError` if the backend refused. */
+export async function assertBackendSuccess(response: Response): Promise<void> {
+  if (!response.headers.has(BACKEND_HEADER_NAME)) throwUnreachable(`status ${response.status}`);
+  if (response.ok) return;
+  const { error } = v.parse(ErrorResponseSchema, await readJson(response));
+  throw new ApiError(response.status, error.code, error.message);
+}
+
 /** Retries with exponential backoff. A POST is retried only if its `options.retry.methods` says so. */
 export function createApiClient(network: Network, authorization?: Authorization): ApiClient {
   const http = ky.create({
@@ -44,21 +56,17 @@ export function createApiClient(network: Network, authorization?: Authorization)
     },
   });
 
-  async function readJson(response: Response): Promise<unknown> {
-    return withTimeout((): Promise<unknown> => response.json(), BODY_TIMEOUT_MS).catch(throwUnreachable);
-  }
-
   async function sendRequest(path: string, options?: Options): Promise<Response> {
     const response = await http(path, options).catch((error: unknown) =>
       error instanceof HTTPError ? error.response : throwUnreachable(error),
     );
-    if (!response.headers.has(BACKEND_HEADER_NAME))
-      throwUnreachable(`status ${response.status} from another server`);
-    if (response.ok) return response;
-
-    const { error } = v.parse(ErrorResponseSchema, await readJson(response));
-    if (error.code === INVALID_SESSION_CODE) authorization?.onTokenRefused?.();
-    throw new ApiError(response.status, error.code, error.message);
+    try {
+      await assertBackendSuccess(response);
+    } catch (error) {
+      if (getErrorCode(error) === INVALID_SESSION_CODE) authorization?.onTokenRefused?.();
+      throw error;
+    }
+    return response;
   }
 
   return {

@@ -1,2 +1,2 @@
-export { type ApiClient, createApiClient } from './api-client';
+export { type ApiClient, assertBackendSuccess, createApiClient } from './api-client';
 export { ApiError, getErrorCode, UnreachableError } from './errors';

@@ -45,6 +45,8 @@ export interface Formatter {
   formatDuration: (durationMs: number) => string;
   formatDistance: (distanceM: number, units: Units) => string;
   formatNumber: (value: number) => string;
+  /** "38 MB" */
+  formatFileSize: (sizeBytes: number) => string;
   /** Shows as many decimals as the currency has by ISO 4217. */
   formatMoney: (minorUnits: number, currencyCode: string) => string;
   formatCountry: (countryCode: string) => string;
@@ -149,6 +151,12 @@ export function createFormatter(
     return minutes === 0 ? t('time.hours', { hours }) : t('time.hoursAndMinutes', { hours, minutes });
   }
 
+  function formatFileSize(sizeBytes: number): string {
+    if (sizeBytes < 1e6)
+      return t('files.kilobytes', { value: formats.number.format(Math.ceil(sizeBytes / 1e3)) });
+    return t('files.megabytes', { value: formats.number.format(sizeBytes / 1e6) });
+  }
+
   function formatDistance(distanceM: number, units: Units): string {
     const isMetric = units === 'metric';
     const largeUnitCount = distanceM / (isMetric ? 1000 : METRES_PER_MILE);
@@ -171,6 +179,7 @@ export function createFormatter(
     formatTimestamp,
     formatDuration,
     formatDistance,
+    formatFileSize,
     formatMonth: (date) => formats.month.format(Date.parse(date)),
     formatNumber: (value) => formats.number.format(value),
     formatMoney: (minorUnits, currencyCode) =>

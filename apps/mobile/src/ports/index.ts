@@ -1,13 +1,24 @@
 import type { ComponentType } from 'react';
+import type { AuthBrowser } from './auth-browser';
+import type { BackgroundLocation } from './background-location';
 import type { BackgroundScheduler } from './background-scheduler';
 import type { Clock } from './clock';
 import type { DatabaseDriver } from './database-driver';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { Dialogs } from './dialogs';
+import type { FileStore } from './file-store';
+import type { Geolocation } from './geolocation';
 import type { LayoutDirection } from './layout-direction';
+import type { MapViewProps } from './map-view';
+import type { CameraViewProps, MediaPicker, PdfViewProps, Sharing } from './media';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
+import type { OrientationSensor } from './orientation-sensor';
+import type { PdfPrinter } from './pdf-printer';
 import type { Permissions } from './permissions';
 import type { SecureStorage } from './secure-storage';
+import type { ViewCapture } from './view-capture';
+import type { WebViewProps } from './web-view';
 
 export interface AppAdapters {
   backgroundScheduler: BackgroundScheduler;
@@ -19,4 +30,18 @@ export interface AppAdapters {
   network: Network;
   permissions: Permissions;
   secureStorage: SecureStorage;
+  authBrowser: AuthBrowser;
+  backgroundLocation: BackgroundLocation;
+  viewCapture: ViewCapture;
+  pdfPrinter: PdfPrinter;
+  orientationSensor: OrientationSensor;
+  fileStore: FileStore;
+  geolocation: Geolocation;
+  notifications: Notifications;
+  mediaPicker: MediaPicker;
+  sharing: Sharing;
+  CameraView: ComponentType<CameraViewProps>;
+  MapView: ComponentType<MapViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  WebView: ComponentType<WebViewProps>;
 }

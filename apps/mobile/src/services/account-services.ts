@@ -1,11 +1,11 @@
 import type { Session } from '@business-travel/domain/auth';
 import { sum } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
-import { UnreachableError, type ApiClient } from '../api';
+import type { ApiClient } from '../api';
 import { coalesceCalls } from '../coalesce-calls';
 import type { LocalDatabase } from '../database';
+import { reportUnexpectedError } from '../expected-errors';
 import type { AppAdapters } from '../ports';
-import { reportError } from '../report-error';
 import { countUnsyncedChanges, createSyncEngine, type SyncEngine } from '../sync';
 import type { AppFeature } from './feature';
 import { startSyncTriggers } from './sync-triggers';
@@ -13,6 +13,7 @@ import { startSyncTriggers } from './sync-triggers';
 /** The dependencies of code that works for the signed-in account, inside or outside React. */
 export interface AccountServices {
   adapters: AppAdapters;
+  features: AppFeature[];
   i18n: I18n;
   session: Session;
   api: ApiClient;
@@ -31,20 +32,14 @@ export interface OpenAccount {
   closeAccount(): Promise<void>;
 }
 
-function reportUnlessOffline(error: unknown): void {
-  if (!(error instanceof UnreachableError)) reportError(error);
-}
-
-export function openAccount(
-  dependencies: Omit<AccountServices, 'syncEngine' | 'closeSignal'>,
-  features: AppFeature[],
-): OpenAccount {
+export function openAccount(dependencies: Omit<AccountServices, 'syncEngine' | 'closeSignal'>): OpenAccount {
+  const { features } = dependencies;
   const closeController = new AbortController();
   const syncEngine = createSyncEngine(dependencies.database, dependencies.api);
   const services = { ...dependencies, syncEngine, closeSignal: closeController.signal };
 
   const afterSyncTasks = features.flatMap(({ runAfterSync }) =>
-    runAfterSync ? [coalesceCalls(() => runAfterSync(services).catch(reportUnlessOffline))] : [],
+    runAfterSync ? [coalesceCalls(() => runAfterSync(services).catch(reportUnexpectedError))] : [],
   );
   let afterSyncWork: Promise<unknown> = Promise.resolve();
   syncEngine.successListeners.add(() => {

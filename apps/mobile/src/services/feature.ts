@@ -1,3 +1,5 @@
+import type { NotificationPayload } from '@business-travel/domain/notifications';
+import type { Coordinates } from '@business-travel/domain/places';
 import type { ComponentType } from 'react';
 import type { AccountServices } from './account-services';
 import type { AppServices } from './app-services';
@@ -15,6 +17,17 @@ export interface AppFeature {
   startAccountWork?: (account: AccountServices) => () => void;
   /** Runs after each successful sync, also in the background, one call at a time. */
   runAfterSync?: (account: AccountServices) => Promise<void>;
+  /** Runs when the user presses an action button on a notification. */
+  handleNotificationAction?: (
+    account: AccountServices,
+    actionId: string,
+    payload: NotificationPayload,
+  ) => Promise<void>;
+  /** Resolves to the duration of an offline route, or to null when the feature has no map for it. */
+  findTravelDurationMs?: (
+    account: AccountServices,
+    journey: { from: Coordinates; to: Coordinates; profile: 'foot' | 'car' },
+  ) => Promise<number | null>;
   /** Counts what the server lacks besides unsynced records, for the sign-out warning. */
   countUnsentItems?: (account: AccountServices) => Promise<number>;
   /** Runs at sign-out, for data outside the account's database and file directory. */

@@ -12,6 +12,7 @@ export { type Appearance } from './preferences';
 export { Override, Slot, type SlotProps } from './slots';
 export { useCurrentTime } from './use-current-time';
 export { defineLocalQuery, type QueryResult, useLocalQuery } from './use-local-query';
+export { useDisplayUri, useFileList } from './use-files';
 export { usePermission } from './use-permission';
 export { useSyncStatus } from './use-sync-status';
 export {

@@ -4,6 +4,7 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient } from '../api';
 import { openLocalDatabase } from '../database';
+import { getAccountPath } from '../files';
 import type { AppAdapters } from '../ports';
 import { reportError } from '../report-error';
 import { openAccount, type AccountServices, type OpenAccount } from './account-services';
@@ -54,15 +55,20 @@ export function createSessionManager(
       token: session.token,
       onTokenRefused: () => void expireSession(session).catch(reportError),
     });
-    const account = openAccount(
-      { adapters, i18n, session, api, database: getDatabase(session.userId) },
+    const account = openAccount({
+      adapters,
       features,
-    );
+      i18n,
+      session,
+      api,
+      database: getDatabase(session.userId),
+    });
     store.setState({ account, expiredEmail: null });
   }
 
   async function eraseAccountData(services: AccountServices): Promise<void> {
     for (const feature of features) await feature.eraseAccountData?.(services).catch(reportError);
+    await adapters.fileStore.deleteDirectory(getAccountPath(services));
     const { watermelon } = services.database;
     await watermelon.write(() => watermelon.unsafeResetDatabase());
   }

@@ -49,6 +49,8 @@ export interface SlotProps {
   flightScreen: PlanProps & { segment: Segment };
   /** In the segment form, under the first field. It can fill in the draft. */
   segmentFormAssistant: { draft: SegmentDraft; onChangeDraft: (draft: SegmentDraft) => void };
+  /** In the footer of a flight, beside "Check in". */
+  flightFooterButton: PlanProps & { segment: Segment; departureGate: string | null };
   /** On segment detail, under the times. */
   segmentSection: PlanProps & { segment: Segment };
   /** Describes a rejected record and offers to fix it. Renders nothing for another feature's table. */

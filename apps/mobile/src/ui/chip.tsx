@@ -25,6 +25,14 @@ export function Chip({ label, tone = 'textSecondary', icon }: ChipProps): ReactE
   );
 }
 
+export function ChipButton({ onPress, ...chipProps }: ChipProps & { onPress: () => void }): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.target}>
+      <Chip {...chipProps} />
+    </Touchable>
+  );
+}
+
 interface ChoiceChipProps {
   label: string;
   icon?: IconComponent;

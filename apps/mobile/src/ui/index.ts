@@ -2,7 +2,7 @@ export { Avatar } from './avatar';
 export { Banner } from './banner';
 export { Button, ButtonRow } from './button';
 export { Card, ListCard, ListCardItem } from './card';
-export { Chip, ChipRow, ChoiceChip } from './chip';
+export { Chip, ChipButton, ChipRow, ChoiceChip } from './chip';
 export { ChoiceList } from './choice-list';
 export { DateTimeField } from './date-time-field';
 export { FieldError, FieldRow, PickerField, useValidationMessage } from './field';
@@ -17,6 +17,7 @@ export { Input } from './input';
 export { ListRow } from './list-row';
 export { MainTabButton } from './main-tab-button';
 export { MenuItem, MenuSheet } from './menu-sheet';
+export { PdfViewer } from './pdf-viewer';
 export { NotFoundScreen, QueryView, RecordLoader } from './query-view';
 export { Footer, LightStatusBar, Screen, ScrollContent } from './screen';
 export { SearchField } from './search-field';
@@ -44,7 +45,7 @@ export {
   type Tone,
 } from './tokens';
 export { Touchable } from './touchable';
-export { useAction, useErrorMessage, UserFacingError } from './use-action';
+export { useAction, useErrorMessage } from './use-action';
 export { useAppColorScheme } from './use-app-color-scheme';
 export { useConfirmation } from './use-confirmation';
 export { useCopyText } from './use-copy-text';

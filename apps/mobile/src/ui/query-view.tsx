@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueryResult } from '../services';
+import { useAccountServices, type QueryResult } from '../services';
 import { Button } from './button';
 import { Header, navigateBack } from './header';
 import { Screen, ScrollContent } from './screen';
@@ -47,6 +47,16 @@ export function NotFoundScreen(): ReactElement {
   );
 }
 
+/** A notification can open a record that the device has not pulled yet. */
+function useIsMissingAfterSync(isMissing: boolean): boolean {
+  const { syncEngine } = useAccountServices();
+  const [hasSynced, setHasSynced] = useState(false);
+  useEffect(() => {
+    if (isMissing) void syncEngine.requestSync().then(() => setHasSynced(true));
+  }, [syncEngine, isMissing]);
+  return isMissing && hasSynced;
+}
+
 interface RecordLoaderProps<TRecord> {
   query: QueryResult<TRecord | null>;
   /** Renders the whole screen for the record. */
@@ -55,12 +65,15 @@ interface RecordLoaderProps<TRecord> {
 
 /** Shows a loading, error or not-found screen until `query` has its record. */
 export function RecordLoader<TRecord>({ query, children }: RecordLoaderProps<TRecord>): ReactNode {
-  if (query.status === 'success') return query.data === null ? <NotFoundScreen /> : children(query.data);
+  const isMissing = useIsMissingAfterSync(query.data === null);
+  if (query.status === 'success' && query.data !== null) return children(query.data);
+  if (isMissing) return <NotFoundScreen />;
+  const skeleton = <ListSkeleton cardHeight={180} />;
   return (
     <Screen>
       <Header />
-      <QueryView query={query} skeleton={<ListSkeleton cardHeight={180} />}>
-        {() => null}
+      <QueryView query={query} skeleton={skeleton}>
+        {() => skeleton}
       </QueryView>
     </Screen>
   );

@@ -1,11 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, UnreachableError } from '../api';
-import { reportError } from '../report-error';
+import { reportUnexpectedError, UserFacingError } from '../expected-errors';
+import { FileTooLargeError, StorageFullError } from '../files';
+import { useFormatter } from '../i18n';
 import { useToast } from './toast';
-
-/** An expected failure whose `message` is already translated for the user. */
-export class UserFacingError extends Error {}
 
 interface Action<TArguments extends unknown[]> {
   runAction: (...parameters: TArguments) => void;
@@ -16,8 +15,12 @@ interface Action<TArguments extends unknown[]> {
 /** Says in the user's words why an operation failed and what to do. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
+  const { formatFileSize } = useFormatter();
   return (error) => {
     if (error instanceof UserFacingError) return error.message;
+    if (error instanceof StorageFullError) return t('files.storageFull');
+    if (error instanceof FileTooLargeError)
+      return t('files.tooLarge', { limit: formatFileSize(error.maxBytes) });
     if (error instanceof UnreachableError) return t('errors.offline');
     if (error instanceof ApiError)
       return t(error.code === 'rate_limited' ? 'errors.rateLimited' : 'errors.server');
@@ -35,10 +38,7 @@ export function useAction<TArguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
 
   function handleFailure(error: unknown): void {
-    const isExpected = [UserFacingError, UnreachableError, ApiError].some(
-      (errorClass) => error instanceof errorClass,
-    );
-    if (!isExpected) reportError(error);
+    reportUnexpectedError(error);
     showToast({ kind: 'error', message: getErrorMessage(error) });
   }
 

@@ -3,11 +3,46 @@ import type { Route } from '../http';
 import type { Job } from '../jobs';
 import { createSyncRoutes } from '../sync';
 import { airportsFeature } from './airports';
+import { alertFeedsFeature } from './alert-feeds';
+import { attachmentsFeature } from './attachments';
 import { authFeature } from './auth';
+import { baseMapFeature } from './base-map';
+import { companiesFeature } from './companies';
+import { documentsFeature } from './documents';
+import { expensesFeature } from './expenses';
+import { flightsFeature } from './flights';
+import { guidesFeature } from './guides';
 import { healthFeature } from './health';
 import { importsFeature } from './imports';
+import { mapsFeature } from './maps';
+import { notificationsFeature } from './notifications';
+import { safetyFeature } from './safety';
+import { tripSharingFeature } from './trip-sharing';
+import { visasFeature } from './visas';
+import { waitsFeature } from './waits';
+import { weatherFeature } from './weather';
 
-export const FEATURES: ServerFeature[] = [airportsFeature, authFeature, healthFeature, importsFeature];
+export const FEATURES: ServerFeature[] = [
+  airportsFeature,
+  alertFeedsFeature,
+  attachmentsFeature,
+  authFeature,
+  baseMapFeature,
+  companiesFeature,
+  documentsFeature,
+  expensesFeature,
+  flightsFeature,
+  guidesFeature,
+  healthFeature,
+  importsFeature,
+  mapsFeature,
+  notificationsFeature,
+  safetyFeature,
+  tripSharingFeature,
+  visasFeature,
+  waitsFeature,
+  weatherFeature,
+];
 
 export const ROUTES: Route[] = [
   ...FEATURES.flatMap((feature) => feature.routes ?? []),

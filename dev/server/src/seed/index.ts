@@ -2,6 +2,12 @@ import type { Locale } from '@business-travel/domain/locales';
 import { getDateInZone } from '@business-travel/domain/time';
 import type { ServerContext } from '@business-travel/server/src/context';
 import type { DemoData } from './demo-data';
+import { seedExpenseData } from './expense-data';
+import { seedGuideData } from './guide-data';
+import { seedImportData } from './import-data';
+import { seedMapData } from './map-data';
+import { seedSafetyData } from './safety-data';
+import { seedTravelDayData } from './travel-day-data';
 import { buildDemoPlans, seedTripPlans } from './trips';
 import { seedUser } from './users';
 
@@ -26,5 +32,11 @@ export async function seedDemoData(
     plans: buildDemoPlans(today),
   };
   await seedTripPlans(context, demo.traveller, Object.values(demo.plans));
+  await seedImportData(context, demo);
+  await seedTravelDayData(context, demo);
+  await seedSafetyData(context, demo);
+  await seedExpenseData(context, demo);
+  await seedMapData(context, demo);
+  await seedGuideData(context, demo);
   return demo;
 }

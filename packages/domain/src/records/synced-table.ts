@@ -28,6 +28,8 @@ export interface SyncedTable<TRecord extends SyncedRecord = SyncedRecord> extend
   owner: 'user' | 'server';
   /** Each user has one record, whose `id` is the user's id. */
   isSingleton?: boolean;
+  /** Deleting a record deletes its attachments. */
+  hasAttachments?: boolean;
   /** Deleting the parent record deletes the records that refer to it through `column`. */
   parent?: { table: SyncedTable; column: string };
 }

@@ -1,7 +1,19 @@
 import { accountsTable, profilesTable } from '../accounts';
+import { alertsTable } from '../alerts';
+import { attachmentsTable, attachmentUploadsTable } from '../attachments';
+import { COMPANY_TABLES } from '../companies';
+import { DOCUMENT_TABLES } from '../documents';
+import { EXPENSE_TABLES } from '../expenses';
+import { FLIGHT_TABLES } from '../flights';
 import { parsedImportsTable } from '../imports';
+import { JOURNAL_TABLES } from '../journal';
+import { MAP_TABLES } from '../maps';
+import { POSTCARD_TABLES } from '../postcards';
 import type { SyncedTable } from '../records';
+import { SAFETY_TABLES } from '../safety';
 import { segmentsTable, tripsTable } from '../trips';
+import { VISA_TABLES } from '../visas';
+import { WEATHER_TABLES } from '../weather';
 
 /** Every synced table. A parent precedes its children. */
 export const SYNCED_TABLES: SyncedTable[] = [
@@ -10,6 +22,19 @@ export const SYNCED_TABLES: SyncedTable[] = [
   tripsTable,
   segmentsTable,
   parsedImportsTable,
+  alertsTable,
+  ...FLIGHT_TABLES,
+  ...WEATHER_TABLES,
+  ...VISA_TABLES,
+  ...COMPANY_TABLES,
+  ...SAFETY_TABLES,
+  ...DOCUMENT_TABLES,
+  ...EXPENSE_TABLES,
+  ...JOURNAL_TABLES,
+  ...POSTCARD_TABLES,
+  ...MAP_TABLES,
+  attachmentsTable,
+  attachmentUploadsTable,
 ];
 
 export const USER_OWNED_TABLES = SYNCED_TABLES.filter((table) => table.owner === 'user');
@@ -20,7 +45,10 @@ export interface ChildRelation {
 }
 
 export function listChildRelations(parentTable: SyncedTable): ChildRelation[] {
-  return SYNCED_TABLES.flatMap((table) =>
+  const relations = SYNCED_TABLES.flatMap((table) =>
     table.parent?.table === parentTable ? [{ table, column: table.parent.column }] : [],
   );
+  return parentTable.hasAttachments
+    ? [...relations, { table: attachmentsTable, column: 'recordId' }]
+    : relations;
 }

@@ -85,6 +85,7 @@ export const segmentsTable = defineSyncedTable({
   name: 'segments',
   owner: 'user',
   schema: SegmentSchema,
+  hasAttachments: true,
   parent: { table: tripsTable, column: 'tripId' },
 });
 

@@ -1,0 +1,1 @@
+export { AlertFeedScreen as default } from '../../../src/features/alerts';

@@ -1,0 +1,3 @@
+import type { AuthBrowser } from '../ports/auth-browser';
+
+export const authBrowser: AuthBrowser = {};

@@ -1,0 +1,5 @@
+import type { BackgroundLocation } from '../ports/background-location';
+
+export function createBackgroundLocation(): BackgroundLocation {
+  return {};
+}

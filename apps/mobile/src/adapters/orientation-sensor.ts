@@ -1,0 +1,3 @@
+import type { OrientationSensor } from '../ports/orientation-sensor';
+
+export const orientationSensor: OrientationSensor = {};

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '../ports/pdf-printer';
+
+export const pdfPrinter: PdfPrinter = {};

@@ -1,0 +1,3 @@
+import type { ViewCapture } from '../ports/view-capture';
+
+export const viewCapture: ViewCapture = {};

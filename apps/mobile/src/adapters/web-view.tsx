@@ -1,0 +1,3 @@
+export function NativeWebView(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { BaseMap, type MapOverlay } from './base-map';

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../services';
+
+export const safetyFeature: AppFeature = {};

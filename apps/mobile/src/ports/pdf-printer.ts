@@ -1,0 +1,1 @@
+export type PdfPrinter = object;

@@ -1,0 +1,1 @@
+export { type NewAlert, publishAlerts } from './publish-alerts';

@@ -1,0 +1,1 @@
+export type ExpenseProviders = object;

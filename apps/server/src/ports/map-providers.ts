@@ -1,0 +1,5 @@
+import type { TileStore } from './tile-store';
+
+export interface MapProviders {
+  tileStore: TileStore | null;
+}

@@ -1,0 +1,3 @@
+import * as v from 'valibot';
+
+export const MAP_SETTINGS = { TILE_ARCHIVE: v.optional(v.string()) };

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '@business-travel/mobile/src/ports/pdf-printer';
+
+export const pdfPrinter: PdfPrinter = {};

@@ -1,0 +1,3 @@
+export function BrowserWebView(): null {
+  return null;
+}

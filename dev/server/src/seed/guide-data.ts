@@ -1,0 +1,5 @@
+import type { ServerContext } from '@business-travel/server/src/context';
+import type { DemoData } from './demo-data';
+
+export const seedGuideData: (context: ServerContext, demo: DemoData) => Promise<void> = () =>
+  Promise.resolve();

@@ -1,0 +1,3 @@
+import type { SyncedTable } from '../records';
+
+export const COMPANY_TABLES: SyncedTable[] = [];
