@@ -5,6 +5,7 @@ import serializedIndex from '../data/airports.json' with { type: 'json' };
 import { removeGenericAirportWords } from './airport-names';
 import { loadIndex, rankByNamePrefix } from './search-index';
 
+const IATA_CODE_LENGTH = 3;
 const getIndex = once(() => loadIndex(serializedIndex));
 
 function parseAirport(row: string[]): Airport {
@@ -21,6 +22,7 @@ function parseAirport(row: string[]): Airport {
 }
 
 export function findAirport(iataCode: string): Airport | undefined {
+  if (iataCode.length !== IATA_CODE_LENGTH) return undefined;
   return getIndex()
     .findRows(iataCode)
     .map(parseAirport)

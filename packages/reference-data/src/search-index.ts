@@ -1,5 +1,5 @@
 import { normalizeSearchText, splitSearchTerms } from '@business-travel/domain/text';
-import { sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 /**
  * A searchable table stored as two ASCII strings, which Hermes maps from bytecode without parsing
@@ -68,7 +68,8 @@ function findLowerBound(sortedLines: string[], prefix: string): number {
 }
 
 function parseRow(line: string): string[] {
-  return line.split('|').map(decodeURIComponent);
+  const fields = line.split('|');
+  return line.includes('%') ? fields.map(decodeURIComponent) : fields;
 }
 
 export function loadIndex(serializedIndex: SerializedIndex): SearchIndex {
@@ -86,9 +87,9 @@ export function loadIndex(serializedIndex: SerializedIndex): SearchIndex {
   }
 
   return {
-    findRows: (name) => listRowsByPrefix(toKey(splitSearchTerms(name)) + WHOLE_NAME_MARKER, Infinity),
+    findRows: (name) => listRowsByPrefix(encodeText(normalizeSearchText(name)) + WHOLE_NAME_MARKER, Infinity),
     searchRows(query, limit) {
-      const prefix = toKey(splitSearchTerms(query));
+      const prefix = encodeText(normalizeSearchText(query));
       return prefix ? listRowsByPrefix(prefix, limit) : [];
     },
     listRows: () => rowLines.map(parseRow),
@@ -102,5 +103,5 @@ export function rankByNamePrefix<TResult extends object>(
   getName: (result: TResult) => string,
 ): TResult[] {
   const prefix = normalizeSearchText(query);
-  return sortBy(results, [(result) => (normalizeSearchText(getName(result)).startsWith(prefix) ? 0 : 1)]);
+  return partition(results, (result) => normalizeSearchText(getName(result)).startsWith(prefix)).flat();
 }

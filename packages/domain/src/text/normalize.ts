@@ -1,6 +1,7 @@
 import { deburr } from 'es-toolkit';
 
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const NON_ASCII_CHARACTER = /[^ -~]/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Converts full-width forms, non-breaking spaces and Arabic-Indic digits to ASCII, and drops invisible characters. */
@@ -13,7 +14,7 @@ export function normalizeTypedText(text: string): string {
 
 /** Lower-case words without Latin accents or punctuation, separated by single spaces. */
 export function normalizeSearchText(text: string): string {
-  return deburr(normalizeTypedText(text))
+  return (NON_ASCII_CHARACTER.test(text) ? deburr(normalizeTypedText(text)) : text)
     .toLowerCase()
     .replace(/['’‘ʻ`]/g, '')
     .replace(/[\s!-/:-@[-_{-~–—·・、，]+/g, ' ')
