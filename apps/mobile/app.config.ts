@@ -15,6 +15,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Push tokens are issued per EAS project.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   locales: Object.fromEntries(LOCALES.map((locale) => [locale, `./src/i18n/locales/${locale}/system.json`])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -25,6 +27,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/logo.png',
       monochromeImage: './assets/logo.png',

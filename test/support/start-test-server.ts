@@ -28,8 +28,8 @@ export async function startTestServer({
   });
   const adapters = { ...createFakeAdapters(config), ...adapterOverrides };
   const context = await createServerContext(config, adapters, logger);
-  const { httpServer, port } = await startHttpServer(context, createDevRoutes(adapters));
-  const url = `http://127.0.0.1:${port}`;
+  const httpServer = await startHttpServer(context, createDevRoutes(adapters));
+  const url = `http://127.0.0.1:${httpServer.port}`;
   const anonymousApi = ky.create({ prefixUrl: url, throwHttpErrors: false, retry: 0, timeout: false });
 
   function createApi(token) {
@@ -63,8 +63,7 @@ export async function startTestServer({
     },
     runJobs: () => runPendingJobs(context, JOBS),
     async stop() {
-      httpServer.close();
-      httpServer.closeAllConnections();
+      await httpServer.stop(0);
       await context.pool.end();
       await rm(blobDirectory, { recursive: true });
     },

@@ -21,6 +21,8 @@ const ConfigSchema = v.object(
     HOST: v.optional(v.string(), '127.0.0.1'),
     PORT: v.optional(PortSettingSchema, '4000'),
     TRUSTED_PROXY_COUNT: v.optional(IntegerSettingSchema, '0'),
+    METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
+    METRICS_PORT: v.optional(PortSettingSchema),
     LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
     SMTP_URL: createUrlSettingSchema('smtps:', 'smtp:'),
     MAIL_FROM: v.string(),

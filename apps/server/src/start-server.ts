@@ -1,6 +1,3 @@
-import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
-import { serve, type ServerType } from '@hono/node-server';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { ServerContext } from './context';
@@ -8,6 +5,7 @@ import { openDatabase } from './database';
 import { FEATURES, JOBS, ROUTES } from './features';
 import type { Route } from './http';
 import { createApp } from './http/create-app';
+import { startListener, type HttpListener } from './http/start-listener';
 import { startJobRunner } from './jobs';
 import type { ServerAdapters } from './ports';
 
@@ -18,23 +16,12 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export function startHttpServer(
-  context: ServerContext,
-  additionalRoutes: Route[],
-): Promise<{ httpServer: ServerType; port: number }> {
-  const { HOST: hostname, PORT: port } = context.config;
-  return new Promise((resolve, reject) => {
-    const httpServer = serve(
-      {
-        fetch: createApp(context, [...ROUTES, ...additionalRoutes]).fetch,
-        hostname,
-        port,
-        overrideGlobalObjects: false,
-      },
-      (address: AddressInfo) => resolve({ httpServer, port: address.port }),
-    );
-    httpServer.once('error', reject);
-  });
+export function startHttpServer(context: ServerContext, additionalRoutes: Route[]): Promise<HttpListener> {
+  return startListener(
+    createApp(context, [...ROUTES, ...additionalRoutes]),
+    context.config.HOST,
+    context.config.PORT,
+  );
 }
 
 export async function createServerContext(
@@ -59,15 +46,14 @@ export async function startServer(
     startJobRunner(context, JOBS),
     ...FEATURES.flatMap((feature) => feature.startService?.(context) ?? []),
   ]);
-  const { httpServer, port } = await startHttpServer(context, additionalRoutes);
-  logger.info({ host: config.HOST, port }, 'Server started');
+  const httpServer = await startHttpServer(context, additionalRoutes);
+  logger.info({ host: config.HOST, port: httpServer.port }, 'Server started');
 
   async function stopServer(): Promise<void> {
-    await promisify(httpServer.close.bind(httpServer))();
-    await Promise.all(services.map((service) => service.stop()));
-    await context.database.destroy();
+    await Promise.all([httpServer, ...services].map((service) => service.stop()));
+    await context.pool.end();
   }
-  return { context, port, stop: stopServer };
+  return { context, port: httpServer.port, stop: stopServer };
 }
 
 export function stopOnSignal(server: Pick<RunningServer, 'stop'>): void {

@@ -1,4 +1,4 @@
 export { type FileAccount, getAccountPath } from './account-path';
 export { fileRevisionStore, notifyFilesChanged } from './file-revision';
-export { downloadFile, hasFreeSpace, uploadFile } from './transfers';
+export { downloadFile, downloadGeneratedFile, hasFreeSpace, uploadFile } from './transfers';
 export { FileTooLargeError, StorageFullError } from './errors';

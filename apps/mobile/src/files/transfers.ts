@@ -87,6 +87,13 @@ export async function downloadFile(account: FileAccount, download: Download): Pr
   }
 }
 
+/** For a response whose size and checksum are unknown. The caller must rule out a captive portal. */
+export async function downloadGeneratedFile(account: FileAccount, download: Transfer): Promise<void> {
+  await runTransfer(account, download, (options) =>
+    account.adapters.fileStore.downloadFile(download.path, options),
+  );
+}
+
 /** Sends the file with PUT. Rejects with `ApiError` or `UnreachableError`. */
 export async function uploadFile(account: FileAccount, upload: Transfer): Promise<void> {
   const { status, headers, body } = await runTransfer(account, upload, (options) =>

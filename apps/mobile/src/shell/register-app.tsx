@@ -5,9 +5,11 @@ import { FEATURES } from '../features';
 import type { AppAdapters } from '../ports';
 import { createAppServices } from '../services';
 import { App } from './app';
+import { startCrashReporting } from './crash-reporting';
 
 export function registerApp(adapters: AppAdapters): void {
   void preventAutoHideAsync();
+  if (process.env.EXPO_PUBLIC_CRASH_REPORTING === 'true') startCrashReporting(adapters.network);
   const services = createAppServices(adapters, FEATURES);
   adapters.backgroundScheduler.scheduleRefresh(async () => {
     const account = await services.restoreAccount();

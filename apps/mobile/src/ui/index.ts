@@ -45,7 +45,7 @@ export {
   type Tone,
 } from './tokens';
 export { Touchable } from './touchable';
-export { useAction, useErrorMessage } from './use-action';
+export { useAction, useErrorMessage, type Action } from './use-action';
 export { useAppColorScheme } from './use-app-color-scheme';
 export { useConfirmation } from './use-confirmation';
 export { useCopyText } from './use-copy-text';

@@ -6,7 +6,7 @@ import { FileTooLargeError, StorageFullError } from '../files';
 import { useFormatter } from '../i18n';
 import { useToast } from './toast';
 
-interface Action<TArguments extends unknown[]> {
+export interface Action<TArguments extends unknown[]> {
   runAction: (...parameters: TArguments) => void;
   /** For the `state` of the button that starts the action. */
   state: 'enabled' | 'busy';

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@business-travel/domain/time';
 import { withTimeout } from 'es-toolkit';
 import ky, { HTTPError, type Options } from 'ky';
 import * as v from 'valibot';
+import { providerLastSuccess } from '../metrics';
 
 export interface ProviderOptions {
   name: string;
@@ -58,7 +59,9 @@ export function createProviderClient({
     try {
       return await withTimeout(async () => {
         const response = await http(path, { ...options, signal: controller.signal });
-        return { status: response.status, headers: response.headers, text: await response.text() };
+        const text = await response.text();
+        providerLastSuccess.setToCurrentTime({ provider: name });
+        return { status: response.status, headers: response.headers, text };
       }, timeoutMs);
     } catch (error) {
       controller.abort();

@@ -2,6 +2,7 @@ import type { ServerFeature } from '../feature';
 import type { Route } from '../http';
 import type { Job } from '../jobs';
 import { createSyncRoutes } from '../sync';
+import { accountDataFeature } from './account-data';
 import { airportsFeature } from './airports';
 import { alertFeedsFeature } from './alert-feeds';
 import { attachmentsFeature } from './attachments';
@@ -23,6 +24,7 @@ import { waitsFeature } from './waits';
 import { weatherFeature } from './weather';
 
 export const FEATURES: ServerFeature[] = [
+  accountDataFeature,
   airportsFeature,
   alertFeedsFeature,
   attachmentsFeature,

@@ -19,6 +19,12 @@ describe('error responses', () => {
     expect(await response.json()).toMatchObject({ error: { code } });
   });
 
+  it('reads a body that has no Content-Length', async () => {
+    const response = await server.anonymousApi.post('auth/sign-in', { body: new Blob(['{}']).stream() });
+
+    expect(response.status).toBe(400);
+  });
+
   it('returns 401 without a token', async () => {
     expect((await server.anonymousApi.get('sync?since=0')).status).toBe(401);
   });

@@ -1,4 +1,5 @@
 import { BACKEND_HEADER_NAME, type ErrorResponse } from '@business-travel/domain/api';
+import { SECOND_MS } from '@business-travel/domain/time';
 import { once } from 'es-toolkit';
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
@@ -9,6 +10,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
 import { isConnectionError } from '../database';
+import { requestDuration } from '../metrics';
 import { ApiError } from './api-error';
 import { buildOpenApiDocument } from './openapi';
 import type { Route } from './route';
@@ -20,11 +22,10 @@ function logRequests(logger: Logger): MiddlewareHandler {
   return async (http, next) => {
     const startedAt = performance.now();
     await next();
-    const durationMs = Math.round(performance.now() - startedAt);
-    logger.info(
-      { method: http.req.method, route: routePath(http), status: http.res.status, durationMs },
-      'Request',
-    );
+    const durationMs = performance.now() - startedAt;
+    const labels = { method: http.req.method, route: routePath(http), status: http.res.status };
+    requestDuration.observe(labels, durationMs / SECOND_MS);
+    logger.info({ ...labels, durationMs: Math.round(durationMs) }, 'Request');
   };
 }
 

@@ -1,7 +1,7 @@
 export { deleteRecords } from './delete-records';
 export { rotateEpoch } from './pull';
 export { definePushListener, type PushListener } from './push-listener';
-export { findRecord, findRecords } from './read-records';
+export { findRecord, findRecords, listUserRecords } from './read-records';
 export { createSyncRoutes } from './routes';
 export { lockUsers } from './versions';
 export { saveRecord, saveRecords } from './write-records';

@@ -30,6 +30,18 @@ export async function findRecord<TRecord extends SyncedRecord>(
   return record;
 }
 
+export async function listUserRecords<TRecord extends SyncedRecord>(
+  database: Database,
+  table: SyncedTable<TRecord>,
+  userId: string,
+): Promise<TRecord[]> {
+  const { rows } = await sql<TRecord>`
+    select ${selectRecordFields(table)} from ${sql.table(table.name)} where user_id = ${userId}`.execute(
+    database,
+  );
+  return rows;
+}
+
 /** The ids of the user's records whose `column` holds one of `values`. */
 export async function findRecordIds(
   database: Database,

@@ -1,6 +1,7 @@
 import type { AppFeature } from '../../services';
 import { SettingsTabButton } from './settings-screen';
 
+export { CreditsScreen } from './credits-screen';
 export { EditProfileScreen } from './edit-profile-screen';
 export { OnboardingScreen } from './onboarding-screen';
 export { SettingsScreen } from './settings-screen';

@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { joinDetails, useFormatter } from '../../i18n';
 import { Slot, useAccountServices, useCurrentUser, useSyncStatus, type SlotProps } from '../../services';
 import {
@@ -18,6 +22,7 @@ import {
   SectionHeader,
 } from '../../ui';
 import { useSignOut } from '../auth';
+import { useAccountDeletion, useDataExport } from './account-data';
 import { PermissionRows } from './permission-rows';
 import { PreferenceRows } from './preference-rows';
 
@@ -49,6 +54,8 @@ export function SettingsScreen(): ReactElement {
   const { session } = useAccountServices();
   const { displayName } = useCurrentUser().profile;
   const signOut = useSignOut();
+  const dataExport = useDataExport();
+  const accountDeletion = useAccountDeletion();
   return (
     <Screen>
       <LargeHeader title={t('title')} />
@@ -70,11 +77,32 @@ export function SettingsScreen(): ReactElement {
         <ListCard>
           <SyncRow />
           <ListRow
+            leading={<IconTile icon={Download} tone="accent" />}
+            title={t('export.action')}
+            subtitle={t('export.hint')}
+            trailing={dataExport.state === 'busy' && <ActivityIndicator />}
+            onPress={dataExport.runAction}
+          />
+          <ListRow
+            leading={<IconTile icon={Info} tone="accent" />}
+            title={t('credits.title')}
+            onPress={() => router.push('/credits')}
+          />
+          <ListRow
             leading={<IconTile icon={LogOut} tone="danger" />}
             title={t('auth:signOut.action')}
             titleColor="danger"
             trailing={null}
             onPress={signOut}
+          />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon={Trash} tone="danger" />}
+            title={t('deletion.action')}
+            titleColor="danger"
+            trailing={accountDeletion.state === 'busy' && <ActivityIndicator />}
+            onPress={accountDeletion.runAction}
           />
         </ListCard>
       </ScrollContent>
