@@ -12,6 +12,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
      title text not null,
      body text not null,
      gate text,
+     area jsonb,
      area_name text,
      source_name text,
      source_url text,

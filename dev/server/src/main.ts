@@ -7,11 +7,16 @@ import { startServer, type RunningServer } from '@business-travel/server/src/sta
 import { createDatabaseIfMissing } from './databases';
 import { readDevConfig } from './dev-config';
 import { createFakeAdapters } from './fakes';
+import { startIdentityProvider } from './identity-provider';
 import { createDevRoutes } from './routes';
 import { seedDemoData } from './seed';
+import { seedSingleSignOn } from './seed/companies';
+import { pollFakeFeeds } from './seed/safety-data';
 import { DEMO_PASSWORD } from './seed/users';
 
 const DEMO_DOMAIN = 'example.com';
+const PREVIEW_SETTINGS = { HOST: '127.0.0.1', SSO_APP_URL: 'http://localhost:8081/company-sign-on' };
+const DEVICE_SETTINGS = { HOST: '0.0.0.0' };
 const PREVIEW_ARGUMENTS = ['dev/preview', '--web', '--localhost'];
 const DEVICE_ARGUMENTS = ['dev/device', '--dev-client', '--scheme', 'businesstravel', '--lan'];
 
@@ -35,9 +40,17 @@ function startMetro(server: RunningServer, expoArguments: string[]): void {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => metro.kill());
 }
 
+/** The provider has a new port and secret at each start, so the demo company is configured again. */
+async function startDemoSignOn({ context, port }: RunningServer): Promise<void> {
+  context.config.PUBLIC_URL ??= `http://localhost:${port}`;
+  const provider = await startIdentityProvider(context.config.PUBLIC_URL);
+  const manager = await findUserByEmail(context.database, `manager@${DEMO_DOMAIN}`);
+  if (manager) await seedSingleSignOn(context, manager.id, DEMO_DOMAIN, provider);
+}
+
 await runCommand(async () => {
   const { device: isForDevice } = parseArgs({ options: { device: { type: 'boolean' } } }).values;
-  const config = readDevConfig({ HOST: isForDevice ? '0.0.0.0' : '127.0.0.1', ...process.env });
+  const config = readDevConfig({ ...(isForDevice ? DEVICE_SETTINGS : PREVIEW_SETTINGS), ...process.env });
   const adapters = createFakeAdapters(config);
   adapters.mailer.onMail = ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`);
 
@@ -50,10 +63,13 @@ await runCommand(async () => {
   );
   if (!(await findUserByEmail(server.context.database, `manager@${DEMO_DOMAIN}`)))
     await seedDemoData(server.context, DEMO_DOMAIN);
+  await pollFakeFeeds(server.context);
+  await startDemoSignOn(server);
 
   console.log(`API        http://localhost:${server.port}`);
   if (!isForDevice) console.log('Preview    http://localhost:8081');
   console.log(`Traveller  traveller@${DEMO_DOMAIN} / ${DEMO_PASSWORD}`);
   console.log(`Manager    manager@${DEMO_DOMAIN} / ${DEMO_PASSWORD}`);
+  console.log(`Sign-on    any address at ${DEMO_DOMAIN}`);
   startMetro(server, isForDevice ? DEVICE_ARGUMENTS : PREVIEW_ARGUMENTS);
 });

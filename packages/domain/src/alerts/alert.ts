@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES } from '../records';
-import { InstantSchema } from '../time';
+import { InstantSchema, type Instant } from '../time';
 import { tripsTable } from '../trips';
+import { CircleAreaSchema } from './area';
 
 export const ALERT_KINDS = ['flight', 'security', 'health', 'weather'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
@@ -21,6 +22,8 @@ const AlertSchema = v.object({
   body: v.string(),
   /** The new gate after a gate change. */
   gate: v.nullable(v.string()),
+  /** Null unless the area is a circle. An outline is too large to copy into every recipient's feed. */
+  area: v.nullable(CircleAreaSchema),
   areaName: v.nullable(v.string()),
   sourceName: v.nullable(v.string()),
   sourceUrl: v.nullable(v.string()),
@@ -38,3 +41,11 @@ export const alertsTable = defineSyncedTable({
   schema: AlertSchema,
   parent: { table: tripsTable, column: 'tripId' },
 });
+
+export function isAlertActive({ expiresAt }: Pick<Alert, 'expiresAt'>, now: Instant): boolean {
+  return expiresAt === null || expiresAt > now;
+}
+
+export function isMoreSevere(severity: AlertSeverity, other: AlertSeverity): boolean {
+  return ALERT_SEVERITIES.indexOf(severity) > ALERT_SEVERITIES.indexOf(other);
+}

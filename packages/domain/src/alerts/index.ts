@@ -1,1 +1,3 @@
 export * from './alert';
+export * from './area';
+export * from './feed-status';

@@ -1,3 +1,8 @@
 import type { SyncedTable } from '../records';
+import { membershipsTable } from './membership';
 
-export const COMPANY_TABLES: SyncedTable[] = [];
+export * from './membership';
+export * from './pagination';
+export * from './single-sign-on';
+
+export const COMPANY_TABLES: SyncedTable[] = [membershipsTable];

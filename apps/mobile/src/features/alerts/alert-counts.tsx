@@ -1,3 +1,4 @@
+import { isAlertActive } from '@business-travel/domain/alerts';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -24,7 +25,7 @@ export function TripAlertsBadge({ plan }: SlotProps['tripBadge']): ReactNode {
   const { t } = useTranslation('alerts');
   const { now } = useCurrentTime();
   const alerts = (useLocalQuery(alertsQuery).data ?? []).filter(
-    ({ tripId, expiresAt }) => tripId === plan.trip.id && (expiresAt ?? Infinity) > now,
+    (alert) => alert.tripId === plan.trip.id && isAlertActive(alert, now),
   );
   if (alerts.length === 0) return null;
   const tone = alerts.some(({ severity }) => severity === 'critical') ? 'danger' : 'warning';

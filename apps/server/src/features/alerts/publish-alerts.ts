@@ -16,6 +16,7 @@ const DEFAULT_FIELDS = {
   tripId: null,
   segmentId: null,
   gate: null,
+  area: null,
   areaName: null,
   sourceName: null,
   sourceUrl: null,

@@ -1,3 +1,6 @@
 import type { ServerFeature } from '../../feature';
+import { documentRoutes } from './routes';
 
-export const documentsFeature: ServerFeature = {};
+export { publishDocument, readDocumentContent } from './documents';
+
+export const documentsFeature: ServerFeature = { routes: documentRoutes };

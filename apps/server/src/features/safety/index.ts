@@ -1,3 +1,18 @@
 import type { ServerFeature } from '../../feature';
+import { incidentRoutes } from './incident-routes';
+import { matchIncidentsJob } from './jobs';
+import { teamRoutes } from './team-routes';
+import { travellerRoutes } from './traveller-routes';
 
-export const safetyFeature: ServerFeature = {};
+export { ARRIVAL_LOOKAHEAD_MS } from './audience';
+export { expireIncident, saveIncident } from './incidents';
+export { listDestinations } from './itineraries';
+export { matchOpenIncidents } from './jobs';
+export { issueIncident } from './manager-actions';
+export { savePosition } from './positions';
+export { recordReply } from './replies';
+
+export const safetyFeature: ServerFeature = {
+  routes: [...travellerRoutes, ...teamRoutes, ...incidentRoutes],
+  jobs: [matchIncidentsJob],
+};

@@ -1,0 +1,1 @@
+export { IssueAlertScreen as default } from '../../../src/features/team';

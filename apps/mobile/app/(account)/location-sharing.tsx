@@ -1,0 +1,1 @@
+export { LocationSharingScreen as default } from '../../src/features/safety';

@@ -1,0 +1,116 @@
+import { MAX_REPLY_NOTE_LENGTH, type ReplyState } from '@business-travel/domain/safety';
+import { trimToNull } from '@business-travel/domain/text';
+import Check from 'lucide-react-native/icons/check';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n';
+import { useAccountServices, useCurrentUser, useLocalQuery } from '../../services';
+import {
+  Button,
+  ButtonRow,
+  FormScreen,
+  PickerField,
+  SectionHeader,
+  TextField,
+  useAction,
+  useDiscardGuard,
+} from '../../ui';
+import { CountryPicker } from '../pickers';
+import { EmergencyContacts } from './emergency-contacts';
+import { LocationSettings } from './location-row';
+import { currentRepliesQuery, useCurrentCountryCode, useOpenHelpRequests } from './queries';
+import { ReplyStatus } from './reply-controls';
+import { sendReply } from './reply-outbox';
+
+function HelpButtons({ note, onSent }: { note: string | null; onSent: () => void }): ReactElement {
+  const { t } = useTranslation('safety');
+  const account = useAccountServices();
+  const [openRequest] = useOpenHelpRequests();
+  const unsentReply = [...(useLocalQuery(currentRepliesQuery).data?.values() ?? [])].find(
+    ({ delivery }) => delivery === 'unsent',
+  );
+  const shownReply = openRequest ?? unsentReply;
+  const { runAction: submitReply } = useAction(async (state: ReplyState) => {
+    await sendReply(account, { alertId: openRequest?.alertId ?? null, state, note });
+    onSent();
+  });
+  return (
+    <>
+      {shownReply && <ReplyStatus reply={shownReply} />}
+      {openRequest ? (
+        <ButtonRow>
+          <Button
+            icon={Check}
+            variant="secondary"
+            label={t('reply.safe')}
+            onPress={() => submitReply('safe')}
+          />
+          <Button
+            icon={Send}
+            label={t('help.sendNote')}
+            state={note === null ? 'disabled' : 'enabled'}
+            onPress={() => submitReply('help')}
+          />
+        </ButtonRow>
+      ) : (
+        <Button
+          icon={LifeBuoy}
+          variant="danger"
+          label={t('reply.help')}
+          onPress={() => submitReply('help')}
+        />
+      )}
+    </>
+  );
+}
+
+export function HelpScreen({ tripId }: { tripId: string | null }): ReactElement {
+  const { t } = useTranslation('safety');
+  const { formatCountry } = useFormatter();
+  const hasCompany = useCurrentUser().account.companyId !== null;
+  const currentCountryCode = useCurrentCountryCode(tripId);
+  const [pickedCountryCode, setPickedCountryCode] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [note, setNote] = useState('');
+  const countryCode = pickedCountryCode ?? currentCountryCode;
+  useDiscardGuard(note !== '');
+
+  return (
+    <FormScreen
+      title={t('help.title')}
+      footer={hasCompany && <HelpButtons note={trimToNull(note)} onSent={() => setNote('')} />}
+    >
+      <PickerField
+        icon={MapPin}
+        label={t('help.numbers')}
+        value={countryCode && formatCountry(countryCode)}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <SectionHeader title={t('help.callFirst')} />
+      <EmergencyContacts countryCode={countryCode} />
+      {hasCompany && (
+        <>
+          <SectionHeader title={t('help.tellTeam')} />
+          <TextField
+            label={t('help.note')}
+            value={note}
+            onChangeText={setNote}
+            maxLength={MAX_REPLY_NOTE_LENGTH}
+            multiline
+          />
+          <LocationSettings />
+        </>
+      )}
+      {isPickerOpen && (
+        <CountryPicker
+          title={t('help.numbers')}
+          onSelect={setPickedCountryCode}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { FEED_NAMES, type FeedName, type FeedStatus } from '@business-travel/domain/alerts';
+import { MINUTE_MS } from '@business-travel/domain/time';
+import type { ServerContext } from '../../context';
+import type { FeedResult } from '../../ports/alert-feed';
+import { listDestinations } from '../safety';
+import { FEED_POLICIES } from './feed-policies';
+import { expireOmittedAlerts, importAlerts } from './import-alerts';
+
+/** A feed whose poll is overdue by this long counts as failing, which also reveals a stopped job runner. */
+const MAX_POLL_DELAY_MS = 20 * MINUTE_MS;
+
+/** After any failure, the feed's stored alerts stay in force and the feed is marked as failing. */
+export async function pollFeed(context: ServerContext, feedName: FeedName): Promise<void> {
+  const { database, adapters, logger } = context;
+  const feed = adapters.alertFeeds[feedName];
+  if (!feed) return;
+  const now = adapters.clock.now();
+  const { cacheMs, lookaheadMs } = FEED_POLICIES[feedName];
+  const lastPoll = await database
+    .selectFrom('feedPolls')
+    .selectAll()
+    .where('feedName', '=', feedName)
+    .executeTakeFirst();
+  const lastSuccessAt = lastPoll?.lastSuccessAt ?? null;
+  if (cacheMs > 0 && lastSuccessAt !== null && now - lastSuccessAt < cacheMs) return;
+
+  const destinations = await listDestinations(context, lookaheadMs);
+  const result = await feed
+    .fetchAlerts({ now, destinations })
+    .catch((error: unknown): FeedResult => ({ alerts: [], errors: [error] }));
+  const storedItem = await database
+    .selectFrom('feedItems')
+    .select('key')
+    .where('feedName', '=', feedName)
+    .limit(1)
+    .executeTakeFirst();
+  const isFirstImport = lastSuccessAt === null && !storedItem;
+  const errors = [
+    ...result.errors,
+    ...(await importAlerts(context, { feedName, isFirstImport }, result.alerts)),
+  ];
+  const isFailing = errors.length > 0;
+  for (const error of errors) logger.error({ error, feedName }, 'An alert feed failed');
+  if (!isFailing) await expireOmittedAlerts(context, feedName, result.alerts);
+
+  const poll = { isFailing, lastSuccessAt: isFailing ? lastSuccessAt : now };
+  await database
+    .insertInto('feedPolls')
+    .values({ feedName, ...poll })
+    .onConflict((conflict) => conflict.column('feedName').doUpdateSet(poll))
+    .execute();
+}
+
+export async function listFeedStatuses({ database, adapters }: ServerContext): Promise<FeedStatus[]> {
+  const polls = await database.selectFrom('feedPolls').selectAll().execute();
+  return FEED_NAMES.map((name) => {
+    if (!adapters.alertFeeds[name]) return { name, state: 'unconfigured', lastSuccessAt: null };
+    const { isFailing = true, lastSuccessAt = null } = polls.find(({ feedName }) => feedName === name) ?? {};
+    const isOverdue =
+      adapters.clock.now() - (lastSuccessAt ?? 0) > FEED_POLICIES[name].cacheMs + MAX_POLL_DELAY_MS;
+    return { name, state: isFailing || isOverdue ? 'failing' : 'working', lastSuccessAt };
+  });
+}

@@ -1,0 +1,97 @@
+import type { NotificationContent } from '@business-travel/domain/notifications';
+import { SAFETY_REQUEST_CATEGORY } from '@business-travel/domain/safety';
+import type { Instant } from '@business-travel/domain/time';
+import { compact, uniq } from 'es-toolkit';
+import type { Transaction } from '../../database';
+import { getTranslator } from '../../i18n';
+import { publishAlerts } from '../alerts';
+import { notifyManagers } from '../companies';
+import { enqueueNotifications } from '../notifications';
+import type { Recipient } from './audience';
+import type { Incident } from './tables';
+
+/** More than a push message shows. It keeps a long body out of thousands of queued messages. */
+const MAX_QUEUED_BODY_LENGTH = 300;
+
+/** Writes the incident's current content to each recipient's feed. */
+export function publishFeedEntries(
+  transaction: Transaction,
+  incident: Incident,
+  recipients: Recipient[],
+  now: Instant,
+): Promise<void> {
+  const { id, kind, severity, title, body, area, areaName, sourceName, sourceUrl, issuedAt, expiresAt } =
+    incident;
+  const entries = recipients.map(({ userId, tripId, matchedAt, monitoringCompanyId }) => ({
+    id,
+    kind,
+    severity,
+    title,
+    body,
+    areaName,
+    sourceName,
+    sourceUrl,
+    issuedAt,
+    expiresAt,
+    userId,
+    tripId,
+    area: area.type === 'circle' ? area : null,
+    deliveredAt: Math.max(matchedAt, incident.escalatedAt),
+    needsSafetyReply: incident.replyRequestedAt !== null && monitoringCompanyId !== null,
+  }));
+  return publishAlerts(transaction, entries, now);
+}
+
+export function pushIncident(
+  transaction: Transaction,
+  incident: Incident,
+  recipients: Recipient[],
+): Promise<void> {
+  const content: NotificationContent = {
+    title: incident.title,
+    body: (incident.body || incident.areaName).slice(0, MAX_QUEUED_BODY_LENGTH).toWellFormed(),
+    data: { type: 'alert', alertId: incident.id, severity: incident.severity },
+    channelId: 'safety',
+    collapseId: incident.id,
+  };
+  const notifications = recipients.map(({ userId, monitoringCompanyId }) => {
+    const needsReply = incident.replyRequestedAt !== null && monitoringCompanyId !== null;
+    return { userId, categoryId: needsReply ? SAFETY_REQUEST_CATEGORY : undefined, ...content };
+  });
+  return enqueueNotifications(transaction, notifications);
+}
+
+/** Lists the incident in the console of its issuer and of each recipient's company. */
+export async function addToConsoles(
+  transaction: Transaction,
+  incident: Incident,
+  recipients: Recipient[],
+): Promise<void> {
+  const companyIds = uniq(
+    compact([incident.issuerCompanyId, ...recipients.map(({ monitoringCompanyId }) => monitoringCompanyId)]),
+  );
+  if (companyIds.length === 0) return;
+  await transaction
+    .insertInto('companyIncidents')
+    .values(companyIds.map((companyId) => ({ companyId, incidentId: incident.id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Tells each affected company's managers, once, that a feed has asked their travellers for a reply. */
+export async function announceToManagers(transaction: Transaction, incident: Incident): Promise<void> {
+  if (incident.issuerCompanyId !== null || incident.replyRequestedAt === null) return;
+  const companies = await transaction
+    .updateTable('companyIncidents')
+    .set({ areManagersNotified: true })
+    .where('incidentId', '=', incident.id)
+    .where('areManagersNotified', '=', false)
+    .returning('companyId')
+    .execute();
+  for (const { companyId } of companies) {
+    await notifyManagers(transaction, { companyId, path: `/incidents/${incident.id}` }, (locale) => ({
+      title: incident.title,
+      body: getTranslator(locale, 'safety')('travellersAffected'),
+    }));
+  }
+}
