@@ -29,6 +29,7 @@ test('safety request', async ({ openPhone, demo, server, t, captureScreen }) => 
   await phone.getButton(t('safety:reply.help')).last().click();
   await captureScreen('alerts-help-unsent', phone.getText(t('safety:delivery.unsent')));
   await phone.goOnline();
+  phone.acceptNextDialog();
   await phone.getButton(t('safety:reply.safe')).last().click();
   await captureScreen('alerts-safe', phone.getText(t('safety:delivery.received')));
   await phone.getText(json.title).last().click();

@@ -98,6 +98,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on position_reads (incident_id);
     create index on position_reads (manager_id);
+    create index on position_reads using gin (traveller_ids);
+
+    create function anonymize_position_reads() returns trigger language plpgsql as $$
+    begin
+      update position_reads set traveller_ids = array_replace(traveller_ids, old.id, null)
+      where traveller_ids @> array[old.id];
+      return null;
+    end $$;
+
+    create trigger anonymize_position_reads after delete on users
+    for each row execute function anonymize_position_reads();
 
     create table feed_polls (
       feed_name text primary key,

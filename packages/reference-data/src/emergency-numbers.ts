@@ -9,16 +9,15 @@ export interface EmergencyNumber {
 /** Model-written. A test checks each number, but not its label, against libphonenumber. */
 const NUMBER_GROUPS: ({ countryCodes: string } & Partial<Record<EmergencyService, string>>)[] = [
   {
-    countryCodes: 'AD AL AT AX AZ BE BG CY CZ DK EE ES FI FO GE GF GI GL GP GR HR HU IS IT LI LT LU LV',
+    countryCodes: 'AD AL AT AX AZ BE BG CY CZ DK EE ES FI FO GE GI GL GR HR HU IS IT LI LT LU LV',
     general: '112',
   },
   {
-    countryCodes: 'GH ID IN KG KW KZ MC MD ME MK MQ MT NG NL PL PT RE RO RU RW SE SI SK SM TR UA VA YT',
+    countryCodes: 'ID IN KW KZ MC MD ME MK MQ MT NL PL PT RE RO RU RW SE SI SK TR UA VA YT',
     general: '112',
   },
   {
-    countryCodes:
-      'AG AM AR AS AW BM BS BZ CA CR CW DO EC FJ GU HN JO KY LC MP MX PA PH PR PY SV TC US UY VE VI',
+    countryCodes: 'AG AR AS AW BM BS BZ CA CR CW DO EC FJ GU JO KY LC MP MX PA PH PR PY SV TC US UY VE VI',
     general: '911',
   },
   { countryCodes: 'BD BH GB GG HK IE IM JE KE MO MY QA UG ZM ZW', general: '999' },
@@ -31,7 +30,7 @@ const NUMBER_GROUPS: ({ countryCodes: string } & Partial<Record<EmergencyService
   { countryCodes: 'BO', police: '110', ambulance: '118', fire: '119' },
   { countryCodes: 'BR', police: '190', ambulance: '192', fire: '193' },
   { countryCodes: 'BW', police: '999', ambulance: '997', fire: '998' },
-  { countryCodes: 'BY MN UZ', police: '102', ambulance: '103', fire: '101' },
+  { countryCodes: 'AM BY KG MN', police: '102', ambulance: '103', fire: '101' },
   { countryCodes: 'CH', general: '112', police: '117', ambulance: '144', fire: '118' },
   { countryCodes: 'CL', police: '133', ambulance: '131', fire: '132' },
   { countryCodes: 'CN', police: '110', ambulance: '120', fire: '119' },
@@ -42,6 +41,8 @@ const NUMBER_GROUPS: ({ countryCodes: string } & Partial<Record<EmergencyService
   { countryCodes: 'EG', police: '122', ambulance: '123', fire: '180' },
   { countryCodes: 'ET', police: '991', fire: '939' },
   { countryCodes: 'FR', general: '112', police: '17', ambulance: '15', fire: '18' },
+  { countryCodes: 'GF GP', police: '17', ambulance: '15', fire: '18' },
+  { countryCodes: 'GH', police: '191', ambulance: '193', fire: '192' },
   { countryCodes: 'GT', police: '110', ambulance: '123', fire: '123' },
   { countryCodes: 'IL', police: '100', ambulance: '101', fire: '102' },
   { countryCodes: 'IR', police: '110', ambulance: '115', fire: '125' },
@@ -67,7 +68,7 @@ const NUMBER_GROUPS: ({ countryCodes: string } & Partial<Record<EmergencyService
   { countryCodes: 'SN', police: '17', fire: '18' },
   { countryCodes: 'TH', police: '191', ambulance: '1669', fire: '199' },
   { countryCodes: 'TN', police: '197', ambulance: '190', fire: '198' },
-  { countryCodes: 'TT', police: '999', ambulance: '811', fire: '990' },
+  { countryCodes: 'TT', police: '999', fire: '990' },
   { countryCodes: 'TZ', police: '112' },
   { countryCodes: 'VN', police: '113', ambulance: '115', fire: '114' },
   { countryCodes: 'ZA', general: '112', police: '10111', ambulance: '10177' },

@@ -5,7 +5,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { joinDetails, useFormatter } from '../../i18n';
 import { useAccountServices, useCurrentUser } from '../../services';
@@ -19,6 +19,7 @@ import {
   ListRow,
   ListSkeleton,
   SectionList,
+  spacing,
   Text,
   useAction,
   useTheme,
@@ -82,19 +83,21 @@ function SummaryCard({
   const isComplete = summary.storedIds.length === documents.length;
   return (
     <Card>
-      {isComplete ? (
-        <IconTile icon={CircleCheck} tone="success" />
-      ) : (
-        <IconTile icon={CloudDownload} tone="warning" />
-      )}
-      <View>
-        <Text variant="title">{t(isComplete ? 'summary.complete' : 'summary.incomplete')}</Text>
-        <Text color="textSecondary">
-          {joinDetails(
-            t('summary.count', { done: summary.storedIds.length, total: documents.length }),
-            formatFileSize(summary.totalBytes),
-          )}
-        </Text>
+      <View style={styles.summary}>
+        {isComplete ? (
+          <IconTile icon={CircleCheck} tone="success" />
+        ) : (
+          <IconTile icon={CloudDownload} tone="warning" />
+        )}
+        <View style={styles.summaryText}>
+          <Text variant="title">{t(isComplete ? 'summary.complete' : 'summary.incomplete')}</Text>
+          <Text color="textSecondary">
+            {joinDetails(
+              t('summary.count', { done: summary.storedIds.length, total: documents.length }),
+              formatFileSize(summary.totalBytes),
+            )}
+          </Text>
+        </View>
       </View>
       {!isComplete && (
         <Button
@@ -142,3 +145,8 @@ export function DocumentList({ sections }: { sections: ListSection<TravelDocumen
     />
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summaryText: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import { MAX_REPLY_NOTE_LENGTH, type ReplyState } from '@business-travel/domain/safety';
+import { MAX_REPLY_NOTE_LENGTH } from '@business-travel/domain/safety';
 import { trimToNull } from '@business-travel/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -7,7 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n';
-import { useAccountServices, useCurrentUser, useLocalQuery } from '../../services';
+import { useCurrentUser, useLocalQuery } from '../../services';
 import {
   Button,
   ButtonRow,
@@ -15,7 +15,6 @@ import {
   PickerField,
   SectionHeader,
   TextField,
-  useAction,
   useDiscardGuard,
 } from '../../ui';
 import { CountryPicker } from '../pickers';
@@ -23,20 +22,16 @@ import { EmergencyContacts } from './emergency-contacts';
 import { LocationSettings } from './location-row';
 import { currentRepliesQuery, useCurrentCountryCode, useOpenHelpRequests } from './queries';
 import { ReplyStatus } from './reply-controls';
-import { sendReply } from './reply-outbox';
+import { useSubmitReply } from './use-submit-reply';
 
 function HelpButtons({ note, onSent }: { note: string | null; onSent: () => void }): ReactElement {
   const { t } = useTranslation('safety');
-  const account = useAccountServices();
   const [openRequest] = useOpenHelpRequests();
   const unsentReply = [...(useLocalQuery(currentRepliesQuery).data?.values() ?? [])].find(
     ({ delivery }) => delivery === 'unsent',
   );
   const shownReply = openRequest ?? unsentReply;
-  const { runAction: submitReply } = useAction(async (state: ReplyState) => {
-    await sendReply(account, { alertId: openRequest?.alertId ?? null, state, note });
-    onSent();
-  });
+  const submitReply = useSubmitReply({ alertId: openRequest?.alertId ?? null, note, onSent });
   return (
     <>
       {shownReply && <ReplyStatus reply={shownReply} />}

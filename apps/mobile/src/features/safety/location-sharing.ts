@@ -44,6 +44,8 @@ async function sendPositionIfDue(
       json: { lat: position.lat, lng: position.lng },
       retry: 0,
     });
+    // The server counts the interval from its receipt, so the phone counts it from the response.
+    await lastPositionSentAt.writeValue(database, adapters.clock.now());
   } catch (error) {
     if (error instanceof UnreachableError) await lastPositionSentAt.writeValue(database, previousSentAt);
     throw error;

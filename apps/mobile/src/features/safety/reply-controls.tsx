@@ -1,13 +1,13 @@
-import { isOpenHelpRequest, type ReplyState } from '@business-travel/domain/safety';
+import { isOpenHelpRequest } from '@business-travel/domain/safety';
 import Check from 'lucide-react-native/icons/check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountServices, useCurrentUser, useLocalQuery } from '../../services';
-import { Banner, Button, ButtonRow, useAction } from '../../ui';
+import { useCurrentUser, useLocalQuery } from '../../services';
+import { Banner, Button, ButtonRow } from '../../ui';
 import { currentRepliesQuery, type CurrentReply } from './queries';
-import { sendReply } from './reply-outbox';
+import { useSubmitReply } from './use-submit-reply';
 
 export function ReplyStatus({ reply }: { reply: CurrentReply }): ReactElement {
   const { t } = useTranslation('safety');
@@ -23,12 +23,9 @@ export function ReplyStatus({ reply }: { reply: CurrentReply }): ReactElement {
 /** The state of the traveller's reply to an alert, and the buttons that change it. */
 export function ReplyControls({ alertId }: { alertId: string | null }): ReactNode {
   const { t } = useTranslation('safety');
-  const account = useAccountServices();
   const { companyId } = useCurrentUser().account;
   const replies = useLocalQuery(currentRepliesQuery).data;
-  const { runAction: submitReply } = useAction((state: ReplyState) =>
-    sendReply(account, { alertId, state, note: null }),
-  );
+  const submitReply = useSubmitReply({ alertId });
   if (!replies || companyId === null) return null;
 
   const reply = replies.get(alertId);

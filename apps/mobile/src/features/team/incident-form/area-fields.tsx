@@ -5,10 +5,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import { useCurrentUser } from '../../../services';
-import { MenuItem, MenuSheet, PickerField, radius } from '../../../ui';
+import { createThemedStyles, MenuItem, MenuSheet, PickerField, radius } from '../../../ui';
 import { AreaMap, SEVERITY_TONES } from '../../alerts';
 import { CityPicker, CountryPicker } from '../../pickers';
 import { ChoiceChips } from './choice-chips';
@@ -28,6 +28,7 @@ const DEFAULT_RADIUS_M = 50_000;
 export function AreaFields({ value, severity, error, onChange }: AreaFieldsProps): ReactElement {
   const { t } = useTranslation('safety');
   const { formatCountry, formatDistance } = useFormatter();
+  const styles = useStyles();
   const { units } = useCurrentUser().profile;
   const [openPicker, setOpenPicker] = useState<'type' | 'city' | 'country' | null>(null);
   const circle = value?.area.type === 'circle' ? value.area : null;
@@ -82,4 +83,12 @@ export function AreaFields({ value, severity, error, onChange }: AreaFieldsProps
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 160, overflow: 'hidden', borderRadius: radius.card } });
+const useStyles = createThemedStyles((colors) => ({
+  map: {
+    height: 160,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -58,11 +58,13 @@ const useStyles = createThemedStyles((colors) => ({
   map: { overflow: 'hidden' },
   sheetEdge: {
     position: 'absolute',
-    start: 0,
-    end: 0,
+    start: -1,
+    end: -1,
     bottom: SHEET_EDGE_HEIGHT - 2 * radius.sheet,
     height: 2 * radius.sheet,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
 }));
