@@ -26,7 +26,7 @@ async function createOtherManager() {
 
 /** A traveller on a trip with an alert, a help request and a document, and three callers who must not see them. */
 async function createScene() {
-  const company = await createTestCompany(server);
+  const [company, otherManager] = await Promise.all([createTestCompany(server), createOtherManager()]);
   const trip = buildActiveTrip(server, { title: PRIVATE_TEXT, destinationCity: PRIVATE_TEXT });
   const traveller = await company.createTraveller({ trip, displayName: PRIVATE_TEXT, shareLocation: true });
   const alertId = await company.issueAlert({ title: PRIVATE_TEXT });
@@ -36,7 +36,7 @@ async function createScene() {
     anonymous: server.anonymousApi,
     otherTraveller: (await company.createTraveller({ trip: buildActiveTrip(server, { cityName: 'Osaka' }) }))
       .api,
-    otherManager: (await createOtherManager()).api,
+    otherManager: otherManager.api,
   };
   return { server, company, manager: company.manager, traveller, trip, alertId, documentId, outsiders };
 }
@@ -46,7 +46,10 @@ async function callRoute({ route, buildRequest, allowedCaller }) {
   const scene = await createScene();
   const [method, pattern] = route.split(' ');
   const { path = pattern.slice(1), ...options } = (await buildRequest?.(scene)) ?? {};
-  const privateValues = [PRIVATE_TEXT.toLowerCase(), scene.traveller.userId, scene.traveller.email];
+  // An error message can repeat an id that the caller sent.
+  const privateValues = [PRIVATE_TEXT.toLowerCase(), scene.traveller.userId, scene.traveller.email].filter(
+    (value) => !path.includes(value),
+  );
   const callers = { ...scene.outsiders, ...(allowedCaller && { allowedCaller: scene[allowedCaller].api }) };
   const results = {};
   for (const [name, api] of Object.entries(callers)) {

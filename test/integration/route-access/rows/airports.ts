@@ -1,5 +1,5 @@
-import { SIGNED_IN } from '../access-levels';
+import { PUBLIC } from '../access-levels';
 
 export default [
-  { route: 'GET /airports', expected: SIGNED_IN, buildRequest: () => ({ searchParams: { q: 'fra' } }) },
+  { route: 'GET /airports', expected: PUBLIC, buildRequest: () => ({ searchParams: { q: 'fra' } }) },
 ];

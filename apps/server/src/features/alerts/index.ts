@@ -1,1 +1,2 @@
 export { type NewAlert, publishAlerts } from './publish-alerts';
+export { broadcastAlert } from './broadcast-alert';

@@ -1,10 +1,10 @@
 import type { NotificationContent } from '@business-travel/domain/notifications';
 import { SAFETY_REQUEST_CATEGORY } from '@business-travel/domain/safety';
 import type { Instant } from '@business-travel/domain/time';
-import { compact, uniq } from 'es-toolkit';
+import { compact, pick, uniq } from 'es-toolkit';
 import type { Transaction } from '../../database';
 import { getTranslator } from '../../i18n';
-import { publishAlerts } from '../alerts';
+import { broadcastAlert } from '../alerts';
 import { notifyManagers } from '../companies';
 import { enqueueNotifications } from '../notifications';
 import type { Recipient } from './audience';
@@ -13,6 +13,10 @@ import type { Incident } from './tables';
 /** More than a push message shows. It keeps a long body out of thousands of queued messages. */
 const MAX_QUEUED_BODY_LENGTH = 300;
 
+function needsSafetyReply(incident: Incident, recipient: Recipient): boolean {
+  return incident.replyRequestedAt !== null && recipient.monitoringCompanyId !== null;
+}
+
 /** Writes the incident's current content to each recipient's feed. */
 export function publishFeedEntries(
   transaction: Transaction,
@@ -20,26 +24,28 @@ export function publishFeedEntries(
   recipients: Recipient[],
   now: Instant,
 ): Promise<void> {
-  const { id, kind, severity, title, body, area, areaName, sourceName, sourceUrl, issuedAt, expiresAt } =
-    incident;
-  const entries = recipients.map(({ userId, tripId, matchedAt, monitoringCompanyId }) => ({
-    id,
-    kind,
-    severity,
-    title,
-    body,
-    areaName,
-    sourceName,
-    sourceUrl,
-    issuedAt,
-    expiresAt,
-    userId,
-    tripId,
-    area: area.type === 'circle' ? area : null,
-    deliveredAt: Math.max(matchedAt, incident.escalatedAt),
-    needsSafetyReply: incident.replyRequestedAt !== null && monitoringCompanyId !== null,
+  const alert = {
+    ...pick(incident, [
+      'id',
+      'kind',
+      'severity',
+      'title',
+      'body',
+      'areaName',
+      'sourceName',
+      'sourceUrl',
+      'issuedAt',
+      'expiresAt',
+    ]),
+    area: incident.area.type === 'circle' ? incident.area : null,
+  };
+  const entries = recipients.map((recipient) => ({
+    userId: recipient.userId,
+    tripId: recipient.tripId,
+    deliveredAt: Math.max(recipient.matchedAt, incident.escalatedAt),
+    needsSafetyReply: needsSafetyReply(incident, recipient),
   }));
-  return publishAlerts(transaction, entries, now);
+  return broadcastAlert(transaction, alert, entries, now);
 }
 
 export function pushIncident(
@@ -54,10 +60,11 @@ export function pushIncident(
     channelId: 'safety',
     collapseId: incident.id,
   };
-  const notifications = recipients.map(({ userId, monitoringCompanyId }) => {
-    const needsReply = incident.replyRequestedAt !== null && monitoringCompanyId !== null;
-    return { userId, categoryId: needsReply ? SAFETY_REQUEST_CATEGORY : undefined, ...content };
-  });
+  const notifications = recipients.map((recipient) => ({
+    userId: recipient.userId,
+    categoryId: needsSafetyReply(incident, recipient) ? SAFETY_REQUEST_CATEGORY : undefined,
+    ...content,
+  }));
   return enqueueNotifications(transaction, notifications);
 }
 
