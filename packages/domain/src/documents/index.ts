@@ -37,6 +37,7 @@ export const DocumentUploadSchema = v.object({
 });
 export type DocumentUpload = v.InferOutput<typeof DocumentUploadSchema>;
 
+/** The header must start a line, after an optional byte order mark, so text that mentions it does not pass. */
 export function hasPdfHeader(bytes: Uint8Array): boolean {
-  return /%PDF-\d\.\d/.test(String.fromCharCode(...bytes.subarray(0, MAX_HEADER_OFFSET)));
+  return /^(\xef\xbb\xbf)? *%PDF-\d\.\d/m.test(String.fromCharCode(...bytes.subarray(0, MAX_HEADER_OFFSET)));
 }

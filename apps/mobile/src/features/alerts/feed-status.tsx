@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatter } from '../../i18n';
 import { useLocalQuery, useSyncStatus } from '../../services';

@@ -29,7 +29,7 @@ import { UploadProgress } from './upload-progress';
 import { usePdfUpload } from './use-pdf-upload';
 
 const PickedFileSchema = v.nullable(
-  v.object({ documentId: v.string(), name: v.string(), sizeBytes: v.number() }),
+  v.object({ documentId: v.string(), uri: v.string(), name: v.string(), sizeBytes: v.number() }),
 );
 const UploadFormSchema = v.object({
   file: v.pipe(PickedFileSchema, v.nonNullable(PickedFileSchema, 'required')),

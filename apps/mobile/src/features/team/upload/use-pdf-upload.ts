@@ -8,11 +8,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserFacingError } from '../../../expected-errors';
 import { FileTooLargeError, getAccountPath, uploadFile } from '../../../files';
-import { reportError } from '../../../report-error';
 import { useAccountServices } from '../../../services';
 
 export interface PickedPdf {
   documentId: string;
+  uri: string;
   name: string;
   sizeBytes: number;
 }
@@ -26,38 +26,42 @@ interface PdfUpload {
   transferredBytes: number | null;
 }
 
-/** Keeps a copy of the picked file until the screen closes. */
 export function usePdfUpload(): PdfUpload {
   const { t } = useTranslation('documents');
   const account = useAccountServices();
   const { fileStore, mediaPicker } = account.adapters;
-  const directory = getAccountPath(account, 'document-upload');
+  const path = getAccountPath(account, 'document-upload.pdf');
   const controllerRef = useRef<AbortController>(null);
   const [transferredBytes, setTransferredBytes] = useState<number | null>(null);
 
-  useEffect(
-    () => () => {
-      controllerRef.current?.abort();
-      fileStore.deleteDirectory(directory).catch(reportError);
-    },
-    [fileStore, directory],
-  );
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  /** The file store reads only its own files, so `operation` runs while a copy of `uri` is at `path`. */
+  async function runWithCopy<TResult>(
+    uri: string,
+    operation: (sizeBytes: number) => Promise<TResult>,
+  ): Promise<TResult> {
+    try {
+      return await operation(await fileStore.importFile(uri, path));
+    } finally {
+      await fileStore.deleteFile(path);
+    }
+  }
 
   async function pickPdf(): Promise<PickedPdf | null> {
     const file = await mediaPicker.pickFile([PDF_MIME_TYPE]);
     if (!file) return null;
     if (file.sizeBytes > MAX_DOCUMENT_BYTES) throw new FileTooLargeError(file.sizeBytes, MAX_DOCUMENT_BYTES);
-    const documentId = account.database.generateId();
-    const path = `${directory}/${documentId}`;
-    // Some file providers report no size, so the copy is measured too.
-    const sizeBytes = await fileStore.importFile(file.uri, path);
-    if (sizeBytes > MAX_DOCUMENT_BYTES) throw new FileTooLargeError(sizeBytes, MAX_DOCUMENT_BYTES);
-    if (!hasPdfHeader(await fileStore.readBytes(path))) throw new UserFacingError(t('upload.notPdf'));
-    return { documentId, name: file.name, sizeBytes };
+    return runWithCopy(file.uri, async (sizeBytes) => {
+      // Some file providers report no size, so the copy is measured too.
+      if (sizeBytes > MAX_DOCUMENT_BYTES) throw new FileTooLargeError(sizeBytes, MAX_DOCUMENT_BYTES);
+      if (!hasPdfHeader(await fileStore.readBytes(path))) throw new UserFacingError(t('upload.notPdf'));
+      return { documentId: account.database.generateId(), uri: file.uri, name: file.name, sizeBytes };
+    });
   }
 
   async function uploadPdf(
-    { documentId }: PickedPdf,
+    { documentId, uri }: PickedPdf,
     userId: string,
     fields: DocumentUpload,
   ): Promise<boolean> {
@@ -66,12 +70,14 @@ export function usePdfUpload(): PdfUpload {
     const query = new URLSearchParams(Object.entries(fields).filter(([, value]) => value));
     setTransferredBytes(0);
     try {
-      await uploadFile(account, {
-        apiPath: `company/members/${encodeURIComponent(userId)}/documents/${documentId}?${query}`,
-        path: `${directory}/${documentId}`,
-        signal: controller.signal,
-        onProgress: setTransferredBytes,
-      });
+      await runWithCopy(uri, () =>
+        uploadFile(account, {
+          apiPath: `company/members/${encodeURIComponent(userId)}/documents/${documentId}?${query}`,
+          path,
+          signal: controller.signal,
+          onProgress: setTransferredBytes,
+        }),
+      );
     } catch (error) {
       if (!controller.signal.aborted) throw error;
     } finally {
