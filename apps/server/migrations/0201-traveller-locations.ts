@@ -35,12 +35,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table stale_itineraries (
       id bigint generated always as identity primary key,
-      user_id uuid not null
+      user_id uuid not null references users on delete cascade
     );
 
     create function mark_itineraries_stale() returns trigger language plpgsql as $$
     begin
-      insert into stale_itineraries (user_id) select distinct user_id from changed_rows;
+      -- The row of a user who is being deleted is gone before the cascade reaches their trips.
+      insert into stale_itineraries (user_id) select id from users where id in (select user_id from changed_rows);
       return null;
     end $$;
 
