@@ -1,0 +1,3 @@
+export { labelComponents, labelStrongComponents, reverseArcs } from './components';
+export { findShortestPaths, type ShortestPaths, tracePath } from './dijkstra';
+export { MinHeap } from './min-heap';

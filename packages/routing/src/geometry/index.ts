@@ -1,0 +1,3 @@
+export * from './lines';
+export * from './points';
+export * from './polygons';

@@ -1,0 +1,2 @@
+export * from './edge-grid';
+export * from './graph-format';

@@ -1,0 +1,78 @@
+import { MinHeap, tracePath } from '../algorithms';
+import type { RoutingGraph } from '../graph';
+import { createHeuristic } from './heuristic';
+import { getDirectedFraction, type Snap } from './snap';
+
+/** It starts on `firstDirectedEdge`, and ends part of the way along its last edge. */
+export interface GraphPath {
+  firstDirectedEdge: number;
+  arcs: number[];
+}
+
+function listTraversableDirections(graph: RoutingGraph, edge: number): number[] {
+  return [2 * edge, 2 * edge + 1].filter((directedEdge) => graph.directedEdgeVertices[directedEdge] !== -1);
+}
+
+/** The path that stays on one edge, if both ends lie on it in a permitted order. */
+function findDirectPath(graph: RoutingGraph, origin: Snap, destination: Snap): GraphPath | null {
+  const firstDirectedEdge = listTraversableDirections(graph, origin.edge).find(
+    (edge) =>
+      edge >> 1 === destination.edge &&
+      getDirectedFraction(origin, edge) <= getDirectedFraction(destination, edge),
+  );
+  return firstDirectedEdge === undefined ? null : { firstDirectedEdge, arcs: [] };
+}
+
+/** A* search. Returns null when `destination` is unreachable. */
+export function searchPath(graph: RoutingGraph, origin: Snap, destination: Snap): GraphPath | null {
+  const { vertexJunctions, vertexArcOffsets, arcTargets, arcWeights, arcDirectedEdges, edgeWeights } = graph;
+  const estimateWeight = createHeuristic(graph, origin, destination);
+  const costs = new Float32Array(vertexJunctions.length).fill(Infinity);
+  const parents = new Int32Array(vertexJunctions.length);
+  const parentArcs = new Int32Array(vertexJunctions.length);
+  const isSettled = new Uint8Array(vertexJunctions.length);
+  const heap = new MinHeap();
+  for (const directedEdge of listTraversableDirections(graph, origin.edge)) {
+    const vertex = graph.directedEdgeVertices[directedEdge] ?? 0;
+    const cost = (1 - getDirectedFraction(origin, directedEdge)) * (edgeWeights[origin.edge] ?? 0);
+    if (cost >= (costs[vertex] ?? 0)) continue;
+    costs[vertex] = cost;
+    // A negative parent marks a source, and encodes its directed edge.
+    parents[vertex] = ~directedEdge;
+    heap.pushId(vertex, cost + estimateWeight(vertexJunctions[vertex] ?? 0));
+  }
+
+  const destinationEdge = destination.edge;
+  const directPath = findDirectPath(graph, origin, destination);
+  const directCost = Math.abs(destination.fraction - origin.fraction) * (edgeWeights[origin.edge] ?? 0);
+  let best = { cost: directPath ? directCost : Infinity, vertex: -1, arc: -1 };
+  while (heap.peekPriority() < best.cost) {
+    const vertex = heap.popId();
+    if (isSettled[vertex]) continue;
+    isSettled[vertex] = 1;
+    const vertexCost = costs[vertex] ?? 0;
+    const endArc = vertexArcOffsets[vertex + 1] ?? 0;
+    for (let arc = vertexArcOffsets[vertex] ?? 0; arc < endArc; arc += 1) {
+      const cost = vertexCost + (arcWeights[arc] ?? 0);
+      const directedEdge = arcDirectedEdges[arc] ?? 0;
+      if (directedEdge >> 1 === destinationEdge) {
+        const unusedWeight =
+          (1 - getDirectedFraction(destination, directedEdge)) * (edgeWeights[destinationEdge] ?? 0);
+        if (cost - unusedWeight < best.cost) best = { cost: cost - unusedWeight, vertex, arc };
+      }
+      const target = arcTargets[arc] ?? 0;
+      if (cost >= (costs[target] ?? 0) || isSettled[target]) continue;
+      costs[target] = cost;
+      parents[target] = vertex;
+      parentArcs[target] = arc;
+      heap.pushId(target, cost + estimateWeight(vertexJunctions[target] ?? 0));
+    }
+  }
+
+  const [source, ...laterVertices] = tracePath(parents, best.vertex);
+  if (source === undefined) return directPath;
+  return {
+    firstDirectedEdge: ~(parents[source] ?? 0),
+    arcs: [...laterVertices.map((vertex) => parentArcs[vertex] ?? 0), best.arc],
+  };
+}
