@@ -1,4 +1,6 @@
 import type { ServerFeature } from '../../feature';
 import { baseMapRoutes } from './routes';
 
+export { extractTileArchive } from './tile-archive';
+
 export const baseMapFeature: ServerFeature = { routes: baseMapRoutes };

@@ -1,3 +1,16 @@
 import type { ServerFeature } from '../../feature';
+import { buildAirportJob } from './airport-packs';
+import { prepareTripMapsJob, tripMapListeners } from './prepare-trip-maps';
+import { buildRegionJob } from './region-packs';
+import { mapRoutes } from './routes';
 
-export const mapsFeature: ServerFeature = {};
+export { importAdditions } from './import-additions';
+export { importAirport, importRegion } from './import-packs';
+export { parseOsmDocument } from './osm/parse-document';
+export { saveListedPlaces } from './place-search';
+
+export const mapsFeature: ServerFeature = {
+  routes: mapRoutes,
+  jobs: [buildRegionJob, buildAirportJob, prepareTripMapsJob],
+  pushListeners: tripMapListeners,
+};
