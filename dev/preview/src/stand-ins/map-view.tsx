@@ -1,13 +1,24 @@
+import { findMapSymbol, getTouchBox } from '@business-travel/mobile/src/adapters/map-symbols';
 import type { MapCamera, MapMarker, MapViewProps } from '@business-travel/mobile/src/ports/map-view';
 import { Map as MapLibreMap, Marker, type StyleSpecification } from 'maplibre-gl';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
+import { redirectFileRequest } from './map-file-protocols';
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 function moveCamera(map: MapLibreMap, camera: MapCamera): void {
   const { padding = { top: 0, bottom: 0, left: 0, right: 0 } } = camera;
   if ('bounds' in camera) map.fitBounds(camera.bounds, { padding, animate: false });
   else map.fitBounds([camera.center, camera.center], { padding, maxZoom: camera.zoom, animate: false });
+}
+
+function addLine({ mapStyle, line }: Pick<MapViewProps, 'mapStyle' | 'line'>): MapViewProps['mapStyle'] {
+  if (!line) return mapStyle;
+  return {
+    ...mapStyle,
+    sources: { ...mapStyle.sources, line: { type: 'geojson', data: line.geometry } },
+    layers: [...mapStyle.layers, ...line.layers.map((layer) => ({ ...layer, source: 'line' }))],
+  };
 }
 
 function BrowserMarker({ map, marker }: { map: MapLibreMap; marker: MapMarker }): ReactNode {
@@ -25,7 +36,10 @@ export function BrowserMapView({
   camera,
   markers = [],
   isInteractive = true,
+  line,
   onPress,
+  onPressSymbol,
+  onGestureStart,
   onCameraIdle,
 }: MapViewProps): ReactElement {
   const [map, setMap] = useState<MapLibreMap | null>(null);
@@ -37,6 +51,7 @@ export function BrowserMapView({
         attributionControl: false,
         dragRotate: false,
         fadeDuration: 0,
+        transformRequest: redirectFileRequest,
       });
       setMap(createdMap);
       return () => createdMap.remove();
@@ -45,12 +60,20 @@ export function BrowserMapView({
   );
 
   // maplibre-gl declares the same style format with an older version of its types.
-  useEffect(() => void map?.setStyle(mapStyle as StyleSpecification), [map, mapStyle]);
-  useEffect(() => void (map && moveCamera(map, camera)), [map, camera]);
+  useEffect(
+    () => void map?.setStyle(addLine({ mapStyle, line }) as StyleSpecification),
+    [map, mapStyle, line],
+  );
   useEffect(() => {
     if (!map) return;
     const subscriptions = [
-      map.on('click', ({ lngLat: { lat, lng } }) => onPress?.({ lat, lng })),
+      map.on('click', ({ lngLat: { lat, lng }, point, originalEvent }) => {
+        if (originalEvent.target !== map.getCanvas()) return;
+        onPress?.({ lat, lng });
+        const symbol = findMapSymbol(map.queryRenderedFeatures(getTouchBox(point.x, point.y)));
+        if (symbol) onPressSymbol?.(symbol);
+      }),
+      map.on('movestart', ({ originalEvent }) => originalEvent && onGestureStart?.()),
       map.on('moveend', () => {
         const bounds = map.getBounds();
         const { lat, lng } = map.getCenter();
@@ -64,7 +87,8 @@ export function BrowserMapView({
       map.on('error', ({ error }) => console.warn(error)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
-  }, [map, onPress, onCameraIdle]);
+  }, [map, onPress, onPressSymbol, onGestureStart, onCameraIdle]);
+  useEffect(() => void (map && moveCamera(map, camera)), [map, camera]);
 
   return (
     <>

@@ -1,1 +1,11 @@
 export { BaseMap, type MapOverlay } from './base-map';
+export { downloadMapAssets, hasMapAssets } from './map-assets';
+export { MapFrame, type MapFrameProps } from './map-frame';
+export { PanelHeading } from './map-panel';
+export { type MapSearchItem, MapSearchModal } from './map-search-modal';
+export { PlaceMarker, PositionMarker } from './markers';
+export { useRouteLine } from './use-route-line';
+export { useTravelTime } from './use-travel-time';
+export { useWatchedPosition } from './use-watched-position';
+export { createCenteredCamera, createFittingCamera } from './cameras';
+export { OriginRow } from './origin-row';
