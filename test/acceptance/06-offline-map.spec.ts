@@ -2,13 +2,16 @@ import { buildDemoPlans } from '@business-travel/dev-server/src/seed/trips';
 import { MAP_PALETTES } from '@business-travel/domain/base-map';
 import { getUtcDate } from '@business-travel/domain/time';
 import { test as baseTest, expect } from '../support/browser/fixtures';
+import { createTestCompany } from '../support/companies';
 
 const BUILD_TIMEOUT_MS = 120_000;
 
 const test = baseTest.extend({
-  /** Has downloaded Montevideo, and was then restarted in airplane mode. */
+  /** Has downloaded Montevideo and a document, and was then restarted in airplane mode. */
   async phone({ server, openPhone }, provide) {
-    const user = await server.createUser();
+    const company = await createTestCompany(server);
+    const user = await company.createTraveller();
+    await company.uploadDocument(user, { title: 'Insurance' });
     const { trip, segments } = buildDemoPlans(getUtcDate(Date.now())).montevideo;
     await server.seedTrip(user, trip, segments);
     const path = `/map?tripId=${trip.id}`;
@@ -21,7 +24,7 @@ const test = baseTest.extend({
   },
 });
 
-// One worker runs both tests, so the server builds the region once.
+// One worker runs these tests, so the server builds the region once.
 test.describe.configure({ mode: 'default', timeout: 2 * BUILD_TIMEOUT_MS });
 
 async function countPixels(page, hexColor) {
@@ -51,4 +54,12 @@ test('airplane mode routes to the hotel under the offline banner', async ({ phon
   await expect(phone.page.locator('body')).toContainText(
     /Offline · Last synced .*10 min to your hotel.*Turn left onto Rincón/,
   );
+});
+
+test('airplane mode opens a PDF', async ({ phone }) => {
+  await phone.restartApp('/documents');
+
+  await phone.getButton('Insurance').click();
+
+  await expect(phone.page.getByTitle('PDF')).toHaveAttribute('src', /^blob:/);
 });
