@@ -17,6 +17,14 @@ SSO:   --issuer URL --client-id ID --domain DOMAIN [--domain DOMAIN…], with OI
 
 const MAX_COMPANY_NAME_LENGTH = 80;
 
+/** The schemas in `domain` report codes. */
+const VALIDATION_MESSAGES: Record<string, string> = {
+  required: 'is empty',
+  tooLong: `must have at most ${MAX_COMPANY_NAME_LENGTH} characters`,
+  invalidEmail: 'must be an e-mail address',
+  invalidPhone: 'must be a phone number',
+};
+
 const CompanyOptionsSchema = v.object(
   {
     name: createTextSchema(MAX_COMPANY_NAME_LENGTH),
@@ -62,7 +70,12 @@ function parseOptions<TOutput>(schema: v.GenericSchema<unknown, TOutput>, option
   const result = v.safeParse(schema, options);
   if (result.success) return result.output;
   throw new OperatorError(
-    [...result.issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`), USAGE].join('\n'),
+    [
+      ...result.issues.map(
+        (issue) => `${v.getDotPath(issue)}: ${VALIDATION_MESSAGES[issue.message] ?? issue.message}`,
+      ),
+      USAGE,
+    ].join('\n'),
   );
 }
 

@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Switch } from 'react-native';
+import { AppState, Switch, useWindowDimensions } from 'react-native';
 import { reportError } from '../../report-error';
 import { useAccountServices, useAdapters, useLocalQuery, usePermission } from '../../services';
 import {
@@ -28,6 +28,9 @@ import {
 import { membershipQuery } from '../companies';
 import { saveLocationConsent } from './location-sharing';
 import { shareLocationQuery } from './queries';
+
+/** On a shorter screen the picture would push the terms out of view. */
+const MIN_PICTURE_WINDOW_HEIGHT = 780;
 
 const TERMS = [
   { key: 'when', icon: Clock },
@@ -108,6 +111,7 @@ function ConsentControls(): ReactElement {
 
 export function LocationSharingScreen(): ReactElement {
   const { t } = useTranslation('safety');
+  const hasRoomForPicture = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT;
   return (
     <RecordLoader query={useLocalQuery(membershipQuery)}>
       {({ companyName }) => (
@@ -115,7 +119,7 @@ export function LocationSharingScreen(): ReactElement {
           <Header title={t('location.title')} />
           <ScrollContent>
             <EmptyState
-              picture={<Halo icon={MapPin} />}
+              picture={hasRoomForPicture && <Halo icon={MapPin} />}
               title={t('location.headline')}
               message={t('location.message', { company: companyName })}
             />

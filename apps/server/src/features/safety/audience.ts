@@ -85,10 +85,10 @@ export async function addRecipients(
     ) as matches
     join accounts using (user_id)
     where (${issuerCompanyId}::uuid is null or company_id = ${issuerCompanyId})
-      and not exists (
-        select from incident_recipients as stored
+      and (
+        select stored.company_id is null and accounts.company_id is not null from incident_recipients as stored
         where (stored.incident_id, stored.user_id) = (${id}, matches.user_id)
-          and (stored.company_id is not null or accounts.company_id is null))
+      ) is not false
     order by user_id, arrives_at nulls last
     on conflict (incident_id, user_id) do update set company_id = excluded.company_id, matched_at = excluded.matched_at
     returning user_id, trip_id, matched_at,

@@ -1,17 +1,30 @@
-import type { NotificationContent } from '@business-travel/domain/notifications';
+import { NotificationContentSchema, type NotificationContent } from '@business-travel/domain/notifications';
 import { SAFETY_REQUEST_CATEGORY } from '@business-travel/domain/safety';
 import type { Instant } from '@business-travel/domain/time';
-import { compact, pick, uniq } from 'es-toolkit';
+import { compact, partition, pick, uniq } from 'es-toolkit';
+import * as v from 'valibot';
 import type { Transaction } from '../../database';
 import { getTranslator } from '../../i18n';
+import { defineJob, enqueueJobs } from '../../jobs';
 import { broadcastAlert } from '../alerts';
 import { notifyManagers } from '../companies';
 import { enqueueNotifications } from '../notifications';
 import type { Recipient } from './audience';
 import type { Incident } from './tables';
 
-/** More than a push message shows. It keeps a long body out of thousands of queued messages. */
-const MAX_QUEUED_BODY_LENGTH = 300;
+/** Queues one copy of a message for all its recipients, which shortens the transaction that holds their locks. */
+export const pushIncidentJob = defineJob(
+  {
+    name: 'push-incident',
+    payloadSchema: v.object({ content: NotificationContentSchema, userIds: v.array(v.string()) }),
+    maxAttemptCount: 8,
+  },
+  ({ database }, { content, userIds }) =>
+    enqueueNotifications(
+      database,
+      userIds.map((userId) => ({ ...content, userId })),
+    ),
+);
 
 function needsSafetyReply(incident: Incident, recipient: Recipient): boolean {
   return incident.replyRequestedAt !== null && recipient.monitoringCompanyId !== null;
@@ -55,17 +68,23 @@ export function pushIncident(
 ): Promise<void> {
   const content: NotificationContent = {
     title: incident.title,
-    body: (incident.body || incident.areaName).slice(0, MAX_QUEUED_BODY_LENGTH).toWellFormed(),
+    body: incident.body || incident.areaName,
     data: { type: 'alert', alertId: incident.id, severity: incident.severity },
     channelId: 'safety',
     collapseId: incident.id,
   };
-  const notifications = recipients.map((recipient) => ({
-    userId: recipient.userId,
-    categoryId: needsSafetyReply(incident, recipient) ? SAFETY_REQUEST_CATEGORY : undefined,
-    ...content,
-  }));
-  return enqueueNotifications(transaction, notifications);
+  const [askedRecipients, otherRecipients] = partition(recipients, (recipient) =>
+    needsSafetyReply(incident, recipient),
+  );
+  const payloads = [
+    {
+      content: { ...content, categoryId: SAFETY_REQUEST_CATEGORY },
+      userIds: askedRecipients.map(({ userId }) => userId),
+    },
+    { content, userIds: otherRecipients.map(({ userId }) => userId) },
+  ];
+  const requests = payloads.filter(({ userIds }) => userIds.length > 0).map((payload) => ({ payload }));
+  return enqueueJobs(transaction, pushIncidentJob, requests);
 }
 
 /** Lists the incident in the console of its issuer and of each recipient's company. */

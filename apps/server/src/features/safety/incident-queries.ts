@@ -41,6 +41,7 @@ function selectCompanyIncidents(companyId: string, now: Instant): RawBuilder<Com
 /**
  * A subquery of the recipients who are members of the company, each with a `status`. While an incident is
  * open, any open help request counts, also one made without an alert. A resolved one counts as safe.
+ * The lateral join prevents a quadratic plan while the statistics do not know a new incident.
  */
 export function selectRecipientStatuses(
   companyId: string,
@@ -49,8 +50,8 @@ export function selectRecipientStatuses(
 ): RawBuilder<unknown> {
   return sql`(
     select recipients.*, case
-      when recipients.incident_id = any(help.alert_ids) or (help.user_id is not null and ${isOpen(now)}) then 'help'
-      when replies.user_id is not null then 'safe'
+      when needs_help then 'help'
+      when has_replied then 'safe'
       when reply_requested_at is null then 'notified'
       when greatest(matched_at, reply_requested_at) > ${now - REPLY_TIMEOUT_MS} and ${isOpen(now)} then 'awaiting'
       else 'no_reply' end as status
@@ -58,13 +59,11 @@ export function selectRecipientStatuses(
     join accounts using (user_id, company_id)
     join company_incidents using (incident_id, company_id)
     join incidents on incidents.id = incident_id
-    left join (
-      select user_id, array_agg(alert_id) as alert_ids from safety_replies
-      where company_id = ${companyId} and state = 'help' and resolved_at is null group by user_id
-    ) as help on help.user_id = recipients.user_id
-    left join (
-      select distinct user_id, alert_id from safety_replies where alert_id = any(${incidentIds})
-    ) as replies on (replies.user_id, replies.alert_id) = (recipients.user_id, recipients.incident_id)
+    cross join lateral (
+      select bool_or(alert_id = incidents.id) as has_replied,
+        bool_or(state = 'help' and resolved_at is null and (alert_id = incidents.id or ${isOpen(now)})) as needs_help
+      from safety_replies where (user_id, company_id) = (recipients.user_id, ${companyId})
+    ) as replies
     where recipients.company_id = ${companyId} and recipients.incident_id = any(${incidentIds})
       and (closed_at is null or matched_at <= closed_at))`;
 }

@@ -1,4 +1,5 @@
 import type { ServerFeature } from '../../feature';
+import { pushIncidentJob } from './delivery';
 import { incidentRoutes } from './incident-routes';
 import { matchIncidentsJob } from './jobs';
 import { teamRoutes } from './team-routes';
@@ -14,5 +15,5 @@ export { recordReply } from './replies';
 
 export const safetyFeature: ServerFeature = {
   routes: [...travellerRoutes, ...teamRoutes, ...incidentRoutes],
-  jobs: [matchIncidentsJob],
+  jobs: [matchIncidentsJob, pushIncidentJob],
 };

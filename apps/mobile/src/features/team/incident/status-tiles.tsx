@@ -61,14 +61,15 @@ const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    paddingHorizontal: spacing.md,
+    flexBasis: '30%',
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1.5,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  wideTile: { minWidth: '45%' },
+  wideTile: { flexBasis: '45%' },
   selectedTile: { borderColor: colors.accent },
 }));

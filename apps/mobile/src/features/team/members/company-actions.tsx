@@ -2,7 +2,6 @@ import { EmailSchema } from '@business-travel/domain/auth';
 import { CompanyUpdateSchema, type Invitation } from '@business-travel/domain/companies';
 import { OptionalInputSchema } from '@business-travel/domain/text';
 import Headset from 'lucide-react-native/icons/headset';
-import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -89,7 +88,6 @@ export function InvitationRow({
   });
   return (
     <ListRow
-      leading={<IconTile icon={Mail} tone="textSecondary" />}
       title={email}
       subtitle={t('alerts:until', { time: formatTimestamp(expiresAt) })}
       trailing={
