@@ -62,8 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    paddingStart: spacing.md,
-    paddingEnd: spacing.xs,
+    paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1.5,

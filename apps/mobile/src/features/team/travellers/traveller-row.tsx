@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../i18n';
-import { Avatar, IconButton, ListRow, spacing, Text, usePhoneCall } from '../../../ui';
+import { Avatar, IconButton, ListRow, MIN_TARGET_SIZE, spacing, Text, usePhoneCall } from '../../../ui';
 import { isUnanswered, STATUS_TONES, useWhereabouts } from './status-presentation';
 
 export function TravellerRow({
@@ -59,5 +59,5 @@ export function TravellerRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1 },
-  callButton: { marginStart: -spacing.sm, marginEnd: spacing.md },
+  callButton: { width: MIN_TARGET_SIZE + spacing.md },
 });
