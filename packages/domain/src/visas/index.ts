@@ -1,3 +1,7 @@
 import type { SyncedTable } from '../records';
+import { visaRuleSetsTable } from './visa-rule';
 
-export const VISA_TABLES: SyncedTable[] = [];
+export * from './entry-requirements';
+export * from './visa-rule';
+
+export const VISA_TABLES: SyncedTable[] = [visaRuleSetsTable];

@@ -1,3 +1,7 @@
 import type { SyncedTable } from '../records';
+import { tripWeatherTable } from './weather';
 
-export const WEATHER_TABLES: SyncedTable[] = [];
+export * from './forecast';
+export * from './weather';
+
+export const WEATHER_TABLES: SyncedTable[] = [tripWeatherTable];

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../../feature';
+import { calendarFeedRoutes } from './routes';
 
-export const tripSharingFeature: ServerFeature = {};
+export const tripSharingFeature: ServerFeature = { routes: calendarFeedRoutes };

@@ -1,3 +1,11 @@
 import type { ServerFeature } from '../../feature';
+import { departureListener, refreshAllWaitsJob, refreshWaitsJob } from './jobs';
+import { reportWaitRoute } from './routes';
 
-export const waitsFeature: ServerFeature = {};
+export { refreshWaits } from './refresh-waits';
+
+export const waitsFeature: ServerFeature = {
+  routes: [reportWaitRoute],
+  jobs: [refreshWaitsJob, refreshAllWaitsJob],
+  pushListeners: [departureListener],
+};

@@ -1,3 +1,9 @@
 import type { ServerFeature } from '../../feature';
+import { refreshAllWeatherJob, refreshTripWeatherJob, weatherListeners } from './jobs';
 
-export const weatherFeature: ServerFeature = {};
+export { refreshTripWeather } from './jobs';
+
+export const weatherFeature: ServerFeature = {
+  jobs: [refreshTripWeatherJob, refreshAllWeatherJob],
+  pushListeners: weatherListeners,
+};
