@@ -1,3 +1,16 @@
 import type { AppFeature } from '../../services';
+import { startTravelDayWork } from './account-work';
+import { ConflictNote } from './conflict-banner';
+import { HotelGapNotices } from './hotel-gap-notices';
+import { NextStepSummary } from './next-step-summary';
+import { TravelDayFlightScreen } from './travel-day-flight-screen';
 
-export const travelDayFeature: AppFeature = {};
+export const travelDayFeature: AppFeature = {
+  slots: {
+    flightScreen: TravelDayFlightScreen,
+    nextEventSummary: NextStepSummary,
+    timelineEventNote: ConflictNote,
+    tripNotice: HotelGapNotices,
+  },
+  startAccountWork: startTravelDayWork,
+};

@@ -1,3 +1,8 @@
 import type { AppFeature } from '../../services';
+import { CalendarFeedSettingsRow, SharingMenuItems } from './sharing-menu-items';
 
-export const tripSharingFeature: AppFeature = {};
+export { CalendarFeedScreen } from './calendar-feed-screen';
+
+export const tripSharingFeature: AppFeature = {
+  slots: { tripMenuItem: SharingMenuItems, settingsSection: CalendarFeedSettingsRow },
+};

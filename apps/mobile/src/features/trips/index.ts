@@ -4,7 +4,7 @@ import { RejectedTripOrSegment } from './rejected-records';
 
 export { TripListScreen } from './list/trip-list-screen';
 export { FlightRouteLine } from './list/flight-route-line';
-export { NextEventSummary } from './list/next-event-card';
+export { EventSummary, NextEventSummary } from './list/next-event-card';
 export { fetchTripPlan, fetchTripPlans, tripPlanQuery, tripPlansQuery, segmentQuery } from './queries';
 export { RejectedTripRecord } from './rejected-records';
 export { BookingTiles } from './segment/booking-tiles';
@@ -13,7 +13,7 @@ export { SegmentScreen } from './segment/segment-screen';
 export { SegmentForm } from './segment-form/segment-form';
 export { AddSegmentScreen, EditSegmentScreen } from './segment-form/segment-form-screens';
 export { SegmentIcon, SEGMENT_STYLES, useSegmentText } from './segment-presentation';
-export { TimelineRowLayout } from './timeline/timeline-row';
+export { TimelineRow, TimelineRowLayout } from './timeline/timeline-row';
 export { TimelineScreen } from './timeline/timeline-screen';
 export { AddTripScreen, EditTripScreen } from './trip-form/trip-form-screens';
 export { TripPicker } from './trip-picker';

@@ -1,3 +1,6 @@
 import type { AppFeature } from '../../services';
+import { VisaBadge, VisaRowBadge } from './visa-badges';
 
-export const visasFeature: AppFeature = {};
+export { VisaScreen } from './visa-screen';
+
+export const visasFeature: AppFeature = { slots: { tripBadge: VisaBadge, tripRowBadge: VisaRowBadge } };

@@ -1,3 +1,8 @@
 import type { AppFeature } from '../../services';
+import { DayWeather, WeatherBadge } from './weather-badges';
 
-export const weatherFeature: AppFeature = {};
+export { WeatherScreen } from './weather-screen';
+
+export const weatherFeature: AppFeature = {
+  slots: { tripBadge: WeatherBadge, timelineDayAccessory: DayWeather },
+};

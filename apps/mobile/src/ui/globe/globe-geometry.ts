@@ -43,8 +43,12 @@ const TILT_DEGREES = 18;
 const ROLL_ANGLES_DEGREES = [0, 20, -20, 40, -40];
 const MIN_ROLL_GAIN = 1.15;
 
-function toPosition({ lat, lng }: Coordinates): Position {
+export function toPosition({ lat, lng }: Coordinates): Position {
   return [lng, lat];
+}
+
+function toLine({ from, to }: GlobeRoute): Position[] {
+  return [toPosition(from), toPosition(to)];
 }
 
 function fitProjection(
@@ -86,19 +90,30 @@ function fitProjection(
 }
 
 /** Projects the globe so that the routes and markers fill the viewport. There must be at least one of either. */
+export function createGlobeProjection(
+  routes: GlobeRoute[],
+  markers: Coordinates[],
+  viewport: GlobeViewport,
+): GeoProjection {
+  const lines = routes.map(toLine);
+  const positions = [...lines.flat(), ...markers.map(toPosition)];
+  return ROLL_ANGLES_DEGREES.map((rollDegrees) =>
+    fitProjection(lines, positions, rollDegrees, viewport),
+  ).reduce((best, candidate) =>
+    best.scale() < viewport.width && candidate.scale() > best.scale() * MIN_ROLL_GAIN ? candidate : best,
+  );
+}
+
 export function buildGlobeGeometry(
   routes: GlobeRoute[],
   markers: Coordinates[],
   viewport: GlobeViewport,
 ): GlobeGeometry {
-  const lines = routes.map(({ from, to }) => [toPosition(from), toPosition(to)]);
+  const lines = routes.map(toLine);
   const positions = [...lines.flat(), ...markers.map(toPosition)];
-  const projection = ROLL_ANGLES_DEGREES.map((rollDegrees) =>
-    fitProjection(lines, positions, rollDegrees, viewport),
-  ).reduce((best, candidate) =>
-    best.scale() < viewport.width && candidate.scale() > best.scale() * MIN_ROLL_GAIN ? candidate : best,
-  );
-  const createPath = geoPath(projection).pointRadius(4).digits(1);
+  const createPath = geoPath(createGlobeProjection(routes, markers, viewport))
+    .pointRadius(4)
+    .digits(1);
   return {
     spherePath: createPath({ type: 'Sphere' }) ?? '',
     landPath: createPath(COUNTRY_OUTLINES) ?? '',

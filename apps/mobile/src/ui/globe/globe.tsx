@@ -4,6 +4,8 @@ import { memo, useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { GLOBE_COLORS, THEMES } from '../tokens';
+import type { GlobeFlight } from './flight-geometry';
+import { FlightOverlay } from './flight-overlay';
 import { buildGlobeGeometry, type GlobeRoute, type GlobeViewport } from './globe-geometry';
 
 export type { GlobeRoute };
@@ -17,6 +19,8 @@ interface GlobeProps {
   insets: GlobeViewport['insets'];
   /** Fades the lower part into this colour, under text. */
   fadeColor?: string;
+  /** Annotates the first route. */
+  flight?: GlobeFlight;
 }
 
 /** Projecting the outlines is expensive, so the drawing renders again only when a value changes. */
@@ -24,8 +28,9 @@ const GlobeDrawing = memo(function GlobeDrawing({
   routes,
   markers = [],
   fadeColor,
+  isRouteDashed,
   ...viewport
-}: GlobeProps & GlobeViewport): ReactElement {
+}: Omit<GlobeProps, 'flight'> & GlobeViewport & { isRouteDashed: boolean }): ReactElement {
   const gradientId = useId().replace(/\W/g, '');
   const { spherePath, landPath, graticulePath, routePaths, markerPath } = buildGlobeGeometry(
     routes,
@@ -62,7 +67,11 @@ const GlobeDrawing = memo(function GlobeDrawing({
       )}
       <G fill="none" stroke={GLOBE_COLORS.route} strokeLinecap="round">
         <Path d={routePaths.join('')} strokeWidth={7} strokeOpacity={0.14} />
-        <Path d={routePaths.join('')} strokeWidth={2.2} />
+        <Path
+          d={routePaths.join('')}
+          strokeWidth={2.2}
+          strokeDasharray={isRouteDashed ? [0.5, 6] : undefined}
+        />
         <Path d={markerPath} strokeWidth={12} strokeOpacity={0.25} />
       </G>
       <Path d={markerPath} fill={GLOBE_COLORS.marker} />
@@ -71,15 +80,24 @@ const GlobeDrawing = memo(function GlobeDrawing({
 }, isEqual);
 
 /** Fills its parent with a globe drawn from bundled outlines. */
-export function Globe(props: GlobeProps): ReactElement {
+export function Globe({ flight, ...props }: GlobeProps): ReactElement {
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const size = layout && layout.width > 0 ? { width: layout.width, height: layout.height } : null;
   return (
     <View
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.space]}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
     >
-      {layout && layout.width > 0 && <GlobeDrawing {...props} width={layout.width} height={layout.height} />}
+      {size && <GlobeDrawing {...props} {...size} isRouteDashed={flight?.progress !== undefined} />}
+      {size && flight && (
+        <FlightOverlay
+          flight={flight}
+          routes={props.routes}
+          markers={props.markers ?? []}
+          viewport={{ ...size, insets: props.insets }}
+        />
+      )}
     </View>
   );
 }

@@ -6,12 +6,12 @@ import { createThemedStyles, Icon, spacing, Text } from '../../../ui';
 
 interface FlightRouteLineProps {
   segment: Segment;
-  departureText: ReactNode;
-  arrivalText: ReactNode;
+  departureTime: ReactNode;
+  arrivalTime: ReactNode;
 }
 
 /** Both airport codes in large type, each above its time. */
-export function FlightRouteLine({ segment, departureText, arrivalText }: FlightRouteLineProps): ReactElement {
+export function FlightRouteLine({ segment, departureTime, arrivalTime }: FlightRouteLineProps): ReactElement {
   const styles = useStyles();
   return (
     <View>
@@ -23,8 +23,8 @@ export function FlightRouteLine({ segment, departureText, arrivalText }: FlightR
         <Text variant="display">{segment.arrAirport}</Text>
       </View>
       <View style={styles.line}>
-        <Text variant="bodyStrong">{departureText}</Text>
-        <Text variant="bodyStrong">{arrivalText}</Text>
+        {departureTime}
+        {arrivalTime}
       </View>
     </View>
   );

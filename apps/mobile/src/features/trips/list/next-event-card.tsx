@@ -7,6 +7,7 @@ import {
   getStartTime,
   toSegmentDraft,
   type Segment,
+  type TimelineEvent,
   type TripPlan,
 } from '@business-travel/domain/trips';
 import { router } from 'expo-router';
@@ -26,29 +27,20 @@ function ScheduledRouteLine({ segment }: { segment: Segment }): ReactElement {
   return (
     <FlightRouteLine
       segment={segment}
-      departureText={formatTime(getStartTime(segment))}
-      arrivalText={endTime && formatTime(endTime) + formatDayOffset(getDayOffset(segment))}
+      departureTime={<Text variant="bodyStrong">{formatTime(getStartTime(segment))}</Text>}
+      arrivalTime={
+        <Text variant="bodyStrong">
+          {endTime && formatTime(endTime) + formatDayOffset(getDayOffset(segment))}
+        </Text>
+      }
     />
   );
 }
 
-/** Says what comes next on the trip, from its booked times alone. */
-export function NextEventSummary({ plan }: { plan: TripPlan }): ReactElement {
-  const { formatCity, formatDateRange, formatTime } = useFormatter();
+export function EventSummary({ event }: { event: TimelineEvent }): ReactElement {
+  const { formatTime } = useFormatter();
   const { formatTitle, formatService, formatCountdown } = useSegmentText();
   const { now } = useCurrentTime();
-  const event = findNextEvent(plan.segments, now);
-  if (!event) {
-    return (
-      <View>
-        <Text variant="title">{formatCity(getDestination(plan.trip))}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatDateRange(plan.trip)}
-        </Text>
-      </View>
-    );
-  }
-
   const { segment } = event;
   const endTime = getEndTime(segment);
   const nextEdge =
@@ -62,13 +54,32 @@ export function NextEventSummary({ plan }: { plan: TripPlan }): ReactElement {
           <Text variant="caption" color="textSecondary">
             {isFlight
               ? formatService(segment)
-              : joinDetails(formatTitle(toSegmentDraft(segment)), formatTime(nextEdge.time))}
+              : joinDetails(
+                  formatTitle(toSegmentDraft(segment)),
+                  formatTime(nextEdge.time),
+                  nextEdge.edge === 'start' && segment.startLocation.address,
+                )}
           </Text>
         </View>
         <SegmentIcon type={segment.type} />
       </View>
       {isFlight && <ScheduledRouteLine segment={segment} />}
     </>
+  );
+}
+
+/** Says what comes next on the trip, from its booked times alone. */
+export function NextEventSummary({ plan }: { plan: TripPlan }): ReactElement {
+  const { formatCity, formatDateRange } = useFormatter();
+  const event = findNextEvent(plan.segments, useCurrentTime().now);
+  if (event) return <EventSummary event={event} />;
+  return (
+    <Touchable onPress={() => router.push(`/trips/${plan.trip.id}`)}>
+      <Text variant="title">{formatCity(getDestination(plan.trip))}</Text>
+      <Text variant="caption" color="textSecondary">
+        {formatDateRange(plan.trip)}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -81,8 +92,8 @@ export function NextEventCard({ plan }: { plan: TripPlan }): ReactElement {
   const dayCount = Math.max(dayNumber, countDaysBetween(trip.startDate, trip.endDate) + 1);
   return (
     <ThemeScope scheme="dark">
-      <Touchable onPress={() => router.push(`/trips/${trip.id}`)} style={styles.card}>
-        <View style={styles.picture}>
+      <View style={styles.card}>
+        <Touchable onPress={() => router.push(`/trips/${trip.id}`)} style={styles.picture}>
           <TripGlobe plan={plan} insets={{ top: 58, bottom: 22, horizontal: 46 }} />
           <View style={styles.line}>
             <Text variant="headline" numberOfLines={2}>
@@ -97,11 +108,11 @@ export function NextEventCard({ plan }: { plan: TripPlan }): ReactElement {
               }
             />
           </View>
-        </View>
+        </Touchable>
         <View style={styles.summary}>
           <Override name="nextEventSummary" props={{ plan }} defaultComponent={NextEventSummary} />
         </View>
-      </Touchable>
+      </View>
     </ThemeScope>
   );
 }

@@ -1,0 +1,1 @@
+export { CalendarFeedScreen as default } from '../../src/features/trip-sharing';
