@@ -26,10 +26,10 @@ function listFlightReminders(day: TravelDay, flight: Flight): Reminder[] {
   return reminders;
 }
 
-/** The earliest reminders that are still to come. */
+/** The earliest reminders of the flights that have not departed. `showAt` can precede `now`. */
 export function listReminders(days: TravelDay[], now: Instant): Reminder[] {
   const reminders = days
     .flatMap((day) => day.flights.flatMap((flight) => listFlightReminders(day, flight)))
-    .filter(({ flight, showAt }) => showAt > now && isAwaitingDeparture(flight.status));
+    .filter(({ flight }) => flight.departsAt > now && isAwaitingDeparture(flight.status));
   return sortBy(reminders, ['showAt']).slice(0, MAX_REMINDER_COUNT);
 }

@@ -40,6 +40,18 @@ export function createReminderScheduler(account: AccountServices): (days: Travel
   const { notifications, permissions, clock } = account.adapters;
   const scheduledById = new Map<string, LocalNotification>();
 
+  async function updateReminder(reminder: LocalNotification, isScheduled: boolean): Promise<void> {
+    if (isScheduled && isEqual(scheduledById.get(reminder.id), reminder)) return;
+    if (reminder.showAt !== null && reminder.showAt > clock.now()) {
+      await notifications.scheduleNotification(reminder);
+      scheduledById.set(reminder.id, reminder);
+    } else if (isScheduled) {
+      // A change moved a reminder that has not appeared yet into the past.
+      await notifications.cancelNotification(reminder.id);
+      await notifications.scheduleNotification({ ...reminder, showAt: null });
+    }
+  }
+
   return async (days) => {
     const isPermitted = (await permissions.getStatus('notifications')) === 'granted';
     const reminders = isPermitted
@@ -53,11 +65,8 @@ export function createReminderScheduler(account: AccountServices): (days: Travel
     ))
       await notifications.cancelNotification(id);
     for (const reminder of reminders) {
-      const isUnchanged =
-        scheduledIds.includes(reminder.id) && isEqual(scheduledById.get(reminder.id), reminder);
-      if (isUnchanged || account.closeSignal.aborted) continue;
-      await notifications.scheduleNotification(reminder);
-      scheduledById.set(reminder.id, reminder);
+      if (account.closeSignal.aborted) return;
+      await updateReminder(reminder, scheduledIds.includes(reminder.id));
     }
   };
 }

@@ -121,6 +121,21 @@ describe('reminders', () => {
     await waitFor(() => expect(listTitles()).toEqual(expected));
   });
 
+  it('appear at once when a change moves them into the past', async () => {
+    const { accountServices } = await startWithPermission();
+    const { clock, notifications } = accountServices.adapters;
+    await notifications.cancelNotification(`reminder-checkIn-${flight.id}`);
+    let shownCount = 0;
+    notifications.addReceivedListener(() => (shownCount += 1));
+    clock.setTime('2027-03-15T12:55-04:00');
+
+    await applyWrites(accountServices.database, [
+      prepareCreate(flightStatusesTable, flight.id, buildStatusRecord(flight, { delayMin: -10 })),
+    ]);
+
+    await waitFor(() => expect(shownCount).toBe(1));
+  });
+
   it('use the driving time of an offline route', async () => {
     const { accountServices, listTitles } = await startWithPermission();
 
