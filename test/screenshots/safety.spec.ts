@@ -4,8 +4,8 @@ import { seedCompany } from '@business-travel/dev-server/src/seed/companies';
 import { pollFakeFeeds } from '@business-travel/dev-server/src/seed/safety-data';
 import { test } from '../support/browser/screenshot-fixtures';
 
-/** The map reports no event to the page when it has drawn. */
-const MAP_RENDER_TIME_MS = 2000;
+/** The map and the PDF viewer report no event to the page when they have drawn. */
+const RENDER_TIME_MS = 2000;
 
 function getTab(phone, name) {
   return phone.page.getByRole('tab', { name }).filter({ visible: true }).first();
@@ -36,7 +36,7 @@ test('safety request', async ({ openPhone, demo, server, t, captureScreen }) => 
   await phone.getButton(t('safety:reply.safe')).last().click();
   await captureScreen('alerts-safe', phone.getText(t('safety:delivery.received')));
   await phone.getText(json.title).last().click();
-  await phone.page.waitForTimeout(MAP_RENDER_TIME_MS);
+  await phone.page.waitForTimeout(RENDER_TIME_MS);
   await captureScreen('alert', phone.getText('Meridian Logistics'));
 });
 
@@ -88,6 +88,7 @@ test('documents', async ({ openPhone, demo, t, captureScreen }) => {
   await phone.restartApp('/documents');
   await captureScreen('documents', phone.getText(t('documents:summary.complete')));
   await phone.getText('Insurance certificate').click();
+  await phone.page.waitForTimeout(RENDER_TIME_MS);
   await captureScreen('document', phone.page.getByTitle('PDF'));
 });
 
@@ -96,7 +97,7 @@ test('team', async ({ openPhone, demo, t, captureScreen }) => {
   await captureScreen('team', phone.getText('Priya Nair'));
   await phone.getText('Strong earthquake near Tokyo').click();
   await phone.page.locator('.maplibregl-marker').first().waitFor();
-  await phone.page.waitForTimeout(MAP_RENDER_TIME_MS);
+  await phone.page.waitForTimeout(RENDER_TIME_MS);
   await captureScreen('incident', phone.getText('Jonas Weber'));
   await phone.getText('Priya Nair').last().click();
   await captureScreen('incident-help', phone.getText(/Hotel evacuated/));
