@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { onTestFinished } from 'vitest';
+
+export const PRODUCTION_ENTRY_PATH = 'apps/server/src/main.ts';
+const FAKE_PROVIDER_ENTRY_PATH = 'test/support/server-process-entry.ts';
+
+/** Starts the server in a process of its own, with only `settings` in its environment. */
+export async function startServerProcess(settings, entryPath = FAKE_PROVIDER_ENTRY_PATH) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+    env: { PORT: '0', ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  onTestFinished(() => void child.kill('SIGKILL'));
+
+  const port = await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on(
+      'line',
+      (line) => line.includes('"Server started"') && resolve(JSON.parse(line).port),
+    );
+    exit.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode}`)));
+  });
+  return {
+    url: `http://127.0.0.1:${port}`,
+    /** Resolves to the exit code. */
+    async sendSignal(signal) {
+      child.kill(signal);
+      return (await exit)[0];
+    },
+  };
+}
