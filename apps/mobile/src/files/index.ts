@@ -2,3 +2,4 @@ export { type FileAccount, getAccountPath } from './account-path';
 export { fileRevisionStore, notifyFilesChanged } from './file-revision';
 export { downloadFile, downloadGeneratedFile, hasFreeSpace, uploadFile } from './transfers';
 export { FileTooLargeError, StorageFullError } from './errors';
+export { shareBytes } from './share-bytes';

@@ -52,11 +52,12 @@ const useStyles = createThemedStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: 44,
     minHeight: 50,
     alignItems: 'center',
     gap: spacing.xs,
     paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xxs,
   },
   badge: {
     position: 'absolute',

@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shareBytes } from '../../files';
 import { useAccountServices, useDisplayUri, useLocalQuery } from '../../services';
 import {
   Button,
@@ -18,7 +19,6 @@ import {
 } from '../../ui';
 import { downloadDocuments, getDocumentPath } from './document-files';
 import { documentQuery, useDownloadSummary } from './queries';
-import { shareBytes } from './share-bytes';
 
 function MissingFile({ document }: { document: TravelDocument }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);

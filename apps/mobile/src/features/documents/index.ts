@@ -7,8 +7,6 @@ export { DocumentListScreen, TripDocumentsScreen } from './document-list-screens
 export { DocumentScreen } from './document-screen';
 export { type DownloadSummary, listTripDocuments, tripDocumentsQuery, useDownloadSummary } from './queries';
 
-export { shareBytes } from './share-bytes';
-
 export const documentsFeature: AppFeature = {
   slots: { mainTab: DocumentsTabButton },
   tripTab: 'documents',

@@ -9,12 +9,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listRecords } from '../../database';
-import { getAccountPath } from '../../files';
+import { shareBytes } from '../../files';
 import { useAccountServices, type AccountServices, type SlotProps } from '../../services';
 import { IconTile, ListCard, ListRow, MenuItem, useAction } from '../../ui';
 import { useTripText } from './trip-text';
-
-const CALENDAR_FILE_NAME = 'trip.ics';
 
 async function applyLiveTimes(
   { database }: AccountServices,
@@ -27,15 +25,9 @@ async function applyLiveTimes(
 }
 
 async function shareCalendarFile(account: AccountServices, plan: TripPlan): Promise<void> {
-  const { fileStore, sharing, clock } = account.adapters;
-  const path = getAccountPath(account, 'exports', CALENDAR_FILE_NAME);
-  await fileStore.writeBytes(
-    path,
-    new TextEncoder().encode(buildCalendar(plan.trip.title, [plan], clock.now())),
-  );
-  const uri = await fileStore.getDisplayUri(path);
-  if (uri === null) throw new Error(`path (${path}) does not exist after writing it`);
-  await sharing.shareFile({ uri, fileName: CALENDAR_FILE_NAME, mimeType: 'text/calendar' });
+  const { title } = plan.trip;
+  const bytes = new TextEncoder().encode(buildCalendar(title, [plan], account.adapters.clock.now()));
+  await shareBytes(account, bytes, { title, extension: 'ics', mimeType: 'text/calendar' });
 }
 
 function openCalendarFeed(): void {

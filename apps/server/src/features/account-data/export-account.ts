@@ -1,9 +1,11 @@
 import { attachmentsTable, FILE_EXTENSIONS } from '@business-travel/domain/attachments';
+import { documentsTable } from '@business-travel/domain/documents';
 import { SYNCED_TABLES } from '@business-travel/domain/sync';
 import { Zip, ZipPassThrough } from 'fflate';
 import type { ServerContext } from '../../context';
 import { listUserRecords } from '../../sync';
 import { readAttachmentContent } from '../attachments';
+import { readDocumentContent } from '../documents';
 
 interface ExportFile {
   name: string;
@@ -29,6 +31,10 @@ async function* generateFiles(context: ServerContext, userId: string): AsyncGene
   for (const { id, mimeType } of await listUserRecords(database, attachmentsTable, userId)) {
     const bytes = await readAttachmentContent(context, userId, id);
     if (bytes) yield { name: `attachments/${id}.${FILE_EXTENSIONS[mimeType]}`, bytes };
+  }
+  for (const { id } of await listUserRecords(database, documentsTable, userId)) {
+    const bytes = await readDocumentContent(context, userId, id);
+    if (bytes) yield { name: `documents/${id}.pdf`, bytes };
   }
 }
 

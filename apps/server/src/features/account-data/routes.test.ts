@@ -30,6 +30,14 @@ describe('GET /account/export', () => {
 });
 
 describe('DELETE /account', () => {
+  it("refuses to delete a company's last manager", async () => {
+    const { manager } = await seedDemoData(server.context, `${crypto.randomUUID()}.example.com`);
+
+    const response = await server.createApi(manager.token).delete('account');
+
+    expect(await response.json()).toMatchObject({ error: { code: 'last_manager' } });
+  });
+
   it.each(['userId', 'email'])(
     'leaves no row with the %s of a traveller who used every feature',
     async (field) => {

@@ -6,9 +6,9 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shareBytes } from '../../../files';
 import { useAccountServices } from '../../../services';
 import { IconButton, MenuItem, MenuSheet, useAction, useConfirmation } from '../../../ui';
-import { shareBytes } from '../../documents';
 import { useTeamRequest } from '../team-queries';
 
 export function IncidentMenu({ incident }: { incident: IncidentSummary }): ReactElement {
