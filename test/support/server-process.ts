@@ -9,7 +9,7 @@ const FAKE_PROVIDER_ENTRY_PATH = 'test/support/server-process-entry.ts';
 /** Starts the server in a process of its own, with only `settings` in its environment. */
 export async function startServerProcess(settings, entryPath = FAKE_PROVIDER_ENTRY_PATH) {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    env: { PORT: '0', ...settings },
+    env: { PORT: '0', INBOUND_SMTP_PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
