@@ -14,8 +14,12 @@ import { createTestAdapters } from './test-adapters';
 
 export { createBackendResponse } from './test-adapters';
 
-const DEFAULT_ACCOUNT = { companyId: null, isManager: false, forwardingAddress: 'k7m2q9@trips.example.com' };
-const DEFAULT_PROFILE = {
+export const DEFAULT_ACCOUNT = {
+  companyId: null,
+  isManager: false,
+  forwardingAddress: 'k7m2q9@trips.example.com',
+};
+export const DEFAULT_PROFILE = {
   displayName: 'Alex Morgan',
   locale: 'en',
   passportCountries: [],

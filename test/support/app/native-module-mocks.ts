@@ -1,0 +1,44 @@
+// Mocks for the third-party native modules behind the production adapters.
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+jest.mock('expo-secure-store', () => {
+  const storedValues = new Map();
+  return {
+    getItemAsync: async (key) => storedValues.get(key) ?? null,
+    setItemAsync: async (key, value) => storedValues.set(key, value),
+  };
+});
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: () => ({ remove: () => undefined }),
+  getNetworkStateAsync: async () => ({ type: 'CELLULAR' }),
+}));
+jest.mock('expo-location', () => {
+  const getRefusal = async () => ({ granted: false, canAskAgain: false });
+  return {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: getRefusal,
+    getBackgroundPermissionsAsync: getRefusal,
+  };
+});
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: () => null,
+}));
+jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'Map', Camera: 'Camera', Marker: 'Marker' }));
+jest.mock('react-native-image-crop-picker', () => ({}));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  VisionCamera: { cameraPermissionStatus: 'denied' },
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `businesstravel://${path}`,
+}));
