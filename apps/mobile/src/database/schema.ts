@@ -27,7 +27,7 @@ function toColumnSchema({ name, type, isNullable }: Column): ColumnSchema {
     name,
     type: type === 'json' ? 'string' : type,
     isOptional: isNullable,
-    isIndexed: name.endsWith('Id'),
+    isIndexed: /(Id|Date)$/.test(name),
   };
 }
 

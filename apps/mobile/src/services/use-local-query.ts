@@ -25,7 +25,10 @@ export function defineLocalQuery<TData, TParameter = void>(
   return { tables, fetchData };
 }
 
-/** `parameter` is compared by identity, so pass a primitive or a memoized object. */
+/**
+ * A new `parameter`, compared by identity, returns to the loading state. A new `query` keeps the previous
+ * data until its own arrives.
+ */
 export function useLocalQuery<TData>(query: LocalQuery<TData, void>): QueryResult<TData>;
 export function useLocalQuery<TData, TParameter>(
   query: LocalQuery<TData, TParameter>,

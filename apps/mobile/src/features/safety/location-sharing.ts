@@ -7,7 +7,7 @@ import { applyWrites, defineLocalValue, findRecord, prepareCreate, prepareUpdate
 import { getDeviceDate } from '../../device-time';
 import { reportUnexpectedError } from '../../expected-errors';
 import type { AccountServices, AppServices } from '../../services';
-import { fetchTripPlans } from '../trips';
+import { fetchRecentTripPlans } from '../trips';
 
 const lastPositionSentAt = defineLocalValue('last-position-sent-at', v.nullable(v.number()), null);
 
@@ -17,7 +17,7 @@ async function maySharePosition({ database, adapters, session }: AccountServices
   if (!consent?.shareLocation || (await adapters.permissions.getStatus('location')) !== 'granted')
     return false;
   const now = adapters.clock.now();
-  const plans = await fetchTripPlans(database);
+  const plans = await fetchRecentTripPlans(database);
   return plans.some(
     ({ trip, segments }) => getTripStatus(trip, segments, { now, today: getDeviceDate(now) }) === 'active',
   );

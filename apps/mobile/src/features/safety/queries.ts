@@ -11,7 +11,7 @@ import { deriveStops, getCurrentCity, getTripStatus } from '@business-travel/dom
 import { Q } from '@nozbe/watermelondb';
 import { listRecords, localValuesTable, type LocalDatabase } from '../../database';
 import { defineLocalQuery, useCurrentTime, useLocalQuery } from '../../services';
-import { tripPlansQuery } from '../trips';
+import { recentTripPlansQuery } from '../trips';
 import { outbox } from './reply-outbox';
 
 export interface CurrentReply extends NewReply, Pick<SafetyReply, 'resolvedAt'> {
@@ -65,7 +65,7 @@ export function useOpenHelpRequests(): CurrentReply[] {
 /** The country of the current stop of `tripId`, or else of the first active trip. */
 export function useCurrentCountryCode(tripId: string | null): string | null {
   const currentTime = useCurrentTime();
-  const plans = useLocalQuery(tripPlansQuery).data ?? [];
+  const plans = useLocalQuery(recentTripPlansQuery).data ?? [];
   const plan =
     plans.find(({ trip }) => trip.id === tripId) ??
     plans.find(({ trip, segments }) => getTripStatus(trip, segments, currentTime) === 'active');

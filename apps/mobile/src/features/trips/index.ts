@@ -5,7 +5,15 @@ import { RejectedTripOrSegment } from './rejected-records';
 export { TripListScreen } from './list/trip-list-screen';
 export { FlightRouteLine } from './list/flight-route-line';
 export { EventSummary, NextEventSummary } from './list/next-event-card';
-export { fetchTripPlan, fetchTripPlans, tripPlanQuery, tripPlansQuery, segmentQuery } from './queries';
+export {
+  fetchTripPlan,
+  fetchRecentTripPlans,
+  fetchTripPlans,
+  recentTripPlansQuery,
+  tripPlanQuery,
+  tripPlansQuery,
+  segmentQuery,
+} from './queries';
 export { RejectedTripRecord } from './rejected-records';
 export { BookingTiles } from './segment/booking-tiles';
 export { SegmentFrame } from './segment/segment-frame';

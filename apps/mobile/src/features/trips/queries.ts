@@ -1,8 +1,15 @@
 import { listChildRelations } from '@business-travel/domain/sync';
-import { segmentsTable, tripsTable, type Segment, type TripPlan } from '@business-travel/domain/trips';
+import {
+  segmentsTable,
+  tripsTable,
+  type Segment,
+  type Trip,
+  type TripPlan,
+} from '@business-travel/domain/trips';
 import { Q } from '@nozbe/watermelondb';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import { countRecords, findRecord, listRecords, type LocalDatabase } from '../../database';
+import { getDeviceDate } from '../../device-time';
 import { defineLocalQuery } from '../../services';
 
 export interface PlannedSegment {
@@ -12,14 +19,37 @@ export interface PlannedSegment {
 
 const PLAN_TABLES = [tripsTable, segmentsTable];
 
+const RECENT_PAST_TRIP_COUNT = 4;
+
+async function attachSegments(database: LocalDatabase, trips: Trip[]): Promise<TripPlan[]> {
+  const segments = await listRecords(
+    database,
+    segmentsTable,
+    Q.where('tripId', Q.oneOf(trips.map(({ id }) => id))),
+  );
+  const segmentsByTripId = groupBy(segments, (segment) => segment.tripId);
+  return sortBy(trips, ['startDate']).map((trip) => ({ trip, segments: segmentsByTripId[trip.id] ?? [] }));
+}
+
 /** Every trip, in order of start date. */
 export async function fetchTripPlans(database: LocalDatabase): Promise<TripPlan[]> {
-  const [trips, segments] = await Promise.all([
-    listRecords(database, tripsTable, Q.sortBy('startDate')),
-    listRecords(database, segmentsTable),
+  return attachSegments(database, await listRecords(database, tripsTable));
+}
+
+/** The trips that end today or later, and the last few before them, in order of start date. */
+export async function fetchRecentTripPlans(database: LocalDatabase): Promise<TripPlan[]> {
+  const today = getDeviceDate(database.clock.now());
+  const tripLists = await Promise.all([
+    listRecords(database, tripsTable, Q.where('endDate', Q.gte(today))),
+    listRecords(
+      database,
+      tripsTable,
+      Q.where('endDate', Q.lt(today)),
+      Q.sortBy('endDate', Q.desc),
+      Q.take(RECENT_PAST_TRIP_COUNT),
+    ),
   ]);
-  const segmentsByTripId = groupBy(segments, (segment) => segment.tripId);
-  return trips.map((trip) => ({ trip, segments: segmentsByTripId[trip.id] ?? [] }));
+  return attachSegments(database, tripLists.flat());
 }
 
 export async function fetchTripPlan(database: LocalDatabase, tripId: string): Promise<TripPlan | null> {
@@ -52,5 +82,6 @@ export const tripsQuery = defineLocalQuery([tripsTable], (database) =>
   listRecords(database, tripsTable, Q.sortBy('startDate', Q.desc)),
 );
 export const tripPlansQuery = defineLocalQuery(PLAN_TABLES, fetchTripPlans);
+export const recentTripPlansQuery = defineLocalQuery(PLAN_TABLES, fetchRecentTripPlans);
 export const tripPlanQuery = defineLocalQuery(PLAN_TABLES, fetchTripPlan);
 export const segmentQuery = defineLocalQuery(PLAN_TABLES, fetchPlannedSegment);
