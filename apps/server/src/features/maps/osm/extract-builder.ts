@@ -7,6 +7,7 @@ import type {
   OsmWay,
 } from '@business-travel/routing/osm';
 import type { OsmElement, RelationElement, WayElement } from './elements';
+import { NodePositions } from './node-positions';
 
 /** An element with none of these keys, such as an unnamed building, is in no pack. */
 const RELEVANT_KEYS = [
@@ -35,8 +36,7 @@ function splitAtGaps(positions: (LngLat | null)[]): LngLat[][] {
 
 /** Collects elements in any order, and then resolves the references between them. */
 export class ExtractBuilder {
-  private readonly coordinateIndexesByNodeId = new Map<number, number>();
-  private readonly nodeCoordinates: number[] = [];
+  private readonly nodePositions = new NodePositions();
   private readonly points: OsmPoint[] = [];
   private readonly waysById = new Map<number, WayElement>();
   private readonly relations: RelationElement[] = [];
@@ -45,11 +45,11 @@ export class ExtractBuilder {
     const center = element.type === 'node' ? element : element.center;
     if (center && isRelevant(element))
       this.points.push({ tags: element.tags ?? {}, position: [center.lon, center.lat] });
-    if (element.type === 'node') {
-      this.coordinateIndexesByNodeId.set(element.id, this.nodeCoordinates.length);
-      this.nodeCoordinates.push(element.lon, element.lat);
+    if (element.type === 'node') this.nodePositions.addNode(element.id, element.lon, element.lat);
+    if (element.type === 'way' && !center) {
+      // An irrelevant way can still be a member of a multipolygon.
+      this.waysById.set(element.id, isRelevant(element) ? element : { ...element, tags: undefined });
     }
-    if (element.type === 'way' && !center) this.waysById.set(element.id, element);
     if (element.type === 'relation' && !center) this.relations.push(element);
   }
 
@@ -64,17 +64,10 @@ export class ExtractBuilder {
     };
   }
 
-  private findNodePosition(nodeId: number): LngLat | null {
-    const index = this.coordinateIndexesByNodeId.get(nodeId);
-    return index === undefined
-      ? null
-      : [this.nodeCoordinates[index] ?? 0, this.nodeCoordinates[index + 1] ?? 0];
-  }
-
   private resolveLines({ geometry, refs, nodes }: Partial<WayElement>): LngLat[][] {
     return splitAtGaps(
       geometry?.map((point): LngLat | null => point && [point.lon, point.lat]) ??
-        (refs ?? nodes ?? []).map((nodeId) => this.findNodePosition(nodeId)),
+        (refs ?? nodes ?? []).map((nodeId) => this.nodePositions.findPosition(nodeId)),
     );
   }
 
@@ -99,7 +92,7 @@ export class ExtractBuilder {
       members.filter((member) => member.role === role && member.type === 'way').map(({ ref }) => ref);
     const { ref = 0, lat, lon } = members.find(({ role, type }) => role === 'via' && type === 'node') ?? {};
     const viaPosition: LngLat | null =
-      lat === undefined || lon === undefined ? this.findNodePosition(ref) : [lon, lat];
+      lat === undefined || lon === undefined ? this.nodePositions.findPosition(ref) : [lon, lat];
     const viaWayIds = listWayIds('via');
     if (!viaPosition && viaWayIds.length === 0) return [];
     return listWayIds('from').flatMap((fromWayId) =>
