@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, Text } from '../../ui';
 
-export const MAP_SHADOW = '0 2px 12px #070B1424';
+export const MAP_SHADOW = '0 1px 6px #070B142E';
 
 interface MapPanelProps {
   onChangeHeight: (height: number) => void;

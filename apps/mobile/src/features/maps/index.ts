@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@business-travel/domain/time';
 import type { AppFeature } from '../../services';
+import { AirportMapButton } from '../airport-maps';
 import { findOfflineRoute } from '../offline-maps';
 import { MapButton } from './slots/map-button';
 import { RouteTimeNote } from './slots/route-time-note';
@@ -15,6 +16,7 @@ export { useTileSource } from './use-tile-source';
 export const mapsFeature: AppFeature = {
   slots: {
     tripFooterButton: MapButton,
+    flightFooterButton: AirportMapButton,
     segmentSection: SegmentMapSection,
     timelineEventNote: RouteTimeNote,
   },

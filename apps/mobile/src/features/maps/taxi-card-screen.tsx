@@ -1,5 +1,6 @@
 import { findCountryLocale, getLocationName } from '@business-travel/domain/maps';
 import type { Segment } from '@business-travel/domain/trips';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { i18n as I18n } from 'i18next';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Phone from 'lucide-react-native/icons/phone';
@@ -34,6 +35,7 @@ function translateRequest(i18n: I18n, countryCode: string): string {
 function TaxiCard({ segment }: { segment: Segment }): ReactElement {
   const { t, i18n } = useTranslation('maps');
   const { formatLeftToRight } = useFormatter();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const callNumber = usePhoneCall();
   const { startLocation: location, phoneNumber } = segment;
   const name = segment.type === 'meeting' ? location.name : getLocationName(segment, location);

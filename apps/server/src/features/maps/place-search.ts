@@ -14,12 +14,26 @@ import {
   searchPlaceIndex,
   type PlaceIndex,
 } from '@business-travel/routing/place-index';
+import { uniqBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database';
 import { readPackFile } from './pack-store';
 
+const MAX_CACHED_INDEX_COUNT = 8;
+
+/** A search repeats at each keystroke. The key is the content's checksum, so an entry is never stale. */
+let recentIndexes: { sha256: string; index: PlaceIndex }[] = [];
+
 export async function loadPlaceIndex(context: ServerContext, { id, files }: RegionPack): Promise<PlaceIndex> {
-  return decodePlaceIndex(await readPackFile(context, id, files.places.sha256));
+  const { sha256 } = files.places;
+  const index =
+    recentIndexes.find((entry) => entry.sha256 === sha256)?.index ??
+    decodePlaceIndex(await readPackFile(context, id, sha256));
+  recentIndexes = uniqBy([{ sha256, index }, ...recentIndexes], (entry) => entry.sha256).slice(
+    0,
+    MAX_CACHED_INDEX_COUNT,
+  );
+  return index;
 }
 
 /** Makes another feature's places searchable, such as those of one guide. It replaces the list `listId`. */

@@ -1,4 +1,5 @@
 import type { RouteStep } from '@business-travel/routing/router';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatter } from '../../../i18n';
@@ -11,6 +12,7 @@ export function NextStep({ steps }: { steps: RouteStep[] }): ReactNode {
   const { t } = useTranslation('maps');
   const { formatDistance } = useFormatter();
   const { units } = useCurrentUser().profile;
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [isListOpen, setIsListOpen] = useState(false);
   const [nextStep, ...laterSteps] = steps.filter(({ maneuver }) => maneuver !== 'depart');
   if (!nextStep) return null;

@@ -1,0 +1,2 @@
+export { AirportMapButton } from './airport-map-button';
+export { AirportMapScreen } from './airport-map-screen';
