@@ -62,8 +62,13 @@ test('city map offline', async ({ openPhone, demo, t, captureScreen }) => {
   await phone.getButton(/Hotel Plaza Matriz/).click();
   await waitForTiles(phone);
   await captureScreen('map-walk-offline', phone.getText(t('maps:directions.toHotel')));
-  await phone.getButton(t('maps:directions.inDistance')).first().click();
+  await phone.getButton(t('maps:directions.inDistance')).last().click();
   await captureScreen('map-steps', phone.getText(t('maps:steps.arrive')));
+  await phone.page.evaluate(() => localStorage.setItem('position', '{"lat":-34.8382,"lng":-56.0158}'));
+  await phone.restartApp(`/map?tripId=${tripId}`);
+  await phone.getText(t('maps:area.ready')).waitFor();
+  await waitForTiles(phone);
+  await captureScreen('map-outskirts', phone.getText(t('maps:area.ready')));
   await phone.restartApp(`/map?tripId=${demo.plans.helsinki.trip.id}`);
   await captureScreen('map-unavailable', phone.getButton(t('common:actions.retry')));
 });

@@ -38,6 +38,7 @@ interface MapStyleOptions {
   source: { tiles: string[] } | { url: string };
   /** The URL of the directory that has the glyphs and sprites. */
   assetsUrl: string;
+  maxTileZoom?: number;
 }
 
 /** Removes the references of a Protomaps label to fonts and sprites that the app does not have. */
@@ -107,7 +108,12 @@ function buildPoiLayer(kind: PoiKind, scheme: MapScheme): LayerSpecification {
 }
 
 /** A street map in the app's palette, for tiles in the Protomaps schema. */
-export function buildMapStyle({ scheme, source, assetsUrl }: MapStyleOptions): StyleSpecification {
+export function buildMapStyle({
+  scheme,
+  source,
+  assetsUrl,
+  maxTileZoom = MAX_TILE_ZOOM,
+}: MapStyleOptions): StyleSpecification {
   const streetLayers = layers(SOURCE_ID, buildFlavor(scheme), { lang: 'en' })
     .filter(({ id }) => id !== 'roads_shields')
     .map(adaptLabelLayer)
@@ -115,7 +121,7 @@ export function buildMapStyle({ scheme, source, assetsUrl }: MapStyleOptions): S
   return {
     version: 8,
     ...getAssetUrls(assetsUrl),
-    sources: { [SOURCE_ID]: { type: 'vector', maxzoom: MAX_TILE_ZOOM, ...source } },
+    sources: { [SOURCE_ID]: { type: 'vector', maxzoom: maxTileZoom, ...source } },
     layers: [...streetLayers, ...POI_KINDS.map((kind) => buildPoiLayer(kind, scheme))],
   };
 }

@@ -7,7 +7,7 @@ import type { MapOverlay } from '../base-map';
 
 const PALETTES = {
   light: { apron: '#DFE4EE', terminal: '#FFFFFF', outline: '#B9C2D6', room: '#DDE6FB', passage: '#F1F4F9' },
-  dark: { apron: '#0B111D', terminal: '#1D2739', outline: '#3B4A69', room: '#27365A', passage: '#151D2D' },
+  dark: { apron: '#0B111D', terminal: '#1D2739', outline: '#3B4A69', room: '#27365A', passage: '#182133' },
 };
 
 function createSource(features: Feature[]): GeoJSONSourceSpecification {
@@ -28,7 +28,7 @@ function buildLayers({ scheme, colors }: Theme): LayerSpecification[] {
       layout: { 'line-join': 'round', 'line-cap': 'round' },
       paint: {
         'line-color': palette.passage,
-        'line-width': ['interpolate', ['exponential', 2], ['zoom'], 14, 5, 18, 36],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 14, 4, 15, 16, 18, 36],
       },
     },
     {

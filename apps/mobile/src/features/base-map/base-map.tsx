@@ -19,6 +19,8 @@ export interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
   bottomInset?: number;
   /** Draws this downloaded archive with the downloaded glyphs and sprites, instead of the backend's tiles. */
   archivePath?: string;
+  /** Tiles of this zoom level are enlarged for the higher ones. */
+  maxTileZoom?: number;
   /** When false, the map is only `overlay`, with the downloaded glyphs and sprites. */
   showsStreets?: boolean;
 }
@@ -26,7 +28,11 @@ export interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
 function buildBaseStyle(
   account: AccountServices,
   scheme: MapScheme,
-  { archivePath, showsStreets }: Pick<BaseMapProps, 'archivePath' | 'showsStreets'>,
+  {
+    archivePath,
+    maxTileZoom,
+    showsStreets,
+  }: Pick<BaseMapProps, 'archivePath' | 'maxTileZoom' | 'showsStreets'>,
 ): StyleSpecification {
   const { fileStore, network } = account.adapters;
   const localAssetsUrl = fileStore.getFileUrl(getAssetsDirectory(account));
@@ -37,7 +43,7 @@ function buildBaseStyle(
         source: { tiles: [`${network.apiBaseUrl}/map/tiles/{z}/{x}/{y}`] },
         assetsUrl: `${network.apiBaseUrl}/map`,
       };
-  return addCountryOutlines(buildMapStyle({ scheme, ...urls }), scheme);
+  return addCountryOutlines(buildMapStyle({ scheme, maxTileZoom, ...urls }), scheme);
 }
 
 /** Fills its parent with the street map in the current theme. */
@@ -45,6 +51,7 @@ export function BaseMap({
   overlay,
   bottomInset = 0,
   archivePath,
+  maxTileZoom,
   showsStreets = true,
   ...viewProps
 }: BaseMapProps): ReactElement {
@@ -53,13 +60,13 @@ export function BaseMap({
   const { MapView } = account.adapters;
   const { scheme, colors } = useTheme();
   const mapStyle = useMemo(() => {
-    const style = buildBaseStyle(account, scheme, { archivePath, showsStreets });
+    const style = buildBaseStyle(account, scheme, { archivePath, maxTileZoom, showsStreets });
     return {
       ...style,
       sources: { ...style.sources, ...overlay?.sources },
       layers: [...style.layers, ...(overlay?.layers ?? [])],
     };
-  }, [account, scheme, archivePath, showsStreets, overlay]);
+  }, [account, scheme, archivePath, maxTileZoom, showsStreets, overlay]);
   return (
     <View style={StyleSheet.absoluteFill}>
       <MapView {...viewProps} mapStyle={mapStyle} />

@@ -1,4 +1,4 @@
-export { BaseMap, type MapOverlay } from './base-map';
+export { BaseMap, type BaseMapProps, type MapOverlay } from './base-map';
 export { downloadMapAssets, hasMapAssets } from './map-assets';
 export { MapFrame, type MapFrameProps } from './map-frame';
 export { MAP_SHADOW, PanelHeading } from './map-panel';

@@ -60,7 +60,7 @@ export function MapFrame({
           </View>
           <Touchable onPress={onOpenSearch} style={[styles.floating, styles.search]}>
             <Icon icon={Search} color="textSecondary" />
-            <Text variant="value" color="textSecondary" numberOfLines={1}>
+            <Text color="textSecondary" numberOfLines={1}>
               {searchLabel}
             </Text>
           </Touchable>
@@ -84,8 +84,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
+    gap: 6,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
     backgroundColor: colors.surface,
   },
   controls: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, Text } from '../../ui';
 
-export const MAP_SHADOW = '0 1px 6px #070B142E';
+export const MAP_SHADOW = '0 0 0 1px #9AA6BE29, 0 1px 6px #070B1424';
 
 interface MapPanelProps {
   onChangeHeight: (height: number) => void;
@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
     backgroundColor: colors.background,
-    boxShadow: '0 -4px 20px #070B1424',
+    boxShadow: '0 0 0 1px #9AA6BE29, 0 -4px 20px #070B1424',
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingStart: spacing.xs },

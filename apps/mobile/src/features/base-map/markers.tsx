@@ -30,7 +30,13 @@ export function PlaceMarker({ icon, tone, title }: PlaceMarkerProps): ReactEleme
         <Icon icon={icon} color="onAccent" size={17} />
       </View>
       <View style={styles.label}>
-        <Text variant="micro" color={tone} numberOfLines={1} allowFontScaling={false}>
+        <Text
+          variant="micro"
+          color={tone}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.labelText}
+        >
           {title}
         </Text>
       </View>
@@ -66,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: MAP_SHADOW,
   },
+  labelText: { writingDirection: 'ltr' },
   halo: { padding: 11, borderRadius: radius.pill, backgroundColor: `${colors.accent}33` },
   dot: {
     width: 20,

@@ -29,14 +29,14 @@ export function StreetMapFrame({ markers, ...frameProps }: MapFrameProps): React
   const { camera } = frameProps.focus;
   const [viewport, setViewport] = useState<MapViewport>();
   const focusedCenter = 'bounds' in camera ? getCenter(camera.bounds) : toCoordinates(camera.center);
-  const { archivePath, isUnavailable } = useTileSource(
+  const { isUnavailable, ...tileProps } = useTileSource(
     viewport ?? { center: focusedCenter, zoom: MAX_TILE_ZOOM },
   );
   const showsNotice = isUnavailable && !frameProps.line;
   return (
     <MapFrame
       {...frameProps}
-      archivePath={archivePath}
+      {...tileProps}
       markers={showsNotice ? [] : markers}
       notices={<OfflineBanner />}
       controls={showsNotice && <UnavailableNotice />}

@@ -2,7 +2,6 @@ import { findCountryLocale, getLocationName } from '@business-travel/domain/maps
 import type { Segment } from '@business-travel/domain/trips';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { i18n as I18n } from 'i18next';
-import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import {
   Button,
   Card,
   Footer,
-  Halo,
   Header,
   RecordLoader,
   Screen,
@@ -46,7 +44,6 @@ function TaxiCard({ segment }: { segment: Segment }): ReactElement {
       <Header title={t('taxi.title')} />
       <ScrollContent>
         <Card style={styles.card}>
-          <Halo icon={CarTaxiFront} />
           <View>
             <Text variant="title" color="accent" isCentered>
               {localRequest}
@@ -97,7 +94,7 @@ export function TaxiCardScreen({ segmentId }: { segmentId: string }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
   name: { maxWidth: '100%', fontSize: 42, lineHeight: 48 },
   address: { maxWidth: '100%', gap: spacing.sm },
 });

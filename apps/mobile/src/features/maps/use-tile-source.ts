@@ -3,11 +3,10 @@ import { findCoveringRegion, MAX_OUTER_TILE_ZOOM } from '@business-travel/domain
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { MapViewport } from '../../ports/map-view';
 import { useAccountServices, useSyncStatus } from '../../services';
+import type { BaseMapProps } from '../base-map';
 import { getPackFilePath, useMapStorage } from '../offline-maps';
 
-interface TileSource {
-  /** For `BaseMap`. */
-  archivePath: string | undefined;
+interface TileSource extends Pick<BaseMapProps, 'archivePath' | 'maxTileZoom'> {
   /** Neither the backend nor a downloaded area has tiles for the viewport. */
   isUnavailable: boolean;
 }
@@ -35,12 +34,13 @@ export function useTileSource({
   );
   const pack =
     findCoveringRegion(packs, center) ?? packs.find(({ outerBounds }) => containsPoint(outerBounds, center));
-  if (!pack?.files.tiles) return { archivePath: undefined, isUnavailable: isReachable === false };
+  if (!pack?.files.tiles) return { isUnavailable: isReachable === false };
 
   const coveredBounds = Math.floor(zoom) <= MAX_OUTER_TILE_ZOOM ? pack.outerBounds : pack.bounds;
-  const usesBackend = isReachable && bounds && !containsBounds(coveredBounds, bounds);
+  if (isReachable && bounds && !containsBounds(coveredBounds, bounds)) return { isUnavailable: false };
   return {
-    archivePath: usesBackend ? undefined : getPackFilePath(account, pack.files.tiles),
-    isUnavailable: isReachable === false && !containsPoint(coveredBounds, center),
+    archivePath: getPackFilePath(account, pack.files.tiles),
+    maxTileZoom: containsPoint(pack.bounds, center) ? undefined : MAX_OUTER_TILE_ZOOM,
+    isUnavailable: false,
   };
 }
