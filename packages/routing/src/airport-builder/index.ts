@@ -56,6 +56,7 @@ function listWalkways({ ways }: OsmExtract, terminals: TaggedPolygon[]): Walkway
   const isInTerminal = (position: LngLat): boolean =>
     terminals.some((terminal) => isNearPolygon([position], terminal, MAX_BUILDING_GAP_M));
   return ways
+    .filter(({ tags }) => tags.aeroway !== 'jet_bridge')
     .filter(({ tags }) => WALKWAY_KINDS.includes(tags.highway ?? '') && FOOT_RULES.getWayAccess(tags))
     .filter(({ positions }) =>
       terminals.some((terminal) => isNearPolygon(positions, terminal, MAX_WALKWAY_DISTANCE_M)),

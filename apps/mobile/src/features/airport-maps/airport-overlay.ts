@@ -25,7 +25,7 @@ function buildLayers({ scheme, colors }: Theme): LayerSpecification[] {
       id: 'passages',
       type: 'line',
       source: 'walkways',
-      layout: { 'line-join': 'round', 'line-cap': 'round' },
+      layout: { 'line-join': 'round' },
       paint: {
         'line-color': palette.passage,
         'line-width': ['interpolate', ['linear'], ['zoom'], 14, 4, 15, 16, 18, 36],
