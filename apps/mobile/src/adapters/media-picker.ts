@@ -1,6 +1,6 @@
 import ImageCropPicker from 'react-native-image-crop-picker';
 import type { MediaPicker } from '../ports/media';
-import { downscalePhoto, pickFile } from './expo-media';
+import { downscalePhoto, encodePhoto, pickFile } from './expo-media';
 
 /** The library returns a URL on Android and a bare path on iOS. */
 export function toFileUri(path: string): string {
@@ -15,6 +15,7 @@ function ignoreCancellation(error: unknown): null {
 export const mediaPicker: MediaPicker = {
   pickFile,
   downscalePhoto,
+  encodePhoto,
   async pickPhotos(maxCount) {
     const selection = await ImageCropPicker.openPicker({
       mediaType: 'photo',

@@ -22,6 +22,8 @@ export interface MediaPicker {
   cropPhoto: (uri: string, options: CropOptions) => Promise<string | null>;
   /** Writes an upright JPEG without EXIF data, whose longer side has at most `maxSidePx` pixels. */
   downscalePhoto: (uri: string, maxSidePx: number) => Promise<string>;
+  /** Like `downscalePhoto`, but resolves to a `data:` URI. */
+  encodePhoto: (uri: string, maxSidePx: number) => Promise<string>;
 }
 
 export interface CameraHandle {

@@ -1,1 +1,5 @@
-export type ExpenseProviders = object;
+import type { ExchangeRateSource } from './exchange-rate-source';
+
+export interface ExpenseProviders {
+  exchangeRateSource: ExchangeRateSource | null;
+}

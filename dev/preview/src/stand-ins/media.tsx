@@ -1,4 +1,4 @@
-import { downscalePhoto, pickFile } from '@business-travel/mobile/src/adapters/expo-media';
+import { downscalePhoto, encodePhoto, pickFile } from '@business-travel/mobile/src/adapters/expo-media';
 import type {
   CameraViewProps,
   MediaPicker,
@@ -20,6 +20,7 @@ const FILL_STYLE = {
 export const mediaPicker: MediaPicker = {
   pickFile,
   downscalePhoto,
+  encodePhoto,
   async pickPhotos(maxCount) {
     const { assets } = await getDocumentAsync({ type: 'image/*', multiple: maxCount > 1, base64: false });
     return (assets ?? []).slice(0, maxCount).map(({ uri }) => uri);

@@ -1,8 +1,11 @@
 import type { Config } from '@business-travel/server/src/config';
+import { FakeExchangeRateSource } from './fake-exchange-rate-source';
 
-export type FakeExpenseProviders = object;
+export interface FakeExpenseProviders {
+  exchangeRateSource: FakeExchangeRateSource;
+}
 
 export const createFakeExpenseProviders: (
   config: Config,
   clock: { now(): number },
-) => FakeExpenseProviders = () => ({});
+) => FakeExpenseProviders = () => ({ exchangeRateSource: new FakeExchangeRateSource() });

@@ -1,3 +1,5 @@
-import type { SyncedTable } from '../records';
-
-export const EXPENSE_TABLES: SyncedTable[] = [];
+export * from './booking-offers';
+export * from './csv';
+export * from './duplicates';
+export * from './expense';
+export * from './totals';

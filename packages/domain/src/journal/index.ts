@@ -1,3 +1,2 @@
-import type { SyncedTable } from '../records';
-
-export const JOURNAL_TABLES: SyncedTable[] = [];
+export * from './journal-entry';
+export * from './nearby-city';

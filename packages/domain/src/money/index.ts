@@ -1,1 +1,3 @@
+export * from './amounts';
+export * from './parse-amount';
 export * from './schemas';

@@ -1,3 +1,9 @@
 import type { ServerFeature } from '../../feature';
+import { rateListeners, retryMissingRatesJob, storeRatesJob } from './jobs';
 
-export const expensesFeature: ServerFeature = {};
+export { storeMissingRates } from './store-rates';
+
+export const expensesFeature: ServerFeature = {
+  jobs: [storeRatesJob, retryMissingRatesJob],
+  pushListeners: rateListeners,
+};
