@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { renameSync } from 'node:fs';
-import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
+import { buildExpense } from '@business-travel/dev-server/src/builders/expenses';
+import { buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { attachmentsTable } from '@business-travel/domain/attachments';
+import { expensesTable } from '@business-travel/domain/expenses';
 import { tripsTable } from '@business-travel/domain/trips';
 import {
   discardDraftFiles,
@@ -11,7 +13,7 @@ import {
 } from '@business-travel/mobile/src/features/attachments/attachment-files';
 import { transferAttachments } from '@business-travel/mobile/src/features/attachments/transfer-attachments';
 import { FileTooLargeError, StorageFullError } from '@business-travel/mobile/src/files';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createDirectoryFileStore } from '../support/directory-file-store';
 import { setUpTestServer } from '../support/server';
 import { createDevice } from '../support/sync-device';
@@ -29,16 +31,17 @@ async function syncWithFiles(device) {
   await transferAttachments(device.account);
 }
 
-/** A file attached to a flight on a device that has not synced since. */
+/** An expense with a receipt on a device that has not synced since. */
 async function attachFile() {
   const user = await server.createUser();
   const trip = buildTrip();
-  const flight = buildFlight(trip);
-  await server.seedTrip(user, trip, [flight]);
+  const expense = buildExpense(trip);
+  await server.seedTrip(user, trip);
   const device = createDevice(server, user);
   await device.runSync();
   const file = await storeFile(device, FILE_BYTES);
-  await device.createRecords(attachmentsTable, [{ ...file, recordId: flight.id, sortIndex: 0 }]);
+  await device.createRecords(expensesTable, [expense]);
+  await device.createRecords(attachmentsTable, [{ ...file, recordId: expense.id, sortIndex: 0 }]);
   return { user, trip, device, file };
 }
 
@@ -82,6 +85,28 @@ describe('attachment transfers', () => {
     await syncWithFiles(secondDevice);
 
     expect(await listStoredPaths(secondDevice.account)).toEqual(new Set());
+  });
+
+  it('does not scan the files again while nothing changes', async () => {
+    const { device } = await attachFile();
+    await syncWithFiles(device);
+    await syncWithFiles(device);
+    const listFiles = vi.spyOn(device.account.adapters.fileStore, 'listFiles');
+
+    await syncWithFiles(device);
+
+    expect(listFiles).not.toHaveBeenCalled();
+  });
+
+  it('downloads a new file on a device whose queues were empty', async () => {
+    const { user, device } = await attachFile();
+    const secondDevice = createDevice(server, user);
+    await syncWithFiles(secondDevice);
+    await syncWithFiles(device);
+
+    await syncWithFiles(secondDevice);
+
+    expect((await listStoredPaths(secondDevice.account)).size).toBe(1);
   });
 
   it('returns 404 for the attachment of another user', async () => {

@@ -16,7 +16,11 @@ export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> 
   };
 }
 
-async function saveDownscaledJpeg(uri: string, maxSidePx: number, options: SaveOptions): Promise<ImageResult> {
+async function saveDownscaledJpeg(
+  uri: string,
+  maxSidePx: number,
+  options: SaveOptions,
+): Promise<ImageResult> {
   const original = await ImageManipulator.manipulate(uri).renderAsync();
   const scale = Math.min(1, maxSidePx / Math.max(original.width, original.height));
   const resized = await ImageManipulator.manipulate(original)
@@ -34,7 +38,10 @@ export async function downscalePhoto(uri: string, maxSidePx: number): Promise<st
 }
 
 export async function encodePhoto(uri: string, maxSidePx: number): Promise<string> {
-  const { base64 } = await saveDownscaledJpeg(uri, maxSidePx, { compress: EMBEDDED_JPEG_QUALITY, base64: true });
+  const { base64 } = await saveDownscaledJpeg(uri, maxSidePx, {
+    compress: EMBEDDED_JPEG_QUALITY,
+    base64: true,
+  });
   if (!base64) throw new Error(`uri (${uri}) produced no base64 data`);
   return `data:image/jpeg;base64,${base64}`;
 }

@@ -39,7 +39,9 @@ export const pdfPrinter: PdfPrinter = {
     try {
       await new Promise((resolve) => document.body.appendChild(frame).addEventListener('load', resolve));
       if (!frame.contentDocument) throw new Error('The print frame has no document');
-      return encodeImagePdf(await toCanvas(frame.contentDocument.body, { backgroundColor: 'white', skipFonts: true }));
+      return encodeImagePdf(
+        await toCanvas(frame.contentDocument.body, { backgroundColor: 'white', skipFonts: true }),
+      );
     } finally {
       frame.remove();
     }

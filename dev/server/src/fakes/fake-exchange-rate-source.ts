@@ -1,5 +1,8 @@
 import { addDays, type IsoDate } from '@business-travel/domain/time';
-import type { ExchangeRateSource, PublishedRate } from '@business-travel/server/src/ports/exchange-rate-source';
+import type {
+  ExchangeRateSource,
+  PublishedRate,
+} from '@business-travel/server/src/ports/exchange-rate-source';
 
 function getLastWeekday(date: IsoDate): IsoDate {
   const isWeekend = [0, 6].includes(new Date(date).getUTCDay());
@@ -31,7 +34,11 @@ export class FakeExchangeRateSource implements ExchangeRateSource {
   fetchRates(requestedDate: IsoDate): Promise<PublishedRate[]> {
     const date = getLastWeekday(requestedDate);
     return Promise.resolve(
-      Object.entries(this.unitsPerDollar).map(([currency, unitsPerBase]) => ({ currency, unitsPerBase, date })),
+      Object.entries(this.unitsPerDollar).map(([currency, unitsPerBase]) => ({
+        currency,
+        unitsPerBase,
+        date,
+      })),
     );
   }
 }

@@ -14,7 +14,10 @@ function drawBuilding(height: number, index: number, color: string): string {
   const [x, y] = [index * 80, 580 - height];
   const windows = range(Math.floor(height / 30) * 3)
     .filter((windowIndex) => (windowIndex * 7 + index * 3) % 5 < 2)
-    .map((windowIndex) => `M${x + 14 + (windowIndex % 3) * 19} ${y + 14 + Math.floor(windowIndex / 3) * 28}h8v11h-8z`);
+    .map(
+      (windowIndex) =>
+        `M${x + 14 + (windowIndex % 3) * 19} ${y + 14 + Math.floor(windowIndex / 3) * 28}h8v11h-8z`,
+    );
   return `<rect x="${x}" y="${y}" width="74" height="${height}" fill="${color}"/>
     <path d="${windows.join('')}" fill="#FFE9B8" opacity="0.75"/>`;
 }
@@ -35,8 +38,12 @@ function drawSkyline({ sky, buildings, water, sunY }: Palette): string {
 
 /** Bars stand for the text, so the picture needs no font. */
 function drawReceipt(): string {
-  const items = range(7).map((index) => `M160 ${270 + index * 42}h${110 + ((index * 53) % 90)}M395 ${270 + index * 42}h45`);
-  const barcode = range(28).map((index) => `M${162 + index * 10} 690h${2 + ((index * index) % 7)}v70h-${2 + ((index * index) % 7)}z`);
+  const items = range(7).map(
+    (index) => `M160 ${270 + index * 42}h${110 + ((index * 53) % 90)}M395 ${270 + index * 42}h45`,
+  );
+  const barcode = range(28).map(
+    (index) => `M${162 + index * 10} 690h${2 + ((index * index) % 7)}v70h-${2 + ((index * index) % 7)}z`,
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="900">
     <rect width="600" height="900" fill="#8A6A4C"/>
     <path d="M120 70h360v750${'l-10 12l-10-12'.repeat(18)}z" fill="#FCFAF4"/>
@@ -49,9 +56,24 @@ function drawReceipt(): string {
 
 const PICTURES = {
   receipt: drawReceipt(),
-  sunset: drawSkyline({ sky: ['#3B3F8F', '#E8778C', '#FFC48A'], buildings: '#1B1F4B', water: '#3A3878', sunY: 490 }),
-  morning: drawSkyline({ sky: ['#3E8FE0', '#9BD0F5', '#EAF6FF'], buildings: '#4A6A94', water: '#2B7BB9', sunY: 190 }),
-  night: drawSkyline({ sky: ['#060B24', '#15245C', '#34509A'], buildings: '#080D22', water: '#101A45', sunY: 220 }),
+  sunset: drawSkyline({
+    sky: ['#3B3F8F', '#E8778C', '#FFC48A'],
+    buildings: '#1B1F4B',
+    water: '#3A3878',
+    sunY: 490,
+  }),
+  morning: drawSkyline({
+    sky: ['#3E8FE0', '#9BD0F5', '#EAF6FF'],
+    buildings: '#4A6A94',
+    water: '#2B7BB9',
+    sunY: 190,
+  }),
+  night: drawSkyline({
+    sky: ['#060B24', '#15245C', '#34509A'],
+    buildings: '#080D22',
+    water: '#101A45',
+    sunY: 220,
+  }),
 };
 export type PictureName = keyof typeof PICTURES;
 

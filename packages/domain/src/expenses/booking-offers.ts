@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from 'es-toolkit';
-import { getDateInZone, type IsoDate } from '../time';
+import { getDateInZone } from '../time';
 import type { Segment, SegmentType } from '../trips';
 import type { Expense, ExpenseCategory } from './expense';
 

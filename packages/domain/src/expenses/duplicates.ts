@@ -1,14 +1,16 @@
 import { groupBy } from 'es-toolkit';
 import type { Expense } from './expense';
 
-type Payment = Pick<Expense, 'amountMinorUnits' | 'currency' | 'date'>;
+export type Payment = Pick<Expense, 'amountMinorUnits' | 'currency' | 'date'>;
 
 function getPaymentKey({ amountMinorUnits, currency, date }: Payment): string {
   return `${date}/${currency}/${amountMinorUnits}`;
 }
 
-export function isSamePayment(first: Payment, second: Payment): boolean {
-  return getPaymentKey(first) === getPaymentKey(second);
+/** Another expense with the amount, currency and date of `candidate`. */
+export function findDuplicate(candidate: Payment & Pick<Expense, 'id'>, expenses: Expense[]): Expense | null {
+  const key = getPaymentKey(candidate);
+  return expenses.find((expense) => expense.id !== candidate.id && getPaymentKey(expense) === key) ?? null;
 }
 
 /** The expenses that repeat another's amount, currency and date without the traveller's confirmation. */

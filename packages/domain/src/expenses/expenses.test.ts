@@ -87,9 +87,12 @@ describe('buildExpenseCsv', () => {
     expect(buildCsv({ currency: 'USD' })).toContain('25.00,USD,,,,GBP');
   });
 
-  it.each(['=SUM(A1)', '+1', '-1', '@A1', '=A1\nsecond line', '＝A1'])('exports the note %j as text', (note) => {
-    expect(buildCsv({ note })).toContain(`,"'${note}",`);
-  });
+  it.each(['=SUM(A1)', '+1', '-1', '@A1', '=A1\nsecond line', '＝A1'])(
+    'exports the note %j as text',
+    (note) => {
+      expect(buildCsv({ note })).toContain(`,"'${note}",`);
+    },
+  );
 });
 
 describe('findLikelyDuplicateIds', () => {

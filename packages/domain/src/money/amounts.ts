@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { memoize } from 'es-toolkit';
 
 export type DecimalSeparator = '.' | ',';
 
@@ -7,12 +8,16 @@ export type GetMinorUnitDigits = (currencyCode: string) => number;
 
 const RATE_SIGNIFICANT_DIGITS = 6;
 
-export function getDecimalSeparator(languageTag: string): DecimalSeparator {
-  return new Intl.NumberFormat(languageTag).format(0.5).includes(',') ? ',' : '.';
-}
+export const getDecimalSeparator = memoize((languageTag: string): DecimalSeparator =>
+  new Intl.NumberFormat(languageTag).format(0.5).includes(',') ? ',' : '.',
+);
 
 /** "1234.50", without a currency symbol or digit grouping. */
-export function formatPlainAmount(minorUnits: number, digitCount: number, separator: DecimalSeparator): string {
+export function formatPlainAmount(
+  minorUnits: number,
+  digitCount: number,
+  separator: DecimalSeparator,
+): string {
   if (digitCount === 0) return String(minorUnits);
   const digits = String(minorUnits).padStart(digitCount + 1, '0');
   return `${digits.slice(0, -digitCount)}${separator}${digits.slice(-digitCount)}`;

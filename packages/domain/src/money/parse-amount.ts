@@ -3,10 +3,10 @@ import type { DecimalSeparator } from './amounts';
 
 export const MAX_AMOUNT_MINOR_UNITS = 999_999_999_999;
 
-export const AMOUNT_ISSUES = ['notPositive', 'notNumeric', 'tooManyDecimals', 'tooLarge'] as const;
-export type AmountIssue = (typeof AMOUNT_ISSUES)[number];
+export type AmountIssue = 'notPositive' | 'notNumeric' | 'tooManyDecimals' | 'tooLarge';
 
-export type ParsedAmount = { minorUnits: number; issue?: undefined } | { minorUnits?: undefined; issue: AmountIssue };
+export type ParsedAmount =
+  { minorUnits: number; issue?: undefined } | { minorUnits?: undefined; issue: AmountIssue };
 
 export interface AmountFormat {
   currency: string;

@@ -9,6 +9,8 @@ export interface MessageLayout {
   fontSize: number;
 }
 
+export const MAX_POSTCARD_MESSAGE_LENGTH = 200;
+
 const MAX_PARAGRAPH_COUNT = 5;
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 const LEADING_ARABIC_LETTER = /^[^A-Za-z\u00c0-\u052f\u3040-\ud7af]*[\u0621-\u064a]/;
@@ -21,6 +23,12 @@ const MIN_FONT_SIZE = 3.5;
 const MAX_FONT_SIZE = 6.6;
 /** System fonts are wider than the handwriting font at the same size. */
 const SYSTEM_FONT_SCALE = 0.7;
+
+/** Shortens `text` to a message without splitting a surrogate pair. */
+export function truncateMessage(text: string): string {
+  if (text.length <= MAX_POSTCARD_MESSAGE_LENGTH) return text;
+  return `${text.slice(0, MAX_POSTCARD_MESSAGE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
 
 function getCharacterWidth(character: string): number {
   if (character === '\n') return LINE_BREAK_WIDTH;

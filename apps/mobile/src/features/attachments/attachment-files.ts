@@ -9,8 +9,8 @@ import { DAY_MS } from '@business-travel/domain/time';
 import { omit } from 'es-toolkit';
 import * as v from 'valibot';
 import { coalesceCalls } from '../../coalesce-calls';
-import { defineLocalValue, listRecords } from '../../database';
-import { FileTooLargeError, getAccountPath, hasFreeSpace, StorageFullError } from '../../files';
+import { defineLocalValue } from '../../database';
+import { FileTooLargeError, getAccountPath, hasFreeSpace, shareBytes, StorageFullError } from '../../files';
 import { reportError } from '../../report-error';
 import type { AccountServices } from '../../services';
 
@@ -29,6 +29,25 @@ export function getAttachmentPath(
   { id, mimeType }: Pick<AttachmentFile, 'id' | 'mimeType'>,
 ): string {
   return `${getAttachmentDirectory(account)}/${id}.${FILE_EXTENSIONS[mimeType]}`;
+}
+
+/** Null until the file has been downloaded. */
+export function getAttachmentUri(account: AccountServices, file: AttachmentFile): Promise<string | null> {
+  return account.adapters.fileStore.getDisplayUri(getAttachmentPath(account, file));
+}
+
+/** Opens the share sheet for a copy of the file that is named after `title`. */
+export async function shareAttachment(
+  account: AccountServices,
+  file: AttachmentFile,
+  title: string,
+): Promise<void> {
+  const bytes = await account.adapters.fileStore.readBytes(getAttachmentPath(account, file));
+  await shareBytes(account, bytes, {
+    title,
+    extension: FILE_EXTENSIONS[file.mimeType],
+    mimeType: file.mimeType,
+  });
 }
 
 export async function listStoredPaths(account: AccountServices): Promise<Set<string>> {
@@ -82,7 +101,7 @@ async function deleteUnusedFiles(account: AccountServices): Promise<void> {
   const directory = getAttachmentDirectory(account);
   const files = await fileStore.listFiles(directory);
   const drafts = await draftFileTimes.readValue(database);
-  const attachedIds = new Set((await listRecords(database, attachmentsTable)).map(({ id }) => id));
+  const attachedIds = new Set(await database.watermelon.get(attachmentsTable.name).query().fetchIds());
   await draftFileTimes.updateValue(database, (times) =>
     Object.fromEntries(
       Object.entries(times).filter(
@@ -98,7 +117,9 @@ async function deleteUnusedFiles(account: AccountServices): Promise<void> {
 
 /** Deletes those of `files` that no saved record has. */
 export async function discardDraftFiles(account: AccountServices, files: AttachmentFile[]): Promise<void> {
-  const ids = files.map(({ id }) => id);
+  const drafts = await draftFileTimes.readValue(account.database);
+  const ids = files.map(({ id }) => id).filter((id) => id in drafts);
+  if (ids.length === 0) return;
   await draftFileTimes.updateValue(account.database, (times) => omit(times, ids));
   await deleteUnusedFiles(account);
 }

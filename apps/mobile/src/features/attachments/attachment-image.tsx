@@ -17,6 +17,8 @@ interface AttachmentImageProps {
   file: AttachmentFile;
   accessibilityLabel: string;
   contentFit?: 'cover' | 'contain';
+  /** Decodes every pixel, for an image that can be zoomed. */
+  isFullResolution?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function AttachmentImage({
   file,
   accessibilityLabel,
   contentFit = 'cover',
+  isFullResolution = false,
   style,
 }: AttachmentImageProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +45,7 @@ export function AttachmentImage({
           source={{ uri }}
           alt=""
           contentFit={contentFit}
+          allowDownscaling={!isFullResolution}
           recyclingKey={file.id}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -1,6 +1,6 @@
 import { attachmentsTable, type Attachment, type AttachmentFile } from '@business-travel/domain/attachments';
 import { Q } from '@nozbe/watermelondb';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, groupBy } from 'es-toolkit';
 import {
   listRecords,
   prepareCreate,
@@ -13,6 +13,16 @@ import { defineLocalQuery } from '../../services';
 
 export function listAttachments(database: LocalDatabase, recordId: string): Promise<Attachment[]> {
   return listRecords(database, attachmentsTable, Q.where('recordId', recordId), Q.sortBy('sortIndex'));
+}
+
+/** A record without attachments has no key in the result. */
+export async function listAttachmentsByRecordId(
+  database: LocalDatabase,
+  records: { id: string }[],
+): Promise<Record<string, Attachment[]>> {
+  const hasListedRecord = Q.where('recordId', Q.oneOf(records.map(({ id }) => id)));
+  const attachments = await listRecords(database, attachmentsTable, hasListedRecord, Q.sortBy('sortIndex'));
+  return groupBy(attachments, ({ recordId }) => recordId);
 }
 
 export const attachmentsQuery = defineLocalQuery([attachmentsTable], listAttachments);

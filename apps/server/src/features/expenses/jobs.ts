@@ -19,7 +19,10 @@ export const storeRatesJob = defineJob(
 );
 
 function enqueueRateJobs(database: Database, userDates: UserDate[]): Promise<void> {
-  const requests = userDates.map(({ userId, date }) => ({ payload: { userId, date }, key: `${userId}/${date}` }));
+  const requests = userDates.map(({ userId, date }) => ({
+    payload: { userId, date },
+    key: `${userId}/${date}`,
+  }));
   const uniqueRequests = uniqBy(requests, ({ key }) => key);
   return enqueueJobs(database, storeRatesJob, uniqueRequests);
 }

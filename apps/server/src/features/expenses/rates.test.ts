@@ -32,7 +32,8 @@ async function pushExpense(fields = {}) {
     user,
     expense,
     pullRates: () => server.pullRecords(user, exchangeRatesTable),
-    editExpense: (changes) => pushRecord(user, expensesTable, { ...expense, ...changes, updatedAt: clock.now() }),
+    editExpense: (changes) =>
+      pushRecord(user, expensesTable, { ...expense, ...changes, updatedAt: clock.now() }),
   };
 }
 
@@ -45,7 +46,9 @@ describe('exchange rates', () => {
   it('stores the rate of the expense date', async () => {
     const { pullRates } = await pushExpense({ date: '2027-03-15' });
 
-    expect(await pullRates()).toMatchObject([{ homeCurrency: 'GBP', rateToHome: '0.8', rateDate: '2027-03-15' }]);
+    expect(await pullRates()).toMatchObject([
+      { homeCurrency: 'GBP', rateToHome: '0.8', rateDate: '2027-03-15' },
+    ]);
   });
 
   it('leaves the expense record unchanged', async () => {
@@ -70,13 +73,16 @@ describe('exchange rates', () => {
     expect(await pullRates()).toMatchObject([{ rateToHome: '0.8' }]);
   });
 
-  it.each([{ date: '2027-03-15' }, { currency: 'JPY' }])('stores another rate after the edit %j', async (changes) => {
-    const { pullRates, editExpense } = await pushExpense();
+  it.each([{ date: '2027-03-15' }, { currency: 'JPY' }])(
+    'stores another rate after the edit %j',
+    async (changes) => {
+      const { pullRates, editExpense } = await pushExpense();
 
-    await editExpense(changes);
+      await editExpense(changes);
 
-    expect(await pullRates()).toContainEqual(expect.objectContaining(changes));
-  });
+      expect(await pullRates()).toContainEqual(expect.objectContaining(changes));
+    },
+  );
 
   it('stores another rate for a new home currency', async () => {
     const { user, pullRates } = await pushExpense();

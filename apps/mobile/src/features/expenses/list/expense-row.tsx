@@ -1,0 +1,78 @@
+import type { ExpenseLine } from '@business-travel/domain/expenses';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../i18n';
+import { IconTile, spacing, Text, Touchable } from '../../../ui';
+import { CATEGORY_STYLES } from '../categories';
+import type { TripExpenses } from '../queries';
+
+type RowStatus = 'duplicate' | 'unsynced' | 'hasReceipt' | 'noReceipt';
+
+function getRowStatus(expenseId: string, tripExpenses: TripExpenses): RowStatus {
+  if (tripExpenses.duplicateIds.has(expenseId)) return 'duplicate';
+  if (tripExpenses.unsyncedIds.has(expenseId)) return 'unsynced';
+  return expenseId in tripExpenses.receiptsByExpenseId ? 'hasReceipt' : 'noReceipt';
+}
+
+export function ExpenseRow({
+  line,
+  tripExpenses,
+}: {
+  line: ExpenseLine;
+  tripExpenses: TripExpenses;
+}): ReactElement {
+  const { t } = useTranslation('expenses');
+  const { formatMoney } = useFormatter();
+  const { expense, rate, homeMinorUnits } = line;
+  const { homeCurrency } = tripExpenses;
+  const category = t(`categories.${expense.category}`);
+  const status = getRowStatus(expense.id, tripExpenses);
+  const isWarning = status === 'duplicate' || status === 'noReceipt';
+  const missingRateText = t(rate ? 'rate.unavailable' : 'rate.pending');
+  // Each line divides its own width, so a long amount does not wrap the status under it.
+  return (
+    <Touchable onPress={() => router.push(`/edit-expense?expenseId=${expense.id}`)} style={styles.row}>
+      <IconTile {...CATEGORY_STYLES[expense.category]} />
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text variant="headline" numberOfLines={2} style={styles.fill}>
+            {expense.note ?? category}
+          </Text>
+          <Text variant="headline" isTabular>
+            {formatMoney(expense.amountMinorUnits, expense.currency)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
+            {expense.note !== null && `${category} · `}
+            <Text
+              variant={isWarning ? 'captionStrong' : 'caption'}
+              color={isWarning ? 'warning' : 'textSecondary'}
+            >
+              {t(`status.${status}`)}
+            </Text>
+          </Text>
+          {expense.currency !== homeCurrency && (
+            <Text variant="caption" color="textSecondary" isTabular>
+              {homeMinorUnits === null ? missingRateText : formatMoney(homeMinorUnits, homeCurrency)}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+});

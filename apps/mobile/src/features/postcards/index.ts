@@ -1,0 +1,1 @@
+export { EntryPostcardScreen, PostcardScreen } from './postcard-screen';
