@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
   headingText: { flex: 1, paddingVertical: spacing.xs },
   place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  text: { lineHeight: 22 },
+  text: { lineHeight: 22, writingDirection: 'auto' },
 });

@@ -16,8 +16,8 @@ export const REPORT_STYLES = `
   .summary > div { flex: 1; }
   .subtotal { display: flex; justify-content: space-between; gap: 8pt; padding: 1pt 0; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-  th, td { padding: 6pt 5pt; border-bottom: 0.5pt solid ${border}; text-align: start; vertical-align: top; }
-  td { white-space: nowrap; }
+  th, td { padding: 6pt 7pt; border-bottom: 0.5pt solid ${border}; text-align: start; vertical-align: top; }
+  th, td { white-space: nowrap; }
   td.note { width: 100%; white-space: normal; overflow-wrap: anywhere; }
   .numeric { text-align: end; }
   .sum td { border-top: 1pt solid ${text}; border-bottom: 0; font-size: 11pt; font-weight: 700; }
