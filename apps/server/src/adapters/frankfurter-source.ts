@@ -1,4 +1,5 @@
 import { IsoDateSchema } from '@business-travel/domain/time';
+import { uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import type { ExchangeRateSource } from '../ports/exchange-rate-source';
 import { createProviderClient, ProviderError, type ProviderOptions } from './provider-client';
@@ -30,10 +31,12 @@ export function createFrankfurterSource(options: Omit<ProviderOptions, 'name'>):
         .fetchJson('rates', RateRowsSchema, { searchParams: { date, base: BASE_CURRENCY } })
         .catch(ignoreMissingData);
       if (rows.length === 0) return [];
-      return [
-        { currency: BASE_CURRENCY, unitsPerBase: 1, date },
-        ...rows.map((row) => ({ currency: row.quote, unitsPerBase: row.rate, date: row.date })),
-      ];
+      const rates = rows.map((row) => ({ currency: row.quote, unitsPerBase: row.rate, date: row.date }));
+      // The API's schema does not guarantee a row for the base currency.
+      return uniqBy(
+        [...rates, { currency: BASE_CURRENCY, unitsPerBase: 1, date }],
+        ({ currency }) => currency,
+      );
     },
   };
 }
