@@ -24,8 +24,8 @@ describe('createFrankfurterSource', () => {
     const { source } = await startSource([{ date: '2027-03-12', base: 'USD', quote: 'GBP', rate: 0.8 }]);
 
     expect(await source.fetchRates(SUNDAY)).toEqual([
-      { currency: 'USD', unitsPerBase: 1, date: SUNDAY },
       { currency: 'GBP', unitsPerBase: 0.8, date: '2027-03-12' },
+      { currency: 'USD', unitsPerBase: 1, date: SUNDAY },
     ]);
   });
 
