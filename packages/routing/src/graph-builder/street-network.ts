@@ -1,4 +1,5 @@
 import type { LngLat } from '@business-travel/domain/base-map';
+import { sortBy } from 'es-toolkit';
 import { getPositionKey, measureLineM } from '../geometry';
 import type { OsmExtract, OsmWay } from '../osm';
 import type { AccessRules, WayAccess } from './access-rules';
@@ -21,6 +22,7 @@ export interface StreetNetwork {
 }
 
 const KMH_PER_METRE_PER_SECOND = 3.6;
+const SORT_BANDS_PER_DEGREE = 150;
 
 function createEdge(way: OsmWay, access: WayAccess, line: LngLat[]): StreetEdge {
   const lengthM = measureLineM(line);
@@ -36,10 +38,18 @@ function countPositionUses(ways: OsmWay[]): Map<number, number> {
   return useCounts;
 }
 
+/** Gives nearby junctions nearby indexes, which spares the search many cache misses. */
+function sortSpatially(ways: OsmWay[]): OsmWay[] {
+  return sortBy(ways, [
+    ({ positions }) => Math.floor((positions[0]?.[1] ?? 0) * SORT_BANDS_PER_DEGREE),
+    ({ positions }) => positions[0]?.[0],
+  ]);
+}
+
 /** Splits the usable ways at shared positions. Each side of a barrier gets a junction of its own. */
 export function buildStreetNetwork(extract: OsmExtract, rules: AccessRules): StreetNetwork {
   const network: StreetNetwork = { edges: [], directedEdgeTails: [], junctionExits: [] };
-  const usableWays = extract.ways.flatMap((way) => {
+  const usableWays = sortSpatially(extract.ways.filter(({ tags }) => tags.highway)).flatMap((way) => {
     const access = rules.getWayAccess(way.tags);
     return access ? { way, access } : [];
   });

@@ -9,6 +9,30 @@ export interface GraphPath {
   arcs: number[];
 }
 
+interface SearchState {
+  costs: Float32Array;
+  parents: Int32Array;
+  parentArcs: Int32Array;
+  isSettled: Uint8Array;
+}
+
+/** Searches are synchronous, so those on one graph can share their arrays instead of allocating them. */
+const searchStates = new WeakMap<RoutingGraph, SearchState>();
+
+function resetSearchState(graph: RoutingGraph): SearchState {
+  const vertexCount = graph.vertexJunctions.length;
+  const state = searchStates.get(graph) ?? {
+    costs: new Float32Array(vertexCount),
+    parents: new Int32Array(vertexCount),
+    parentArcs: new Int32Array(vertexCount),
+    isSettled: new Uint8Array(vertexCount),
+  };
+  searchStates.set(graph, state);
+  state.costs.fill(Infinity);
+  state.isSettled.fill(0);
+  return state;
+}
+
 function listTraversableDirections(graph: RoutingGraph, edge: number): number[] {
   return [2 * edge, 2 * edge + 1].filter((directedEdge) => graph.directedEdgeVertices[directedEdge] !== -1);
 }
@@ -27,10 +51,7 @@ function findDirectPath(graph: RoutingGraph, origin: Snap, destination: Snap): G
 export function searchPath(graph: RoutingGraph, origin: Snap, destination: Snap): GraphPath | null {
   const { vertexJunctions, vertexArcOffsets, arcTargets, arcWeights, arcDirectedEdges, edgeWeights } = graph;
   const estimateWeight = createHeuristic(graph, origin, destination);
-  const costs = new Float32Array(vertexJunctions.length).fill(Infinity);
-  const parents = new Int32Array(vertexJunctions.length);
-  const parentArcs = new Int32Array(vertexJunctions.length);
-  const isSettled = new Uint8Array(vertexJunctions.length);
+  const { costs, parents, parentArcs, isSettled } = resetSearchState(graph);
   const heap = new MinHeap();
   for (const directedEdge of listTraversableDirections(graph, origin.edge)) {
     const vertex = graph.directedEdgeVertices[directedEdge] ?? 0;
