@@ -1,3 +1,5 @@
+import type { City } from '@business-travel/domain/places';
+
 /** A booking as the confirmation states it. A field is absent when the input does not establish it. */
 export interface ParsedSegment {
   type: 'flight' | 'hotel' | 'car' | 'rail';
@@ -7,18 +9,36 @@ export interface ParsedSegment {
   name?: string;
   carrierCode?: string;
   flightNumber?: string;
+  operatingCarrierCode?: string;
+  operatingFlightNumber?: string;
   depAirport?: string;
   arrAirport?: string;
   depTerminal?: string;
   arrTerminal?: string;
+  /** A railway station or a rental desk. */
   depStation?: string;
   arrStation?: string;
   /** YYYY-MM-DD or YYYY-MM-DDTHH:mm, local to that end. */
   startLocal?: string;
   endLocal?: string;
   address?: string;
-  cityName?: string;
-  countryCode?: string;
+  /** Absent for a flight, whose airports determine its cities. */
+  startCity?: City;
+  endCity?: City;
   phoneNumber?: string;
   seat?: string;
+  priceMinorUnits?: number;
+  priceCurrency?: string;
+}
+
+export function joinLocal(date: string | undefined, time: string | undefined): string | undefined {
+  return date && time ? `${date}T${time}` : date;
+}
+
+export function getDatePart(local: string | undefined): string | undefined {
+  return local?.split('T')[0];
+}
+
+export function getTimePart(local: string | undefined): string | undefined {
+  return local?.split('T')[1];
 }

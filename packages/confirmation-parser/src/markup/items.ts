@@ -1,7 +1,6 @@
-import { selectAll } from 'css-select';
-import { isTag, type AnyNode, type Document, type Element } from 'domhandler';
-import { textContent } from 'domutils';
-import { isPlainObject } from 'es-toolkit';
+import { isTag, type Document, type Element } from 'domhandler';
+import { findAll, textContent } from 'domutils';
+import { attempt, isPlainObject } from 'es-toolkit';
 
 /** A schema.org item in the shape of JSON-LD. */
 export type MarkupItem = Record<string, unknown>;
@@ -12,13 +11,18 @@ function listJsonLdItems(value: unknown): MarkupItem[] {
   return [value, ...listJsonLdItems(value['@graph']), ...listJsonLdItems(value.subReservation)];
 }
 
+/** Mail templates produce line breaks inside strings, trailing commas and objects without a comma between them. */
+function repairJson(source: string): string {
+  return `[${source}]`
+    .replace(/\s+/g, ' ')
+    .replace(/, ?(?=[}\]])/g, '')
+    .replace(/\} ?\{/g, '},{');
+}
+
+/** JSON that is beyond repair yields nothing, and the text stages still read the mail. */
 function readJsonLd(script: Element): MarkupItem[] {
-  try {
-    return listJsonLdItems(JSON.parse(textContent(script)));
-  } catch {
-    // Vendors send invalid JSON, and the text stages still read such a mail.
-    return [];
-  }
+  const [, items] = attempt(() => listJsonLdItems(JSON.parse(repairJson(textContent(script)))));
+  return items ?? [];
 }
 
 function listPropertyElements(parent: Element): Element[] {
@@ -40,11 +44,14 @@ function readMicrodataItem(element: Element): MarkupItem {
   return { ...Object.fromEntries(entries), '@type': element.attribs.itemtype };
 }
 
+function isMarkupRoot({ attribs }: Element): boolean {
+  return attribs.type === 'application/ld+json' || Boolean(attribs.itemtype?.endsWith('Reservation'));
+}
+
 export function listMarkupItems(document: Document): MarkupItem[] {
-  return [
-    ...selectAll<AnyNode, Element>('script[type="application/ld+json"]', document).flatMap(readJsonLd),
-    ...selectAll<AnyNode, Element>('[itemtype$="Reservation"]', document).map(readMicrodataItem),
-  ];
+  return findAll(isMarkupRoot, document.children).flatMap((element) =>
+    element.name === 'script' ? readJsonLd(element) : [readMicrodataItem(element)],
+  );
 }
 
 /** The first non-empty text at one of the dot-separated `paths`. */

@@ -1,50 +1,37 @@
-import { getLocalDate, getLocalTime, getZonedTime } from '@business-travel/domain/time';
+import type { IsoDate } from '@business-travel/domain/time';
 import { parseFlightDesignator } from '@business-travel/domain/trips';
-import { findAirport } from '@business-travel/reference-data/airports';
 import type { Document } from 'domhandler';
+import { compact } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
+import { parsePrice } from '../tag/prices';
 import { listMarkupItems, readItemText, type MarkupItem } from './items';
+import { localizeTimes } from './local-times';
 
-const LOCAL_DATE_TIME = /^\d{4}-\d\d-\d\d(?:[T ]\d\d:\d\d)?/;
-
-function readLocalDateTime(item: MarkupItem, ...paths: string[]): string | undefined {
-  return LOCAL_DATE_TIME.exec(readItemText(item, ...paths) ?? '')?.[0].replace(' ', 'T');
-}
-
-/** A time in UTC is converted to the airport's zone. Any other time is local already, whatever its offset says. */
-function readFlightTime(item: MarkupItem, path: string, airportCode: string | undefined): string | undefined {
-  const text = readItemText(item, path) ?? '';
-  const timeZone = findAirport(airportCode ?? '')?.city.timeZone;
-  if (!timeZone || !text.endsWith('Z') || Number.isNaN(Date.parse(text)))
-    return readLocalDateTime(item, path);
-  const zonedTime = getZonedTime(Date.parse(text), timeZone);
-  return `${getLocalDate(zonedTime)}T${getLocalTime(zonedTime)}`;
-}
+const ADDRESS_PARTS = ['streetAddress', 'postalCode', 'addressLocality', 'addressRegion', 'addressCountry'];
 
 function readFlight(item: MarkupItem): ParsedSegment {
   const carrierCode =
     readItemText(item, 'reservationFor.airline.iataCode', 'reservationFor.provider.iataCode') ?? '';
   const flightNumber = readItemText(item, 'reservationFor.flightNumber') ?? '';
-  const depAirport = readItemText(item, 'reservationFor.departureAirport.iataCode');
-  const arrAirport = readItemText(item, 'reservationFor.arrivalAirport.iataCode');
   return {
     type: 'flight',
     ...(parseFlightDesignator(flightNumber) ?? parseFlightDesignator(carrierCode + flightNumber)),
-    depAirport,
-    arrAirport,
+    operatingCarrierCode: readItemText(item, 'reservationFor.operatedBy.iataCode'),
+    depAirport: readItemText(item, 'reservationFor.departureAirport.iataCode')?.toUpperCase(),
+    arrAirport: readItemText(item, 'reservationFor.arrivalAirport.iataCode')?.toUpperCase(),
     depTerminal: readItemText(item, 'reservationFor.departureTerminal'),
     arrTerminal: readItemText(item, 'reservationFor.arrivalTerminal'),
-    startLocal: readFlightTime(item, 'reservationFor.departureTime', depAirport),
-    endLocal: readFlightTime(item, 'reservationFor.arrivalTime', arrAirport),
-    seat: readItemText(item, 'airplaneSeat'),
+    startLocal: readItemText(item, 'reservationFor.departureTime'),
+    endLocal: readItemText(item, 'reservationFor.arrivalTime'),
   };
 }
 
-function readPlace(item: MarkupItem, path: string): Partial<ParsedSegment> {
+function readContact(item: MarkupItem, path: string): Partial<ParsedSegment> {
+  const parts = ADDRESS_PARTS.map((part) =>
+    readItemText(item, `${path}.address.${part}`, `${path}.address.${part}.name`),
+  );
   return {
-    address: readItemText(item, `${path}.address.streetAddress`, `${path}.address`),
-    cityName: readItemText(item, `${path}.address.addressLocality`),
-    countryCode: readItemText(item, `${path}.address.addressCountry`),
+    address: compact(parts).join(', ') || readItemText(item, `${path}.address`),
     phoneNumber: readItemText(item, `${path}.telephone`),
   };
 }
@@ -52,32 +39,34 @@ function readPlace(item: MarkupItem, path: string): Partial<ParsedSegment> {
 function readHotel(item: MarkupItem): ParsedSegment {
   return {
     type: 'hotel',
-    ...readPlace(item, 'reservationFor'),
+    ...readContact(item, 'reservationFor'),
     name: readItemText(item, 'reservationFor.name'),
-    startLocal: readLocalDateTime(item, 'checkinTime', 'checkinDate'),
-    endLocal: readLocalDateTime(item, 'checkoutTime', 'checkoutDate'),
+    startLocal: readItemText(item, 'checkinDate', 'checkinTime'),
+    endLocal: readItemText(item, 'checkoutDate', 'checkoutTime'),
   };
 }
 
 function readCar(item: MarkupItem): ParsedSegment {
   return {
     type: 'car',
-    ...readPlace(item, 'pickupLocation'),
+    ...readContact(item, 'pickupLocation'),
     name: readItemText(item, 'reservationFor.rentalCompany.name', 'provider.name'),
-    startLocal: readLocalDateTime(item, 'pickupTime'),
-    endLocal: readLocalDateTime(item, 'dropoffTime'),
+    depStation: readItemText(item, 'pickupLocation.name'),
+    arrStation: readItemText(item, 'dropoffLocation.name'),
+    startLocal: readItemText(item, 'pickupTime'),
+    endLocal: readItemText(item, 'dropoffTime'),
   };
 }
 
 function readTrain(item: MarkupItem): ParsedSegment {
+  const nameParts = ['trainName', 'trainNumber'].map((key) => readItemText(item, `reservationFor.${key}`));
   return {
     type: 'rail',
-    name: readItemText(item, 'reservationFor.trainNumber', 'reservationFor.trainName'),
+    name: compact(nameParts).join(' ') || undefined,
     depStation: readItemText(item, 'reservationFor.departureStation.name'),
     arrStation: readItemText(item, 'reservationFor.arrivalStation.name'),
-    startLocal: readLocalDateTime(item, 'reservationFor.departureTime'),
-    endLocal: readLocalDateTime(item, 'reservationFor.arrivalTime'),
-    seat: readItemText(item, 'reservedTicket.ticketedSeat.seatNumber'),
+    startLocal: readItemText(item, 'reservationFor.departureTime'),
+    endLocal: readItemText(item, 'reservationFor.arrivalTime'),
   };
 }
 
@@ -88,15 +77,35 @@ const READERS_BY_TYPE = new Map([
   ['TrainReservation', readTrain],
 ]);
 
-/** Reads the reservations in JSON-LD and microdata. */
-export function readSchemaOrgSegments(document: Document): ParsedSegment[] {
-  return listMarkupItems(document).flatMap((item) => {
-    const readSegment = READERS_BY_TYPE.get(readItemText(item, '@type')?.replace(/.*\//, '') ?? '');
-    if (!readSegment) return [];
-    return {
-      ...readSegment(item),
-      confirmationCode: readItemText(item, 'reservationNumber', 'reservationId'),
-      isCancelled: /cancel/i.test(readItemText(item, 'reservationStatus') ?? '') || undefined,
-    };
-  });
+/** `reservationFor` can list several legs. */
+function splitLegs(item: MarkupItem): MarkupItem[] {
+  return [item.reservationFor].flat().map((reservationFor) => ({ ...item, reservationFor }));
+}
+
+/** Reads the reservations in JSON-LD and microdata. `visibleText` corrects their times. */
+export function readSchemaOrgSegments(
+  document: Document,
+  visibleText: string,
+  referenceDate: IsoDate,
+): ParsedSegment[] {
+  const segments = listMarkupItems(document)
+    .flatMap(splitLegs)
+    .flatMap((item) => {
+      const readSegment = READERS_BY_TYPE.get(readItemText(item, '@type')?.split('/').at(-1) ?? '');
+      if (!readSegment) return [];
+      return {
+        ...readSegment(item),
+        ...parsePrice(
+          readItemText(item, 'totalPrice', 'price') ?? '',
+          readItemText(item, 'priceCurrency') ?? '',
+        ),
+        confirmationCode: readItemText(item, 'reservationNumber', 'reservationId'),
+        seat: readItemText(item, 'airplaneSeat', 'reservedTicket.ticketedSeat.seatNumber'),
+        isCancelled: /cancel/i.test(readItemText(item, 'reservationStatus') ?? '') || undefined,
+      };
+    });
+  const identifiedSegments = segments.filter(
+    ({ flightNumber, name, depStation, startLocal }) => flightNumber ?? name ?? depStation ?? startLocal,
+  );
+  return localizeTimes(identifiedSegments, visibleText, referenceDate);
 }

@@ -1,47 +1,117 @@
-import { normalizeTypedText } from '@business-travel/domain/text';
-import type { Instant } from '@business-travel/domain/time';
-import type { Document } from 'domhandler';
-import PostalMime from 'postal-mime';
-import { extractVisibleText, parseHtml } from './html';
+import { MAX_IMPORT_NESTING_DEPTH } from '@business-travel/domain/imports';
+import { InstantSchema, type Instant } from '@business-travel/domain/time';
+import { sumBy } from 'es-toolkit';
+import PostalMime, { type Attachment } from 'postal-mime';
+import * as v from 'valibot';
+import { assertWithinLimit, RejectedInputError } from '../rejected-input-error';
+import type { Block } from './block';
+import { readCalendar } from './calendar';
+import { readHtml } from './html';
+import { readPdf } from './pdf';
+import { readPkpass } from './pkpass';
+import { decodeText, normalizeLines } from './plain-text';
+import { removeQuotedHeaders } from './quoted-headers';
 
 export interface NormalizedDocument {
-  /** Trimmed, non-empty lines. */
-  text: string;
-  htmlDocument: Document | null;
-  issuedAt: Instant | null;
+  blocks: Block[];
+  attachmentErrors: RejectedInputError[];
 }
 
-const MIME_HEADER_BLOCK = /^(?:[\w-]+:.*\r?\n(?:[ \t].*\r?\n)*)*(?:content-type|mime-version):/i;
-const HTML_TAG = /<(?:html|body|table|div|script|p)[\s>]/i;
+const MAX_TEXT_LENGTH = 1_000_000;
+const MAX_HEADER_SECTION_LENGTH = 100_000;
+const HEADER_LINE = /^(?:[\w-]+:|From )/;
+const MIME_HEADER = /^(?:content-type|mime-version|message-id|received):/im;
+const HTML_TAG = /<(?:html|body|table|div|script|p|br)[\s/>]/i;
+const READABLE_MIME_TYPE =
+  /^(?:text\/(?:plain|html|calendar)|message\/rfc822|application\/(?:pdf|ics|vnd\.apple\.pkpass))$/;
+const READABLE_FILE_NAME = /\.(?:pdf|ics|pkpass|eml|html?|txt)$/i;
+const ENCRYPTED_MIME_TYPE = /^application\/(?:(?:x-)?pkcs7-mime|pgp-encrypted)$/;
 
-function normalizeLines(text: string): string {
-  return normalizeTypedText(text)
-    .split(/[\r\n]+/)
-    .map((line) =>
-      line
-        .replace(/\s+/g, ' ')
-        .replace(/^[> ]+/, '')
-        .trim(),
-    )
-    .filter(Boolean)
-    .join('\n');
+function isMimeMessage(content: string): boolean {
+  const [headerSection = ''] = content.slice(0, MAX_HEADER_SECTION_LENGTH).split(/\r?\n\r?\n/, 1);
+  return HEADER_LINE.test(headerSection) && MIME_HEADER.test(headerSection);
 }
 
-function readHtml(html: string, issuedAt: Instant | null): NormalizedDocument {
-  const htmlDocument = parseHtml(html);
-  return { text: normalizeLines(extractVisibleText(htmlDocument)), htmlDocument, issuedAt };
+/** The MIME, PDF, ZIP and iCalendar libraries each throw their own errors for corrupt input. */
+function toRejection(error: unknown): RejectedInputError {
+  if (error instanceof RejectedInputError) return error;
+  return new RejectedInputError('unreadable', `The input is corrupt: ${String(error)}`, { cause: error });
 }
 
-async function readMessage(bytes: Uint8Array): Promise<NormalizedDocument> {
-  const message = await PostalMime.parse(bytes);
-  const issuedAt = Date.parse(message.date ?? '') || null;
-  if (message.html) return readHtml(message.html, issuedAt);
-  return { text: normalizeLines(message.text ?? ''), htmlDocument: null, issuedAt };
+async function readAttachment(attachment: Attachment, depth: number): Promise<NormalizedDocument> {
+  const { mimeType, filename, content } = attachment;
+  if (ENCRYPTED_MIME_TYPE.test(mimeType)) {
+    return {
+      blocks: [],
+      attachmentErrors: [new RejectedInputError('encrypted', `mimeType (${mimeType}) is encrypted`)],
+    };
+  }
+  if (!READABLE_MIME_TYPE.test(mimeType) && !READABLE_FILE_NAME.test(filename ?? '')) {
+    return { blocks: [], attachmentErrors: [] };
+  }
+  try {
+    return await readContent(
+      typeof content === 'string' ? Buffer.from(content) : new Uint8Array(content),
+      depth,
+    );
+  } catch (error) {
+    return { blocks: [], attachmentErrors: [toRejection(error)] };
+  }
 }
 
+function parseDateHeader(header: string | undefined): Instant | undefined {
+  const instant = Date.parse(header ?? '');
+  return v.is(InstantSchema, instant) ? instant : undefined;
+}
+
+async function readMessage(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {
+  assertWithinLimit('too_deeply_nested', 'nestingDepth', depth, MAX_IMPORT_NESTING_DEPTH);
+  const message = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+  const content = message.html ? readHtml(message.html) : { text: normalizeLines(message.text ?? '') };
+  const body = removeQuotedHeaders({
+    ...content,
+    text: `${normalizeLines(message.subject ?? '')}\n${content.text}`,
+    issuedAt: parseDateHeader(message.date),
+  });
+
+  const document: NormalizedDocument = { blocks: [body], attachmentErrors: [] };
+  for (const attachment of message.attachments) {
+    const { blocks, attachmentErrors } = await readAttachment(attachment, depth + 1);
+    document.blocks.push(...blocks.map((block) => ({ ...block, issuedAt: block.issuedAt ?? body.issuedAt })));
+    document.attachmentErrors.push(...attachmentErrors);
+  }
+  return document;
+}
+
+async function readFile(bytes: Uint8Array, content: string): Promise<Block[]> {
+  if (content.startsWith('%PDF-')) return [await readPdf(bytes)];
+  if (content.startsWith('PK\x03\x04')) return [readPkpass(bytes)];
+  if (content.includes('\0'))
+    throw new RejectedInputError('no_text', 'The input is a binary file of an unsupported format');
+  if (/^BEGIN:VCALENDAR/i.test(content)) return readCalendar(content);
+  return [
+    removeQuotedHeaders(HTML_TAG.test(content) ? readHtml(content) : { text: normalizeLines(content) }),
+  ];
+}
+
+async function readContent(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {
+  const content = decodeText(bytes);
+  if (isMimeMessage(content)) return readMessage(bytes, depth);
+  return { blocks: await readFile(bytes, content.trimStart()), attachmentErrors: [] };
+}
+
+/** Recognizes the format by content, because file names and MIME types are unreliable. */
 export async function readDocument(bytes: Uint8Array): Promise<NormalizedDocument> {
-  const content = new TextDecoder().decode(bytes);
-  if (MIME_HEADER_BLOCK.test(content)) return readMessage(bytes);
-  if (HTML_TAG.test(content)) return readHtml(content, null);
-  return { text: normalizeLines(content), htmlDocument: null, issuedAt: null };
+  try {
+    const document = await readContent(bytes, 0);
+    assertWithinLimit(
+      'too_large',
+      'textLength',
+      sumBy(document.blocks, ({ text }) => text.length),
+      MAX_TEXT_LENGTH,
+    );
+    return document;
+  } catch (error) {
+    throw toRejection(error);
+  }
 }

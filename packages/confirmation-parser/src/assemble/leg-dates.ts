@@ -1,0 +1,105 @@
+import { addDays, countDaysBetween, type IsoDate } from '@business-travel/domain/time';
+import { sumBy } from 'es-toolkit';
+import { findCellInColumn } from '../tag/cells';
+import { findSpanAfter, findSpanBefore, getDistance, listSpansBetween, type Span } from '../tag/spans';
+import type { DateTag, TaggedText } from '../tag/tag-text';
+import { isTravelRole, type Leg } from './legs';
+
+export interface DatedLeg extends Leg {
+  /** The days from the local departure date to the local arrival date. */
+  dayOffset: number;
+}
+
+const MAX_DATE_DISTANCE = 500;
+
+function getCappedDistance(date: Span | undefined, time: Span): number {
+  return Math.min(date ? getDistance(date, time) : Infinity, MAX_DATE_DISTANCE);
+}
+
+/** One itinerary puts all of its dates on the same side of their times. Before is the usual side. */
+function areDatesTrailing(dates: DateTag[], legs: Leg[]): boolean {
+  const leadingDistance = sumBy(legs, ({ departure }) =>
+    getCappedDistance(findSpanBefore(dates, departure.start), departure),
+  );
+  const trailingDistance = sumBy(legs, ({ departure, arrival = departure }) =>
+    getCappedDistance(findSpanAfter(dates, arrival.end), arrival),
+  );
+  const [first] = legs;
+  const hasLeadingDate =
+    first &&
+    getCappedDistance(findSpanBefore(dates, first.departure.start), first.departure) < MAX_DATE_DISTANCE;
+  return trailingDistance * (hasLeadingDate ? 2 : 1) < leadingDistance;
+}
+
+/** Where a row above holds several dates, the one over the departure time. */
+function findDateInColumn(tagged: TaggedText, dates: DateTag[], { departure }: Leg): DateTag | undefined {
+  const before = findSpanBefore(dates, departure.start);
+  if (!before || before.line === departure.line || findSpanBefore(dates, before.start)?.line !== before.line)
+    return undefined;
+  const cell = findCellInColumn(tagged, departure, before.line - departure.line);
+  const datesInCell = cell ? listSpansBetween(dates, cell.start, cell.end) : [];
+  return datesInCell.length === 1 ? datesInCell[0] : undefined;
+}
+
+function findNearestDate(
+  dates: DateTag[],
+  { departure, arrival }: Leg,
+  isTrailing: boolean,
+): DateTag | undefined {
+  const before = findSpanBefore(dates, departure.start);
+  const after = findSpanAfter(dates, departure.end);
+  const isAfterOnOwnLine =
+    after?.line === departure.line && before?.line !== departure.line && arrival?.line !== departure.line;
+  return isTrailing || isAfterOnOwnLine ? (after ?? before) : (before ?? after);
+}
+
+/** The nearest date of an overnight leg is its arrival date if the departure date is stated just before it. */
+function correctArrivalDate(
+  dates: DateTag[],
+  nearest: DateTag,
+  leg: DatedLeg,
+  previous: Leg | undefined,
+): IsoDate {
+  const earlier = findSpanBefore(dates, nearest.start);
+  const later = findSpanAfter(dates, nearest.end);
+  if (leg.dayOffset === 0 || nearest.role === 'departure') return nearest.date;
+  if (nearest.role === 'arrival' && nearest.start > leg.departure.start)
+    return addDays(nearest.date, -leg.dayOffset);
+  const isArrivalDate =
+    earlier &&
+    earlier.start > (previous?.arrival?.end ?? -1) &&
+    getDistance(earlier, nearest) < MAX_DATE_DISTANCE / 2 &&
+    countDaysBetween(earlier.date, nearest.date) === leg.dayOffset &&
+    later?.date !== addDays(nearest.date, leg.dayOffset);
+  return isArrivalDate ? earlier.date : nearest.date;
+}
+
+/** A connection under the date of the first leg departs after that leg has arrived. */
+function getConnectionDate(previousDate: IsoDate, previous: DatedLeg, { departure }: Leg): IsoDate {
+  const waitsOvernight = previous.arrival !== undefined && departure.time < previous.arrival.time;
+  return addDays(previousDate, previous.dayOffset + (waitsOvernight ? 1 : 0));
+}
+
+/** The local departure date of each of `legs`. */
+export function findDepartureDates<TLeg extends DatedLeg>(
+  tagged: TaggedText,
+  legs: TLeg[],
+  isConnection: (previous: TLeg, leg: TLeg) => boolean,
+): (IsoDate | undefined)[] {
+  const travelDates = tagged.dates.filter(({ role }) => isTravelRole(role));
+  const dates = travelDates.length > 0 ? travelDates : tagged.dates;
+  const isTrailing = areDatesTrailing(dates, legs);
+  const departureDates: (IsoDate | undefined)[] = [];
+  let previousNearest: DateTag | undefined;
+  for (const [index, leg] of legs.entries()) {
+    const [previous, previousDate] = [legs[index - 1], departureDates.at(-1)];
+    const nearest = findDateInColumn(tagged, dates, leg) ?? findNearestDate(dates, leg, isTrailing);
+    if (nearest && previous && previousDate && nearest === previousNearest && isConnection(previous, leg)) {
+      departureDates.push(getConnectionDate(previousDate, previous, leg));
+    } else {
+      departureDates.push(nearest && correctArrivalDate(dates, nearest, leg, previous));
+    }
+    previousNearest = nearest;
+  }
+  return departureDates;
+}

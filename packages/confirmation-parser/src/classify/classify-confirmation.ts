@@ -1,0 +1,69 @@
+import type { Block } from '../normalize/block';
+import type { ParsedSegment } from '../parsed-segment';
+import { findKeywords, type KeywordKind } from '../tag/keywords';
+import { createSourceText } from '../tag/spans';
+import { splitWords } from '../tag/words';
+
+export type ConfirmationKind = 'new' | 'change' | 'cancellation' | 'none';
+
+/** A mail states its purpose in the subject or first sentences. The small print mentions every other case. */
+const OPENING_LENGTH = 600;
+const SENTENCE_END = /[\n。!?]|(?<=\p{L}{3})\. /u;
+
+interface Statement {
+  text: string;
+  kinds: KeywordKind[];
+}
+
+function listStatements(blocks: Block[]): Statement[] {
+  return blocks
+    .filter(({ event }) => !event)
+    .flatMap(({ text }) => text.slice(0, OPENING_LENGTH).split(SENTENCE_END))
+    .map(createSourceText)
+    .map((source) => ({
+      text: source.text,
+      kinds: findKeywords(source, splitWords(source)).flatMap(({ values }) => values),
+    }))
+    .filter(({ kinds }) => !kinds.includes('condition'));
+}
+
+function isNamedIn(statements: Statement[], { carrierCode, flightNumber }: ParsedSegment): boolean {
+  const designator = new RegExp(`${carrierCode} ?0*${flightNumber}(?!\\d)`, 'i');
+  return flightNumber !== undefined && statements.some(({ text }) => designator.test(text));
+}
+
+/** A statement that names a flight cancels that flight alone. */
+function applyCancellations(segments: ParsedSegment[], statements: Statement[]): ParsedSegment[] {
+  const cancellations = statements.filter(({ kinds }) => kinds.includes('cancellation'));
+  if (cancellations.length === 0 || segments.some(({ isCancelled }) => isCancelled)) return segments;
+  const namedSegments = segments.filter((segment) => isNamedIn(cancellations, segment));
+  const isRebooking = statements.some(({ kinds }) => kinds.includes('change'));
+  const cancelledSegments = namedSegments.length > 0 || isRebooking ? namedSegments : segments;
+  return segments.map((segment) =>
+    cancelledSegments.includes(segment) ? { ...segment, isCancelled: true } : segment,
+  );
+}
+
+function isReplacedBy(cancelled: ParsedSegment, other: ParsedSegment): boolean {
+  const fields = ['type', 'depAirport', 'arrAirport', 'depStation', 'arrStation'] as const;
+  const isSameProperty = cancelled.type !== 'hotel' || cancelled.name === other.name;
+  return !other.isCancelled && isSameProperty && fields.every((field) => cancelled[field] === other[field]);
+}
+
+/** Marks cancelled segments, and drops those that another segment replaces, which then shows as a change. */
+export function classifyConfirmation(
+  blocks: Block[],
+  foundSegments: ParsedSegment[],
+): { kind: ConfirmationKind; segments: ParsedSegment[] } {
+  if (foundSegments.length === 0) return { kind: 'none', segments: [] };
+  const statements = listStatements(blocks);
+  const markedSegments = applyCancellations(foundSegments, statements);
+  const segments = markedSegments.filter(
+    (segment) => !segment.isCancelled || !markedSegments.some((other) => isReplacedBy(segment, other)),
+  );
+  if (segments.every(({ isCancelled }) => isCancelled)) return { kind: 'cancellation', segments };
+  const isChange =
+    markedSegments.some(({ isCancelled }) => isCancelled) ||
+    statements.some(({ kinds }) => kinds.includes('change'));
+  return { kind: isChange ? 'change' : 'new', segments };
+}

@@ -1,0 +1,53 @@
+import type { IsoDate } from '@business-travel/domain/time';
+import type { ParsedSegment } from '../parsed-segment';
+import { AMADEUS } from './amadeus';
+import { buildFlight, buildGroundSegment, type Grammar } from './fields';
+import { SABRE } from './sabre';
+import { TRAVELPORT } from './travelport';
+
+const GRAMMARS = [SABRE, AMADEUS, TRAVELPORT];
+const GDS_DATE = /\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
+const ELEMENT_NUMBER = /^\d{1,2}(?: ?\. ?| )(?=[A-Z\d]{2})/m;
+const MAX_ELEMENT_LENGTH = 600;
+const CAR_VENDORS = new Map([
+  ['AL', 'Alamo'],
+  ['EP', 'Europcar'],
+  ['ET', 'Enterprise'],
+  ['SX', 'Sixt'],
+  ['ZD', 'Budget'],
+  ['ZE', 'Hertz'],
+  ['ZI', 'Avis'],
+  ['ZL', 'National'],
+  ['ZR', 'Dollar'],
+  ['ZT', 'Thrifty'],
+]);
+
+function readElement(grammar: Grammar, element: string, referenceDate: IsoDate): ParsedSegment | undefined {
+  const firstLines = element.slice(0, MAX_ELEMENT_LENGTH);
+  const flight = grammar.flight.exec(firstLines)?.groups;
+  if (flight) {
+    return {
+      ...buildFlight(flight, firstLines, referenceDate),
+      confirmationCode: grammar.airlineLocator?.exec(firstLines)?.[1],
+    };
+  }
+  const hotel = grammar.hotel.exec(firstLines)?.groups;
+  if (hotel) return buildGroundSegment('hotel', hotel, element, referenceDate);
+  const car = grammar.car.exec(firstLines)?.groups;
+  return (
+    car &&
+    buildGroundSegment('car', { ...car, name: CAR_VENDORS.get(car.vendor ?? '') }, element, referenceDate)
+  );
+}
+
+/** Reads the terminal display of a passenger name record, which agencies paste into their mail. */
+export function readGdsSegments(text: string, referenceDate: IsoDate): ParsedSegment[] {
+  if (!GDS_DATE.test(text)) return [];
+  const display = text.toUpperCase().replaceAll('\t', ' ');
+  const recordLocator = GRAMMARS.map((grammar) => grammar.recordLocator.exec(display)?.[1]).find(Boolean);
+  return display.split(ELEMENT_NUMBER).flatMap((lines) => {
+    const element = lines.replaceAll('\n', ' ').trim();
+    const segment = GRAMMARS.map((grammar) => readElement(grammar, element, referenceDate)).find(Boolean);
+    return segment ? { ...segment, confirmationCode: segment.confirmationCode ?? recordLocator } : [];
+  });
+}

@@ -1,0 +1,65 @@
+import { getDistanceM, type City } from '@business-travel/domain/places';
+import { getDatePart, type ParsedSegment } from '../parsed-segment';
+import { lookUpAirport } from '../tag/airport-lookup';
+import { findCitiesInText, findStationCities } from './cities';
+
+type SegmentCities = Pick<ParsedSegment, 'startCity' | 'endCity'>;
+
+const MAX_OVERLAND_DISTANCE_M = 1_500_000;
+
+/** Of several namesakes, takes the most likely pair that a train or car can connect. */
+function selectConnectedCities(startCities: City[], endCities: City[]): SegmentCities {
+  const pairs = startCities.flatMap((startCity) => endCities.map((endCity) => ({ startCity, endCity })));
+  if (pairs.length === 0) return { startCity: startCities[0], endCity: endCities[0] };
+  return (
+    pairs.find(({ startCity, endCity }) => getDistanceM(startCity, endCity) <= MAX_OVERLAND_DISTANCE_M) ??
+    pairs.find(({ startCity, endCity }) => startCity.countryCode === endCity.countryCode) ??
+    {}
+  );
+}
+
+export function findSegmentCities({
+  type,
+  name = '',
+  address = '',
+  depStation = '',
+  arrStation = '',
+}: ParsedSegment): SegmentCities {
+  switch (type) {
+    case 'flight':
+      return {};
+    case 'hotel':
+      return { startCity: findCitiesInText(address)[0] ?? findCitiesInText(name).at(0) };
+    case 'car': {
+      const startCities = [...findCitiesInText(address), ...findStationCities(depStation)];
+      return {
+        startCity: startCities[0],
+        ...selectConnectedCities(startCities, findStationCities(arrStation)),
+      };
+    }
+    case 'rail':
+      return selectConnectedCities(findStationCities(depStation), findStationCities(arrStation));
+  }
+}
+
+/** The city where the last flight or train of the day arrives on which a stay or rental starts. */
+function findArrivalCity({ type, startLocal }: ParsedSegment, segments: ParsedSegment[]): City | undefined {
+  if (type === 'flight' || type === 'rail' || !startLocal) return undefined;
+  const arrival = segments.findLast(
+    (segment) =>
+      (segment.type === 'flight' || segment.type === 'rail') &&
+      getDatePart(segment.endLocal) === getDatePart(startLocal),
+  );
+  return lookUpAirport(arrival?.arrAirport)?.city ?? arrival?.endCity;
+}
+
+/** Adds the cities, and with them the time zones, of hotels, rental desks and stations. */
+export function resolveCities(segments: ParsedSegment[]): ParsedSegment[] {
+  const locatedSegments = segments.map((segment) =>
+    segment.startCity ? segment : { ...segment, ...findSegmentCities(segment) },
+  );
+  return locatedSegments.map((segment) => ({
+    ...segment,
+    startCity: segment.startCity ?? findArrivalCity(segment, locatedSegments),
+  }));
+}
