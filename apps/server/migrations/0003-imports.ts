@@ -5,8 +5,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await createSyncedTable(
     database,
     'parsed_imports',
-    `state text not null,
+    `source text not null,
+     state text not null,
      failure_reason text,
+     title text,
      raw_from text,
      received_at bigint not null,
      issued_at bigint,

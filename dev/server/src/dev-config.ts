@@ -12,5 +12,10 @@ const DEFAULT_SETTINGS = {
 };
 
 export function readDevConfig(settings: NodeJS.ProcessEnv): Config {
-  return readConfig({ ...DEFAULT_SETTINGS, ...settings });
+  // A server on a random HTTP port takes a random SMTP port too, so that several can run at once.
+  return readConfig({
+    ...DEFAULT_SETTINGS,
+    INBOUND_SMTP_PORT: settings.PORT === '0' ? '0' : '',
+    ...settings,
+  });
 }

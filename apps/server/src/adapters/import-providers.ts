@@ -1,4 +1,29 @@
+import { Resolver } from 'node:dns/promises';
+import { SECOND_MS } from '@business-travel/domain/time';
 import type { Config } from '../config';
 import type { ImportProviders } from '../ports/import-providers';
 
-export const createImportProviders: (config: Config) => ImportProviders = () => ({});
+export function createImportProviders({ INBOUND_SMTP_DNS_SERVER }: Config): ImportProviders {
+  const resolver = new Resolver({ timeout: 3 * SECOND_MS, tries: 2 });
+  if (INBOUND_SMTP_DNS_SERVER) resolver.setServers([INBOUND_SMTP_DNS_SERVER]);
+  return {
+    dnsResolver: {
+      resolveRecords(name, recordType) {
+        switch (recordType) {
+          case 'TXT':
+            return resolver.resolveTxt(name);
+          case 'MX':
+            return resolver.resolveMx(name);
+          case 'A':
+            return resolver.resolve4(name);
+          case 'AAAA':
+            return resolver.resolve6(name);
+          case 'PTR':
+            return resolver.resolvePtr(name);
+          default:
+            return Promise.reject(new RangeError(`recordType (${recordType}) is not used by SPF or DKIM`));
+        }
+      },
+    },
+  };
+}

@@ -1,3 +1,4 @@
+export * from './changes';
 export * from './match-segments';
 export * from './match-trip';
 export * from './parsed-import';

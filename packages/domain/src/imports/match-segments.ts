@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { normalizeSearchText } from '../text';
-import { toSegmentDraft, type Segment, type SegmentDraft } from '../trips';
+import { isScheduledTransport, toSegmentDraft, type Segment, type SegmentDraft } from '../trips';
 
 interface Candidate {
   draft: SegmentDraft;
@@ -12,11 +12,31 @@ function normalizeKey(text: string | null): string {
   return normalizeSearchText(text ?? '').replaceAll(' ', '');
 }
 
-/** The route of a flight or train; the property or company of anything else. */
-function getRouteKey({ type, title, start, end }: SegmentDraft): string {
-  if (type === 'flight') return `flight:${start.airportCode}:${end.airportCode}`;
-  if (type === 'rail') return `rail:${normalizeKey(start.name)}:${normalizeKey(end.name)}`;
-  return `${type}:${normalizeKey(title)}`;
+/** Vendors shorten names: "Hotel Adler" is "Hotel Adler Berlin Mitte". */
+function isSameName(first: string | null, second: string | null): boolean {
+  const [firstKey, secondKey] = [normalizeKey(first), normalizeKey(second)];
+  return (
+    firstKey !== '' && secondKey !== '' && (firstKey.includes(secondKey) || secondKey.includes(firstKey))
+  );
+}
+
+function hasSameFlightNumber(draft: SegmentDraft, stored: SegmentDraft): boolean {
+  return (
+    draft.type === 'flight' &&
+    draft.carrierCode === stored.carrierCode &&
+    draft.flightNumber === stored.flightNumber
+  );
+}
+
+/** Compares the route of a flight or train, and the property or company of anything else. */
+function hasSameRoute(draft: SegmentDraft, stored: SegmentDraft): boolean {
+  const { type, title, start, end } = draft;
+  if (type === 'rail')
+    return isSameName(start.name, stored.start.name) && isSameName(end.name, stored.end.name);
+  if (type !== 'flight') return isSameName(title, stored.title);
+  // A cancellation often names the flight but not its airports.
+  if (!start.airportCode || !end.airportCode) return hasSameFlightNumber(draft, stored);
+  return start.airportCode === stored.start.airportCode && end.airportCode === stored.end.airportCode;
 }
 
 function getStartDifferenceMs(draft: SegmentDraft, stored: SegmentDraft): number {
@@ -26,11 +46,15 @@ function getStartDifferenceMs(draft: SegmentDraft, stored: SegmentDraft): number
 }
 
 function isSameBooking(draft: SegmentDraft, stored: SegmentDraft): boolean {
-  if (getRouteKey(draft) !== getRouteKey(stored)) return false;
+  if (draft.type !== stored.type) return false;
   if (draft.confirmationCode && stored.confirmationCode) {
-    return normalizeKey(draft.confirmationCode) === normalizeKey(stored.confirmationCode);
+    const isUnnamed = !isScheduledTransport(draft.type) && draft.title === null;
+    const hasSameCode = normalizeKey(draft.confirmationCode) === normalizeKey(stored.confirmationCode);
+    return hasSameCode && (isUnnamed || hasSameRoute(draft, stored));
   }
-  if (draft.type === 'hotel') return draft.start.date === stored.start.date;
+  if (!hasSameRoute(draft, stored)) return false;
+  if (draft.type === 'hotel' || hasSameFlightNumber(draft, stored))
+    return draft.start.date === stored.start.date;
   return getStartDifferenceMs(draft, stored) === 0;
 }
 

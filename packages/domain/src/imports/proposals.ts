@@ -1,4 +1,4 @@
-import { isEqual, isNotNil, pickBy } from 'es-toolkit';
+import { isNotNil, pickBy } from 'es-toolkit';
 import type { Instant } from '../time';
 import {
   resolveSegmentDraft,
@@ -7,11 +7,15 @@ import {
   type Segment,
   type SegmentDraft,
 } from '../trips';
+import { listChangedFields } from './changes';
 import { matchSegments } from './match-segments';
 import type { ImportedSegment, ParsedImport } from './parsed-import';
 
-/** `outdated` means that a newer confirmation was already applied to the stored segment. */
-export type ProposalKind = 'new' | 'changed' | 'cancelled' | 'unchanged' | 'outdated';
+/**
+ * `outdated` means that a newer confirmation was already applied to the stored segment, and
+ * `unmatched` that a cancellation refers to no stored segment.
+ */
+export type ProposalKind = 'new' | 'changed' | 'cancelled' | 'unchanged' | 'outdated' | 'unmatched';
 
 /** What accepting one imported segment would do. `draft` includes the stored values that the import omits. */
 export interface Proposal extends ImportedSegment {
@@ -24,8 +28,27 @@ export function getIssuedAt(parsedImport: ParsedImport): Instant {
   return parsedImport.issuedAt ?? parsedImport.receivedAt;
 }
 
-function mergeDrafts(stored: SegmentDraft, imported: SegmentDraft): SegmentDraft {
-  if (imported.isCancelled) return { ...stored, isCancelled: true };
+/** False if accepting `proposal` would leave the itinerary as it is. */
+export function changesItinerary({ kind }: Proposal): boolean {
+  return kind === 'new' || kind === 'changed' || kind === 'cancelled';
+}
+
+/** The seat, terminals and operator of one flight do not carry over to the flight that replaces it. */
+function clearFlightDetails(draft: SegmentDraft): SegmentDraft {
+  return {
+    ...draft,
+    seat: null,
+    operatingCarrierCode: null,
+    operatingFlightNumber: null,
+    start: { ...draft.start, terminal: null },
+    end: { ...draft.end, terminal: null },
+  };
+}
+
+function mergeDrafts(previous: SegmentDraft, imported: SegmentDraft): SegmentDraft {
+  if (imported.isCancelled) return { ...previous, isCancelled: true };
+  const isRebooked = imported.flightNumber !== null && imported.flightNumber !== previous.flightNumber;
+  const stored = isRebooked ? clearFlightDetails(previous) : previous;
   return {
     ...stored,
     ...pickBy(imported, isNotNil),
@@ -35,7 +58,7 @@ function mergeDrafts(stored: SegmentDraft, imported: SegmentDraft): SegmentDraft
 }
 
 function classifyChange(storedSegment: Segment, mergedDraft: SegmentDraft, issuedAt: Instant): ProposalKind {
-  if (isEqual(mergedDraft, toSegmentDraft(storedSegment))) return 'unchanged';
+  if (listChangedFields(toSegmentDraft(storedSegment), mergedDraft).length === 0) return 'unchanged';
   if (issuedAt < (storedSegment.confirmationIssuedAt ?? 0)) return 'outdated';
   return mergedDraft.isCancelled ? 'cancelled' : 'changed';
 }
@@ -46,7 +69,7 @@ function createProposal(
   issuedAt: Instant,
 ): Proposal {
   if (!storedSegment) {
-    const kind = imported.draft.isCancelled ? 'cancelled' : 'new';
+    const kind = imported.draft.isCancelled ? 'unmatched' : 'new';
     return { ...imported, kind, storedSegment, resolution: resolveSegmentDraft(imported.draft) };
   }
   const draft = mergeDrafts(toSegmentDraft(storedSegment), imported.draft);

@@ -1,13 +1,20 @@
 import { buildParsedImport } from '@business-travel/dev-server/src/builders/imports';
-import { buildFlightDraft, buildTrip } from '@business-travel/dev-server/src/builders/trips';
+import {
+  buildFlight,
+  buildFlightDraft,
+  buildLocalDraft,
+  buildTrip,
+} from '@business-travel/dev-server/src/builders/trips';
+import { parsedImportsTable } from '@business-travel/domain/imports';
 import { segmentsTable, tripsTable } from '@business-travel/domain/trips';
 import { pressButton, renderApp, typeText } from '@business-travel/test/app/render-app';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 describe('ImportScreen', () => {
   const parsedImports = [
     buildParsedImport([buildFlightDraft({ from: 'JFK 2027-03-15 15:50', to: 'FRA 2027-03-16 05:20' })]),
   ];
+  const cancellation = buildParsedImport([buildFlightDraft({ isCancelled: true })]);
 
   it('queues text that is pasted offline', async () => {
     await renderApp('/import');
@@ -44,7 +51,7 @@ describe('ImportScreen', () => {
 
     await pressButton('Discard');
 
-    await screen.findByText('Nothing to review');
+    await screen.findByText('History');
     expect(await app.listRecords(segmentsTable)).toEqual([]);
   });
 
@@ -56,5 +63,93 @@ describe('ImportScreen', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('JFK → FRA · LH 405')).toBeVisible();
+  });
+
+  it('extends the chosen trip to a booking outside its dates', async () => {
+    const trip = buildTrip({ cityName: 'Frankfurt', startDate: '2027-03-17', endDate: '2027-03-19' });
+    const app = await renderApp('/import', { records: { trips: [trip], parsedImports } });
+
+    await pressButton('Accept');
+
+    await screen.findByText('Add to trip');
+    expect(await app.listRecords(tripsTable)).toMatchObject([
+      { startDate: '2027-03-15', endDate: '2027-03-19' },
+    ]);
+  });
+
+  it('shows the previous value of a changed field', async () => {
+    const trip = buildTrip();
+    const change = buildParsedImport([buildFlightDraft({ seat: '2A' })]);
+
+    await renderApp('/import', {
+      records: { trips: [trip], segments: [buildFlight(trip, { seat: '14C' })], parsedImports: [change] },
+    });
+
+    expect(await screen.findByLabelText('Previously 14C')).toBeVisible();
+  });
+
+  it('marks the matching segment as cancelled', async () => {
+    const trip = buildTrip();
+    const app = await renderApp('/import', {
+      records: { trips: [trip], segments: [buildFlight(trip)], parsedImports: [cancellation] },
+    });
+
+    await pressButton('Mark as cancelled');
+
+    await screen.findByText('Add to trip');
+    expect(await app.listRecords(segmentsTable)).toMatchObject([{ isCancelled: true }]);
+  });
+
+  it('creates no trip for a cancellation that matches nothing', async () => {
+    const app = await renderApp('/import', { records: { parsedImports: [cancellation] } });
+
+    await pressButton('Done');
+
+    await screen.findByText('History');
+    expect(await app.listRecords(tripsTable)).toEqual([]);
+  });
+
+  it('names a missing field', async () => {
+    const hotel = buildLocalDraft('hotel', { title: null, from: '2027-03-16', to: '2027-03-19' });
+
+    await renderApp('/import', { records: { parsedImports: [buildParsedImport([hotel])] } });
+
+    expect(await screen.findByText('Hotel name')).toBeVisible();
+  });
+
+  it('explains held mail', async () => {
+    const heldMail = buildParsedImport([], {
+      source: 'mail',
+      state: 'failed',
+      failureReason: 'unknown_sender',
+    });
+
+    await renderApp('/import', { records: { parsedImports: [heldMail] } });
+
+    expect(await screen.findByText('Forward from your registered address')).toBeVisible();
+  });
+
+  it.each([
+    [1000, 'Saved for later'],
+    [25_000_001, 'This file is too large. The limit is 25 MB.'],
+  ])('answers a file of %i bytes, picked offline, with "%s"', async (sizeBytes, expectedText) => {
+    const pickFile = async () => ({ uri: `file://${__filename}`, name: 'ticket.pdf', sizeBytes });
+    await renderApp('/import', { adapters: { mediaPicker: { pickFile } } });
+
+    await pressButton(/Choose a file/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('deletes an import from the history', async () => {
+    const app = await renderApp('/import', {
+      records: { parsedImports: [buildParsedImport([], { state: 'reviewed' })] },
+    });
+    await pressButton(/Pasted text/);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Delete this import' }));
+
+    await screen.findByText('Nothing to review');
+    expect(await app.listRecords(parsedImportsTable)).toEqual([]);
   });
 });

@@ -1,85 +1,53 @@
-import { MAX_IMPORT_TEXT_LENGTH } from '@business-travel/domain/imports';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Mail from 'lucide-react-native/icons/mail';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n';
 import { useAccountServices, useCurrentUser } from '../../services';
-import {
-  Button,
-  FieldError,
-  Icon,
-  IconTile,
-  Input,
-  ListCard,
-  ListRow,
-  spacing,
-  useAction,
-  useCopyText,
-  useDiscardGuard,
-} from '../../ui';
-import { createPastedImport } from './review-writes';
+import { Icon, IconTile, ListCard, ListRow, useAction, useCopyText } from '../../ui';
+import { createFileImport } from './import-files';
+import { PasteBox } from './paste-box';
 
-function PasteBox(): ReactElement {
-  const { t } = useTranslation('imports');
-  const { database } = useAccountServices();
-  const [text, setText] = useState('');
-  const hasText = text.trim() !== '';
-  const isTooLong = text.length > MAX_IMPORT_TEXT_LENGTH;
-  useDiscardGuard(hasText);
-  const submitText = useAction(async () => {
-    await createPastedImport(database, text);
-    Keyboard.dismiss();
-    setText('');
-  });
-  return (
-    <View style={styles.pasteBox}>
-      <View style={styles.inputLine}>
-        <IconTile icon={ClipboardPaste} tone="textSecondary" />
-        <Input
-          aria-label={t('paste.label')}
-          placeholder={t('paste.label')}
-          value={text}
-          onChangeText={setText}
-          multiline
-          autoCorrect={false}
-          style={[styles.input, hasText && styles.filledInput]}
-        />
-      </View>
-      {isTooLong && <FieldError message={t('paste.tooLong')} />}
-      {hasText && (
-        <Button
-          label={t('paste.submit')}
-          state={isTooLong ? 'disabled' : submitText.state}
-          onPress={submitText.runAction}
-        />
-      )}
-    </View>
-  );
-}
+/** Android reports .eml and .pkpass files as application/octet-stream. */
+const PICKER_MIME_TYPES = [
+  'application/pdf',
+  'message/rfc822',
+  'text/calendar',
+  'text/html',
+  'text/plain',
+  'application/vnd.apple.pkpass',
+  'application/octet-stream',
+];
+const ZERO_WIDTH_SPACE = '\u200b';
 
 export function ImportSources(): ReactElement {
   const { t } = useTranslation('imports');
+  const { formatLeftToRight } = useFormatter();
+  const account = useAccountServices();
   const { forwardingAddress } = useCurrentUser().account;
   const copyText = useCopyText();
+  const importFile = useAction(async () => {
+    const file = await account.adapters.mediaPicker.pickFile(PICKER_MIME_TYPES);
+    if (file) await createFileImport(account, file);
+  });
   return (
     <ListCard>
       <ListRow
         leading={<IconTile icon={Mail} tone="accent" />}
-        title={forwardingAddress}
+        // An address that is too long for one line wraps before its domain.
+        title={formatLeftToRight(forwardingAddress.replace('@', `${ZERO_WIDTH_SPACE}@`))}
         subtitle={t('forwardHint')}
         trailing={<Icon icon={Copy} color="accent" />}
         onPress={() => copyText(forwardingAddress)}
+      />
+      <ListRow
+        leading={<IconTile icon={FileUp} tone="accent" />}
+        title={t('file.choose')}
+        subtitle={t('file.hint')}
+        onPress={importFile.runAction}
       />
       <PasteBox />
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  pasteBox: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  inputLine: { flexDirection: 'row', gap: spacing.md },
-  input: { flex: 1, minHeight: 44, paddingTop: 10, fontSize: 15, textAlignVertical: 'top' },
-  filledInput: { height: 132 },
-});

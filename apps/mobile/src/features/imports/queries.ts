@@ -6,7 +6,7 @@ import {
 } from '@business-travel/domain/imports';
 import { segmentsTable, tripsTable, type Trip } from '@business-travel/domain/trips';
 import { Q } from '@nozbe/watermelondb';
-import { listRecords, type LocalDatabase } from '../../database';
+import { findRecord, listRecords, type LocalDatabase } from '../../database';
 import { defineLocalQuery } from '../../services';
 
 export interface Review {
@@ -15,35 +15,53 @@ export interface Review {
   trips: Trip[];
 }
 
-/** The imports that still need the traveller, newest first. */
-function fetchOpenImports(database: LocalDatabase): Promise<ParsedImport[]> {
-  return listRecords(
-    database,
-    parsedImportsTable,
-    Q.where('state', Q.notEq('reviewed')),
-    Q.sortBy('receivedAt', Q.desc),
-  );
+export interface Inbox {
+  /** The newest import that still needs the traveller. */
+  review: Review | null;
+  /** All other imports, newest first. */
+  otherImports: ParsedImport[];
 }
 
-async function fetchReviews(database: LocalDatabase): Promise<Review[]> {
-  const [openImports, trips, segments] = await Promise.all([
-    fetchOpenImports(database),
+const REVIEW_TABLES = [parsedImportsTable, tripsTable, segmentsTable];
+const NEWEST_FIRST = Q.sortBy('receivedAt', Q.desc);
+
+function fetchOpenImports(database: LocalDatabase): Promise<ParsedImport[]> {
+  return listRecords(database, parsedImportsTable, Q.where('state', Q.notEq('reviewed')), NEWEST_FIRST);
+}
+
+async function fetchReview(
+  database: LocalDatabase,
+  parsedImport: ParsedImport | null | undefined,
+): Promise<Review | null> {
+  if (!parsedImport) return null;
+  const [trips, segments] = await Promise.all([
     listRecords(database, tripsTable),
     listRecords(database, segmentsTable),
   ]);
-  return openImports.map((parsedImport) => ({
-    parsedImport,
-    trips,
-    proposals: listProposals(parsedImport, segments),
-  }));
+  return { parsedImport, trips, proposals: listProposals(parsedImport, segments) };
 }
 
 export const openImportsQuery = defineLocalQuery([parsedImportsTable], fetchOpenImports);
-export const reviewsQuery = defineLocalQuery([parsedImportsTable, tripsTable, segmentsTable], fetchReviews);
+
+export const inboxQuery = defineLocalQuery(REVIEW_TABLES, async (database): Promise<Inbox> => {
+  const imports = await listRecords(database, parsedImportsTable, NEWEST_FIRST);
+  const openImport = imports.find(({ state }) => state !== 'reviewed');
+  return {
+    review: await fetchReview(database, openImport),
+    otherImports: imports.filter((parsedImport) => parsedImport !== openImport),
+  };
+});
+
+export const reviewQuery = defineLocalQuery(REVIEW_TABLES, async (database, importId: string) =>
+  fetchReview(database, await findRecord(database, parsedImportsTable, importId)),
+);
 
 export const proposalQuery = defineLocalQuery([parsedImportsTable], async (database, segmentId: string) => {
-  const entries = (await fetchReviews(database)).flatMap(({ parsedImport, proposals }) =>
-    proposals.map((proposal) => ({ parsedImport, proposal })),
+  const openImports = await fetchOpenImports(database);
+  const review = await fetchReview(
+    database,
+    openImports.find(({ segments }) => segments.some(({ id }) => id === segmentId)),
   );
-  return entries.find(({ proposal }) => proposal.id === segmentId) ?? null;
+  const proposal = review?.proposals.find(({ id }) => id === segmentId);
+  return review && proposal ? { parsedImport: review.parsedImport, proposal } : null;
 });

@@ -1,4 +1,5 @@
 import {
+  changesItinerary,
   findMatchingTrip,
   getIssuedAt,
   parsedImportsTable,
@@ -9,26 +10,23 @@ import {
 } from '@business-travel/domain/imports';
 import type { RecordFields } from '@business-travel/domain/records';
 import { segmentsTable, tripsTable, type Trip } from '@business-travel/domain/trips';
-import {
-  applyWrites,
-  createRecord,
-  prepareCreate,
-  prepareUpdate,
-  type LocalDatabase,
-  type Write,
-} from '../../database';
+import { applyWrites, prepareCreate, prepareUpdate, type LocalDatabase, type Write } from '../../database';
 import type { Review } from './queries';
 
 /** The trip that receives new segments. `id` is null for a trip that accepting will create. */
 export type TargetTrip = RecordFields<Trip> & { id: string | null };
 
 /** A trip id, `new` for a new trip, or undefined to find the matching trip. */
-export type TripChoice = string | undefined;
+type TripChoice = string | undefined;
 export const NEW_TRIP_CHOICE = 'new';
+
+function findRelatedTripId(proposals: Proposal[]): string | undefined {
+  return proposals.find(({ storedSegment }) => storedSegment)?.storedSegment?.tripId;
+}
 
 /** Null while no booking is complete enough to derive a trip from. */
 export function findTargetTrip({ proposals, trips }: Review, choice: TripChoice): TargetTrip | null {
-  const relatedTripId = choice ?? proposals.find(({ storedSegment }) => storedSegment)?.storedSegment?.tripId;
+  const relatedTripId = choice ?? findRelatedTripId(proposals);
   const relatedTrip = trips.find(({ id }) => id === relatedTripId);
   if (relatedTrip) return relatedTrip;
   const [first, ...others] = proposals.flatMap(({ decision, resolution }) =>
@@ -37,18 +35,6 @@ export function findTargetTrip({ proposals, trips }: Review, choice: TripChoice)
   if (!first) return null;
   const matchingTrip = choice === NEW_TRIP_CHOICE ? undefined : findMatchingTrip(trips, [first, ...others]);
   return matchingTrip ?? { ...proposeTrip([first, ...others]), id: null };
-}
-
-export function createPastedImport(database: LocalDatabase, originalText: string): Promise<string> {
-  return createRecord(database, parsedImportsTable, {
-    state: 'pending',
-    failureReason: null,
-    rawFrom: null,
-    receivedAt: database.clock.now(),
-    issuedAt: null,
-    originalText,
-    segments: [],
-  });
 }
 
 /** Applies `changes` to the imported segments in `ids`, and ends the review once none is undecided. */
@@ -64,34 +50,40 @@ export function prepareReviewUpdate(
   return prepareUpdate(parsedImportsTable, parsedImport.id, { segments, state });
 }
 
-function prepareSegmentWrites(
-  { id, kind, storedSegment, resolution }: Proposal,
-  parsedImport: ParsedImport,
-  tripId: string,
-): Write[] {
-  if (!resolution.content) throw new Error(`Cannot accept imported segment ${id}: its draft is incomplete`);
-  if (kind === 'unchanged' || kind === 'outdated') return [];
-  const fields = { ...resolution.content, confirmationIssuedAt: getIssuedAt(parsedImport) };
-  if (storedSegment) return [prepareUpdate(segmentsTable, storedSegment.id, fields)];
-  return [prepareCreate(segmentsTable, id, { ...fields, tripId, source: 'email' })];
+function prepareSegmentUpdate(proposal: Proposal, parsedImport: ParsedImport): Write[] {
+  const { kind, storedSegment, resolution } = proposal;
+  if (!storedSegment) return [];
+  const confirmationIssuedAt = getIssuedAt(parsedImport);
+  if (changesItinerary(proposal)) {
+    return [prepareUpdate(segmentsTable, storedSegment.id, { ...resolution.content, confirmationIssuedAt })];
+  }
+  // A newer mail that confirms the stored values outdates the changes that were issued before it.
+  const isReconfirmed =
+    kind === 'unchanged' && (parsedImport.issuedAt ?? 0) > (storedSegment.confirmationIssuedAt ?? 0);
+  return isReconfirmed ? [prepareUpdate(segmentsTable, storedSegment.id, { confirmationIssuedAt })] : [];
 }
 
-/** Returns the id of the trip that received the new segments. */
+/** Returns the id of the trip that holds the accepted segments, if any. */
 export async function acceptProposals(
   database: LocalDatabase,
   parsedImport: ParsedImport,
   proposals: Proposal[],
-  target: TargetTrip,
-): Promise<string> {
-  const tripId = target.id ?? database.generateId();
+  target: TargetTrip | null,
+): Promise<string | undefined> {
+  const tripId = target?.id ?? database.generateId();
+  const origin = { tripId, source: 'email' as const, confirmationIssuedAt: getIssuedAt(parsedImport) };
+  const creations = proposals.flatMap(({ id, kind, resolution: { content } }) =>
+    kind === 'new' && content ? [prepareCreate(segmentsTable, id, { ...content, ...origin })] : [],
+  );
   await applyWrites(database, [
-    ...(target.id === null ? [prepareCreate(tripsTable, tripId, target)] : []),
-    ...proposals.flatMap((proposal) => prepareSegmentWrites(proposal, parsedImport, tripId)),
+    ...(target?.id === null && creations.length > 0 ? [prepareCreate(tripsTable, tripId, target)] : []),
+    ...creations,
+    ...proposals.flatMap((proposal) => prepareSegmentUpdate(proposal, parsedImport)),
     prepareReviewUpdate(
       parsedImport,
       proposals.map(({ id }) => id),
       { decision: 'accepted' },
     ),
   ]);
-  return tripId;
+  return creations.length > 0 ? tripId : findRelatedTripId(proposals);
 }

@@ -1,7 +1,12 @@
 import type { ServerFeature } from '../../feature';
-import { parseImportJob, pendingImportListener } from './parse-import';
+import { deleteExpiredImportFilesJob } from './import-files';
+import { parseImportJob, pastedImportListener } from './parse-import';
+import { importRoutes } from './routes';
+import { startSmtpListener } from './smtp-listener';
 
 export const importsFeature: ServerFeature = {
-  jobs: [parseImportJob],
-  pushListeners: [pendingImportListener],
+  routes: importRoutes,
+  jobs: [parseImportJob, deleteExpiredImportFilesJob],
+  pushListeners: [pastedImportListener],
+  startService: startSmtpListener,
 };

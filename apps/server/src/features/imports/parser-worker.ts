@@ -1,18 +1,33 @@
-import { convertToDraft, parseConfirmation } from '@business-travel/confirmation-parser';
-import type { Instant, IsoDate } from '@business-travel/domain/time';
-import type { SegmentDraft } from '@business-travel/domain/trips';
+import { randomUUID } from 'node:crypto';
+import { convertToDraft, parseConfirmation, RejectedInputError } from '@business-travel/confirmation-parser';
+import { MAX_IMPORT_TEXT_LENGTH, type ParsedImport } from '@business-travel/domain/imports';
+import type { IsoDate } from '@business-travel/domain/time';
+import { sanitizeText } from '../../database/sanitize-text';
 
 export interface ParserInput {
   bytes: Uint8Array;
   receivedOn: IsoDate;
 }
 
-export interface ParserOutput {
-  drafts: SegmentDraft[];
-  issuedAt: Instant | null;
-}
+export type ParserOutput = Pick<ParsedImport, 'failureReason'> &
+  Partial<Pick<ParsedImport, 'issuedAt' | 'originalText' | 'segments'>>;
 
-export default async function parseDrafts({ bytes, receivedOn }: ParserInput): Promise<ParserOutput> {
-  const { segments, issuedAt } = await parseConfirmation(bytes, receivedOn);
-  return { drafts: segments.map(convertToDraft), issuedAt };
+export default async function parseBytes({ bytes, receivedOn }: ParserInput): Promise<ParserOutput> {
+  try {
+    const { kind, segments, text, issuedAt } = await parseConfirmation(bytes, receivedOn);
+    return {
+      failureReason: kind === 'none' ? 'no_booking' : null,
+      issuedAt,
+      originalText: sanitizeText(text.slice(0, MAX_IMPORT_TEXT_LENGTH)),
+      segments: segments.map((segment) => ({
+        id: randomUUID(),
+        draft: convertToDraft(segment),
+        decision: 'undecided',
+      })),
+    };
+  } catch (error) {
+    // An error loses its class on the way to the main thread.
+    if (error instanceof RejectedInputError) return { failureReason: error.reason };
+    throw error;
+  }
 }

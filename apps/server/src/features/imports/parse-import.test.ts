@@ -1,0 +1,111 @@
+import { buildConfirmationText, buildParsedImport } from '@business-travel/dev-server/src/builders/imports';
+import { parsedImportsTable } from '@business-travel/domain/imports';
+import { DAY_MS } from '@business-travel/domain/time';
+import { setUpTestServer } from '@business-travel/test/server';
+import { createDevice } from '@business-travel/test/sync-device';
+import { describe, expect, it } from 'vitest';
+import { deleteExpiredImportFilesJob, getBlobKey } from './import-files';
+
+const server = await setUpTestServer();
+const CONFIRMATION = buildConfirmationText('2027-04-12');
+
+async function pushImport(fields) {
+  const user = await server.createUser();
+  const device = createDevice(server, user);
+  const pendingImport = buildParsedImport([], { state: 'pending', ...fields });
+  await device.createRecords(parsedImportsTable, [pendingImport]);
+  await device.runSync();
+  return { user, device, id: pendingImport.id };
+}
+
+async function uploadFile(body) {
+  const pushed = await pushImport({ source: 'file' });
+  await pushed.user.api.put(`imports/${pushed.id}/file`, { body });
+  await server.runJobs();
+  return pushed;
+}
+
+async function getResult({ user }) {
+  await server.runJobs();
+  const [parsedImport] = await server.pullRecords(user, parsedImportsTable);
+  return parsedImport;
+}
+
+async function hasStoredFile({ user, id }) {
+  await server.runJobs();
+  return (await server.adapters.blobStore.readBlob(getBlobKey(user.userId, id))) !== null;
+}
+
+describe('pasted text', () => {
+  it('gives partial fields for a hotel mail in an unknown layout', async () => {
+    const pushed = await pushImport({
+      originalText: 'your room is sorted\ncheck in 15 april, check out 17 april',
+    });
+
+    expect((await getResult(pushed)).segments).toMatchObject([
+      { draft: { type: 'hotel', title: null, start: { date: '2027-04-15', city: null } } },
+    ]);
+  });
+
+  it('is kept when it holds no booking', async () => {
+    const pushed = await pushImport({ originalText: 'See you at the hotel!' });
+
+    expect(await getResult(pushed)).toMatchObject({
+      state: 'failed',
+      failureReason: 'no_booking',
+      originalText: 'See you at the hotel!',
+    });
+  });
+});
+
+describe('a picked file', () => {
+  it('stays pending until it is uploaded', async () => {
+    expect(await getResult(await pushImport({ source: 'file' }))).toMatchObject({ state: 'pending' });
+  });
+
+  it('is parsed after its upload', async () => {
+    expect((await getResult(await uploadFile(CONFIRMATION))).segments).toHaveLength(3);
+  });
+
+  it('reaches the phone as text without markup', async () => {
+    const uploaded = await uploadFile('<p>Hello <b>Dana</b></p><script>track()</script>');
+
+    expect((await getResult(uploaded)).originalText).toBe('Hello Dana');
+  });
+
+  it('fails with a reason when it is corrupt', async () => {
+    expect(await getResult(await uploadFile('%PDF-1.7 truncated'))).toMatchObject({
+      state: 'failed',
+      failureReason: 'unreadable',
+    });
+  });
+
+  it('is dated no later than its arrival', async () => {
+    const uploaded = await uploadFile(`Date: 1 Jan 2040 00:00 +0000\nMIME-Version: 1.0\n\n${CONFIRMATION}`);
+
+    expect((await getResult(uploaded)).issuedAt).toBe(Date.UTC(2027, 2, 1));
+  });
+});
+
+describe('retention', () => {
+  it.each([
+    [29, true],
+    [31, false],
+  ])('after %i days, the raw file exists: %s', async (dayCount, expected) => {
+    const uploaded = await uploadFile(CONFIRMATION);
+    server.adapters.clock.advanceTime(dayCount * DAY_MS);
+
+    await deleteExpiredImportFilesJob.runJob(server.context);
+
+    expect(await hasStoredFile(uploaded)).toBe(expected);
+  });
+
+  it('erases the raw file with its import', async () => {
+    const uploaded = await uploadFile(CONFIRMATION);
+
+    await uploaded.device.deleteRecord(parsedImportsTable, uploaded.id);
+    await uploaded.device.runSync();
+
+    expect(await hasStoredFile(uploaded)).toBe(false);
+  });
+});
