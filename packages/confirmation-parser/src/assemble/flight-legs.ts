@@ -5,7 +5,7 @@ import { lookUpAirport } from '../tag/airport-lookup';
 import { isExplicitAirport, servesSameCity, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
 import { filterKeywords } from '../tag/keywords';
-import { findSpanBefore, getDistance, listSpansNear } from '../tag/spans';
+import { findSpanBefore, getDistance, listNeighbours, listSpansNear } from '../tag/spans';
 import type { TaggedText } from '../tag/tag-text';
 import {
   DISTANCE_PER_POINT,
@@ -24,6 +24,7 @@ export interface FlightLeg extends Leg<AirportTag> {
 const DURATION_SCORES = { plausible: 3, unknown: 1, tooLong: -1, tooShort: -5 };
 const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -0.5 };
 const UNKNOWN_AIRPORT_SCORE = -2;
+const MAX_TIME_COUNT_PER_SIDE = 4;
 export const MAX_NUMBER_DISTANCE = 600;
 
 /** Gives each flight number the times and airports around it that make a physically plausible flight. */
@@ -71,7 +72,7 @@ export function findFlightLegs(
   const listScheduleLegs = memoize((schedule: Schedule) => listLegs(schedule, places, scoreRoute));
   const firstMentions = new Set(uniqBy(numbers, ({ flightNumber }) => flightNumber));
   const groups = numbers.map((number) =>
-    listSpansNear(departures, number, MAX_NUMBER_DISTANCE)
+    listNeighbours(listSpansNear(departures, number, MAX_NUMBER_DISTANCE), number, MAX_TIME_COUNT_PER_SIDE)
       .flatMap(({ schedules }) => schedules.flatMap((schedule) => listScheduleLegs(schedule)))
       .filter(
         (leg) =>

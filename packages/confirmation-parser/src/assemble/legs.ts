@@ -1,4 +1,4 @@
-import { compact, orderBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { findSupersededSections } from '../classify/superseded-sections';
 import { hasKind, type Role } from '../tag/keywords';
 import { findRole } from '../tag/roles';
@@ -47,7 +47,8 @@ const MAX_SCHEDULE_DISTANCE = 700;
 export const MAX_PLACE_DISTANCE = 400;
 const MAX_PLACE_COUNT = 6;
 const MAX_ROUTE_COUNT = 4;
-const BEAM_WIDTH = 8;
+const MAX_EXTENSION_COUNT = 8;
+const MAX_SEQUENCE_COUNT = 48;
 
 /** "Return" labels both the end of a rental and the flight home. */
 export function isTravelRole(role: Role | undefined): boolean {
@@ -181,15 +182,15 @@ function canFollow(previous: Leg | undefined, leg: Leg): boolean {
 export function selectLegSequence<TLeg extends Leg>(groups: TLeg[][]): TLeg[] {
   let sequences: { legs: TLeg[]; score: number }[] = [{ legs: [], score: 0 }];
   for (const group of groups) {
-    const extendedSequences = group.flatMap((leg) => {
-      const best = sequences.find(({ legs }) => canFollow(legs.at(-1), leg));
-      return best && leg.score > 0 ? { legs: [...best.legs, leg], score: best.score + leg.score } : [];
+    const extensions = group.flatMap((leg) => {
+      const best = leg.score > 0 && sequences.find(({ legs }) => canFollow(legs.at(-1), leg));
+      return best ? { best, leg, score: best.score + leg.score } : [];
     });
-    sequences = orderBy(
-      [...sequences, ...selectBest(extendedSequences, BEAM_WIDTH)],
-      ['score'],
-      ['desc'],
-    ).slice(0, BEAM_WIDTH ** 2);
+    const extendedSequences = selectBest(extensions, MAX_EXTENSION_COUNT).map(({ best, leg, score }) => ({
+      legs: [...best.legs, leg],
+      score,
+    }));
+    sequences = selectBest([...sequences, ...extendedSequences], MAX_SEQUENCE_COUNT);
   }
   return sequences[0]?.legs ?? [];
 }

@@ -1,30 +1,28 @@
 import type { Block } from '../normalize/block';
 import type { ParsedSegment } from '../parsed-segment';
 import { findKeywords, type KeywordKind } from '../tag/keywords';
-import { createSourceText } from '../tag/spans';
+import { createSourceText, listSpansBetween } from '../tag/spans';
 import { splitWords } from '../tag/words';
 
 export type ConfirmationKind = 'new' | 'change' | 'cancellation' | 'none';
 
 /** A mail states its purpose in the subject or first sentences. The small print mentions every other case. */
 const OPENING_LENGTH = 600;
-const SENTENCE_END = /[\n。!?]|(?<=\p{L}{3})\. /u;
+const SENTENCE = /.+?(?:[。!?]|\p{L}{3}\. |$)/gmu;
 
 interface Statement {
   text: string;
   kinds: KeywordKind[];
 }
 
-function listStatements(blocks: Block[]): Statement[] {
-  return blocks
-    .filter(({ event }) => !event)
-    .flatMap(({ text }) => text.slice(0, OPENING_LENGTH).split(SENTENCE_END))
-    .map(createSourceText)
-    .map((source) => ({
-      text: source.text,
-      kinds: findKeywords(source, splitWords(source)).flatMap(({ values }) => values),
-    }))
-    .filter(({ kinds }) => !kinds.includes('condition'));
+/** The opening sentences of `block` that state a fact, unlike "If your flight is cancelled". */
+function listStatements(block: Block): Statement[] {
+  const source = createSourceText(block.text.slice(0, OPENING_LENGTH));
+  const keywords = findKeywords(source, splitWords(source));
+  return Array.from(source.text.matchAll(SENTENCE), ({ 0: text, index }) => ({
+    text,
+    kinds: listSpansBetween(keywords, index, index + text.length).flatMap(({ values }) => values),
+  })).filter(({ kinds }) => !kinds.includes('condition'));
 }
 
 function isNamedIn(statements: Statement[], { carrierCode, flightNumber }: ParsedSegment): boolean {
@@ -56,7 +54,7 @@ export function classifyConfirmation(
   foundSegments: ParsedSegment[],
 ): { kind: ConfirmationKind; segments: ParsedSegment[] } {
   if (foundSegments.length === 0) return { kind: 'none', segments: [] };
-  const statements = listStatements(blocks);
+  const statements = blocks.filter(({ event }) => !event).flatMap(listStatements);
   const markedSegments = applyCancellations(foundSegments, statements);
   const segments = markedSegments.filter(
     (segment) => !segment.isCancelled || !markedSegments.some((other) => isReplacedBy(segment, other)),

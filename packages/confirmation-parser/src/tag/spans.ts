@@ -36,6 +36,12 @@ export function listSpansNear<TSpan extends Span>(spans: TSpan[], center: Span, 
   return listSpansBetween(spans, center.start - radius, center.end + radius);
 }
 
+/** Up to `count` spans on either side of `center`. */
+export function listNeighbours<TSpan extends Span>(spans: TSpan[], center: Span, count: number): TSpan[] {
+  const index = countSpansBefore(spans, center.start);
+  return spans.slice(Math.max(index - count, 0), index + count);
+}
+
 export function findSpanBefore<TSpan extends Span>(spans: TSpan[], offset: number): TSpan | undefined {
   return spans[countSpansBefore(spans, offset) - 1];
 }
