@@ -14,6 +14,7 @@ const ES_MODULE_PACKAGES = [
   '@maplibre',
   'd3-',
   'internmap',
+  'flatqueue',
 ];
 
 function createProject(platform) {

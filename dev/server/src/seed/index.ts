@@ -5,7 +5,6 @@ import type { DemoData } from './demo-data';
 import { seedExpenseData } from './expense-data';
 import { seedGuideData } from './guide-data';
 import { seedImportData } from './import-data';
-import { seedMapData } from './map-data';
 import { seedSafetyData } from './safety-data';
 import { seedTravelDayData } from './travel-day-data';
 import { buildDemoPlans, seedTripPlans } from './trips';
@@ -36,7 +35,6 @@ export async function seedDemoData(
   await seedTravelDayData(context, demo);
   await seedSafetyData(context, demo);
   await seedExpenseData(context, demo);
-  await seedMapData(context, demo);
   await seedGuideData(context, demo);
   return demo;
 }

@@ -1,4 +1,4 @@
-import { MinHeap } from './min-heap';
+import FlatQueue from 'flatqueue';
 
 interface DijkstraOptions {
   vertexCount: number;
@@ -23,7 +23,7 @@ export function findShortestPaths({
 }: DijkstraOptions): ShortestPaths {
   const costs = new Float64Array(vertexCount).fill(Infinity);
   const parents = new Int32Array(vertexCount).fill(-1);
-  const heap = new MinHeap();
+  const queue = new FlatQueue<number>();
   let currentVertex = -1;
   let currentCost = 0;
 
@@ -32,13 +32,13 @@ export function findShortestPaths({
     if (cost >= (costs[neighbor] ?? 0)) return;
     costs[neighbor] = cost;
     parents[neighbor] = currentVertex;
-    heap.pushId(neighbor, cost);
+    queue.push(neighbor, cost);
   }
 
   for (const { vertex, cost } of sources) relaxArc(vertex, cost);
-  while (heap.size > 0 && currentVertex !== target) {
-    currentCost = heap.peekPriority();
-    currentVertex = heap.popId();
+  while (queue.length > 0 && currentVertex !== target) {
+    currentCost = queue.peekValue() ?? Infinity;
+    currentVertex = queue.pop() ?? 0;
     if (currentCost === costs[currentVertex]) visitNeighbors(currentVertex, relaxArc);
   }
   return { costs, parents };

@@ -1,3 +1,2 @@
 export { labelComponents, labelStrongComponents, reverseArcs } from './components';
 export { findShortestPaths, type ShortestPaths, tracePath } from './dijkstra';
-export { MinHeap } from './min-heap';

@@ -1,4 +1,5 @@
-import { MinHeap, tracePath } from '../algorithms';
+import FlatQueue from 'flatqueue';
+import { tracePath } from '../algorithms';
 import type { RoutingGraph } from '../graph';
 import { createHeuristic } from './heuristic';
 import { getDirectedFraction, type Snap } from './snap';
@@ -52,7 +53,7 @@ export function searchPath(graph: RoutingGraph, origin: Snap, destination: Snap)
   const { vertexJunctions, vertexArcOffsets, arcTargets, arcWeights, arcDirectedEdges, edgeWeights } = graph;
   const estimateWeight = createHeuristic(graph, origin, destination);
   const { costs, parents, parentArcs, isSettled } = resetSearchState(graph);
-  const heap = new MinHeap();
+  const queue = new FlatQueue<number>();
   for (const directedEdge of listTraversableDirections(graph, origin.edge)) {
     const vertex = graph.directedEdgeVertices[directedEdge] ?? 0;
     const cost = (1 - getDirectedFraction(origin, directedEdge)) * (edgeWeights[origin.edge] ?? 0);
@@ -60,15 +61,15 @@ export function searchPath(graph: RoutingGraph, origin: Snap, destination: Snap)
     costs[vertex] = cost;
     // A negative parent marks a source, and encodes its directed edge.
     parents[vertex] = ~directedEdge;
-    heap.pushId(vertex, cost + estimateWeight(vertexJunctions[vertex] ?? 0));
+    queue.push(vertex, cost + estimateWeight(vertexJunctions[vertex] ?? 0));
   }
 
   const destinationEdge = destination.edge;
   const directPath = findDirectPath(graph, origin, destination);
   const directCost = Math.abs(destination.fraction - origin.fraction) * (edgeWeights[origin.edge] ?? 0);
   let best = { cost: directPath ? directCost : Infinity, vertex: -1, arc: -1 };
-  while (heap.peekPriority() < best.cost) {
-    const vertex = heap.popId();
+  while ((queue.peekValue() ?? Infinity) < best.cost) {
+    const vertex = queue.pop() ?? 0;
     if (isSettled[vertex]) continue;
     isSettled[vertex] = 1;
     const vertexCost = costs[vertex] ?? 0;
@@ -86,7 +87,7 @@ export function searchPath(graph: RoutingGraph, origin: Snap, destination: Snap)
       costs[target] = cost;
       parents[target] = vertex;
       parentArcs[target] = arc;
-      heap.pushId(target, cost + estimateWeight(vertexJunctions[target] ?? 0));
+      queue.push(target, cost + estimateWeight(vertexJunctions[target] ?? 0));
     }
   }
 
