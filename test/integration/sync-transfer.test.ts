@@ -180,7 +180,7 @@ describe('a server restored from pg_dump', () => {
     const device = createDevice(restoredServer, user);
     await device.runSync();
 
-    const backup = execFileSync('pg_dump', ['--clean', '--schema=public', DATABASE_URL]);
+    const backup = execFileSync('pg_dump', ['--clean', DATABASE_URL]);
     await changeRecords(device, trip);
     await device.runSync();
     execFileSync('psql', ['--quiet', '--set=ON_ERROR_STOP=1', DATABASE_URL], { input: backup });

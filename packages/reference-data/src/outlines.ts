@@ -1,5 +1,14 @@
-import type { MultiPolygon } from 'geojson';
+import type { MultiPolygon, Position } from 'geojson';
 import coordinates from '../data/outlines.json' with { type: 'json' };
 
 /** Simplified country outlines for drawing a globe. Rings use d3-geo's winding order. */
 export const COUNTRY_OUTLINES: MultiPolygon = { type: 'MultiPolygon', coordinates };
+
+/** Continues a ring past ±180°, because a planar renderer would draw the jump as a band around the world. */
+export function unwrapRing(ring: Position[]): Position[] {
+  let previousLng = ring[0]?.[0] ?? 0;
+  return ring.map(([lng = 0, lat = 0]) => {
+    previousLng = lng + 360 * Math.round((previousLng - lng) / 360);
+    return [previousLng, lat];
+  });
+}

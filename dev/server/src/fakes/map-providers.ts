@@ -9,7 +9,8 @@ import type { Clock } from '@business-travel/server/src/ports/clock';
 import type { OsmDocument, OsmSource } from '@business-travel/server/src/ports/osm-source';
 import type { TileStore } from '@business-travel/server/src/ports/tile-store';
 import { once } from 'es-toolkit';
-import { CACHE_DIRECTORY, DATA_BOUNDS, hasTileData } from './montevideo/coverage';
+import { CACHE_DIRECTORY, DATA_BOUNDS, hasTileData, MIN_TILE_ZOOM } from './montevideo/coverage';
+import { buildOverviewTile } from './overview-tiles';
 
 export interface FakeMapProviders {
   tileStore: TileStore;
@@ -33,12 +34,13 @@ async function readDocument(bounds: Bounds, fileName: string): Promise<OsmDocume
   return readOsmFile(`${CACHE_DIRECTORY}/${fileName}`);
 }
 
-/** Real OpenStreetMap data of Montevideo and its airport, and nothing elsewhere. */
+/** Real OpenStreetMap data of Montevideo and its airport, and only coasts and city names elsewhere. */
 export function createFakeMapProviders(_config: Config, _clock: Clock): FakeMapProviders {
   const archive = createPmtilesTileStore(`${CACHE_DIRECTORY}/tiles.pmtiles`);
   return {
     tileStore: {
       async readTile(zoom, x, y) {
+        if (zoom < MIN_TILE_ZOOM) return buildOverviewTile(zoom, x, y);
         if (!hasTileData(zoom, x, y)) return null;
         await ensureCache();
         return archive.readTile(zoom, x, y);

@@ -1,5 +1,3 @@
-import type { SyncedTable } from '../records';
-
 export const POSTCARD_FRAMES = ['airmail', 'classic', 'film', 'vintage'] as const;
 export type PostcardFrame = (typeof POSTCARD_FRAMES)[number];
 
@@ -7,6 +5,3 @@ export const POSTCARD_WIDTH_PX = 1800;
 export const POSTCARD_ASPECT_RATIO = 10 / 9;
 
 export * from './message-layout';
-
-/** A saved postcard is a journal entry with `postcardFrame`. */
-export const POSTCARD_TABLES: SyncedTable[] = [];

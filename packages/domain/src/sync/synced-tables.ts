@@ -7,8 +7,6 @@ import { EXPENSE_TABLES } from '../expenses';
 import { FLIGHT_TABLES } from '../flights';
 import { parsedImportsTable } from '../imports';
 import { JOURNAL_TABLES } from '../journal';
-import { MAP_TABLES } from '../maps';
-import { POSTCARD_TABLES } from '../postcards';
 import type { SyncedTable } from '../records';
 import { SAFETY_TABLES } from '../safety';
 import { segmentsTable, tripsTable } from '../trips';
@@ -31,8 +29,6 @@ export const SYNCED_TABLES: SyncedTable[] = [
   ...DOCUMENT_TABLES,
   ...EXPENSE_TABLES,
   ...JOURNAL_TABLES,
-  ...POSTCARD_TABLES,
-  ...MAP_TABLES,
   attachmentsTable,
   attachmentUploadsTable,
 ];

@@ -1,18 +1,11 @@
 import { MAP_PALETTES, type MapScheme } from '@business-travel/domain/base-map';
-import { COUNTRY_OUTLINES } from '@business-travel/reference-data/outlines';
+import { COUNTRY_OUTLINES, unwrapRing } from '@business-travel/reference-data/outlines';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { once } from 'es-toolkit';
-import type { MultiPolygon, Position } from 'geojson';
+import type { MultiPolygon } from 'geojson';
 
 /** The outlines are too coarse beyond this zoom level. */
 const MAX_OUTLINE_ZOOM = 9;
-
-/** A planar renderer would draw a ring that crosses 180° as a band around the world. */
-function unwrapRing(ring: Position[]): Position[] {
-  const longitudes = ring.map(([lng = 0]) => lng);
-  const crossesAntimeridian = Math.max(...longitudes) - Math.min(...longitudes) > 180;
-  return crossesAntimeridian ? ring.map(([lng = 0, lat = 0]) => [lng < 0 ? lng + 360 : lng, lat]) : ring;
-}
 
 const getPlanarOutlines = once((): MultiPolygon => ({
   type: 'MultiPolygon',

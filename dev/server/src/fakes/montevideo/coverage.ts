@@ -8,8 +8,7 @@ export const SOURCE_ZOOM = 12;
 export const SOURCE_TILES = [1407, 1408, 1409, 1410].flatMap((x) => [2471, 2472].map((y) => ({ x, y })));
 export const DATA_BOUNDS: Bounds = [-56.3378, -34.9579, -55.9864, -34.8139];
 
-/** At lower zoom levels the app draws its bundled outlines. */
-const MIN_TILE_ZOOM = 9;
+export const MIN_TILE_ZOOM = 9;
 
 export function hasTileData(zoom: number, x: number, y: number): boolean {
   const requestShift = Math.max(zoom - SOURCE_ZOOM, 0);
