@@ -48,7 +48,7 @@ async function followCallback(url) {
   return Object.fromEntries(new URL(headers.get('Location')).searchParams);
 }
 
-async function authenticate(email, loginEmail) {
+async function authenticateAtProvider(email, loginEmail) {
   return followCallback(await fetchCallbackUrl(email, loginEmail));
 }
 
@@ -64,7 +64,7 @@ async function createRemovedMember() {
 
 describe('single sign-on', () => {
   it('creates a member of the company that owns the domain', async () => {
-    const session = await redeemCode(await authenticate(generateEmail(company))).json();
+    const session = await redeemCode(await authenticateAtProvider(generateEmail(company))).json();
 
     expect(await server.pullRecords(session, accountsTable)).toMatchObject([
       { companyId: company.id, isManager: false },
@@ -74,19 +74,21 @@ describe('single sign-on', () => {
   it('links an existing account with the same address', async () => {
     const user = await server.createUser({ email: generateEmail(company) });
 
-    expect(await redeemCode(await authenticate(user.email)).json()).toMatchObject({ userId: user.userId });
+    expect(await redeemCode(await authenticateAtProvider(user.email)).json()).toMatchObject({
+      userId: user.userId,
+    });
   });
 
   it('finds an account by its identity after its address changed', async () => {
     const email = generateEmail(company);
-    const { userId } = await redeemCode(await authenticate(email)).json();
+    const { userId } = await redeemCode(await authenticateAtProvider(email)).json();
     await server.database
       .updateTable('users')
       .set({ email: generateEmail(company) })
       .where('id', '=', userId)
       .execute();
 
-    expect(await redeemCode(await authenticate(email)).json()).toMatchObject({ userId });
+    expect(await redeemCode(await authenticateAtProvider(email)).json()).toMatchObject({ userId });
   });
 
   it('reports a domain without a provider', async () => {
@@ -96,28 +98,34 @@ describe('single sign-on', () => {
   it("refuses an address in another company's domain", async () => {
     const { email } = await company.createTraveller({ email: generateEmail(company) });
 
-    expect(await authenticate(generateEmail(otherCompany), email)).toEqual({ error: 'address_refused' });
+    expect(await authenticateAtProvider(generateEmail(otherCompany), email)).toEqual({
+      error: 'address_refused',
+    });
   });
 
   it('refuses an account that belongs to another company', async () => {
     const { email } = await otherCompany.createTraveller({ email: generateEmail(company) });
 
-    expect(await authenticate(email)).toEqual({ error: 'membership_refused' });
+    expect(await authenticateAtProvider(email)).toEqual({ error: 'membership_refused' });
   });
 
   it('refuses an unverified address', async () => {
-    expect(await authenticate(generateEmail(company, 'unverified'))).toEqual({ error: 'address_refused' });
+    expect(await authenticateAtProvider(generateEmail(company, 'unverified'))).toEqual({
+      error: 'address_refused',
+    });
   });
 
   it('refuses a removed member', async () => {
-    expect(await authenticate((await createRemovedMember()).email)).toEqual({ error: 'membership_refused' });
+    expect(await authenticateAtProvider((await createRemovedMember()).email)).toEqual({
+      error: 'membership_refused',
+    });
   });
 
   it('admits a removed member with a new invitation', async () => {
     const { email } = await createRemovedMember();
     await company.manager.api.post('company/invitations', { json: { email } });
 
-    expect(await authenticate(email)).toHaveProperty('code');
+    expect(await authenticateAtProvider(email)).toHaveProperty('code');
   });
 
   it('refuses a callback with an unknown state', async () => {
@@ -137,20 +145,20 @@ describe('single sign-on', () => {
 
 describe('POST /auth/sso/finish', () => {
   it('refuses a code from another app instance', async () => {
-    const response = await redeemCode(await authenticate(generateEmail(company)), 'w'.repeat(64));
+    const response = await redeemCode(await authenticateAtProvider(generateEmail(company)), 'w'.repeat(64));
 
     expect(await readErrorCode(response)).toBe('invalid_code');
   });
 
   it('refuses a used code', async () => {
-    const result = await authenticate(generateEmail(company));
+    const result = await authenticateAtProvider(generateEmail(company));
     await redeemCode(result);
 
     expect(await readErrorCode(await redeemCode(result))).toBe('invalid_code');
   });
 
   it('refuses a code after 2 minutes', async () => {
-    const result = await authenticate(generateEmail(company));
+    const result = await authenticateAtProvider(generateEmail(company));
     server.adapters.clock.advanceTime(2 * MINUTE_MS);
 
     expect(await readErrorCode(await redeemCode(result))).toBe('invalid_code');
