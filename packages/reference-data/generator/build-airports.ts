@@ -1,11 +1,12 @@
 import { getDistanceM } from '@business-travel/domain/places';
 import { normalizeSearchText } from '@business-travel/domain/text';
-import { groupBy, keyBy, round, sortBy, uniq } from 'es-toolkit';
-import { removeGenericAirportWords } from '../src/airport-names';
+import { groupBy, keyBy, round, sortBy } from 'es-toolkit';
+import { abbreviateAirportName, removeGenericAirportWords } from '../src/airport-names';
 import { serializeIndex } from '../src/search-index';
 import corrections from './airport-corrections.json';
-import type { SourceCity, ZonedIndex } from './build-cities';
+import type { SourceCity } from './build-cities';
 import { loadPackage } from './load-package';
+import { createRegionTable, type PlaceDataset } from './region-table';
 import { toPortableTimeZone } from './time-zones';
 
 type SourceAirport = (typeof corrections.replacements)[number];
@@ -45,7 +46,7 @@ async function rankAirports<TEntry extends { airport: SourceAirport; city?: Sour
   ]);
 }
 
-export async function buildAirportIndex(sourceCities: SourceCity[]): Promise<ZonedIndex> {
+export async function buildAirportIndex(sourceCities: SourceCity[]): Promise<PlaceDataset> {
   const namedCities = sourceCities.flatMap((city) => city.names.map((name) => ({ name, city })));
   const citiesByName = groupBy(
     namedCities,
@@ -60,14 +61,20 @@ export async function buildAirportIndex(sourceCities: SourceCity[]): Promise<Zon
     return { airport, position, city, timeZone: toPortableTimeZone(airport.timezone) };
   });
 
-  const timeZones = uniq(entries.map(({ timeZone }) => timeZone));
+  const regionTable = createRegionTable();
   const rows = (await rankAirports(entries)).map(({ airport, position, city, timeZone }) => {
-    const { name: cityName, lat: cityLat, lng: cityLng } = city ?? { name: airport.city, ...position };
-    const cityFields = [cityName, airport.country, timeZones.indexOf(timeZone), cityLat, cityLng];
+    const region = { countryCode: airport.country, timeZone, stateCode: null };
+    const cityName = city?.name ?? airport.city;
     return {
-      fields: [airport.iata, airport.name, position.lat, position.lng, ...cityFields],
+      fields: [
+        airport.iata,
+        abbreviateAirportName(airport.name, cityName),
+        regionTable.packLocation(position, region),
+        cityName,
+        city ? regionTable.packLocation(city, region) : '',
+      ],
       names: [airport.iata, removeGenericAirportWords(airport.name), ...(city?.names ?? [airport.city])],
     };
   });
-  return { timeZones, ...serializeIndex(rows) };
+  return { regions: regionTable.regions, ...serializeIndex(rows) };
 }

@@ -1,9 +1,10 @@
 import type { City } from '@business-travel/domain/places';
-import { round, sortBy, uniq } from 'es-toolkit';
+import { round, sortBy } from 'es-toolkit';
 import { find as findTimeZones } from 'geo-tz/all';
-import { serializeIndex, type SerializedIndex } from '../src/search-index';
+import { serializeIndex } from '../src/search-index';
 import { listCityNames } from './city-names';
 import { loadPackage } from './load-package';
+import { createRegionTable, type PlaceDataset } from './region-table';
 import { toPortableTimeZone } from './time-zones';
 
 interface GeoNamesCity {
@@ -20,11 +21,6 @@ export interface SourceCity extends City {
   stateCode: string;
   population: number;
   isCapital: boolean;
-}
-
-export interface ZonedIndex extends SerializedIndex {
-  /** Rows refer to a zone by its index in this array. */
-  timeZones: string[];
 }
 
 const MIN_POPULATION = 15_000;
@@ -64,12 +60,15 @@ function isListedCity({ population, isCapital, names }: SourceCity): boolean {
   return isCapital || population >= (names.length > 1 ? MIN_ALIASED_POPULATION : MIN_POPULATION);
 }
 
-export function buildCityIndex(sourceCities: SourceCity[]): ZonedIndex {
-  const cities = sourceCities.filter(isListedCity);
-  const timeZones = uniq(cities.map((city) => city.timeZone));
-  const rows = cities.map(({ name, names, countryCode, timeZone, lat, lng, stateCode }) => ({
-    fields: [name, countryCode, timeZones.indexOf(timeZone), lat, lng, stateCode],
-    names,
-  }));
-  return { timeZones, ...serializeIndex(rows) };
+export function buildCityIndex(sourceCities: SourceCity[]): PlaceDataset {
+  const regionTable = createRegionTable();
+  const rows = sourceCities.filter(isListedCity).map((city) => {
+    const region = {
+      countryCode: city.countryCode,
+      timeZone: city.timeZone,
+      stateCode: city.stateCode || null,
+    };
+    return { fields: [regionTable.packLocation(city, region), city.name], names: city.names };
+  });
+  return { regions: regionTable.regions, ...serializeIndex(rows) };
 }

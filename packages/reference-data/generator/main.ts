@@ -13,7 +13,8 @@ const datasets = {
   cities: buildCityIndex(sourceCities),
   countries: buildCountries(),
   currencies: buildCurrencies(),
-  outlines: buildOutlines(),
+  // As bytecode, nested array literals take twice the space of their JSON text.
+  outlines: { coordinatesJson: JSON.stringify(buildOutlines()) },
 };
 
 mkdirSync(outputDirectory, { recursive: true });

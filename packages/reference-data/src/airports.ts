@@ -2,22 +2,25 @@ import type { Airport } from '@business-travel/domain/places';
 import { normalizeSearchText } from '@business-travel/domain/text';
 import { compact, once, uniqBy } from 'es-toolkit';
 import serializedIndex from '../data/airports.json' with { type: 'json' };
-import { removeGenericAirportWords } from './airport-names';
+import { expandAirportName, removeGenericAirportWords } from './airport-names';
+import { unpackLocation } from './packed-location';
 import { loadIndex, rankByNamePrefix } from './search-index';
 
 const IATA_CODE_LENGTH = 3;
 const getIndex = once(() => loadIndex(serializedIndex));
 
+/** An empty `cityLocation` equals `location`. */
 function parseAirport(row: string[]): Airport {
-  const [iataCode = '', name = '', lat, lng, cityName = '', countryCode = '', zoneIndex, cityLat, cityLng] =
-    row;
-  const timeZone = serializedIndex.timeZones[Number(zoneIndex)] ?? '';
+  const [iataCode = '', abbreviatedName = '', location = '', cityName = '', cityLocation] = row;
+  const { lat, lng, region } = unpackLocation(location, serializedIndex.regions);
+  const center = cityLocation ? unpackLocation(cityLocation, serializedIndex.regions) : { lat, lng };
+  const { countryCode, timeZone } = region;
   return {
     iataCode,
-    name,
-    lat: Number(lat),
-    lng: Number(lng),
-    city: { name: cityName, countryCode, timeZone, lat: Number(cityLat), lng: Number(cityLng) },
+    name: expandAirportName(abbreviatedName, cityName),
+    lat,
+    lng,
+    city: { name: cityName, countryCode, timeZone, lat: center.lat, lng: center.lng },
   };
 }
 

@@ -1,6 +1,7 @@
 import type { City } from '@business-travel/domain/places';
 import { once, uniqBy } from 'es-toolkit';
 import serializedIndex from '../data/cities.json' with { type: 'json' };
+import { unpackLocation } from './packed-location';
 import { loadIndex, rankByNamePrefix } from './search-index';
 
 export interface CityEntry {
@@ -11,12 +12,10 @@ export interface CityEntry {
 
 const getIndex = once(() => loadIndex(serializedIndex));
 
-function parseCityEntry([name = '', countryCode = '', zoneIndex, lat, lng, stateCode]: string[]): CityEntry {
-  const timeZone = serializedIndex.timeZones[Number(zoneIndex)] ?? '';
-  return {
-    city: { name, countryCode, timeZone, lat: Number(lat), lng: Number(lng) },
-    stateCode: stateCode || null,
-  };
+function parseCityEntry([location = '', name = '']: string[]): CityEntry {
+  const { lat, lng, region } = unpackLocation(location, serializedIndex.regions);
+  const { countryCode, timeZone, stateCode } = region;
+  return { city: { name, countryCode, timeZone, lat, lng }, stateCode };
 }
 
 /** The cities with `name` as their name or alias, most populous first. */

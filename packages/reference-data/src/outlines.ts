@@ -1,8 +1,11 @@
 import type { MultiPolygon, Position } from 'geojson';
-import coordinates from '../data/outlines.json' with { type: 'json' };
+import outlines from '../data/outlines.json' with { type: 'json' };
 
 /** Simplified country outlines for drawing a globe. Rings use d3-geo's winding order. */
-export const COUNTRY_OUTLINES: MultiPolygon = { type: 'MultiPolygon', coordinates };
+export const COUNTRY_OUTLINES: MultiPolygon = {
+  type: 'MultiPolygon',
+  coordinates: JSON.parse(outlines.coordinatesJson) as Position[][][],
+};
 
 /** Continues a ring past ±180°, because a planar renderer would draw the jump as a band around the world. */
 export function unwrapRing(ring: Position[]): Position[] {

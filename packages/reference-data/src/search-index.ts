@@ -1,5 +1,6 @@
 import { normalizeSearchText, splitSearchTerms } from '@business-travel/domain/text';
-import { partition } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
+import { findRowIndexes, loadKeyBlocks, serializeKeyBlocks } from './key-blocks';
 
 /**
  * A searchable table stored as two ASCII strings, which Hermes maps from bytecode without parsing
@@ -8,7 +9,7 @@ import { partition } from 'es-toolkit';
 export interface SerializedIndex {
   /** One row per line in rank order, with fields separated by "|". */
   rows: string;
-  /** One `key|rowIndex,rowIndex` line per search key, sorted by key. Row indexes use base 36. */
+  /** One block of search keys per line; see `serializeKeyBlocks`. */
   keys: string;
 }
 
@@ -21,11 +22,10 @@ export interface SearchIndex {
 }
 
 export interface IndexedRow {
-  fields: (string | number)[];
+  fields: string[];
   names: string[];
 }
 
-const RADIX = 36;
 /** Ends a key that is a whole name. It sorts before every character of a key. */
 const WHOLE_NAME_MARKER = '\t';
 
@@ -43,28 +43,13 @@ function listKeys(name: string): string[] {
 }
 
 export function serializeIndex(rows: IndexedRow[]): SerializedIndex {
-  const rowIndexesByKey = new Map<string, Set<string>>();
-  rows.forEach(({ names }, rowIndex) => {
-    for (const key of names.flatMap(listKeys)) {
-      rowIndexesByKey.set(key, (rowIndexesByKey.get(key) ?? new Set<string>()).add(rowIndex.toString(RADIX)));
-    }
-  });
-  const keyLines = [...rowIndexesByKey].map(([key, rowIndexes]) => `${key}|${[...rowIndexes].join(',')}`);
+  const entries = rows.flatMap(({ names }, rowIndex) =>
+    uniq(names.flatMap(listKeys)).map((key) => ({ key, rowIndex })),
+  );
   return {
-    rows: rows.map(({ fields }) => fields.map((field) => encodeText(String(field))).join('|')).join('\n'),
-    keys: keyLines.sort().join('\n'),
+    rows: rows.map(({ fields }) => fields.map(encodeText).join('|')).join('\n'),
+    keys: serializeKeyBlocks(entries),
   };
-}
-
-function findLowerBound(sortedLines: string[], prefix: string): number {
-  let low = 0;
-  let high = sortedLines.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((sortedLines[middle] ?? '') < prefix) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 function parseRow(line: string): string[] {
@@ -74,15 +59,10 @@ function parseRow(line: string): string[] {
 
 export function loadIndex(serializedIndex: SerializedIndex): SearchIndex {
   const rowLines = serializedIndex.rows.split('\n');
-  const keyLines = serializedIndex.keys.split('\n');
+  const keyBlocks = loadKeyBlocks(serializedIndex.keys);
 
   function listRowsByPrefix(prefix: string, limit: number): string[][] {
-    const matchingLines = keyLines.slice(
-      findLowerBound(keyLines, prefix),
-      findLowerBound(keyLines, `${prefix}\x7f`),
-    );
-    const rowIndexes = new Set(matchingLines.flatMap((line) => line.slice(line.indexOf('|') + 1).split(',')));
-    const rankedIndexes = Uint32Array.from(rowIndexes, (rowIndex) => parseInt(rowIndex, RADIX)).sort();
+    const rankedIndexes = Uint32Array.from(findRowIndexes(keyBlocks, prefix)).sort();
     return Array.from(rankedIndexes.subarray(0, limit), (rowIndex) => parseRow(rowLines[rowIndex] ?? ''));
   }
 
