@@ -1,13 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { APP_DIRECTORY, exportBundle, PLATFORMS, runCommand, type Platform } from './export-bundle';
 
-type Platform = 'ios' | 'android';
-
-const PLATFORMS: Platform[] = ['ios', 'android'];
-const APP_DIRECTORY = path.resolve('apps/mobile');
-const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, '.cache/native-build');
 /** Prebuild runs on a copy, so it leaves a developer's own `ios/` and `android/` alone. */
 const PREBUILD_DIRECTORY = path.resolve('.cache/prebuild');
 
@@ -31,44 +26,13 @@ const INFO_PLIST_KEYS = [
 const ANDROID_PERMISSIONS = ['CAMERA', 'ACCESS_FINE_LOCATION', 'ACCESS_BACKGROUND_LOCATION'];
 const BLOCKED_ANDROID_PERMISSIONS = ['ACTIVITY_RECOGNITION', 'RECORD_AUDIO'];
 
-function runCommand(command: string, commandArguments: string[], cwd = APP_DIRECTORY): string {
-  const env = {
-    ...process.env,
-    CI: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_PUBLIC_API_URL: 'https://api.example.com',
-  };
-  return execFileSync(command, commandArguments, { cwd, env, encoding: 'utf8', maxBuffer: Infinity });
-}
-
 function checkBundle(platform: Platform): void {
-  const exportDirectory = path.join(OUTPUT_DIRECTORY, platform);
-  // The Hermes compiler on npm has no build for Linux on Arm.
-  const bytecodeArguments = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  runCommand('npx', [
-    'expo',
-    'export',
-    '--platform',
-    platform,
-    '--source-maps',
-    '--output-dir',
-    exportDirectory,
-    ...bytecodeArguments,
-  ]);
-
-  const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
-  const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
-  assert(sourceMapName, `${bundleDirectory} has no source map`);
-  const { sources } = JSON.parse(readFileSync(path.join(bundleDirectory, sourceMapName), 'utf8')) as {
-    sources: string[];
-  };
+  const { modulePaths, sizeBytes } = exportBundle(platform);
   assert.deepEqual(
-    sources.filter((source) => FORBIDDEN_MODULE.test(source)),
+    modulePaths.filter((modulePath) => FORBIDDEN_MODULE.test(modulePath)),
     [],
   );
-  const { size } = statSync(path.join(bundleDirectory, path.parse(sourceMapName).name));
-  console.log(`${platform}: bundle of ${sources.length} modules, ${(size / 1e6).toFixed(1)} MB`);
+  console.log(`${platform}: bundle of ${modulePaths.length} modules, ${(sizeBytes / 1e6).toFixed(1)} MB`);
 }
 
 function checkNativeModules(platform: Platform): void {
@@ -123,10 +87,8 @@ function checkNativeProjects(): void {
   console.log('prebuild: permissions passed');
 }
 
-for (const directory of [OUTPUT_DIRECTORY, PREBUILD_DIRECTORY]) {
-  rmSync(directory, { recursive: true, force: true });
-  mkdirSync(directory, { recursive: true });
-}
+rmSync(PREBUILD_DIRECTORY, { recursive: true, force: true });
+mkdirSync(PREBUILD_DIRECTORY, { recursive: true });
 checkNativeProjects();
 PLATFORMS.forEach(checkNativeModules);
 rmSync(PREBUILD_DIRECTORY, { recursive: true });
