@@ -1,6 +1,7 @@
-import { Database, Model } from '@nozbe/watermelondb';
+import { Model, type Database } from '@nozbe/watermelondb';
 import type { AppAdapters } from '../ports';
 import type { Clock } from '../ports/clock';
+import { RollbackDatabase } from './rollback-database';
 import { DATABASE_DEFINITION, type DatabaseDefinition } from './schema';
 
 /** The database of one account. Only `database/` and `sync/` use `watermelon`. */
@@ -24,7 +25,7 @@ export function openLocalDatabase(
   userId: string,
   definition: DatabaseDefinition = DATABASE_DEFINITION,
 ): LocalDatabase {
-  const watermelon = new Database({
+  const watermelon = new RollbackDatabase({
     adapter: databaseDriver.createAdapter({ dbName: `account-${userId}`, ...definition }),
     modelClasses: Object.keys(definition.schema.tables).map(createModelClass),
   });
