@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from '@business-travel/domain/imports';
 import { getUtcDate, type Instant, type IsoDate } from '@business-travel/domain/time';
-import { compact } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { assembleBestReading } from './assemble/assemble-segments';
 import { classifyConfirmation, type ConfirmationKind } from './classify/classify-confirmation';
 import { readGdsSegments } from './gds/read-gds-segments';
@@ -9,6 +9,7 @@ import { readEventSegments } from './markup/calendar-events';
 import { readSchemaOrgSegments } from './markup/schema-org';
 import { mergeEvidence } from './merge-evidence';
 import type { Block } from './normalize/block';
+import { separatePanels } from './normalize/columns';
 import { readDocument } from './normalize/read-document';
 import type { ParsedSegment } from './parsed-segment';
 import { assertWithinLimit } from './rejected-input-error';
@@ -39,7 +40,7 @@ function collectEvidence(block: Block, receivedOn: IsoDate): Evidence {
       ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
       ...readGdsSegments(text, referenceDate),
     ],
-    inferred: assembleBestReading(compact([text, alternativeText]), referenceDate),
+    inferred: assembleBestReading(uniq([text, separatePanels(text), alternativeText ?? text]), referenceDate),
   };
 }
 

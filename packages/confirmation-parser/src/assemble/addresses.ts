@@ -1,6 +1,9 @@
+import type { City } from '@business-travel/domain/places';
+import { findAirportsByName } from '@business-travel/reference-data/airports';
 import { findCitiesByName } from '@business-travel/reference-data/cities';
 import { minBy } from 'es-toolkit';
 import { findCitiesInText, findCountryCodes } from '../resolve/cities';
+import { isMajorAirport } from '../tag/airport-lookup';
 import { getCell } from '../tag/cells';
 import { filterKeywords, FUNCTION_WORD_KINDS, hasKind, NAME_PART_KINDS } from '../tag/keywords';
 import { createSpan, findSpanAfter, getDistance, getText, listSpansNear, type Span } from '../tag/spans';
@@ -85,6 +88,14 @@ export function findPostalLine(tagged: TaggedText, name: Span): string | undefin
     .filter((line) => isAddressLine(tagged, line, MAX_LINE_LENGTH))
     .map((line) => readValue(tagged, line))
     .find((text) => POSTAL_CODE.test(text) && findCitiesInText(text).length > 0);
+}
+
+/** For a mail without an address: the one large city that the lines around `span` name, if there is only one. */
+export function findOnlyCity(tagged: TaggedText, span: Span): City | undefined {
+  const cities = listSpansNear(tagged.lines, span, MAX_LABEL_DISTANCE)
+    .flatMap((line) => findCitiesInText(getText(tagged, line)).slice(0, 1))
+    .filter(({ name }) => findAirportsByName(name).some(({ iataCode }) => isMajorAirport(iataCode)));
+  return cities.every(({ name }) => name === cities[0]?.name) ? cities[0] : undefined;
 }
 
 /** The value of the address label nearest to `name`. */

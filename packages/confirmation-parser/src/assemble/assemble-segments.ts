@@ -1,6 +1,6 @@
 import type { IsoDate } from '@business-travel/domain/time';
 import { maxBy, sortBy, sumBy } from 'es-toolkit';
-import { findCancelledBookings, findSupersededSections } from '../classify/superseded-sections';
+import { findCancelledBookings, findSupersededSections, isReplacedBy } from '../classify/superseded-sections';
 import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags } from '../tag/codes';
 import { overlapsAny } from '../tag/spans';
@@ -24,7 +24,10 @@ export function assembleSegments(text: string, referenceDate: IsoDate): Assembly
   if (tagged.dates.length === 0) return { segments: [], score: 0 };
   const codes = findCodeTags(tagged);
   // Each step skips the text that the steps before it, which have more distinctive evidence, have used.
-  const flightsAndCars = sortBy([...assembleFlights(tagged), ...assembleCars(tagged, codes)], ['start']);
+  const flightsAndCars = sortBy(
+    [...assembleFlights(tagged, referenceDate), ...assembleCars(tagged, codes)],
+    ['start'],
+  );
   const transport = sortBy([...flightsAndCars, ...assembleTrains(tagged, flightsAndCars)], ['start']);
   const bookings = sortBy([...transport, ...assembleHotels(tagged, codes, transport)], ['start']);
 
@@ -40,7 +43,13 @@ export function assembleSegments(text: string, referenceDate: IsoDate): Assembly
       overlapsAny(supersededSections, booking.anchor) || cancelledBookings.includes(booking) || undefined,
     ...(index === 0 && hasOneType ? findTotalPrice(tagged) : undefined),
   }));
-  return { segments, score: sumBy(bookings, ({ score }) => score) };
+  const currentSegments = segments.filter(
+    (segment) =>
+      supersededSections.length === 0 ||
+      !segment.isCancelled ||
+      !segments.some((other) => isReplacedBy(segment, other)),
+  );
+  return { segments: currentSegments, score: sumBy(bookings, ({ score }) => score) };
 }
 
 /** The reading that keeps the legs together can separate the code from its label, so any reading supplies it. */

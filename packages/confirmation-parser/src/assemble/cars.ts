@@ -61,13 +61,13 @@ function findFreeText(tagged: TaggedText, cell: Span): Span[] {
   const words = listSpansBetween(tagged.words, cell.start, cell.end).filter(
     (word) => ![labels, tagged.dates, tagged.times].some((spans) => overlapsAny(spans, word)),
   );
-  const [first] = words;
+  const first = words.find(({ end }) => tagged.text.charAt(end) !== ':');
   if (!first) return [];
   const end = Math.min(
     cell.end,
     ...boundaries.map(({ start }) => start).filter((start) => start > first.start),
   );
-  const span = joinSpans(words.filter((word) => word.end <= end));
+  const span = joinSpans(words.filter((word) => word.start >= first.start && word.end <= end));
   if (!/\p{L}{2}/u.test(getText(tagged, span)) || span.end - span.start > MAX_DESK_NAME_LENGTH) return [];
   return [{ ...span, end: tagged.text.charAt(span.end) === ')' ? span.end + 1 : span.end }];
 }
@@ -121,7 +121,8 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
   const periods = findLabelledPeriods(tagged, startRole, 'dropOff');
   return (periods.length > 0 ? periods : findUnlabelledPeriods(tagged)).flatMap((period) => {
     const name = findCompany(tagged, period);
-    if (!name && codes.length === 0) return [];
+    // An offer at the end of a flight confirmation has dates and a code too.
+    if ([name, codes[0], getTimePart(period.startLocal)].filter(Boolean).length < 2) return [];
     const pickUpDesk =
       findDesk(tagged, period, startRole, 'dropOff') ?? findDesk(tagged, period, 'address', 'dropOff');
     const dropOffDesk = findDesk(tagged, period, 'dropOff', startRole);

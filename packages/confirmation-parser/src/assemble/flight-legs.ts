@@ -9,6 +9,7 @@ import { findSpanBefore, getDistance, listNeighbours, listSpansNear } from '../t
 import type { TaggedText } from '../tag/tag-text';
 import {
   DISTANCE_PER_POINT,
+  isTravelRole,
   listLegs,
   listSchedules,
   selectLegSequence,
@@ -26,6 +27,17 @@ const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -0.5 };
 const UNKNOWN_AIRPORT_SCORE = -2;
 const MAX_TIME_COUNT_PER_SIDE = 4;
 export const MAX_NUMBER_DISTANCE = 600;
+
+/** Many strings have the form of a flight number. Without a label or an airline, the route must be convincing. */
+function isEvidentFlight(
+  { origin, destination, departure }: Leg<AirportTag>,
+  isAboutTravel: boolean,
+): boolean {
+  if (!isTravelRole(departure.role)) return false;
+  return [origin, destination].every((airport) =>
+    isAboutTravel ? airport.score > 0 : isExplicitAirport(airport),
+  );
+}
 
 /** Gives each flight number the times and airports around it that make a physically plausible flight. */
 export function findFlightLegs(
@@ -48,7 +60,13 @@ export function findFlightLegs(
   function scoreRoute(leg: Leg<AirportTag>): number {
     if (servesSameCity(leg.origin.code, leg.destination.code)) return -Infinity;
     const isDoubtful = leg.origin.score < 0 || leg.destination.score < 0;
-    if (isDoubtful && (!leg.arrival || leg.departure.role === 'arrival')) return -Infinity;
+    if (
+      isDoubtful &&
+      (!leg.arrival ||
+        leg.departure.role === 'arrival' ||
+        ![leg.departure.role, leg.arrival.role].every(isTravelRole))
+    )
+      return -Infinity;
     if (!leg.arrival) return 0;
     const [origin, destination] = [lookUpAirport(leg.origin.code), lookUpAirport(leg.destination.code)];
     if (!origin || !destination) return DURATION_SCORES.unknown;
@@ -74,10 +92,7 @@ export function findFlightLegs(
   const groups = numbers.map((number) =>
     listNeighbours(listSpansNear(departures, number, MAX_NUMBER_DISTANCE), number, MAX_TIME_COUNT_PER_SIDE)
       .flatMap(({ schedules }) => schedules.flatMap((schedule) => listScheduleLegs(schedule)))
-      .filter(
-        (leg) =>
-          number.isCorroborated || isAboutTravel || [leg.origin, leg.destination].every(isExplicitAirport),
-      )
+      .filter((leg) => number.isCorroborated || isEvidentFlight(leg, isAboutTravel))
       .map((leg) => {
         const distance = Math.min(
           getDistance(number, leg.departure),

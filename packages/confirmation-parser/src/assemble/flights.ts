@@ -1,4 +1,4 @@
-import { addDays } from '@business-travel/domain/time';
+import { addDays, type IsoDate } from '@business-travel/domain/time';
 import { minBy, uniqBy } from 'es-toolkit';
 import { joinLocal, type ParsedSegment } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
@@ -119,7 +119,7 @@ function assembleUntimedFlight(
   return [{ ...joinSpans([number, date]), segment, anchor: number, score: 1 }];
 }
 
-export function assembleFlights(tagged: TaggedText): Booking[] {
+export function assembleFlights(tagged: TaggedText, referenceDate: IsoDate): Booking[] {
   const airlines = findAirlineTags(tagged);
   const numbers = removeTrainNumbers(tagged, findFlightNumbers(tagged, airlines));
   if (numbers.length === 0) return [];
@@ -135,5 +135,9 @@ export function assembleFlights(tagged: TaggedText): Booking[] {
   const untimedFlights = numbers
     .filter(({ isOperating }) => !isOperating)
     .flatMap((number) => assembleUntimedFlight(tagged, number, airports));
-  return uniqBy(untimedFlights, ({ segment }) => segment.flightNumber);
+  // Mileage statements list past flights in the same way.
+  const upcomingFlights = untimedFlights.filter(
+    ({ segment }) => (segment.startLocal ?? '') >= addDays(referenceDate, -1),
+  );
+  return uniqBy(upcomingFlights, ({ segment }) => segment.flightNumber);
 }

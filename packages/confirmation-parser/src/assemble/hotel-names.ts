@@ -36,7 +36,7 @@ const MAX_PERIOD_DISTANCE = 1500;
 const NOT_A_NAME = /[:@?。]|\.com\b|^\(|^\d+ \p{Ll}|^\P{L}*\p{L}?\P{L}*$/u;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
 /** An address or a star rating follows the name. */
-const NAME_END = /[,;،•·]| [-–] (?=[^-–;]*\d)| \d ?[*★]| [*★]|$/;
+const NAME_END = /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\d)| \d ?[*★]| [*★]|$/u;
 
 function scoreWords(tagged: TaggedText, span: Span): number {
   const text = getText(tagged, span);

@@ -74,7 +74,7 @@ function readPeriod(tagged: TaggedText, startLabel: Span, endLabel: Span): Perio
     ({ start }) => endTime && /^ ?[-–] ?$/.test(tagged.text.slice(endTime.end, start)),
   );
   return {
-    ...joinSpans([startLabel, startDate, endLabel, endDate]),
+    ...joinSpans([startLabel, startDate, endLabel, endDate, endTime ?? endDate]),
     anchor: startDate,
     startLocal: joinLocal(startDate.date, startTime?.time),
     endLocal: joinLocal(endDate.date, (windowEnd ?? endTime)?.time),

@@ -20,6 +20,7 @@ const AMBIGUOUS_LABEL_PAIRS = [
   ['arrival', 'departure'],
   ['arrival', 'checkOut'],
 ] as const;
+const LODGING_TOPICS = ['hotel', 'lodging', 'hotelName', 'nameIntro', 'nights'] as const;
 const MAX_TOPIC_DISTANCE = 500;
 const MAX_NIGHTS_DISTANCE = 250;
 
@@ -28,7 +29,7 @@ function findCountedStays(tagged: TaggedText, dates: DateTag[]): Period[] {
   return filterKeywords(tagged.keywords, 'nights').flatMap((label) => {
     const [, count] =
       /(?<![\d.,:])(\d\d?) ?$/.exec(tagged.text.slice(Math.max(label.start - 5, 0), label.start)) ??
-      /^[\s:)]{1,3}(\d\d?)(?![\d.,:/])/.exec(tagged.text.slice(label.end, label.end + 7)) ??
+      /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/.exec(tagged.text.slice(label.end, label.end + 7)) ??
       [];
     const nearbyDates = listSpansNear(dates, label, MAX_NIGHTS_DISTANCE);
     const start =
@@ -58,14 +59,8 @@ export function findStayPeriods(
   }
   function isAboutLodging({ start, end }: Period): boolean {
     const keywords = listSpansBetween(tagged.keywords, start - MAX_TOPIC_DISTANCE, end + MAX_TOPIC_DISTANCE);
-    const topicCount = filterKeywords(
-      keywords,
-      'hotel',
-      'lodging',
-      'hotelName',
-      'nameIntro',
-      'nights',
-    ).length;
+    const topicCount =
+      filterKeywords(keywords, ...LODGING_TOPICS).length - filterKeywords(keywords, 'otherTopic').length;
     return transport.length > 0
       ? topicCount >= 2 && !overlapsAny(transport, { start, end, line: 0 })
       : topicCount >= 1;

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween } from '@business-travel/domain/time';
-import { minBy } from 'es-toolkit';
+import { clamp, maxBy, minBy } from 'es-toolkit';
 import { joinLocal } from '../parsed-segment';
 import { getArrivalDayOffset, getDurationMin } from '../resolve/flight-times';
 import { filterKeywords } from '../tag/keywords';
@@ -12,6 +12,7 @@ import { findDepartureDates } from './leg-dates';
 import {
   addPlaceRoles,
   getLegSpan,
+  isTravelRole,
   listLegs,
   listSchedules,
   MAX_PLACE_DISTANCE,
@@ -19,10 +20,12 @@ import {
   type Leg,
 } from './legs';
 
-const RAIL_TOPICS = ['train', 'railDetail', 'station', 'journey'] as const;
+const RAIL_TOPICS = ['train', 'railDetail', 'station'] as const;
 const OTHER_TOPICS = ['flight', 'hotel', 'nights', 'checkOut', 'car', 'pickUp', 'otherTopic'] as const;
-const SCORES = { base: -1.5, parallelLayout: 1.5, timetableRows: 2, routeConnector: 1.5, longRide: -3 };
+const SCORES = { base: -0.5, parallelLayout: 1.5, timetableRows: 2, routeConnector: 1.5, longRide: -12 };
+const MAX_DISCOUNT = 3;
 const MAX_TOPIC_DISTANCE = 800;
+const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
 const MAX_USUAL_DURATION_MIN = 16 * 60;
 const ROUTE_CONNECTOR = /^\)?\s?(?:[-–—→➔➝>›▸►/~〜⇒]|->|=>|to|nach|naar|till|à)\s?$/i;
@@ -48,7 +51,8 @@ function scoreRoute(
     departure.time === arrival?.time
   )
     return -Infinity;
-  if (arrival && hasForeignDate(tagged, departure, arrival)) return -Infinity;
+  if (arrival && (!isTravelRole(arrival.role) || hasForeignDate(tagged, departure, arrival)))
+    return -Infinity;
   const isParallel =
     arrival !== undefined &&
     origin.line - departure.line === destination.line - arrival.line &&
@@ -64,6 +68,13 @@ function scoreRoute(
     (ROUTE_CONNECTOR.test(tagged.text.slice(origin.end, destination.start)) ? SCORES.routeConnector : 0) +
     (isLong ? SCORES.longRide : 0)
   );
+}
+
+/** Any two times and two names make a weak leg, which must not displace the stations of a convincing one. */
+function discountByBestLeg<TLeg extends Leg>(groups: TLeg[][]): TLeg[][] {
+  const bestScore = maxBy(groups.flat(), ({ score }) => score)?.score ?? 0;
+  const discount = clamp(bestScore / 2, 0, MAX_DISCOUNT);
+  return groups.map((group) => group.map((leg) => ({ ...leg, score: leg.score - discount })));
 }
 
 function findTrainName(trains: TrainTag[], legs: Leg[], leg: Leg): string | undefined {
@@ -89,11 +100,17 @@ function isSummary({ segment }: Booking, bookings: Booking[]): boolean {
 /** Pairs the times that no other booking uses, where the text around them is about trains. */
 export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Booking[] {
   const trains = findTrainTags(tagged);
+  // "Outbound" suggests a train only where it cannot refer to a flight.
+  const railTopics = otherBookings.length > 0 ? RAIL_TOPICS : ([...RAIL_TOPICS, 'journey'] as const);
   const departures = listSchedules(tagged).filter((time) => {
-    if (overlapsAny(otherBookings, time)) return false;
+    if (overlapsAny(otherBookings, time) || !isTravelRole(time.role)) return false;
     if (listSpansNear(trains, time, MAX_TRAIN_DISTANCE).length > 0) return true;
+    if (
+      filterKeywords(listSpansNear(tagged.keywords, time, MAX_OTHER_TOPIC_DISTANCE), 'otherTopic').length > 0
+    )
+      return false;
     const keywords = listSpansNear(tagged.keywords, time, MAX_TOPIC_DISTANCE);
-    return filterKeywords(keywords, ...RAIL_TOPICS).length > filterKeywords(keywords, ...OTHER_TOPICS).length;
+    return filterKeywords(keywords, ...railTopics).length > filterKeywords(keywords, ...OTHER_TOPICS).length;
   });
   if (departures.length === 0) return [];
 
@@ -105,8 +122,15 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   const groups = departures.map(({ schedules }) =>
     schedules.flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreRoute(tagged, leg))),
   );
-  const completeLegs = selectLegSequence(groups.map((group) => group.filter(({ arrival }) => arrival)));
-  const legs = (completeLegs.length > 0 ? completeLegs : selectLegSequence(groups)).map((leg) => ({
+  const completeLegs = selectLegSequence(
+    discountByBestLeg(groups.map((group) => group.filter(({ arrival }) => arrival))),
+  );
+  // A ticket without an arrival time is recognizable by its train number only.
+  const legs = (
+    completeLegs.length > 0 || trains.length === 0
+      ? completeLegs
+      : selectLegSequence(discountByBestLeg(groups))
+  ).map((leg) => ({
     ...leg,
     dayOffset: leg.arrival ? getArrivalDayOffset(leg.departure.time, leg.arrival.time) : 0,
   }));

@@ -3,6 +3,7 @@ import type { ParsedSegment } from '../parsed-segment';
 import { findKeywords, type KeywordKind } from '../tag/keywords';
 import { createSourceText, listSpansBetween } from '../tag/spans';
 import { splitWords } from '../tag/words';
+import { isReplacedBy } from './superseded-sections';
 
 export type ConfirmationKind = 'new' | 'change' | 'cancellation' | 'none';
 
@@ -25,6 +26,11 @@ function listStatements(block: Block): Statement[] {
   })).filter(({ kinds }) => !kinds.includes('condition'));
 }
 
+/** "Cancellation of your booking" does, unless it continues "is free until Monday". */
+function statesCancellation({ kinds }: Statement): boolean {
+  return kinds.includes('cancellation') || (kinds.includes('cancellationTopic') && !kinds.includes('terms'));
+}
+
 function isNamedIn(statements: Statement[], { carrierCode, flightNumber }: ParsedSegment): boolean {
   const designator = new RegExp(`${carrierCode} ?0*${flightNumber}(?!\\d)`, 'i');
   return flightNumber !== undefined && statements.some(({ text }) => designator.test(text));
@@ -32,7 +38,7 @@ function isNamedIn(statements: Statement[], { carrierCode, flightNumber }: Parse
 
 /** A statement that names a flight cancels that flight alone. */
 function applyCancellations(segments: ParsedSegment[], statements: Statement[]): ParsedSegment[] {
-  const cancellations = statements.filter(({ kinds }) => kinds.includes('cancellation'));
+  const cancellations = statements.filter(statesCancellation);
   if (cancellations.length === 0 || segments.some(({ isCancelled }) => isCancelled)) return segments;
   const namedSegments = segments.filter((segment) => isNamedIn(cancellations, segment));
   const isRebooking = statements.some(({ kinds }) => kinds.includes('change'));
@@ -40,12 +46,6 @@ function applyCancellations(segments: ParsedSegment[], statements: Statement[]):
   return segments.map((segment) =>
     cancelledSegments.includes(segment) ? { ...segment, isCancelled: true } : segment,
   );
-}
-
-function isReplacedBy(cancelled: ParsedSegment, other: ParsedSegment): boolean {
-  const fields = ['type', 'depAirport', 'arrAirport', 'depStation', 'arrStation'] as const;
-  const isSameProperty = cancelled.type !== 'hotel' || cancelled.name === other.name;
-  return !other.isCancelled && isSameProperty && fields.every((field) => cancelled[field] === other[field]);
 }
 
 /** Marks cancelled segments, and drops those that another segment replaces, which then shows as a change. */

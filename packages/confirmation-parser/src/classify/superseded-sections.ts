@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit';
+import type { ParsedSegment } from '../parsed-segment';
 import { getCell } from '../tag/cells';
 import { filterKeywords, hasKind } from '../tag/keywords';
 import { findSpanBefore, getDistance, type Span } from '../tag/spans';
@@ -35,4 +36,10 @@ export function findCancelledBookings<TBooking extends Span>(
       ? booking
       : [];
   });
+}
+
+export function isReplacedBy(cancelled: ParsedSegment, other: ParsedSegment): boolean {
+  const fields = ['type', 'depAirport', 'arrAirport', 'depStation', 'arrStation'] as const;
+  const isSameProperty = cancelled.type !== 'hotel' || cancelled.name === other.name;
+  return !other.isCancelled && isSameProperty && fields.every((field) => cancelled[field] === other[field]);
 }

@@ -37,6 +37,6 @@ export function readEventSegments(
   event: CalendarEvent,
   referenceDate: IsoDate,
 ): ParsedSegment[] {
-  const segments = readSegments(text, event, referenceDate);
+  const segments = readSegments(text, event, getDatePart(event.start) ?? referenceDate);
   return event.isCancelled ? segments.map((segment) => ({ ...segment, isCancelled: true })) : segments;
 }

@@ -11,10 +11,11 @@ function listJsonLdItems(value: unknown): MarkupItem[] {
   return [value, ...listJsonLdItems(value['@graph']), ...listJsonLdItems(value.subReservation)];
 }
 
-/** Mail templates produce line breaks inside strings, trailing commas and objects without a comma between them. */
+/** Mail templates produce line breaks and HTML escapes inside strings, and extra or missing commas. */
 function repairJson(source: string): string {
   return `[${source}]`
     .replace(/\s+/g, ' ')
+    .replaceAll('&amp;', '&')
     .replace(/, ?(?=[}\]])/g, '')
     .replace(/\} ?\{/g, '},{');
 }

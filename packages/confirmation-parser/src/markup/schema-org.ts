@@ -3,6 +3,7 @@ import { parseFlightDesignator } from '@business-travel/domain/trips';
 import type { Document } from 'domhandler';
 import { compact } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
+import { findAirlineByName } from '../tag/airlines';
 import { parsePrice } from '../tag/prices';
 import { listMarkupItems, readItemText, type MarkupItem } from './items';
 import { localizeTimes } from './local-times';
@@ -10,8 +11,11 @@ import { localizeTimes } from './local-times';
 const ADDRESS_PARTS = ['streetAddress', 'postalCode', 'addressLocality', 'addressRegion', 'addressCountry'];
 
 function readFlight(item: MarkupItem): ParsedSegment {
+  const airlineName = readItemText(item, 'reservationFor.airline.name', 'reservationFor.airline') ?? '';
   const carrierCode =
-    readItemText(item, 'reservationFor.airline.iataCode', 'reservationFor.provider.iataCode') ?? '';
+    readItemText(item, 'reservationFor.airline.iataCode', 'reservationFor.provider.iataCode') ??
+    findAirlineByName(airlineName) ??
+    '';
   const flightNumber = readItemText(item, 'reservationFor.flightNumber') ?? '';
   return {
     type: 'flight',

@@ -6,6 +6,10 @@ const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
 const CONTROL_CHARACTERS = /[^\P{Cc}\s]|\u034f/gu;
 const QUOTE_PREFIX = /^[>\s]+/;
 const CELL_SEPARATOR = /[\s|]{2,}|[\t|]/g;
+const LABEL_OR_ROW = /^\D{1,25}:|\t/;
+const MIN_WRAP_WIDTH = 40;
+const MAX_WRAP_WIDTH = 80;
+const MIN_LOWER_CASE_WORD_COUNT = 3;
 const CONTENT = /[\p{L}\p{N}→]/u;
 
 /** For files, which unlike MIME parts declare no charset. */
@@ -15,7 +19,15 @@ export function decodeText(bytes: Uint8Array): string {
   return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
 }
 
-/** Removes links, quote marks, rules and empty lines, and turns each column gap into one tab. */
+/** True if a mail program seems to have broken a sentence between `line` and `nextLine`. */
+function isWrapped(line: string, nextLine: string): boolean {
+  if (line.length < MIN_WRAP_WIDTH || line.length > MAX_WRAP_WIDTH || /\t|[.:!?]$/.test(line)) return false;
+  if (LABEL_OR_ROW.test(nextLine) || (line.match(/ \p{Ll}/gu)?.length ?? 0) < MIN_LOWER_CASE_WORD_COUNT)
+    return false;
+  return /^[\p{Ll}\d]/u.test(nextLine) || / (?:\p{Ll}{1,4}|\d\d?)$/u.test(line);
+}
+
+/** Removes links, quote marks, rules and empty lines, rejoins wrapped sentences, and turns column gaps into tabs. */
 export function normalizeLines(text: string): string {
   return normalizeTypedText(text)
     .replace(CONTROL_CHARACTERS, '')
@@ -24,5 +36,7 @@ export function normalizeLines(text: string): string {
     .split(LINE_BREAKS)
     .filter((line) => CONTENT.test(line))
     .map((line) => line.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').trim())
-    .join('\n');
+    .map((line, index, lines) => line + (isWrapped(line, lines[index + 1] ?? '') ? ' ' : '\n'))
+    .join('')
+    .trimEnd();
 }

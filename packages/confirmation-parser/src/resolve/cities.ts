@@ -1,5 +1,6 @@
 import { LOCALES } from '@business-travel/domain/locales';
 import type { City } from '@business-travel/domain/places';
+import { findAirportsByName } from '@business-travel/reference-data/airports';
 import { findCitiesByName, searchCities } from '@business-travel/reference-data/cities';
 import { getCountryName, listCountryCodes } from '@business-travel/reference-data/countries';
 import { isEqual, once, orderBy } from 'es-toolkit';
@@ -10,6 +11,7 @@ import { createSourceText } from '../tag/spans';
 import { createPhraseIndex, findPhrasesInText, splitWords, type Phrase } from '../tag/words';
 
 const SCORES = { statedCountry: 4, statedState: 4, wholeAddressPart: 3, streetName: -3 };
+const IATA_CODE_LENGTH = 3;
 const MAX_TEXT_LENGTH = 300;
 const STREET_WORD_BEFORE =
   /\b(?:rue|avenue|av|boulevard|via|viale|corso|calle|avenida|paseo|rua|ul|place|plaza|piazza)\.? (?:d[aeiou]l? |d')?$/i;
@@ -27,6 +29,15 @@ const getCountryIndex = once(() =>
     ['AE', 'UAE'],
   ]),
 );
+
+/** The airport list knows other spellings of some cities. */
+function findCities(name: string): City[] {
+  const cities = findCitiesByName(name);
+  if (cities.length > 0 || name.length <= IATA_CODE_LENGTH) return cities;
+  return findAirportsByName(name)
+    .filter(({ iataCode }) => isMajorAirport(iataCode))
+    .map(({ city }) => city);
+}
 
 function isInState(city: City, stateCode: string | undefined): boolean {
   if (!stateCode || city.countryCode !== 'US') return false;
@@ -68,7 +79,7 @@ export function findCitiesInText(fullText: string): City[] {
   const source = createSourceText(fullText.slice(0, MAX_TEXT_LENGTH));
   const words = splitWords(source);
   const countryCodes = findCountryCodes(source.text);
-  const candidates = findPlaceNames(source, words, findCitiesByName)
+  const candidates = findPlaceNames(source, words, findCities)
     .flatMap((name) =>
       name.values.map((city) => ({ city, score: scoreCity(city, name, source.casedText, countryCodes) })),
     )

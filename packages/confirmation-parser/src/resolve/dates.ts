@@ -16,7 +16,8 @@ const PENALTIES = {
 const MAX_BOOKING_LEAD_DAYS = 365;
 const MAX_USUAL_GAP_DAYS = 25;
 const MAX_STATED_DATE_COUNT = 50;
-const TWELVE_HOUR_TIME = /\d ?[ap]\.?m\b(?! \d\d?\.)|\bUSD\b|\b[A-Z]{2},? \d{5}\b(?<!\p{Ll}.{6,8})/iu;
+const TWELVE_HOUR_TIME = /\d ?[ap]\.?m\b(?! \d\d?\.)/i;
+const NON_US_CURRENCY = /[£€₹]|\b(?:AED|AUD|EUR|GBP|HKD|INR|MYR|NZD|SAR|SGD|ZAR)\b/;
 
 function swapOrder(mention: DateMention): DateMention {
   return mention.isOrderAmbiguous ? { ...mention, day: mention.month, month: mention.day } : mention;
@@ -47,7 +48,8 @@ function getDatePenalty(
 function resolveOrder(dayFirst: DateMention[], text: string, referenceDate: IsoDate): DateMention[] {
   if (!dayFirst.some(({ isOrderAmbiguous }) => isOrderAmbiguous)) return dayFirst;
   const monthFirst = dayFirst.map(swapOrder);
-  const [usual, unusual] = TWELVE_HOUR_TIME.test(text) ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
+  const looksAmerican = TWELVE_HOUR_TIME.test(text) && !NON_US_CURRENCY.test(text);
+  const [usual, unusual] = looksAmerican ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
 
   function sumPenalties(mentions: DateMention[]): number {
     return sumBy([...mentions.entries()], ([index, mention]) =>

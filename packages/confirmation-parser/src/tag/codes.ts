@@ -65,9 +65,10 @@ function findLabelledCode(
     'ticketNumber',
   );
   const endsPhrase = /^(?:[\n\t.,*]|$)/.test(tagged.text.charAt(next.end));
-  const isLongEnough = next.end - next.start > MIN_CODE_LENGTH;
-  return endsPhrase &&
-    isLongEnough &&
+  const isDistinctive = /^(?=.*\d).{5}|^.{6}$/.test(tagged.text.slice(next.start, next.end));
+  const isInFirstColumn = label.start === line.start && next.start === line.end + 1;
+  return (endsPhrase || isInFirstColumn) &&
+    isDistinctive &&
     otherLabels.length === 0 &&
     !hasKind(label, 'otherCode', 'ticketNumber')
     ? { ...next, isDirect }

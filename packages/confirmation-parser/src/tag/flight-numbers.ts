@@ -32,9 +32,11 @@ const DESIGNATOR = new RegExp(
   String.raw`(?<![\d${LETTER}])(?=(${CARRIER}(?:\)? #|\) |\s|-| - )?0?${NUMBER}))`,
   'gi',
 );
-const NUMBER_AFTER_LABEL = new RegExp(String.raw`^[\s:#.,-]{0,3}(?:n[or°]\.? ?)?${NUMBER}`, 'i');
+const NUMBER_AFTER_LABEL = new RegExp(String.raw`^[\s:#.,-]{0,3}(?:n[or°]\.? ?)?${NUMBER}(?!-\d)`, 'i');
 const AIRCRAFT_TYPE =
   /^(?:A ?(?:220|3[0-8]\d)|B ?7[0-8]\d|E ?[12][79]\d|Q400|(?:ATR|CRJ|ERJ|MD)[ -]?\d+|CO2)$/;
+/** The rest of a tax or account number. */
+const FURTHER_DIGIT_GROUPS = /^ \d{3,4} \d{2,3}\b(?!:)/;
 const COPYRIGHT_NOTICE = /©|copyright/i;
 const MAX_LABEL_GAP = 4;
 const MAX_NUMBER_LENGTH = 16;
@@ -43,6 +45,16 @@ const MAX_AIRLINE_NAME_LENGTH = 45;
 function followsOperatorLabel(operatorLabels: Span[], span: Span): boolean {
   const label = findSpanBefore(operatorLabels, span.start);
   return label?.line === span.line && span.start - label.end <= MAX_AIRLINE_NAME_LENGTH;
+}
+
+function hasLabel(tagged: TaggedText, labels: Span[], span: Span): boolean {
+  const label = findSpanBefore(labels, span.start);
+  if (!label || label.line < span.line - 1) return false;
+  const heading = findCellInColumn(tagged, span, -1);
+  return (
+    span.start - label.end <= MAX_LABEL_GAP ||
+    (heading?.start === label.start && heading.end - label.end <= MAX_LABEL_GAP)
+  );
 }
 
 /** "LH 400", "LH0400" or, with the ICAO code, "EZY8123". The less usual a spelling, the more support it needs. */
@@ -54,15 +66,20 @@ function findCodedNumbers(tagged: TaggedText, airlines: Phrase<string>[]): Numbe
       const span = createSpan(tagged, index, text.length);
       const knownCode = findIataCode(code.toUpperCase());
       const isNamed = namedCarriers.has(knownCode ?? '');
-      const isCorroborated =
-        isNamed || span.start - (findSpanBefore(labels, span.start)?.end ?? -Infinity) <= MAX_LABEL_GAP;
+      const isCorroborated = isNamed || hasLabel(tagged, labels, span);
       const isUsualSpelling = /^[A-Z\d]{2}$/.test(code) && !text.includes('\n');
       const startsWithWord = /^[A-Z]+\s/i.test(text) && overlapsAny(tagged.keywords, span);
 
       if (AIRCRAFT_TYPE.test(text)) return [];
       if (startsWithWord && !(isNamed && isUsualSpelling)) return [];
-      if (!isUsualSpelling && !(knownCode && isCorroborated)) return [];
-      if (!knownCode && !isCorroborated && number.length < 3) return [];
+      if (!isUsualSpelling && !(knownCode && isCorroborated && number.length > 1)) return [];
+      if (
+        !isCorroborated &&
+        FURTHER_DIGIT_GROUPS.test(tagged.text.slice(span.end, span.end + MAX_NUMBER_LENGTH))
+      )
+        return [];
+      // Gates and seats, such as "D43", have the form of a short designator.
+      if ((!knownCode || /^.\d\d/.test(text)) && !isCorroborated && number.length < 3) return [];
       const designator = parseFlightDesignator(`${knownCode ?? code}${number}`);
       return designator ? { ...span, ...designator, isCorroborated } : [];
     },

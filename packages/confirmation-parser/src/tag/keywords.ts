@@ -54,7 +54,16 @@ export const NAME_PART_KINDS = [
   'ambiguousRentalBrand',
 ] as const;
 export const FUNCTION_WORD_KINDS = ['from', 'to', 'connector', 'condition'] as const;
-const STATUS_KINDS = ['cancellation', 'cancelledStatus', 'change', 'previous', 'replacement'] as const;
+const STATUS_KINDS = [
+  'cancellation',
+  'cancellationTopic',
+  'terms',
+  'advertisement',
+  'cancelledStatus',
+  'change',
+  'previous',
+  'replacement',
+] as const;
 
 const KeywordKindSchema = v.picklist([
   ...TOPIC_KINDS,
@@ -86,6 +95,14 @@ const getKeywordIndex = once(() =>
   ),
 );
 
+/** "New" heads a row of a change mail, but not in "New York". */
+function isPartOfPhrase({ text }: SourceText, keyword: Keyword): boolean {
+  return (
+    hasKind(keyword, 'previous', 'replacement') &&
+    /^\p{LC}+[ -]\p{L}$/u.test(text.slice(keyword.start, keyword.end + 2))
+  );
+}
+
 /** Applies every language that the text shows evidence of, so that "lot" means a flight in Polish mail only. */
 export function findKeywords(source: SourceText, words: Word[]): Keyword[] {
   const phrases = findPhrases(source, words, getKeywordIndex());
@@ -107,7 +124,7 @@ export function findKeywords(source: SourceText, words: Word[]): Keyword[] {
       line,
       values: values.filter(({ list }) => activeLists.includes(list)).map(({ kind }) => kind),
     }))
-    .filter(({ values }) => values.length > 0);
+    .filter((keyword) => keyword.values.length > 0 && !isPartOfPhrase(source, keyword));
 }
 
 export function hasKind(keyword: Keyword, ...kinds: KeywordKind[]): boolean {

@@ -28,18 +28,18 @@ const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
 /** Up to two lower-case words, one word in parentheses or one digit, at the end of a cell. */
 const QUALIFIER = /^(?:,?(?: \p{Ll}{4,12}){1,2}| ?\(\p{L}{2,12}\)| \d)(?=[\t\n]|$| - \D)/u;
 const MAX_NAME_LENGTH = 50;
-const SCORES = { stationWord: 2, city: 2, other: -0.5 };
+const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 
 function continuesName({ text }: TaggedText, previous: Word, word: Word): boolean {
   const gap = text.slice(previous.end, Math.min(word.start, previous.end + 4));
   return CJK_CHARACTER.test(previous.key + word.key) ? gap === '' : NAME_GAP.test(gap);
 }
 
-function splitIntoRuns(tagged: TaggedText, words: Word[]): Word[][] {
+function splitIntoRuns(words: Word[], isJoined: (previous: Word, word: Word) => boolean): Word[][] {
   const runs: Word[][] = [];
   words.forEach((word, index) => {
     const previous = words[index - 1];
-    if (previous && continuesName(tagged, previous, word)) runs.at(-1)?.push(word);
+    if (previous && isJoined(previous, word)) runs.at(-1)?.push(word);
     else runs.push([word]);
   });
   return runs;
@@ -82,6 +82,8 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
   const functionWords = filterKeywords(tagged.keywords, ...FUNCTION_WORD_KINDS);
   const namesCity = memoize((name: string) => findStationCities(name).length > 0);
 
+  const isRepeated = memoize((name: string) => tagged.text.indexOf(name) !== tagged.text.lastIndexOf(name));
+
   function isNameWord(word: Word): boolean {
     if (
       /\d/.test(word.key) ||
@@ -92,6 +94,7 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
   }
 
   function isFiller(word: Word): boolean {
+    if (/['’]/.test(tagged.text.charAt(word.start - 1))) return false;
     return (
       !overlapsAny(stationWords, word) && (isLowerCase(tagged, word) || overlapsAny(functionWords, word))
     );
@@ -102,7 +105,18 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
     return isFiller(word) && !/^(?:L[ae]|Las|El|Den)$/.test(getText(tagged, word));
   }
 
-  return splitIntoRuns(tagged, words.filter(isNameWord)).flatMap((run) => {
+  /** In a table row that has lost its tabs, a city after "Köln Hbf" starts the next station. */
+  function isJoined(previous: Word, word: Word): boolean {
+    const endsStation =
+      overlapsAny(stationWords, previous) &&
+      /\p{L}[ -]/u.test(tagged.text.slice(previous.start - 2, previous.start));
+    return (
+      continuesName(tagged, previous, word) &&
+      !(endsStation && findCitiesInText(getText(tagged, word)).length > 0)
+    );
+  }
+
+  return splitIntoRuns(words.filter(isNameWord), isJoined).flatMap((run) => {
     const nameWords = dropWhile(dropRightWhile(run, isFiller), isLeadingFiller);
     if (nameWords.every((word) => overlapsAny(stationWords, word))) return [];
     const span = joinSpans(nameWords.slice(0, MAX_NAME_LENGTH));
@@ -110,6 +124,6 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
     if (name.length >= MAX_NAME_LENGTH || name.length < (CJK_CHARACTER.test(name) ? 2 : 3)) return [];
     const score =
       (overlapsAny(stationWords, span) ? SCORES.stationWord : 0) + (namesCity(name) ? SCORES.city : 0);
-    return { ...span, name, score: score || SCORES.other };
+    return { ...span, name, score: score || (isRepeated(name) ? SCORES.repeated : SCORES.other) };
   });
 }

@@ -2,6 +2,7 @@ import type { IsoDate, IsoTime } from '@business-travel/domain/time';
 import { resolveDates } from '../resolve/dates';
 import { findDateMentions } from './dates';
 import { filterKeywords, findKeywords, type Keyword, type Role } from './keywords';
+import { findOpeningHours } from './opening-hours';
 import { findRole, findTimetableRole } from './roles';
 import { createSourceText, overlapsAny, type SourceText, type Span } from './spans';
 import { findTimeMentions } from './times';
@@ -30,7 +31,12 @@ export function tagText(text: string, referenceDate: IsoDate): TaggedText {
   const words = splitWords(source);
   const dates = resolveDates(findDateMentions(source, words), text, referenceDate);
   const keywords = findKeywords(source, words).filter((keyword) => !overlapsAny(dates, keyword));
-  const times = findTimeMentions(source, dates, filterKeywords(keywords, 'departure', 'arrival'));
+  const openingHours = findOpeningHours(source, words, dates);
+  const times = findTimeMentions(
+    source,
+    [dates, openingHours],
+    [dates, filterKeywords(keywords, 'departure', 'arrival')],
+  );
   return {
     ...source,
     words,

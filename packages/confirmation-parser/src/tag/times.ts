@@ -8,7 +8,7 @@ export interface TimeMention extends Span {
 
 const PREFIX = '(?:(?<prefix>午前|午後|上午|下午|中午|晚上|凌晨|早上|오전|오후) ?)?';
 const MERIDIEM = String.raw`(?<suffix>[ \t]?[ap]\.? ?m\b\.?|[ap]\b| ?(?:صباح|مساء)[\u0627\u064b]{0,2}| ?[صم](?![${LETTER}]))`;
-const HOUR = String.raw`(?<![\d:]|\d[.,])(?<hour>\d\d?)`;
+const HOUR = String.raw`(?<!\d[:.,]?)(?<hour>\d\d?)`;
 const MINUTE = String.raw`(?<minute>[0-5]\d)(?!\d)`;
 const NOT_AN_OFFSET = String.raw`(?<!\+|(?:GMT|UTC) ?-|T[\d:.]{5,12}-)`;
 const AFTERNOON = /p|午後|下午|中午|晚上|오후|^ ?م/i;
@@ -42,14 +42,14 @@ export function formatTime(hour: number, minute: number, meridiem?: 'am' | 'pm')
   return [hourOfDay, minute].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
-function matchTimes(source: SourceText, pattern: RegExp, dates: Span[]): TimeMention[] {
+function matchTimes(source: SourceText, pattern: RegExp, exclusions: Span[][]): TimeMention[] {
   return [...source.text.matchAll(pattern)].flatMap((match) => {
     const { hour, minute = 0, prefix, suffix } = match.groups ?? {};
     const marker = prefix ?? suffix;
     const meridiem = AFTERNOON.test(marker ?? '') ? 'pm' : 'am';
     const time = formatTime(Number(hour), Number(minute), marker ? meridiem : undefined);
     const span = createSpan(source, match.index, match[0].length);
-    return time && !overlapsAny(dates, span) ? { ...span, time } : [];
+    return time && !exclusions.some((spans) => overlapsAny(spans, span)) ? { ...span, time } : [];
   });
 }
 
@@ -73,16 +73,20 @@ function filterByContext({ casedText }: SourceText, times: TimeMention[], contex
   return keptTimes;
 }
 
-/** The ambiguous spellings count only in a text that does not mostly write its times with a colon. */
-export function findTimeMentions(source: SourceText, dates: Span[], labels: Span[]): TimeMention[] {
-  const colonTimes = matchTimes(source, COLON_TIME, dates);
+/** An ambiguous spelling counts unless it occurs like a duration: at most once for two times with a colon. */
+export function findTimeMentions(
+  source: SourceText,
+  exclusions: Span[][],
+  contexts: Span[][],
+): TimeMention[] {
+  const colonTimes = matchTimes(source, COLON_TIME, exclusions);
   const ambiguousSpellings = [
-    matchTimes(source, LETTER_TIME, dates),
-    filterByContext(source, matchTimes(source, BARE_TIME, dates), [dates, labels]),
+    matchTimes(source, LETTER_TIME, exclusions),
+    filterByContext(source, matchTimes(source, BARE_TIME, exclusions), contexts),
   ];
   return removeOverlaps([
     ...colonTimes,
-    ...WORDED_TIMES.flatMap((pattern) => matchTimes(source, pattern, dates)),
-    ...ambiguousSpellings.filter((times) => times.length >= colonTimes.length).flat(),
+    ...WORDED_TIMES.flatMap((pattern) => matchTimes(source, pattern, exclusions)),
+    ...ambiguousSpellings.filter((times) => 2 * times.length > colonTimes.length).flat(),
   ]);
 }
