@@ -78,6 +78,20 @@ describe.each(['text-overnight-flight', 'fr-flight-return', 'gds-amadeus'])('var
   });
 });
 
+describe.each(['calendar-events-in-utc', 'mime-attached-forward-in-latin-1'])(
+  'variants of the file %s',
+  (name) => {
+    const { input, expected } = readFixture(name);
+
+    it.each([
+      ['CR line endings', input.replaceAll('\n', '\r')],
+      ['trailing spaces', input.replace(/(?<=.)$/gm, '  ')],
+    ])('gives the same segments with %s', async (_description, variant) => {
+      expect(await parseSegments(variant)).toEqual(expected);
+    });
+  },
+);
+
 describe('date spellings', () => {
   const { input, expected } = readFixture('text-overnight-flight');
 

@@ -62,7 +62,7 @@ function scoreRole(role: Role | undefined, expectedRole: Role): number {
 }
 
 /** For each time, its readings as a departure: alone, or with one of the next two times as the arrival. */
-export function listSchedules(tagged: TaggedText): (Span & { schedules: Schedule[] })[] {
+export function listSchedules(tagged: TaggedText): (TimeTag & { schedules: Schedule[] })[] {
   const supersededSections = findSupersededSections(tagged);
   return tagged.times.map((departure, index) => {
     const score =

@@ -19,6 +19,9 @@ export interface NormalizedDocument {
 
 const MAX_TEXT_LENGTH = 1_000_000;
 const MAX_HEADER_SECTION_LENGTH = 100_000;
+const MAX_FILE_SIGNATURE_LENGTH = 16;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 const HEADER_LINE = /^(?:[\w-]+:|From )/;
 const MIME_HEADER = /^(?:content-type|mime-version|message-id|received):/im;
 const HTML_TAG = /<(?:html|body|table|div|script|p|br)[\s/>]/i;
@@ -59,6 +62,13 @@ async function readAttachment(attachment: Attachment, depth: number): Promise<No
   }
 }
 
+/** A mail that was saved with bare carriage returns has no line that a MIME parser recognizes. */
+function restoreLineFeeds(bytes: Uint8Array): Uint8Array {
+  return bytes.includes(LINE_FEED)
+    ? bytes
+    : bytes.map((byte) => (byte === CARRIAGE_RETURN ? LINE_FEED : byte));
+}
+
 function parseDateHeader(header: string | undefined): Instant | undefined {
   const instant = Date.parse(header ?? '');
   return v.is(InstantSchema, instant) ? instant : undefined;
@@ -66,7 +76,7 @@ function parseDateHeader(header: string | undefined): Instant | undefined {
 
 async function readMessage(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {
   assertWithinLimit('too_deeply_nested', 'nestingDepth', depth, MAX_IMPORT_NESTING_DEPTH);
-  const message = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+  const message = await PostalMime.parse(restoreLineFeeds(bytes), { forceRfc822Attachments: true });
   const content = message.html ? readHtml(message.html) : { text: normalizeLines(message.text ?? '') };
   const body = removeQuotedHeaders({
     ...content,
@@ -86,7 +96,7 @@ async function readMessage(bytes: Uint8Array, depth: number): Promise<Normalized
 async function readFile(bytes: Uint8Array, content: string): Promise<Block[]> {
   if (content.startsWith('%PDF-')) return [await readPdf(bytes)];
   if (content.startsWith('PK\x03\x04')) return [readPkpass(bytes)];
-  if (content.includes('\0'))
+  if (content.slice(0, MAX_FILE_SIGNATURE_LENGTH).includes('\0'))
     throw new RejectedInputError('no_text', 'The input is a binary file of an unsupported format');
   if (/^BEGIN:VCALENDAR/i.test(content)) return readCalendar(content);
   return [

@@ -8,6 +8,7 @@ import { useAccountServices, useCurrentUser } from '../../services';
 import { Icon, IconTile, ListCard, ListRow, useAction, useCopyText } from '../../ui';
 import { createFileImport } from './import-files';
 import { PasteBox } from './paste-box';
+import { allowAddressWrap } from './wrap-address';
 
 /** Android reports .eml and .pkpass files as application/octet-stream. */
 const PICKER_MIME_TYPES = [
@@ -19,7 +20,6 @@ const PICKER_MIME_TYPES = [
   'application/vnd.apple.pkpass',
   'application/octet-stream',
 ];
-const ZERO_WIDTH_SPACE = '\u200b';
 
 export function ImportSources(): ReactElement {
   const { t } = useTranslation('imports');
@@ -35,8 +35,7 @@ export function ImportSources(): ReactElement {
     <ListCard>
       <ListRow
         leading={<IconTile icon={Mail} tone="accent" />}
-        // An address that is too long for one line wraps before its domain.
-        title={formatLeftToRight(forwardingAddress.replace('@', `${ZERO_WIDTH_SPACE}@`))}
+        title={formatLeftToRight(allowAddressWrap(forwardingAddress))}
         subtitle={t('forwardHint')}
         trailing={<Icon icon={Copy} color="accent" />}
         onPress={() => copyText(forwardingAddress)}

@@ -32,6 +32,7 @@ import {
 } from '../../ui';
 import { TripPicker } from '../trips';
 import { deleteImport } from './import-files';
+import { allowAddressWrap } from './wrap-address';
 
 const RESULT_POLL_INTERVAL_MS = 1.5 * SECOND_MS;
 
@@ -104,7 +105,7 @@ export function FailedImport({ parsedImport, reason, hasTrips }: FailedImportPro
   );
   const isHeld = reason === 'unknown_sender' || reason === 'unverified_sender';
   const message = t(`failed.reasons.${reason}`, {
-    email: session.email,
+    email: allowAddressWrap(session.email),
     size: formatFileSize(MAX_IMPORT_BYTES),
     pages: MAX_IMPORT_PDF_PAGE_COUNT,
     depth: MAX_IMPORT_NESTING_DEPTH,
