@@ -41,3 +41,8 @@ test('settings', async ({ openPhone, demo, t, captureScreen }) => {
   await phone.getText('Alex Morgan').click();
   await captureScreen('profile', phone.getButton(t('settings:profile.addPassport')));
 });
+
+test('data credits', async ({ openPhone, demo, captureScreen }) => {
+  const phone = await openPhone(demo.traveller, { path: '/credits' });
+  await captureScreen('credits', phone.getText('GeoNames'));
+});

@@ -19,8 +19,9 @@ export function Banner({ icon, title, message, tone, children }: BannerProps): R
   return (
     <View
       role="status"
-      style={[styles.banner, { backgroundColor: tone ? getTint(colors[tone]) : colors.surfaceMuted }]}
+      style={[styles.banner, { backgroundColor: tone ? colors.surface : colors.surfaceMuted }]}
     >
+      {tone && <View style={[StyleSheet.absoluteFill, { backgroundColor: getTint(colors[tone]) }]} />}
       <View style={styles.line}>
         <Icon icon={icon} color={tone ?? 'textSecondary'} size={18} />
         <Text variant="caption" color="textSecondary">
@@ -41,6 +42,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radius.control,
+    overflow: 'hidden',
   },
   line: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
@@ -18,9 +18,18 @@ export function TabStrip<TKey extends string>({
   onSelect,
 }: TabStripProps<TKey>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealSelectedTab(): void {
+    const isInSecondHalf = tabs.findIndex(({ key }) => key === selectedKey) > tabs.length / 2;
+    if (isInSecondHalf) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={revealSelectedTab}
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
