@@ -1,1 +1,5 @@
-export type GuideProviders = object;
+import type { GuideSource } from './guide-source';
+
+export interface GuideProviders {
+  guideSource: GuideSource | null;
+}

@@ -1,8 +1,11 @@
 import type { Config } from '@business-travel/server/src/config';
+import { FakeGuideSource } from './fake-guide-source';
 
-export type FakeGuideProviders = object;
+export interface FakeGuideProviders {
+  guideSource: FakeGuideSource;
+}
 
 export const createFakeGuideProviders: (
   config: Config,
   clock: { now(): number },
-) => FakeGuideProviders = () => ({});
+) => FakeGuideProviders = () => ({ guideSource: new FakeGuideSource() });

@@ -1,3 +1,12 @@
 import type { AppFeature } from '../../services';
+import { downloadDueTrips } from './download-due-trips';
+import { ReadinessCard } from './readiness-card';
+import { SavedBadge } from './saved-badge';
+import { StorageSettings } from './storage/storage-settings';
 
-export const offlineFeature: AppFeature = {};
+export { StorageScreen } from './storage/storage-screen';
+
+export const offlineFeature: AppFeature = {
+  slots: { tripSection: ReadinessCard, tripRowBadge: SavedBadge, settingsSection: StorageSettings },
+  runAfterSync: downloadDueTrips,
+};

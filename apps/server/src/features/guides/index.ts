@@ -1,3 +1,5 @@
 import type { ServerFeature } from '../../feature';
+import { buildGuideJob } from './guide-cache';
+import { guideRoutes } from './routes';
 
-export const guidesFeature: ServerFeature = {};
+export const guidesFeature: ServerFeature = { routes: guideRoutes, jobs: [buildGuideJob] };

@@ -1,0 +1,1 @@
+export { ArScreen } from './ar-screen';

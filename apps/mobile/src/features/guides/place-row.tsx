@@ -1,0 +1,48 @@
+import type { GuidePlace } from '@business-travel/domain/guides';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n';
+import { IconTile, spacing, Text, Touchable } from '../../ui';
+import { getSummary, SECTION_STYLES, useDistanceText } from './place-presentation';
+
+interface PlaceRowProps {
+  place: GuidePlace;
+  distanceM: number | null;
+  onPress: () => void;
+}
+
+export function PlaceRow({ place, distanceM, onPress }: PlaceRowProps): ReactElement {
+  const getDistanceText = useDistanceText();
+  const { formatLeftToRight } = useFormatter();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconTile {...SECTION_STYLES[place.section]} />
+      <View style={styles.text}>
+        <Text variant="headline" numberOfLines={2}>
+          {formatLeftToRight(place.name)}
+        </Text>
+        {place.text !== '' && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {formatLeftToRight(getSummary(place.text))}
+          </Text>
+        )}
+      </View>
+      {distanceM !== null && (
+        <Text variant="caption" color="textSecondary">
+          {getDistanceText(distanceM)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export * from './camera-pose';
+export * from './label-layout';
+export * from './projection';
