@@ -3,6 +3,24 @@ import { test } from '../support/browser/screenshot-fixtures';
 
 const GRANTED = { 'permission:location': 'granted', 'permission:camera': 'granted' };
 
+/** Runs in the page. It replaces Chromium's green test pattern with a drawn skyline. */
+function installSkylineCamera() {
+  navigator.mediaDevices.getUserMedia = async () => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 860 });
+    const context = canvas.getContext('2d');
+    const stream = canvas.captureStream();
+    context.fillStyle = '#7FB0E0';
+    context.fillRect(0, 0, 480, 860);
+    for (const [index, top] of [250, 330, 200, 360, 290, 230].entries()) {
+      context.fillStyle = ['#C9B79C', '#A8977F', '#DDD0BA'][index % 3];
+      context.fillRect(index * 80, top, 80, 860);
+    }
+    context.fillStyle = '#6B6E75';
+    context.fillRect(0, 540, 480, 320);
+    return stream;
+  };
+}
+
 function centerElement(locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
@@ -16,6 +34,9 @@ test('offline trip with its guide', async ({ demo, openPhone, t, captureScreen }
   await phone.getButton(t('offline:download')).click();
   await phone.getText(t('offline:ready')).waitFor({ timeout: 120_000 });
   await captureScreen('offline-ready', phone.getText(t('offline:ready')));
+  await phone.restartApp(`/trips/${demo.plans.tokyo.trip.id}`);
+  await phone.getButton(t('offline:download')).click();
+  await phone.getText(t('offline:ready')).waitFor({ timeout: 60_000 });
   await phone.restartApp('/');
   await centerElement(phone.getText(t('offline:saved')).first());
   await captureScreen('offline-badge', phone.getText(t('offline:saved')));
@@ -64,6 +85,7 @@ test('guides of several cities', async ({ demo, openPhone, t, captureScreen }) =
 });
 
 test('augmented reality', async ({ demo, openPhone, t, captureScreen }) => {
+  test.slow();
   const scenarios = [
     ['ar', 'ready.message', GRANTED],
     [
@@ -80,6 +102,7 @@ test('augmented reality', async ({ demo, openPhone, t, captureScreen }) => {
     const phone = await openPhone(demo.traveller, {
       path: `/ar?tripId=${demo.plans.montevideo.trip.id}`,
       storage,
+      beforeLoad: ({ page }) => page.addInitScript(installSkylineCamera),
     });
     await captureScreen(name, phone.getText(t(`guides:ar.${key}`)));
     await phone.page.close();

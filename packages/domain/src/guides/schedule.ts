@@ -21,6 +21,8 @@ export interface ItineraryStop extends Interval {
   place: LocatedPlace;
   /** From the previous stop. Null for the first stop of a day. */
   transfer: Transfer | null;
+  /** The time since the previous stop that `transfer` does not use. */
+  precedingFreeMs: number;
 }
 
 const STOP_DURATION_MS = HOUR_MS;
@@ -84,7 +86,8 @@ export function scheduleStops(
     const startAt = Math.max(availableAt + (transfer?.durationMs ?? 0), earliestAt);
     const endAt = startAt + STOP_DURATION_MS;
     if (startAt > latestAt || endAt > window.endAt) continue;
-    if (place) stops.push({ kind, place, transfer, startAt, endAt });
+    const precedingFreeMs = previous && transfer ? startAt - previous.endAt - transfer.durationMs : 0;
+    if (place) stops.push({ kind, place, transfer, precedingFreeMs, startAt, endAt });
     availableAt = endAt;
   }
   return stops;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinDetails } from '../../i18n';
-import { IconTile, radius, spacing, Text, THEMES, Touchable } from '../../ui';
+import { Icon, radius, spacing, Text, THEMES, Touchable } from '../../ui';
 import { SECTION_STYLES, useDistanceText } from '../guides';
 import { DirectionArrows } from './direction-arrows';
 import { StatusCard } from './status-card';
@@ -17,7 +17,7 @@ interface LabelOverlayProps {
   onOpenPlace: (place: LocatedPlace) => void;
 }
 
-/** A label has a fixed size, which larger text would overflow. */
+/** A label has a fixed height, which larger text would overflow. */
 const MAX_FONT_SCALE = 1.25;
 
 export function LabelOverlay({ targets, viewport, onOpenPlace }: LabelOverlayProps): ReactElement {
@@ -41,22 +41,21 @@ export function LabelOverlay({ targets, viewport, onOpenPlace }: LabelOverlayPro
             onPress={() => onOpenPlace(place)}
             style={styles.label}
           >
-            <IconTile {...SECTION_STYLES[place.section]} />
-            <View style={styles.text}>
-              <Text
-                variant="captionStrong"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.name}
-              >
-                {place.name}
-              </Text>
-              <Text
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
+            <Text
+              variant="captionStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.name}
+            >
+              {place.name}
+            </Text>
+            <View style={styles.distance}>
+              <Icon
+                icon={SECTION_STYLES[place.section].icon}
+                color={SECTION_STYLES[place.section].tone}
+                size={14}
+              />
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {getDistanceText(distanceM)}
               </Text>
             </View>
@@ -75,15 +74,14 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   anchor: { position: 'absolute' },
   label: {
-    ...LABEL_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 6,
+    maxWidth: LABEL_SIZE.width,
+    height: LABEL_SIZE.height,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
     borderRadius: radius.control,
     backgroundColor: `${THEMES.dark.colors.surface}F2`,
   },
-  text: { flex: 1 },
+  distance: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   name: { writingDirection: 'ltr' },
   footer: {
     position: 'absolute',

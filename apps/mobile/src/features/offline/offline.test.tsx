@@ -123,6 +123,7 @@ describe('freeTripStorage', () => {
 describe('a download that stops after 2 of 5 files', () => {
   async function renderInterruptedDownload(path = `/trips/${TRIP.id}`) {
     const backend = createBackend();
+    backend.resources.set('/map/region', { pack: null, isPreparing: false });
     const bytes = new Uint8Array([37, 80, 68, 70]);
     const documents = ['A', 'B', 'C', 'D', 'E'].map((title) => ({
       id: randomUUID(),

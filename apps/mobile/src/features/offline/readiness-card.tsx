@@ -54,6 +54,8 @@ function ReadinessDetails({ plan, isDue }: { plan: TripPlan; isDue: boolean }): 
     record.mode !== 'paused' &&
     items.some((item) => item.state === 'missing' && (record.mode === 'requested' || !isQueuedArea(item)));
   const storedBytes = sumBy(items.filter(isReady), ({ sizeBytes }) => sizeBytes);
+  const hasPendingArea = items.some((item) => item.kind === 'areas' && isPending(item));
+  const showsHint = (record?.mode ?? 'automatic') === 'automatic' && (isDue ? hasPendingArea : !isComplete);
   const pendingTitle = t(isDownloading ? 'downloading' : 'incomplete');
   return (
     <Card>
@@ -83,7 +85,7 @@ function ReadinessDetails({ plan, isDue }: { plan: TripPlan; isDue: boolean }): 
           onPress={download.runAction}
         />
       )}
-      {!isComplete && (record?.mode ?? 'automatic') === 'automatic' && (
+      {showsHint && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t(isDue ? 'wifiHint' : 'scheduleHint')}
         </Text>

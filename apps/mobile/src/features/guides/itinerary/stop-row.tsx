@@ -1,4 +1,5 @@
 import type { ItineraryStop, Transfer } from '@business-travel/domain/guides';
+import { MINUTE_MS } from '@business-travel/domain/time';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -21,7 +22,15 @@ interface StopRowProps {
   onToggle?: () => void;
 }
 
-function TransferRow({ transfer: { mode, durationMs } }: { transfer: Transfer }): ReactElement {
+const MIN_SHOWN_BREAK_MS = 45 * MINUTE_MS;
+
+function TransferRow({
+  transfer: { mode, durationMs },
+  freeMs,
+}: {
+  transfer: Transfer;
+  freeMs: number;
+}): ReactElement {
   const { t } = useTranslation('guides');
   const { formatDuration } = useFormatter();
   const styles = useStyles();
@@ -30,8 +39,11 @@ function TransferRow({ transfer: { mode, durationMs } }: { transfer: Transfer })
       <View style={styles.transferIcon}>
         <Icon icon={mode === 'walk' ? Footprints : CarTaxiFront} color="textSecondary" size={14} />
       </View>
-      <Text variant="caption" color="textSecondary">
-        {t(`plan.${mode}`, { amount: formatDuration(durationMs) })}
+      <Text variant="caption" color="textSecondary" style={styles.transferText}>
+        {joinDetails(
+          t(`plan.${mode}`, { amount: formatDuration(durationMs) }),
+          freeMs >= MIN_SHOWN_BREAK_MS && t('plan.break', { amount: formatDuration(freeMs) }),
+        )}
       </Text>
       <View style={styles.separator} />
     </View>
@@ -44,7 +56,7 @@ export function StopRow({ stop, index, timeZone, isSelected, onOpen, onToggle }:
   const styles = useStyles();
   return (
     <>
-      {stop.transfer && <TransferRow transfer={stop.transfer} />}
+      {stop.transfer && <TransferRow transfer={stop.transfer} freeMs={stop.precedingFreeMs} />}
       <View style={styles.row}>
         <Touchable onPress={onOpen} style={styles.place}>
           <StopNumber index={index} />
@@ -90,5 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
   checkbox: { width: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   transfer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
   transferIcon: { width: 28, alignItems: 'center' },
+  transferText: { flexShrink: 1 },
   separator: { flex: 1, height: 1, backgroundColor: colors.border },
 }));
