@@ -1,8 +1,7 @@
-import { selectLabelTargets } from '@business-travel/domain/ar';
+import { selectLabelTargets, type Viewport } from '@business-travel/domain/ar';
 import { isLocated } from '@business-travel/domain/guides';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../services';
 import { useWatchedPosition } from '../base-map';
 import { openPlace, type CityGuideProps } from '../guides';
@@ -22,7 +21,7 @@ export function LiveView({
 }: CityGuideProps & { onCameraError: () => void }): ReactElement {
   const { CameraView } = useAdapters();
   const { position } = useWatchedPosition();
-  const { width, height } = useSafeAreaFrame();
+  const [{ width, height }, setSize] = useState<Pick<Viewport, 'width' | 'height'>>(useWindowDimensions());
   const viewport = useMemo(
     () => ({ width, height, verticalFieldOfViewDeg: VERTICAL_FIELD_OF_VIEW_DEG }),
     [width, height],
@@ -32,7 +31,7 @@ export function LiveView({
     [guide, position, viewport],
   );
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <CameraView isActive onError={onCameraError} />
       <LabelOverlay
         targets={targets}
