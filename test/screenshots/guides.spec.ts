@@ -44,12 +44,11 @@ test('offline trip with its guide', async ({ demo, openPhone, t, captureScreen }
   await captureScreen('offline-storage', phone.getButton(t('offline:storage.free')));
 
   await phone.restartApp(`${tripPath}/guide`);
-  await phone.page.waitForLoadState('networkidle');
-  await captureScreen('guide', phone.getButton(t('guides:plan.addToTrip')));
   await phone.getButton(t('guides:plan.addToTrip')).click();
   await phone.page.getByRole('checkbox').nth(1).click();
   await captureScreen('guide-itinerary', phone.getText(t('guides:plan.title')));
   await phone.page.goBack();
+  await captureScreen('guide', phone.getButton(t('guides:plan.addToTrip')));
   await phone.page.getByRole('searchbox').fill('mercado');
   await captureScreen('guide-search', phone.getButton(/Mercado del Puerto/));
   await phone.getButton(/Mercado del Puerto/).click();

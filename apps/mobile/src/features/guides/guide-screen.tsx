@@ -2,7 +2,7 @@ import { listTripCities } from '@business-travel/domain/guides';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../services';
 import { ChoiceChip, IconButton, spacing } from '../../ui';
 import { TripTabScreen } from '../trips';
@@ -20,7 +20,7 @@ function GuideTab({
   const cities = listTripCities(plan);
   const result = useGuide(city);
   return (
-    <>
+    <View style={styles.tab}>
       {cities.length > 1 && (
         <ScrollView
           horizontal
@@ -43,7 +43,7 @@ function GuideTab({
       ) : (
         <MissingGuideView plan={plan} city={city} result={result} />
       )}
-    </>
+    </View>
   );
 }
 
@@ -69,6 +69,7 @@ export function GuideScreen({ tripId }: { tripId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tab: { flex: 1, paddingTop: spacing.sm },
   cityStrip: { flexGrow: 0, flexShrink: 0 },
   cities: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -85,6 +85,15 @@ function ReadinessDetails({ plan, isDue }: { plan: TripPlan; isDue: boolean }): 
           onPress={download.runAction}
         />
       )}
+      {isComplete && items.some(({ state }) => state === 'unavailable') && (
+        <Button
+          variant="link"
+          size="compact"
+          label={t('checkAgain')}
+          state={isDownloading ? 'busy' : 'enabled'}
+          onPress={download.runAction}
+        />
+      )}
       {showsHint && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t(isDue ? 'wifiHint' : 'scheduleHint')}

@@ -24,17 +24,20 @@ export function SuggestionCard(props: CityGuideProps): ReactNode {
 
   const hasFreeTime = windowOptions.length > 0;
   const dates = joinDetails(...days.map(({ window }) => formatDate(window.date)));
-  const hours = hasFreeTime && days.length === 1 && formatInterval(firstDay.window, firstDay.window.timeZone);
+  const summary =
+    days.length === 1
+      ? { title: t('plan.free', { dates }), time: formatInterval(firstDay.window, firstDay.window.timeZone) }
+      : { title: t('plan.freeTwoDays'), time: dates };
   return (
     <Card style={styles.card}>
       <DayMap stops={firstDay.stops} />
       <View style={styles.content}>
         <View>
           <Text role="heading" variant="title">
-            {hasFreeTime ? t('plan.free', { dates }) : t('plan.noFreeTime')}
+            {hasFreeTime ? summary.title : t('plan.noFreeTime')}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails(hours, summarizeStops(days.flatMap(({ stops }) => stops)))}
+            {joinDetails(hasFreeTime && summary.time, summarizeStops(days.flatMap(({ stops }) => stops)))}
           </Text>
         </View>
         <DurationChips selectedCategory={durationCategory} onSelect={setChosenCategory} />
