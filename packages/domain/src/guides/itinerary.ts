@@ -1,8 +1,8 @@
-import { difference, partition, sumBy } from 'es-toolkit';
+import { difference, partition, sortBy, sumBy } from 'es-toolkit';
 import { HOUR_MS } from '../time';
 import type { TimeWindow } from './free-time';
 import { listLocatedPlaces, type GuidePlace } from './guide';
-import { listTimeSlots, scheduleStops, type ItineraryStop } from './schedule';
+import { listTimeSlots, scheduleStops, type ItineraryStop, type TimeSlot } from './schedule';
 import { selectNearbyRestaurants, selectSightCluster } from './select-places';
 import { findShortestPath } from './shortest-path';
 
@@ -21,6 +21,15 @@ export const ITINERARY_LIMITS = {
   two_days: { dayCount: 2, ...FULL_DAY_LIMITS },
 };
 
+/** `slots`, and the order in which lunch follows one more sight. */
+function listSlotOrders(slots: TimeSlot[]): TimeSlot[][] {
+  const index = slots.findIndex(({ kind }) => kind === 'lunch');
+  const lunch = slots[index];
+  const next = slots[index + 1];
+  if (!lunch || next?.kind !== 'sight') return [slots];
+  return [slots, [...slots.slice(0, index), next, lunch, ...slots.slice(index + 2)]];
+}
+
 function planDay(
   places: GuidePlace[],
   window: TimeWindow,
@@ -33,13 +42,20 @@ function planDay(
   const sights = selectSightCluster(allSights, sightSlots.length);
   const restaurants = selectNearbyRestaurants(listLocatedPlaces(places, 'eat'), sights);
   const emptySlots = mealSlots.slice(restaurants.length);
-  const path = findShortestPath(
-    difference(slots, emptySlots).map(({ kind }) => (kind === 'sight' ? sights : restaurants)),
-  );
-  return scheduleStops(
-    window,
-    slots.map((slot) => (emptySlots.includes(slot) ? slot : { ...slot, place: path.shift() })),
-  );
+  const candidates = listSlotOrders(slots).map((order) => {
+    const path = findShortestPath(
+      difference(order, emptySlots).map(({ kind }) => (kind === 'sight' ? sights : restaurants)),
+    );
+    return scheduleStops(
+      window,
+      order.map((slot) => (emptySlots.includes(slot) ? slot : { ...slot, place: path.shift() })),
+    );
+  });
+  const [bestStops = []] = sortBy(candidates, [
+    (stops) => -stops.length,
+    (stops) => sumBy(stops, ({ transfer }) => transfer?.distanceM ?? 0),
+  ]);
+  return bestStops;
 }
 
 /** Plans one day in each of `windows`, without repeating a place. A day without stops is omitted. */
