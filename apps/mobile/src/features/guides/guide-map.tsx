@@ -17,7 +17,7 @@ interface GuideMapProps {
 const STREET_ZOOM = 15;
 const CAMERA_PADDING = { top: 26, bottom: 42, left: 32, right: 32 };
 
-/** A map without gestures that fits `markers`. */
+/** A map without gestures that fits `markers`. Screen readers skip it, because the screen names its places. */
 export function GuideMap({ markers, line, height }: GuideMapProps): ReactElement {
   const { t } = useTranslation('maps');
   const styles = useStyles();
@@ -28,7 +28,7 @@ export function GuideMap({ markers, line, height }: GuideMapProps): ReactElement
     zoom: STREET_ZOOM,
   });
   return (
-    <View style={[styles.map, { height }]}>
+    <View aria-hidden style={[styles.map, { height }]}>
       <BaseMap {...tileSource} camera={camera} markers={markers} line={line} isInteractive={false} />
       {isUnavailable && (
         <View style={styles.notice}>

@@ -38,8 +38,12 @@ const REMOTE_GUIDE_STATES: Record<GuideState, RemoteStatus['state']> = {
   unavailable: 'unavailable',
 };
 
-/** Whether a download is running in this process, by trip id. */
-export const activeTripsStore = createStore<Partial<Record<string, boolean>>>(() => ({}));
+/** The number of attempts that are running in this process, by trip id. */
+export const activeTripsStore = createStore<Partial<Record<string, number>>>(() => ({}));
+
+function changeActiveCount(tripId: string, delta: number): void {
+  activeTripsStore.setState((counts) => ({ [tripId]: (counts[tripId] ?? 0) + delta }));
+}
 
 function toRemoteStatus({ pack, isPreparing }: PackStatus<AirportPack | RegionPack>): RemoteStatus {
   if (pack) return { state: 'available', sizeBytes: getPackSizeBytes(pack) };
@@ -99,11 +103,11 @@ export async function downloadTrip(
     attemptedAt: adapters.clock.now(),
   }));
   const errors: unknown[] = [];
-  activeTripsStore.setState({ [tripId]: true });
+  changeActiveCount(tripId, 1);
   for (const runStep of listDownloadSteps(account, plan, areaPolicy)) {
     if (!closeSignal.aborted) await runStep().catch((error: unknown) => errors.push(error));
   }
-  activeTripsStore.setState({ [tripId]: false });
+  changeActiveCount(tripId, -1);
   if (closeSignal.aborted) return;
   if (!(await fetchFileItems(account, plan)).some(isPending)) {
     await updateDownloadRecord(database, tripId, () => ({ mode: 'automatic', attemptCount: 0 }));

@@ -43,7 +43,7 @@ function ReadinessDetails({ plan, isDue }: { plan: TripPlan; isDue: boolean }): 
   const record = useLocalQuery(downloadRecordsQuery).data?.[plan.trip.id];
   const download = useAction(() => requestTripDownload(account, plan));
   const isDownloading =
-    useStore(activeTripsStore, (activeTrips) => activeTrips[plan.trip.id] === true) ||
+    useStore(activeTripsStore, (activeTrips) => Boolean(activeTrips[plan.trip.id])) ||
     download.state === 'busy';
   if (!items) return null;
 
@@ -81,7 +81,7 @@ function ReadinessDetails({ plan, isDue }: { plan: TripPlan; isDue: boolean }): 
           variant="tonal"
           icon={Download}
           label={t(hasFailed ? 'common:actions.retry' : 'download')}
-          state={isDownloading ? 'busy' : 'enabled'}
+          state={download.state}
           onPress={download.runAction}
         />
       )}
@@ -90,7 +90,7 @@ function ReadinessDetails({ plan, isDue }: { plan: TripPlan; isDue: boolean }): 
           variant="link"
           size="compact"
           label={t('checkAgain')}
-          state={isDownloading ? 'busy' : 'enabled'}
+          state={download.state}
           onPress={download.runAction}
         />
       )}
