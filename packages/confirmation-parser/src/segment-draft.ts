@@ -32,7 +32,7 @@ function truncateText(text: string | undefined, maxLength = MAX_SHORT_TEXT_LENGT
   );
 }
 
-function keepValid(schema: v.GenericSchema<string>, value: string | undefined): string | null {
+function parseOrNull(schema: v.GenericSchema<string>, value: string | undefined): string | null {
   return v.is(schema, value) ? value : null;
 }
 
@@ -43,8 +43,8 @@ function convertEndpoint({ local, airportCode, terminal, station, city }: Parsed
     name: truncateText(station, MAX_PLACE_NAME_LENGTH),
     city: city ?? null,
     terminal: truncateText(terminal),
-    date: keepValid(IsoDateSchema, getDatePart(local)),
-    time: keepValid(IsoTimeSchema, getTimePart(local)),
+    date: parseOrNull(IsoDateSchema, getDatePart(local)),
+    time: parseOrNull(IsoTimeSchema, getTimePart(local)),
   };
   return airport ? setEndpointAirport(endpoint, airport) : endpoint;
 }
@@ -63,10 +63,10 @@ export function convertToDraft(segment: ParsedSegment): SegmentDraft {
     isCancelled: segment.isCancelled ?? false,
     title: truncateText(segment.name, MAX_PLACE_NAME_LENGTH),
     confirmationCode: truncateText(segment.confirmationCode),
-    carrierCode: keepValid(CarrierCodeSchema, segment.carrierCode),
-    flightNumber: keepValid(FlightNumberSchema, segment.flightNumber),
-    operatingCarrierCode: keepValid(CarrierCodeSchema, segment.operatingCarrierCode),
-    operatingFlightNumber: keepValid(FlightNumberSchema, segment.operatingFlightNumber),
+    carrierCode: parseOrNull(CarrierCodeSchema, segment.carrierCode),
+    flightNumber: parseOrNull(FlightNumberSchema, segment.flightNumber),
+    operatingCarrierCode: parseOrNull(CarrierCodeSchema, segment.operatingCarrierCode),
+    operatingFlightNumber: parseOrNull(FlightNumberSchema, segment.operatingFlightNumber),
     seat: truncateText(segment.seat),
     phoneNumber: truncateText(segment.phoneNumber),
     priceMinorUnits: segment.priceMinorUnits ?? null,

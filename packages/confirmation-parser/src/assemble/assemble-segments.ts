@@ -1,5 +1,6 @@
 import type { IsoDate } from '@business-travel/domain/time';
 import { maxBy, sortBy, sumBy } from 'es-toolkit';
+import { isAirportService } from '../classify/airport-services';
 import { findCancelledBookings, findSupersededSections, isReplacedBy } from '../classify/superseded-sections';
 import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags } from '../tag/codes';
@@ -23,11 +24,13 @@ export function assembleSegments(text: string, referenceDate: IsoDate): Assembly
   const tagged = tagText(text, referenceDate);
   if (tagged.dates.length === 0) return { segments: [], score: 0 };
   const codes = findCodeTags(tagged);
-  // Each step skips the text that the steps before it, which have more distinctive evidence, have used.
-  const flightsAndCars = sortBy(
-    [...assembleFlights(tagged, referenceDate), ...assembleCars(tagged, codes)],
-    ['start'],
+  const cars = assembleCars(tagged, codes).filter(({ segment }) => segment.name ?? !isAirportService(tagged));
+  // A rental can quote the traveller's flight, whose only time is then one of the rental's.
+  const flights = assembleFlights(tagged, referenceDate).filter(
+    ({ segment, anchor }) => segment.endLocal ?? !overlapsAny(cars, anchor),
   );
+  // Each step skips the text that the steps before it, which have more distinctive evidence, have used.
+  const flightsAndCars = sortBy([...flights, ...cars], ['start']);
   const transport = sortBy([...flightsAndCars, ...assembleTrains(tagged, flightsAndCars)], ['start']);
   const bookings = sortBy([...transport, ...assembleHotels(tagged, codes, transport)], ['start']);
 

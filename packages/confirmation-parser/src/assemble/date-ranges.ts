@@ -8,6 +8,15 @@ import { MAX_PERIOD_DAYS, type Period } from './periods';
 const RANGE_GAP = /^Z?[\s,]*(?:[-–—~〜→]|(?:[\p{L}/.']{1,8}\s?){0,3})\s*$/u;
 const MAX_RANGE_GAP_LENGTH = 24;
 const MAX_TIME_GAP_LENGTH = 8;
+/** These words are too common to be keywords, so they count only as a whole label. */
+const END_LABEL =
+  /[\n\t](?:to|out|end|until|bis|ende|au|fin|hasta|al|fine|até|tot|till|do|по)(?: date)? ?:\s?$/i;
+const MAX_LABELLED_GAP_LENGTH = 80;
+
+function isRangeGap(gap: string): boolean {
+  if (gap.length <= MAX_RANGE_GAP_LENGTH && RANGE_GAP.test(gap)) return true;
+  return gap.length <= MAX_LABELLED_GAP_LENGTH && END_LABEL.test(gap);
+}
 
 /** The pairs of `dates` that read as "from one to the other", each with an optional time. */
 export function findDateRanges(tagged: TaggedText, dates: DateTag[]): Period[] {
@@ -17,12 +26,7 @@ export function findDateRanges(tagged: TaggedText, dates: DateTag[]): Period[] {
     const [startTime, endTime] = [start, end].map(
       (date) => listSpansBetween(tagged.times, date.end, date.end + MAX_TIME_GAP_LENGTH)[0],
     );
-    const gapStart = (startTime ?? start).end;
-    if (
-      end.start - gapStart > MAX_RANGE_GAP_LENGTH ||
-      !RANGE_GAP.test(tagged.text.slice(gapStart, end.start))
-    )
-      return [];
+    if (!isRangeGap(tagged.text.slice((startTime ?? start).end, end.start))) return [];
     return {
       ...joinSpans([start, end]),
       anchor: start,

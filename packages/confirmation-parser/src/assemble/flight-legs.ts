@@ -1,6 +1,6 @@
 import { getZonedTime } from '@business-travel/domain/time';
 import { memoize, sortBy, uniqBy } from 'es-toolkit';
-import { getArrivalDayOffset, getDurationMin, judgeFlightDuration } from '../resolve/flight-times';
+import { classifyFlightDuration, getArrivalDayOffset, getDurationMin } from '../resolve/flight-times';
 import { lookUpAirport } from '../tag/airport-lookup';
 import { isExplicitAirport, servesSameCity, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
@@ -29,7 +29,7 @@ const MAX_TIME_COUNT_PER_SIDE = 4;
 export const MAX_NUMBER_DISTANCE = 600;
 
 /** Many strings have the form of a flight number. Without a label or an airline, the route must be convincing. */
-function isEvidentFlight(
+function hasFlightEvidence(
   { origin, destination, departure }: Leg<AirportTag>,
   isAboutTravel: boolean,
 ): boolean {
@@ -59,9 +59,9 @@ export function findFlightLegs(
 
   function scoreRoute(leg: Leg<AirportTag>): number {
     if (servesSameCity(leg.origin.code, leg.destination.code)) return -Infinity;
-    const isDoubtful = leg.origin.score < 0 || leg.destination.score < 0;
+    const hasLowScoreAirport = leg.origin.score < 0 || leg.destination.score < 0;
     if (
-      isDoubtful &&
+      hasLowScoreAirport &&
       (!leg.arrival ||
         leg.departure.role === 'arrival' ||
         ![leg.departure.role, leg.arrival.role].every(isTravelRole))
@@ -71,7 +71,7 @@ export function findFlightLegs(
     const [origin, destination] = [lookUpAirport(leg.origin.code), lookUpAirport(leg.destination.code)];
     if (!origin || !destination) return DURATION_SCORES.unknown;
     const durationMin = getDurationMin(leg.departure.time, leg.arrival.time, getOffsetDifferenceMin(leg));
-    return DURATION_SCORES[judgeFlightDuration(origin, destination, durationMin)];
+    return DURATION_SCORES[classifyFlightDuration(origin, destination, durationMin)];
   }
 
   const isAboutTravel =
@@ -92,7 +92,7 @@ export function findFlightLegs(
   const groups = numbers.map((number) =>
     listNeighbours(listSpansNear(departures, number, MAX_NUMBER_DISTANCE), number, MAX_TIME_COUNT_PER_SIDE)
       .flatMap(({ schedules }) => schedules.flatMap((schedule) => listScheduleLegs(schedule)))
-      .filter((leg) => number.isCorroborated || isEvidentFlight(leg, isAboutTravel))
+      .filter((leg) => number.isCorroborated || hasFlightEvidence(leg, isAboutTravel))
       .map((leg) => {
         const distance = Math.min(
           getDistance(number, leg.departure),
@@ -100,7 +100,10 @@ export function findFlightLegs(
         );
         const numberScore = number.isCorroborated ? NUMBER_SCORES.corroborated : NUMBER_SCORES.other;
         return {
-          ...leg,
+          departure: leg.departure,
+          arrival: leg.arrival,
+          origin: leg.origin,
+          destination: leg.destination,
           number,
           score:
             leg.score +

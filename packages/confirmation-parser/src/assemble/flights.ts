@@ -1,5 +1,6 @@
 import { addDays, type IsoDate } from '@business-travel/domain/time';
 import { minBy, uniqBy } from 'es-toolkit';
+import { isAirportService } from '../classify/airport-services';
 import { joinLocal, type ParsedSegment } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
 import { lookUpAirport, MULTI_AIRPORT_CITIES } from '../tag/airport-lookup';
@@ -10,6 +11,7 @@ import { getDistance, joinSpans, listSpansNear, overlapsAny, type Span } from '.
 import type { TaggedText } from '../tag/tag-text';
 import { findTrainTags } from '../tag/train-numbers';
 import type { Booking } from './booking';
+import { removeCheckInTimes } from './check-in-times';
 import { MAX_DETAIL_DISTANCE } from './details';
 import { findOperator, findTerminals } from './flight-details';
 import { findFlightLegs, MAX_NUMBER_DISTANCE, type FlightLeg } from './flight-legs';
@@ -43,10 +45,18 @@ function getFlightSpan(leg: FlightLeg): Span {
 }
 
 /** A flight that is repeated, for its seats or baggage, can pick up unrelated values the second time. */
-function isWeakRepetition(leg: FlightLeg, legs: FlightLeg[]): boolean {
+function isLowScoreDuplicate(leg: FlightLeg, legs: FlightLeg[]): boolean {
   return legs.some(
     (other) => other.number.flightNumber === leg.number.flightNumber && other.score > 2 * leg.score,
   );
+}
+
+/** True if both times have their labels, or adjoin their airports in the same way. */
+function hasItineraryLayout({ origin, destination, departure, arrival }: FlightLeg): boolean {
+  if (!arrival || origin.score < 0 || destination.score < 0) return false;
+  const isLabelled = departure.role === 'departure' && arrival.role === 'arrival';
+  const isParallel = origin.line - departure.line === destination.line - arrival.line;
+  return isLabelled || (isParallel && Math.abs(origin.line - departure.line) <= 1);
 }
 
 function assembleTimedFlights(
@@ -55,11 +65,13 @@ function assembleTimedFlights(
   airports: AirportTag[],
 ): Booking[] {
   const foundLegs = findFlightLegs(
-    tagged,
+    removeCheckInTimes(tagged, airports),
     numbers.filter(({ isOperating }) => !isOperating),
     airports,
   );
-  const legs = foundLegs.filter((leg) => !isWeakRepetition(leg, foundLegs));
+  const legs = foundLegs
+    .filter((leg) => !isLowScoreDuplicate(leg, foundLegs))
+    .filter((leg) => hasItineraryLayout(leg) || !isAirportService(tagged));
   const dates = findDepartureDates(
     tagged,
     legs,
@@ -131,7 +143,7 @@ export function assembleFlights(tagged: TaggedText, referenceDate: IsoDate): Boo
   );
   const airports = addPlaceRoles(tagged, findAirportTags(tagged, words));
   const flights = assembleTimedFlights(tagged, numbers, airports);
-  if (flights.length > 0) return flights;
+  if (flights.length > 0 || isAirportService(tagged)) return flights;
   const untimedFlights = numbers
     .filter(({ isOperating }) => !isOperating)
     .flatMap((number) => assembleUntimedFlight(tagged, number, airports));

@@ -14,14 +14,14 @@ import {
 import type { TaggedText } from '../tag/tag-text';
 import { findAddressAfter, isStreet } from './addresses';
 import { containsDateOrTime, findLabelledValue, isLabel, readValue } from './labelled-values';
-import { findNameAfter, isParticle } from './proper-names';
+import { findNameAfter, findNameAround, findNameBefore, isParticle } from './proper-names';
 
 export interface HotelName extends Span {
   name: string;
   score: number;
 }
 
-const SOURCE_SCORES = { labelled: 5, introduced: 2.5, cell: 0 };
+const SOURCE_SCORES = { labelled: 5, introduced: 2.5, cell: 0, embedded: -0.5 };
 const SCORES = {
   lodgingWord: 3,
   beforeAddress: 3,
@@ -100,37 +100,46 @@ function listCellValues(tagged: TaggedText, periods: Span[]): Span[] {
   );
 }
 
-/** Candidates are labelled values, names after "your stay at", and the cells around `periods`. */
+function followsLowerCaseWord({ text }: TaggedText, { start }: Span): boolean {
+  return /\p{Ll} $/u.test(text.slice(Math.max(start - 2, 0), start));
+}
+
+function readCandidate(tagged: TaggedText, span: Span, sourceScore: number): HotelName[] {
+  if (span.end - span.start > MAX_NAME_LENGTH || containsDateOrTime(tagged, span)) return [];
+  const score = sourceScore + scoreWords(tagged, span);
+  if (score < 0 || isLabel(tagged, span)) return [];
+  const name = readValue(tagged, span);
+  return NOT_A_NAME.test(name) || findCitiesByName(name).length > 0 ? [] : [{ ...span, name, score }];
+}
+
+/** Candidates are labelled values, names in sentences such as "your stay at", and the cells around `periods`. */
 export function findHotelNames(tagged: TaggedText, periods: Span[]): HotelName[] {
   const labelled = filterKeywords(tagged.keywords, 'hotelName').flatMap((label) =>
     findLabelledName(tagged, label),
   );
-  const introduced = filterKeywords(tagged.keywords, 'nameIntro').map((intro) =>
-    findNameAfter(tagged, intro),
-  );
+  const introduced = [
+    ...filterKeywords(tagged.keywords, 'nameIntro').map((intro) => findNameAfter(tagged, intro)),
+    ...filterKeywords(tagged.keywords, 'nameOutro').map((outro) => findNameBefore(tagged, outro)),
+  ];
+  const embedded = filterKeywords(tagged.keywords, 'lodging')
+    .filter((keyword) => listSpansNear(periods, keyword, MAX_PERIOD_DISTANCE).length > 0)
+    .map((keyword) => findNameAround(tagged, keyword))
+    .filter((span) => / \p{Lu}/u.test(getText(tagged, span)) && followsLowerCaseWord(tagged, span));
   const countRepetitions = memoize(
     (name: string) => tagged.text.split(name, MAX_REPETITION_COUNT + 2).length - 2,
   );
   return [
-    ...labelled.map((span) => ({ ...span, score: SOURCE_SCORES.labelled })),
-    ...introduced.map((span) => ({ ...span, score: SOURCE_SCORES.introduced })),
-    ...listCellValues(tagged, periods).map((span) => ({ ...span, score: SOURCE_SCORES.cell })),
-  ]
-    .filter(
-      (span) =>
-        span.end - span.start <= MAX_NAME_LENGTH &&
-        !isLabel(tagged, span) &&
-        !containsDateOrTime(tagged, span),
-    )
-    .map((span) => ({ ...span, name: readValue(tagged, span), score: span.score + scoreWords(tagged, span) }))
-    .filter(({ name, score }) => score >= 0 && !NOT_A_NAME.test(name) && findCitiesByName(name).length === 0)
-    .map((candidate) => ({
-      ...candidate,
-      score:
-        candidate.score +
-        (isBeforeAddress(tagged, candidate) ? SCORES.beforeAddress : 0) +
-        (candidate.name.includes(' ') ? countRepetitions(candidate.name) * SCORES.repetition : 0),
-    }));
+    ...labelled.flatMap((span) => readCandidate(tagged, span, SOURCE_SCORES.labelled)),
+    ...introduced.flatMap((span) => readCandidate(tagged, span, SOURCE_SCORES.introduced)),
+    ...listCellValues(tagged, periods).flatMap((span) => readCandidate(tagged, span, SOURCE_SCORES.cell)),
+    ...embedded.flatMap((span) => readCandidate(tagged, span, SOURCE_SCORES.embedded)),
+  ].map((candidate) => ({
+    ...candidate,
+    score:
+      candidate.score +
+      (isBeforeAddress(tagged, candidate) ? SCORES.beforeAddress : 0) +
+      (candidate.name.includes(' ') ? countRepetitions(candidate.name) * SCORES.repetition : 0),
+  }));
 }
 
 /** A sentence often names just the brand, and the line above the address the property. */

@@ -76,8 +76,8 @@ function correctArrivalDate(
 
 /** A connection under the date of the first leg departs after that leg has arrived. */
 function getConnectionDate(previousDate: IsoDate, previous: DatedLeg, { departure }: Leg): IsoDate {
-  const waitsOvernight = previous.arrival !== undefined && departure.time < previous.arrival.time;
-  return addDays(previousDate, previous.dayOffset + (waitsOvernight ? 1 : 0));
+  const isOvernightLayover = previous.arrival !== undefined && departure.time < previous.arrival.time;
+  return addDays(previousDate, previous.dayOffset + (isOvernightLayover ? 1 : 0));
 }
 
 /** The local departure date of each of `legs`. */

@@ -1,12 +1,12 @@
-import { dropRightWhile, takeWhile } from 'es-toolkit';
+import { dropRightWhile, takeRightWhile, takeWhile } from 'es-toolkit';
 import { getCell } from '../tag/cells';
 import { FUNCTION_WORD_KINDS, hasKind, NAME_PART_KINDS } from '../tag/keywords';
-import { findSpanAfter, getText, isLowerCase, listSpansBetween, type Span } from '../tag/spans';
+import { findSpanAfter, getText, isLowerCase, listSpansBetween, overlapsAny, type Span } from '../tag/spans';
 import type { TaggedText } from '../tag/tag-text';
 import type { Word } from '../tag/words';
 
 const PARTICLE = /^(?:by|at|the|of|and|on|de|del|la|le|les|du|des|di|da|do|am|an|der|im|zum|zur|[a-z])$/i;
-const LEADING_ARTICLE = /^[\s:*'’«"]*(?:the |el |l['’]|het |il )?/;
+const LEADING_ARTICLE = /^[\s:*'’«"]*(?:the |el |l['’]|L['’](?=\p{Lu}{2})|het |il )?/u;
 const CLAUSE_END = /[,;!?。،»]|(?<!\bSt)\.(?: |$)| [-–] (?=\d)| \((?=\p{Ll})|$/u;
 
 /** A short word that can stand in lower case inside a name. */
@@ -23,6 +23,27 @@ function continuesName(tagged: TaggedText, word: Word): boolean {
     !isLowerCase(tagged, word) &&
     !hasKind(keyword, ...FUNCTION_WORD_KINDS, 'cancellation', 'change', 'checkIn')
   );
+}
+
+/** The start of a sentence such as "Hotel Adler is expecting you", up to `outro`. */
+export function findNameBefore(tagged: TaggedText, outro: Span): Span {
+  const cell = getCell(tagged, outro);
+  const clause =
+    tagged.text
+      .slice(cell.start, outro.start)
+      .split(/[.!?,:] ?/)
+      .at(-1) ?? '';
+  return { start: outro.start - clause.length, end: outro.start, line: outro.line };
+}
+
+/** The capitalized words on both sides of `keyword`, as in "a room in the Harbour View Lodge for you". */
+export function findNameAround(tagged: TaggedText, keyword: Span): Span {
+  const precedingWords = takeRightWhile(
+    listSpansBetween(tagged.words, findNameBefore(tagged, keyword).start, keyword.start),
+    (word) => /^\p{Lu}/u.test(getText(tagged, word)) && !overlapsAny(tagged.keywords, word),
+  );
+  const { start } = precedingWords[0] ?? keyword;
+  return findNameAfter(tagged, { start, end: start, line: keyword.line });
 }
 
 /** The name that follows `intro` in a sentence such as "Your stay at Hotel Adler is confirmed". */

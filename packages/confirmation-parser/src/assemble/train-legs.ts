@@ -25,7 +25,7 @@ function getDayOffset({ dates }: TaggedText, { departure, arrival }: Schedule): 
   return statedOffset || getArrivalDayOffset(departure.time, arrival.time);
 }
 
-function isPossibleRide(tagged: TaggedText, leg: Leg<StationTag>): boolean {
+function isValidLeg(tagged: TaggedText, leg: Leg<StationTag>): boolean {
   const { origin, destination, departure, arrival } = leg;
   const isSameStation = ` ${origin.name}`.toLowerCase().endsWith(` ${destination.name}`.toLowerCase());
   const isValidityPeriod =
@@ -39,7 +39,7 @@ function isPossibleRide(tagged: TaggedText, leg: Leg<StationTag>): boolean {
 }
 
 function scoreRoute(tagged: TaggedText, leg: Leg<StationTag>): number {
-  if (!isPossibleRide(tagged, leg)) return -Infinity;
+  if (!isValidLeg(tagged, leg)) return -Infinity;
   const { origin, destination, departure, arrival } = leg;
   const isParallel =
     arrival !== undefined &&

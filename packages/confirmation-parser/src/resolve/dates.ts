@@ -48,8 +48,8 @@ function getDatePenalty(
 function resolveOrder(dayFirst: DateMention[], text: string, referenceDate: IsoDate): DateMention[] {
   if (!dayFirst.some(({ isOrderAmbiguous }) => isOrderAmbiguous)) return dayFirst;
   const monthFirst = dayFirst.map(swapOrder);
-  const looksAmerican = TWELVE_HOUR_TIME.test(text) && !NON_US_CURRENCY.test(text);
-  const [usual, unusual] = looksAmerican ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
+  const hasUsConventions = TWELVE_HOUR_TIME.test(text) && !NON_US_CURRENCY.test(text);
+  const [usual, unusual] = hasUsConventions ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
 
   function sumPenalties(mentions: DateMention[]): number {
     return sumBy([...mentions.entries()], ([index, mention]) =>

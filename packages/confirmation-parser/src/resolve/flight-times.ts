@@ -23,7 +23,7 @@ export function getArrivalDayOffset(start: IsoTime, end: IsoTime, offsetDifferen
   return Math.floor((getMinuteOfDay(start) + durationMin + offsetDifferenceMin) / DAY_MIN);
 }
 
-export function judgeFlightDuration(
+export function classifyFlightDuration(
   origin: Airport,
   destination: Airport,
   durationMin: number,

@@ -57,7 +57,7 @@ function findNamedAirports(name: string): Airport[] {
   );
 }
 
-function findNames(tagged: TaggedText, words: Word[]): AirportTag[] {
+function findNames(tagged: TaggedText, words: Word[], codeTags: AirportTag[]): AirportTag[] {
   const ownNames = findPhrases(tagged, words, getAirportNameIndex()).map(
     ({ values: [code = ''], ...span }): AirportTag => ({
       ...span,
@@ -66,7 +66,7 @@ function findNames(tagged: TaggedText, words: Word[]): AirportTag[] {
       score: SCORES.airportName,
     }),
   );
-  const statedCodes = new Set([...ownNames, ...findCodes(tagged, words)].map(({ code }) => code));
+  const statedCodes = new Set([...ownNames, ...codeTags].map(({ code }) => code));
   const cityNames = findPlaceNames(tagged, words, memoize(findNamedAirports)).map(
     ({ values, ...span }): AirportTag => {
       const codes = values.map(({ iataCode }) => iataCode);
@@ -109,12 +109,12 @@ function mergeRepetitions(tagged: TaggedText, tags: AirportTag[]): AirportTag[] 
   for (const tag of tags) {
     const previous = mergedTags.at(-1);
     if (previous && isRepetition(tagged, previous, tag)) {
-      const strongest = tag.score > previous.score ? tag : previous;
+      const bestTag = tag.score > previous.score ? tag : previous;
       const score = Math.min(
-        Math.max(strongest.score, SCORES.majorCity) + (tag.precision === 'airport' ? SCORES.repetition : 0),
+        Math.max(bestTag.score, SCORES.majorCity) + (tag.precision === 'airport' ? SCORES.repetition : 0),
         SCORES.parenthesizedCode,
       );
-      mergedTags[mergedTags.length - 1] = { ...strongest, start: previous.start, end: tag.end, score };
+      mergedTags[mergedTags.length - 1] = { ...bestTag, start: previous.start, end: tag.end, score };
     } else {
       mergedTags.push(tag);
     }
@@ -128,8 +128,6 @@ export function findAirportTags(tagged: TaggedText, words: Word[]): AirportTag[]
     (keyword) => !hasKind(keyword, 'station', 'stationHint', ...FUNCTION_WORD_KINDS),
   );
   const freeWords = words.filter((word) => !overlapsAny(labels, word) && !overlapsAny(tagged.dates, word));
-  return mergeRepetitions(
-    tagged,
-    removeOverlaps([...findCodes(tagged, freeWords), ...findNames(tagged, freeWords)]),
-  );
+  const codeTags = findCodes(tagged, freeWords);
+  return mergeRepetitions(tagged, removeOverlaps([...codeTags, ...findNames(tagged, freeWords, codeTags)]));
 }

@@ -3,11 +3,13 @@ import { getLine, getText, type SourceText, type Span } from './spans';
 const MAX_ROW_LENGTH = 400;
 
 export function listCells(source: SourceText, line: Span): Span[] {
-  return Array.from(getText(source, line).matchAll(/[^\t]+/g), ({ 0: cell, index }) => ({
-    start: line.start + index,
-    end: line.start + index + cell.length,
-    line: line.line,
-  }));
+  const cells: Span[] = [];
+  let { start } = line;
+  for (const { length } of getText(source, line).split('\t')) {
+    if (length > 0) cells.push({ start, end: start + length, line: line.line });
+    start += length + 1;
+  }
+  return cells;
 }
 
 /** The cell that contains `span`, cut off at the length of a table row on either side. */

@@ -20,6 +20,8 @@ const CODE = new RegExp(
 const DIRECT_GAP =
   /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est|es|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[A-Z\d]{2}\/)?$/i;
 const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[A-Z])[A-Z\d]{2}\/)[A-Z\d]{5,6}\b/;
+const CODE_BEFORE_LABEL =
+  /(?<=^|\n)[A-Z\d-]{5,}(?=\n$)|(?<=^|\s)[A-Z\d-]{5,}(?= (?:is|as|ist|est|es|[èé]|är) (?:\p{L}{1,5} ){1,2}$)/iu;
 const MAX_GAP_LENGTH = 70;
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 24;
@@ -75,6 +77,18 @@ function findLabelledCode(
     : undefined;
 }
 
+/** "X7Q2LM is your booking reference", or a code with its label as a caption below it. */
+function findCodeBeforeLabel(
+  tagged: TaggedText,
+  label: Keyword,
+): Pick<CodeTag, keyof Span | 'isDirect'> | undefined {
+  if (hasKind(label, 'otherCode', 'ticketNumber')) return undefined;
+  const searchStart = Math.max(label.start - MAX_GAP_LENGTH, 0);
+  const match = CODE_BEFORE_LABEL.exec(tagged.text.slice(searchStart, label.start));
+  const span = match && createSpan(tagged, searchStart + match.index, match[0].length);
+  return span && isCode(tagged, span) ? { ...span, isDirect: false } : undefined;
+}
+
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */
 function findCarrierPrefixedCode(tagged: TaggedText, label: Keyword): CodeTag[] {
   const match = CARRIER_PREFIXED_CODE.exec(
@@ -93,7 +107,8 @@ function findCarrierPrefixedCode(tagged: TaggedText, label: Keyword): CodeTag[] 
 
 export function findCodeTags(tagged: TaggedText): CodeTag[] {
   const labelledCodes = filterKeywords(tagged.keywords, ...CODE_KINDS).flatMap((label) => {
-    const span = findLabelledCode(tagged, label);
+    const codeAfter = findLabelledCode(tagged, label);
+    const span = codeAfter?.isDirect ? codeAfter : (findCodeBeforeLabel(tagged, label) ?? codeAfter);
     const kind = CODE_KINDS.find((candidate) => hasKind(label, candidate));
     return span && kind
       ? { ...span, kind, code: tagged.text.slice(span.start, span.end).replaceAll(' ', '').toUpperCase() }

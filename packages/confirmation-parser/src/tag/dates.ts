@@ -21,6 +21,8 @@ const MONTH = String.raw`(?<monthName>[${LETTER}]{3,12})(?![${LETTER}])\.?`;
 const NOT_A_TIME = String.raw`(?![\d:]|[.h]\d\d)`;
 const LONG_YEAR = String.raw`(?:[,،]?[ \t/-]?|,\n| del? )(?<year>(?:19|20)\d\d)(?!\d|:\d)`;
 const SHORT_YEAR = String.raw`(?:[/-]?| '| (?=\d\d(?:[\t\n,)]|$| [-\d(]| at )))(?<shortYear>\d\d)${NOT_A_TIME}`;
+/** A calendar tile has its day, month and year on separate lines. */
+const STACKED_DATE_END = String.raw`(?:\s(?<year>20\d\d))?(?=\n|$)`;
 const UNTIL = '(?: ?[-–—~〜] ?| (?:to|bis|bis zum|au|al|a|tot|t/m|till|do|по|إلى) )';
 const LAST_DAY = String.raw`(?:${UNTIL}(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
 
@@ -33,14 +35,16 @@ const NUMBER_FIRST_PATTERNS = [
   String.raw`(?<month>\d\d?)/(?<day>\d\d?)(?= ?\([月火水木金土日월화수목금토일]\))`,
   String.raw`(?<day>\d\d)(?<separator>/)(?<month>\d\d)(?![\d/])`,
   String.raw`(?<day>\d\d)\.(?<month>\d\d)(?=\s\d\d:\d\d)`,
+  String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)[./](?<year>20\d\d)(?!\d)`,
+  String.raw`(?<=\n)${DAY}\n${MONTH}${STACKED_DATE_END}`,
   String.raw`${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?:${LONG_YEAR}|${SHORT_YEAR})?`,
 ].map((pattern) => new RegExp(String.raw`(?<!\d[:.,]|(?<![\d/]{5})\d/)${pattern}`, 'iy'));
 const SHORT_NUMBER = /^\d{1,4}$/;
 const ENGLISH_MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
-const MONTH_FIRST_PATTERN = new RegExp(
+const MONTH_FIRST_PATTERNS = [
   String.raw`${MONTH}[ \t-]?(?<day>\d\d?)${NOT_A_TIME}(?:st|nd|rd|th)?${LAST_DAY}(?:${LONG_YEAR})?`,
-  'iy',
-);
+  String.raw`(?<=\n)${MONTH}\n${DAY}${STACKED_DATE_END}`,
+].map((pattern) => new RegExp(pattern, 'iy'));
 
 const WEEKDAY_BEFORE = new RegExp(
   String.raw`(?<![${LETTER}])([${LETTER}]{2,})(?:-feira)?[.,،]{0,2}\s?(?:den |the |le )?$`,
@@ -103,7 +107,7 @@ export function findDateMentions(source: SourceText, words: Word[]): DateMention
   // "mar. 13 avril" is a French Tuesday, whereas "Terminal 2 Mar 13, 2027" is in March.
   const monthFirst = words
     .filter(({ key }) => ENGLISH_MONTH.test(key))
-    .flatMap(({ start }) => readMentions(source, MONTH_FIRST_PATTERN, start))
+    .flatMap(({ start }) => MONTH_FIRST_PATTERNS.flatMap((pattern) => readMentions(source, pattern, start)))
     .filter((mention) => mention.year !== undefined || !overlapsAny(numberFirst, mention));
   return removeOverlaps([
     ...monthFirst,

@@ -18,7 +18,16 @@ import zh from '../../data/keywords/zh.json' with { type: 'json' };
 import type { SourceText } from './spans';
 import { createPhraseIndex, findPhrases, type Phrase, type Word } from './words';
 
-const TOPIC_KINDS = ['flight', 'train', 'railDetail', 'journey', 'hotel', 'car', 'otherTopic'] as const;
+const TOPIC_KINDS = [
+  'flight',
+  'train',
+  'railDetail',
+  'journey',
+  'hotel',
+  'car',
+  'airportService',
+  'otherTopic',
+] as const;
 /** Timetable marks, which count only directly beside a time. */
 const TIMETABLE_KINDS = ['departsAt', 'arrivesAt'] as const;
 /** What a date, time or place stands for. `unrelated` covers durations, deadlines and issue dates. */
@@ -36,6 +45,7 @@ export const CODE_KINDS = ['airlineCode', 'hotelCode', 'code', 'otherCode', 'tic
 const LABEL_KINDS = [
   'hotelName',
   'nameIntro',
+  'nameOutro',
   'company',
   'nights',
   'seat',
@@ -82,7 +92,7 @@ export type Keyword = Phrase<KeywordKind>;
 const LISTS = { en, de, fr, es, it, pt, nl, sv, pl, ru, ja, ko, zh, ar, brands };
 /** English occurs in mail of any language, and the other scripts cannot be mistaken for it. */
 const UNIVERSAL_LISTS = ['en', 'brands', 'ru', 'ja', 'ko', 'zh', 'ar'];
-const MIN_TELLING_KEYWORD_LENGTH = 4;
+const MIN_LANGUAGE_SPECIFIC_LENGTH = 4;
 const MIN_EVIDENCE_LENGTH = 7;
 
 const getKeywordIndex = once(() =>
@@ -106,12 +116,12 @@ function isPartOfPhrase({ text }: SourceText, keyword: Keyword): boolean {
 /** Applies every language that the text shows evidence of, so that "lot" means a flight in Polish mail only. */
 export function findKeywords(source: SourceText, words: Word[]): Keyword[] {
   const phrases = findPhrases(source, words, getKeywordIndex());
-  const tellingPhrases = uniqBy(phrases, ({ values }) => values).filter(
+  const languageSpecificPhrases = uniqBy(phrases, ({ values }) => values).filter(
     ({ start, end, values }) =>
-      end - start >= MIN_TELLING_KEYWORD_LENGTH && values.every(({ list }) => list !== 'en'),
+      end - start >= MIN_LANGUAGE_SPECIFIC_LENGTH && values.every(({ list }) => list !== 'en'),
   );
   const activeLists = Object.keys(LISTS).filter((name) => {
-    const evidence = tellingPhrases.filter(({ values }) => values.some(({ list }) => list === name));
+    const evidence = languageSpecificPhrases.filter(({ values }) => values.some(({ list }) => list === name));
     return (
       UNIVERSAL_LISTS.includes(name) ||
       sumBy(evidence, ({ start, end }) => end - start) >= MIN_EVIDENCE_LENGTH

@@ -1,9 +1,10 @@
-import { findCellInColumn } from './cells';
+import { findCellInColumn, listCells } from './cells';
 import { filterKeywords, ROLES, type Keyword, type Role } from './keywords';
 import {
   findSpanAfter,
   findSpanBefore,
   getLine,
+  getText,
   listSpansBetween,
   type SourceText,
   type Span,
@@ -12,6 +13,8 @@ import { CJK_CHARACTER } from './words';
 
 const MAX_LABEL_DISTANCE = 60;
 const MAX_HEADING_LENGTH = 40;
+const MIN_TABLE_COLUMN_COUNT = 4;
+const MAX_TABLE_ROW_COUNT = 8;
 
 function findLastRole(keywords: Keyword[]): Role | undefined {
   const label = filterKeywords(keywords, ...ROLES).at(-1);
@@ -38,6 +41,18 @@ export function findTimetableRole(keywords: Keyword[], time: Span): Role | undef
   return mark.values.includes('departsAt') ? 'departure' : 'arrival';
 }
 
+/** The cell above `value`. In a table of several columns, the first one without a digit. */
+function findHeading(source: SourceText, value: Span): Span | undefined {
+  const cellAbove = findCellInColumn(source, value, -1);
+  if (!cellAbove || listCells(source, getLine(source, value)).length < MIN_TABLE_COLUMN_COUNT)
+    return cellAbove;
+  for (let rowCount = 1; rowCount <= MAX_TABLE_ROW_COUNT; rowCount += 1) {
+    const cell = findCellInColumn(source, value, -rowCount);
+    if (!cell || !/\d/.test(getText(source, cell))) return cell;
+  }
+  return undefined;
+}
+
 /** Reads the role of `value` from the label before it or above it. A label applies to one of `siblings` only. */
 export function findRole(
   source: SourceText,
@@ -56,7 +71,7 @@ export function findRole(
     findLastRole(listSpansBetween(keywords, searchStart, value.start));
   if (role) return role;
 
-  const heading = findCellInColumn(source, value, -1);
+  const heading = findHeading(source, value);
   if (!heading || heading.end - heading.start > MAX_HEADING_LENGTH) return undefined;
   const hasOwnValue = /\d|:./.test(source.text.slice(heading.start, heading.end));
   const isFirstInCell =

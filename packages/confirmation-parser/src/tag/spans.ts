@@ -14,6 +14,8 @@ export interface SourceText {
 
 /** A line break separates two values as much as this many characters do. */
 const LINE_BREAK_DISTANCE = 15;
+/** Unicode normalization turns "№" into "No", also in a text without capitals. */
+const CAPITAL_LETTER = /(?!No)\p{Lu}/u;
 
 /** `spans` must be sorted by `start`, here and in the functions below. */
 function countSpansBefore(spans: Span[], offset: number): number {
@@ -56,13 +58,13 @@ export function overlapsAny(spans: Span[], { start, end }: Span): boolean {
 
 /** Sorts `spans`. Of two that overlap, it keeps the earlier one, or the longer one if they start together. */
 export function removeOverlaps<TSpan extends Span>(spans: TSpan[]): TSpan[] {
-  const keptSpans: TSpan[] = [];
+  const disjointSpans: TSpan[] = [];
   for (const span of spans.toSorted(
     (first, second) => first.start - second.start || second.end - first.end,
   )) {
-    if (span.start >= (keptSpans.at(-1)?.end ?? 0)) keptSpans.push(span);
+    if (span.start >= (disjointSpans.at(-1)?.end ?? 0)) disjointSpans.push(span);
   }
-  return keptSpans;
+  return disjointSpans;
 }
 
 export function getDistance(first: Span, second: Span): number {
@@ -107,5 +109,5 @@ export function createSourceText(text: string): SourceText {
     end: match.index + match[0].length,
     line,
   }));
-  return { text, lines, casedText: /\p{Lu}/u.test(text) ? text : convertToUpperCase(text) };
+  return { text, lines, casedText: CAPITAL_LETTER.test(text) ? text : convertToUpperCase(text) };
 }

@@ -93,7 +93,7 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
     return !isLowerCase(tagged, word) || PARTICLES.has(word.key) || overlapsAny(stationWords, word);
   }
 
-  function isFiller(word: Word): boolean {
+  function isStopWord(word: Word): boolean {
     if (/['’]/.test(tagged.text.charAt(word.start - 1))) return false;
     return (
       !overlapsAny(stationWords, word) && (isLowerCase(tagged, word) || overlapsAny(functionWords, word))
@@ -101,8 +101,8 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
   }
 
   /** An article belongs to "Le Mans" and "Den Haag". */
-  function isLeadingFiller(word: Word): boolean {
-    return isFiller(word) && !/^(?:L[ae]|Las|El|Den)$/.test(getText(tagged, word));
+  function isLeadingStopWord(word: Word): boolean {
+    return isStopWord(word) && !/^(?:L[ae]|Las|El|Den)$/.test(getText(tagged, word));
   }
 
   /** In a table row that has lost its tabs, a city after "Köln Hbf" starts the next station. */
@@ -117,7 +117,7 @@ export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[
   }
 
   return splitIntoRuns(words.filter(isNameWord), isJoined).flatMap((run) => {
-    const nameWords = dropWhile(dropRightWhile(run, isFiller), isLeadingFiller);
+    const nameWords = dropWhile(dropRightWhile(run, isStopWord), isLeadingStopWord);
     if (nameWords.every((word) => overlapsAny(stationWords, word))) return [];
     const span = joinSpans(nameWords.slice(0, MAX_NAME_LENGTH));
     const name = readName(tagged, span, labels);

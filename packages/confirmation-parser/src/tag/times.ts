@@ -26,6 +26,7 @@ const WORDED_TIMES = [
   String.raw`${HOUR}(?:\.${MINUTE})? ?(?:Uhr|uur)\b`,
   String.raw`\b(?:kl\.?|ore|godz\.) ?(?<hour>\d\d?)\.${MINUTE}`,
   String.raw`${HOUR}\.?${MINUTE} ?hrs\b`,
+  String.raw`(?<hour>\d\d?)(?<=\d,? às? \d\d?) ?h\b(?! ?\d)`,
 ].map(createPattern);
 /** "17h50" is a time in French and Portuguese, and a duration elsewhere. */
 const LETTER_TIME = createPattern(String.raw`(?<![A-Z])${HOUR} ?[hu] ?${MINUTE}(?! ?m(?:ins?|n)?\b|[A-Z])`);
@@ -33,6 +34,7 @@ const LETTER_TIME = createPattern(String.raw`(?<![A-Z])${HOUR} ?[hu] ?${MINUTE}(
 const BARE_TIME = createPattern(
   String.raw`(?<=\s)(?<hour>\d\d|\d(?=\.|\d\d[AP]))\.?${MINUTE}(?<suffix>[AP])?(?=\s|$|\+\d)(?! ?(?:[€$£]|EUR|USD|GBP|CHF))`,
 );
+const NOON = /\b(?:12(?:[:.]00)? ?)?(?:noon|midday)\b/gi;
 const MAX_CONTEXT_GAP = 3;
 
 export function formatTime(hour: number, minute: number, meridiem?: 'am' | 'pm'): IsoTime | undefined {
@@ -53,11 +55,18 @@ function matchTimes(source: SourceText, pattern: RegExp, exclusions: Span[][]): 
   });
 }
 
+function findNoonMentions(source: SourceText): TimeMention[] {
+  return Array.from(source.text.matchAll(NOON), ({ 0: text, index }) => ({
+    ...createSpan(source, index, text.length),
+    time: '12:00',
+  }));
+}
+
 /** Keeps the times that start a cell or directly follow a date, a label, an airport code or another such time. */
 function filterByContext({ casedText }: SourceText, times: TimeMention[], contexts: Span[][]): TimeMention[] {
-  const keptTimes: TimeMention[] = [];
+  const filteredTimes: TimeMention[] = [];
   for (const time of times) {
-    const followsContext = [...contexts, keptTimes].some(
+    const followsContext = [...contexts, filteredTimes].some(
       (spans) => time.start - (findSpanBefore(spans, time.start)?.end ?? -Infinity) <= MAX_CONTEXT_GAP,
     );
     const isDottedCell = /^[\t\n]\d\d\.\d\d(?:[\t\n]|$| \p{Lu})/u.test(
@@ -68,9 +77,9 @@ function filterByContext({ casedText }: SourceText, times: TimeMention[], contex
       isDottedCell ||
       /(?<!EUR|USD|GBP|CHF|SEK|PLN|RUB)(?<=[A-Z]{3})\)?\s$/.test(casedText.slice(time.start - 6, time.start))
     )
-      keptTimes.push(time);
+      filteredTimes.push(time);
   }
-  return keptTimes;
+  return filteredTimes;
 }
 
 /** An ambiguous spelling counts unless it occurs like a duration: at most once for two times with a colon. */
@@ -86,6 +95,7 @@ export function findTimeMentions(
   ];
   return removeOverlaps([
     ...colonTimes,
+    ...findNoonMentions(source),
     ...WORDED_TIMES.flatMap((pattern) => matchTimes(source, pattern, exclusions)),
     ...ambiguousSpellings.filter((times) => 2 * times.length > colonTimes.length).flat(),
   ]);
