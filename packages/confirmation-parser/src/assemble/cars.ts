@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { getTimePart } from '../parsed-segment';
 import { findStationCities } from '../resolve/cities';
-import { listCells } from '../tag/cells';
+import { getCell, listCells } from '../tag/cells';
 import type { CodeTag } from '../tag/codes';
 import {
   filterKeywords,
@@ -28,7 +28,7 @@ import { findDateRanges } from './date-ranges';
 import { findPhoneNumber, MAX_DETAIL_DISTANCE } from './details';
 import { findLabelledValue, readValue } from './labelled-values';
 import { findLabelledPeriods, type Period } from './periods';
-import { findNameAfter } from './proper-names';
+import { findNameAfter, findNameAround } from './proper-names';
 
 const MAX_SECTION_LINE_COUNT = 4;
 const MAX_DESK_NAME_LENGTH = 120;
@@ -45,6 +45,16 @@ function findCompany(tagged: TaggedText, period: Period): string | undefined {
     .map((spans) => spans.filter((span) => span.end > span.start && !isLowerCase(tagged, span)))
     .map((spans) => minBy(spans, (span) => getDistance(span, period)))
     .find(Boolean);
+  return company && readValue(tagged, company);
+}
+
+/** A cell such as "Apex Car Rentals". An offer can have this form too, so it is no evidence of a rental. */
+function findCompanyBySuffix(tagged: TaggedText): string | undefined {
+  const [company] = filterKeywords(tagged.keywords, 'companySuffix').flatMap((suffix) => {
+    const cell = getCell(tagged, suffix);
+    const { start } = findNameAround(tagged, suffix);
+    return start === cell.start && start < suffix.start && suffix.end === cell.end ? cell : [];
+  });
   return company && readValue(tagged, company);
 }
 
@@ -131,7 +141,7 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
       score: [name, pickUpDesk, dropOffDesk, period].filter(Boolean).length,
       segment: {
         type: 'car',
-        name,
+        name: name ?? findCompanyBySuffix(tagged),
         depStation: pickUpDesk && readValue(tagged, pickUpDesk),
         arrStation: dropOffDesk && readValue(tagged, dropOffDesk),
         startLocal: period.startLocal,

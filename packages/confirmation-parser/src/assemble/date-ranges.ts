@@ -5,7 +5,7 @@ import type { DateTag, TaggedText } from '../tag/tag-text';
 import { MAX_PERIOD_DAYS, type Period } from './periods';
 
 /** A dash, or up to three short words such as "bis zum". */
-const RANGE_GAP = /^Z?[\s,]*(?:[-–—~〜→]|(?:[\p{L}/.']{1,8}\s?){0,3})\s*$/u;
+const RANGE_GAP = /^[Z)]?[\s,]*(?:[-–—~〜→]|(?:[\p{L}/.']{1,8}\s?){0,3})\s*$/u;
 const MAX_RANGE_GAP_LENGTH = 24;
 const MAX_TIME_GAP_LENGTH = 8;
 /** These words are too common to be keywords, so they count only as a whole label. */

@@ -32,7 +32,8 @@ export function findLabelledValue(tagged: TaggedText, label: Span): Span | undef
 
 /** The text of `span` without the decoration around it. */
 export function readValue(tagged: TaggedText, span: Span): string {
-  return getText(tagged, span).replace(/^[\s*"«“「■●•:,–-]+|[\s*★☆"»”」,;:!.。–-]+$/g, '');
+  const value = getText(tagged, span).replace(/^[\s*"«“「■●•:,–-]+|[\s*★☆"»”」,;:!.。–-]+$/g, '');
+  return /«[^»]*$/.test(value) ? `${value}»` : value;
 }
 
 export function containsDateOrTime(tagged: TaggedText, span: Span): boolean {

@@ -65,7 +65,9 @@ function readPeriod(tagged: TaggedText, startLabel: Span, endLabel: Span): Perio
   );
   const laterTimes = listTimes(tagged, endLabel.end, timesEnd);
   const isTable = endLabel.start < startDate.start;
-  const [startTime] = isTable ? laterTimes : listTimes(tagged, startLabel.end, endLabel.start);
+  const [firstTime] = isTable ? laterTimes : listTimes(tagged, startLabel.end, endLabel.start);
+  // A form can list both dates first, and then both times with labels of their own.
+  const startTime = firstTime ?? (laterTimes[0]?.role === 'pickUp' ? laterTimes[0] : undefined);
   const endTime = laterTimes.find(
     (time) => time !== startTime && (!isTable || time.start > endDate.start || laterTimes.length === 2),
   );

@@ -16,8 +16,8 @@ const PENALTIES = {
 const MAX_BOOKING_LEAD_DAYS = 365;
 const MAX_USUAL_GAP_DAYS = 25;
 const MAX_STATED_DATE_COUNT = 50;
-const TWELVE_HOUR_TIME = /\d ?[ap]\.?m\b(?! \d\d?\.)/i;
-const NON_US_CURRENCY = /[£€₹]|\b(?:AED|AUD|EUR|GBP|HKD|INR|MYR|NZD|SAR|SGD|ZAR)\b/;
+const TWELVE_HOUR_TIME = /\d ?[ap]\.?m\b(?! \d\d?\.)|\d:\d\d[ap]\b/i;
+const NON_US_CURRENCY = /[£€₹]|\b(?:AED|AUD|EUR|GBP|HKD|INR|MYR|NZD|SAR|SGD|ZAR)\b/i;
 
 function swapOrder(mention: DateMention): DateMention {
   return mention.isOrderAmbiguous ? { ...mention, day: mention.month, month: mention.day } : mention;

@@ -32,6 +32,7 @@ const SCORES = {
   minorCity: -1,
   repetition: 1,
 };
+const CODE_LENGTH = 3;
 const MAX_REPETITION_DISTANCE = 50;
 const MAX_SAME_CITY_DISTANCE_M = 90_000;
 
@@ -48,6 +49,26 @@ function findCodes(tagged: TaggedText, words: Word[]): AirportTag[] {
     if (!isUpperCase || /\d/.test(surroundings) || COMMON_ABBREVIATIONS.has(code)) return [];
     return { ...tag, score: isMajor ? SCORES.majorCode : SCORES.minorCode };
   });
+}
+
+/** Agents write a route as one word before its times: "ZRHLHR 0945 1030". */
+function findCodePairs({ casedText }: TaggedText, words: Word[]): AirportTag[] {
+  return words
+    .filter(
+      ({ start, end }) =>
+        end - start === 2 * CODE_LENGTH && /^\s\d\d:?\d\d/.test(casedText.slice(end, end + 6)),
+    )
+    .flatMap((word) => {
+      const tags = [word.start, word.start + CODE_LENGTH].map((start): AirportTag => ({
+        start,
+        end: start + CODE_LENGTH,
+        line: word.line,
+        code: casedText.slice(start, start + CODE_LENGTH),
+        precision: 'airport',
+        score: SCORES.majorCode,
+      }));
+      return tags.every(({ code }) => isMajorAirport(code)) ? tags : [];
+    });
 }
 
 /** The index of the reference data holds the codes as names too. */
@@ -128,6 +149,6 @@ export function findAirportTags(tagged: TaggedText, words: Word[]): AirportTag[]
     (keyword) => !hasKind(keyword, 'station', 'stationHint', ...FUNCTION_WORD_KINDS),
   );
   const freeWords = words.filter((word) => !overlapsAny(labels, word) && !overlapsAny(tagged.dates, word));
-  const codeTags = findCodes(tagged, freeWords);
+  const codeTags = [...findCodes(tagged, freeWords), ...findCodePairs(tagged, freeWords)];
   return mergeRepetitions(tagged, removeOverlaps([...codeTags, ...findNames(tagged, freeWords, codeTags)]));
 }

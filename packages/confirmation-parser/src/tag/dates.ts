@@ -18,9 +18,10 @@ export interface DateMention extends Span, DateParts {
 const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|\.)?`;
 const DAY = String.raw`(?<day>\d\d?)${ORDINAL}`;
 const MONTH = String.raw`(?<monthName>[${LETTER}]{3,12})(?![${LETTER}])\.?`;
+const ENGLISH_WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?';
 const NOT_A_TIME = String.raw`(?![\d:]|[.h]\d\d)`;
 const LONG_YEAR = String.raw`(?:[,،]?[ \t/-]?|,\n| del? )(?<year>(?:19|20)\d\d)(?!\d|:\d)`;
-const SHORT_YEAR = String.raw`(?:[/-]?| '| (?=\d\d(?:[\t\n,)]|$| [-\d(]| at )))(?<shortYear>\d\d)${NOT_A_TIME}`;
+const SHORT_YEAR = String.raw`(?:[/-]?| '| (?=\d\d(?:[\t\n,)]|$| [-/\d(]| at )))(?<shortYear>\d\d)${NOT_A_TIME}`;
 /** A calendar tile has its day, month and year on separate lines. */
 const STACKED_DATE_END = String.raw`(?:\s(?<year>20\d\d))?(?=\n|$)`;
 const UNTIL = '(?: ?[-–—~〜] ?| (?:to|bis|bis zum|au|al|a|tot|t/m|till|do|по|إلى) )';
@@ -34,6 +35,7 @@ const NUMBER_FIRST_PATTERNS = [
   String.raw`(?<day>\d\d?)\.(?<month>\d\d?)\.(?!\d)`,
   String.raw`(?<month>\d\d?)/(?<day>\d\d?)(?= ?\([月火水木金土日월화수목금토일]\))`,
   String.raw`(?<day>\d\d)(?<separator>/)(?<month>\d\d)(?![\d/])`,
+  String.raw`(?<=\b${ENGLISH_WEEKDAY}\.?,? )(?<day>\d\d?)(?<separator>/)(?<month>\d\d?)(?![\d/])`,
   String.raw`(?<day>\d\d)\.(?<month>\d\d)(?=\s\d\d:\d\d)`,
   String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)[./](?<year>20\d\d)(?!\d)`,
   String.raw`(?<=\n)${DAY}\n${MONTH}${STACKED_DATE_END}`,

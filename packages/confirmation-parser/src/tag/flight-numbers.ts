@@ -89,8 +89,10 @@ function findCodedNumbers(tagged: TaggedText, airlines: Phrase<string>[]): Numbe
 function readNumberAt(tagged: TaggedText, offset: number, carrierCode: string | undefined): NumberMention[] {
   const [text = '', number = ''] =
     NUMBER_AFTER_LABEL.exec(tagged.text.slice(offset, offset + MAX_NUMBER_LENGTH)) ?? [];
-  // A single digit is far more often a position, as in "Flight 1 of 2".
-  const designator = carrierCode && number.length > 1 ? parseFlightDesignator(carrierCode + number) : null;
+  // A single digit without a colon or number sign is a position, as in "Flight 1 of 2".
+  const isPosition = number.length === 1 && !/^ ?[:#] /.test(text);
+  const designator =
+    carrierCode && number && !isPosition ? parseFlightDesignator(carrierCode + number) : null;
   if (!designator) return [];
   return [
     {
@@ -126,8 +128,13 @@ function findBareNumbers(
 
 export function findFlightNumbers(tagged: TaggedText, airlines: Phrase<string>[]): FlightNumberTag[] {
   const operatorLabels = filterKeywords(tagged.keywords, 'operatedBy');
+  const codedNumbers = findCodedNumbers(tagged, airlines);
+  // Beside a full designator, a single digit is a count, as in "Flights: 2".
+  const bareNumbers = findBareNumbers(tagged, airlines, operatorLabels).filter(
+    ({ start, end }) => end - start > 1 || !codedNumbers.some(({ isCorroborated }) => isCorroborated),
+  );
   const numbers = removeOverlaps(
-    [...findCodedNumbers(tagged, airlines), ...findBareNumbers(tagged, airlines, operatorLabels)].filter(
+    [...codedNumbers, ...bareNumbers].filter(
       (span) => !overlapsAny(tagged.dates, span) && !overlapsAny(tagged.times, span),
     ),
   );

@@ -47,6 +47,7 @@ const LABEL_KINDS = [
   'nameIntro',
   'nameOutro',
   'company',
+  'companySuffix',
   'nights',
   'seat',
   'terminal',
