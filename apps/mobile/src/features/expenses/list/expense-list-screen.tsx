@@ -26,7 +26,7 @@ import { TripTabScreen } from '../../trips';
 import { ExportButton } from '../export/export-button';
 import { tripExpensesQuery, type TripExpenses } from '../queries';
 import { BookingOffers } from './booking-offers';
-import { ExpenseRow } from './expense-row';
+import { ExpenseRow, getRowStatus } from './expense-row';
 import { TotalsCard } from './totals-card';
 
 function ExpenseListEmptyState({ tripId }: { tripId: string }): ReactElement {
@@ -59,7 +59,13 @@ function ExpenseList({ trip, tripExpenses }: { trip: Trip; tripExpenses: TripExp
         items,
       }))}
       getItemKey={({ expense }) => expense.id}
-      renderItem={(line) => <ExpenseRow line={line} tripExpenses={tripExpenses} />}
+      renderItem={(line) => (
+        <ExpenseRow
+          line={line}
+          status={getRowStatus(line.expense.id, tripExpenses)}
+          homeCurrency={homeCurrency}
+        />
+      )}
       header={
         <>
           <OfflineBanner />

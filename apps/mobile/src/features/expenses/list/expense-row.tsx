@@ -1,6 +1,7 @@
 import type { ExpenseLine } from '@business-travel/domain/expenses';
+import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
@@ -10,25 +11,27 @@ import type { TripExpenses } from '../queries';
 
 type RowStatus = 'duplicate' | 'unsynced' | 'hasReceipt' | 'noReceipt';
 
-function getRowStatus(expenseId: string, tripExpenses: TripExpenses): RowStatus {
+interface ExpenseRowProps {
+  line: ExpenseLine;
+  status: RowStatus;
+  homeCurrency: string;
+}
+
+export function getRowStatus(expenseId: string, tripExpenses: TripExpenses): RowStatus {
   if (tripExpenses.duplicateIds.has(expenseId)) return 'duplicate';
   if (tripExpenses.unsyncedIds.has(expenseId)) return 'unsynced';
   return expenseId in tripExpenses.receiptsByExpenseId ? 'hasReceipt' : 'noReceipt';
 }
 
-export function ExpenseRow({
+export const ExpenseRow = memo(function ExpenseRow({
   line,
-  tripExpenses,
-}: {
-  line: ExpenseLine;
-  tripExpenses: TripExpenses;
-}): ReactElement {
+  status,
+  homeCurrency,
+}: ExpenseRowProps): ReactElement {
   const { t } = useTranslation('expenses');
   const { formatMoney } = useFormatter();
   const { expense, rate, homeMinorUnits } = line;
-  const { homeCurrency } = tripExpenses;
   const category = t(`categories.${expense.category}`);
-  const status = getRowStatus(expense.id, tripExpenses);
   const isWarning = status === 'duplicate' || status === 'noReceipt';
   const missingRateText = t(rate ? 'rate.unavailable' : 'rate.pending');
   // Each line divides its own width, so a long amount does not wrap the status under it.
@@ -63,7 +66,7 @@ export function ExpenseRow({
       </View>
     </Touchable>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {
