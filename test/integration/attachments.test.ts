@@ -8,12 +8,13 @@ import { tripsTable } from '@business-travel/domain/trips';
 import {
   discardDraftFiles,
   getAttachmentPath,
-  listStoredPaths,
+  listStoredIds,
+  startFileCleanup,
   storeDraftFile,
 } from '@business-travel/mobile/src/features/attachments/attachment-files';
 import { transferAttachments } from '@business-travel/mobile/src/features/attachments/transfer-attachments';
 import { FileTooLargeError, StorageFullError } from '@business-travel/mobile/src/files';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDirectoryFileStore } from '../support/directory-file-store';
 import { setUpTestServer } from '../support/server';
 import { createDevice } from '../support/sync-device';
@@ -84,7 +85,7 @@ describe('attachment transfers', () => {
 
     await syncWithFiles(secondDevice);
 
-    expect(await listStoredPaths(secondDevice.account)).toEqual(new Set());
+    expect(await listStoredIds(secondDevice.account)).toEqual(new Set());
   });
 
   it('does not scan the files again while nothing changes', async () => {
@@ -106,7 +107,28 @@ describe('attachment transfers', () => {
 
     await syncWithFiles(secondDevice);
 
-    expect((await listStoredPaths(secondDevice.account)).size).toBe(1);
+    expect((await listStoredIds(secondDevice.account)).size).toBe(1);
+  });
+
+  it('does not scan the files for a new download', async () => {
+    const { user, device } = await attachFile();
+    const secondDevice = createDevice(server, user);
+    await syncWithFiles(secondDevice);
+    await syncWithFiles(device);
+    const listFiles = vi.spyOn(secondDevice.account.adapters.fileStore, 'listFiles');
+
+    await syncWithFiles(secondDevice);
+
+    expect(listFiles).not.toHaveBeenCalled();
+  });
+
+  it('deletes the file with the trip', async () => {
+    const { device, trip } = await attachFile();
+    onTestFinished(startFileCleanup(device.account));
+
+    await device.deleteRecord(tripsTable, trip.id);
+
+    await expect.poll(() => listStoredIds(device.account), { timeout: 10_000 }).toEqual(new Set());
   });
 
   it('returns 404 for the attachment of another user', async () => {
@@ -135,7 +157,7 @@ describe('draft files', () => {
 
     await discardDraftFiles(device.account, [await storeFile(device, FILE_BYTES)]);
 
-    expect(await listStoredPaths(device.account)).toEqual(new Set());
+    expect(await listStoredIds(device.account)).toEqual(new Set());
   });
 
   it('refuses a file over 15 MB', async () => {

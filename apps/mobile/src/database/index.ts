@@ -1,6 +1,7 @@
 export { type LocalDatabase, openLocalDatabase } from './local-database';
 export { defineLocalValue, type LocalValue } from './local-value';
-export { countRecords, findRecord, listRecords, listUnsyncedIds } from './read-records';
+export { observeChanges, type TableChanges } from './observe-changes';
+export { countRecords, findRecord, listIds, listRecords, listUnsyncedIds } from './read-records';
 export { localValuesTable } from './schema';
 export {
   applyWrites,

@@ -56,14 +56,15 @@ export function countRecords(database: LocalDatabase, table: Table, ...clauses: 
   return database.watermelon.get(table.name).query(clauses).fetchCount();
 }
 
+export function listIds(database: LocalDatabase, table: Table, ...clauses: Q.Clause[]): Promise<string[]> {
+  return database.watermelon.get(table.name).query(clauses).fetchIds();
+}
+
 /** The records with a local edit that the server has not accepted yet. */
 export function listUnsyncedIds(
   database: LocalDatabase,
   table: Table,
   ...clauses: Q.Clause[]
 ): Promise<string[]> {
-  return database.watermelon
-    .get(table.name)
-    .query(Q.where('_status', Q.oneOf(['created', 'updated'])), ...clauses)
-    .fetchIds();
+  return listIds(database, table, Q.where('_status', Q.oneOf(['created', 'updated'])), ...clauses);
 }

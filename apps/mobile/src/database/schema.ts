@@ -13,6 +13,9 @@ export interface DatabaseDefinition {
 const SCHEMA_VERSION = 1;
 const migrations = schemaMigrations({ migrations: [] });
 
+/** The columns by which queries select from tables that grow with the account. */
+const INDEXED_COLUMN_NAME = /(Id|Date)$|^(date|startAt|deliveredAt|mimeType)$/;
+
 const LocalValueSchema = v.object({ id: v.string(), value: v.nullable(v.unknown()) });
 
 /** Key-value state that stays on this device. `id` is the key. */
@@ -27,7 +30,7 @@ function toColumnSchema({ name, type, isNullable }: Column): ColumnSchema {
     name,
     type: type === 'json' ? 'string' : type,
     isOptional: isNullable,
-    isIndexed: /(Id|Date)$/.test(name),
+    isIndexed: INDEXED_COLUMN_NAME.test(name),
   };
 }
 

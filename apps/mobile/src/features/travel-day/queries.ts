@@ -16,7 +16,7 @@ import { airportWaitsTable, selectWait } from '@business-travel/domain/waits';
 import { Q } from '@nozbe/watermelondb';
 import { uniq } from 'es-toolkit';
 import { useMemo } from 'react';
-import { listRecords, localValuesTable, type LocalDatabase } from '../../database';
+import { listIds, listRecords, localValuesTable, type LocalDatabase } from '../../database';
 import { defineLocalQuery, useCurrentTime, useLocalQuery } from '../../services';
 import { fetchWaitsRecord } from '../flights';
 import { getJourneyKey, routeDurations } from './route-durations';
@@ -75,13 +75,17 @@ export async function fetchUpcomingTravelDays(database: LocalDatabase): Promise<
 
 export const travelDayQuery = defineLocalQuery([...TRAVEL_DAY_TABLES, localValuesTable], fetchTravelDay);
 
-const statusRecordsQuery = defineLocalQuery([flightStatusesTable], (database) =>
-  listRecords(database, flightStatusesTable),
+const statusRecordsQuery = defineLocalQuery(
+  [segmentsTable, flightStatusesTable],
+  async (database, tripId: string) => {
+    const segmentIds = await listIds(database, segmentsTable, Q.where('tripId', tripId));
+    return listRecords(database, flightStatusesTable, Q.where('id', Q.oneOf(segmentIds)));
+  },
 );
 
-export function useConflicts({ segments }: TripPlan): Conflict[] {
+export function useConflicts({ trip, segments }: TripPlan): Conflict[] {
   const { now } = useCurrentTime();
-  const statusRecords = useLocalQuery(statusRecordsQuery).data;
+  const statusRecords = useLocalQuery(statusRecordsQuery, trip.id).data;
   return useMemo(
     () => (statusRecords ? listConflicts(buildItinerary(segments, statusRecords), now) : []),
     [segments, statusRecords, now],
