@@ -1,9 +1,9 @@
 import { geoArea } from 'd3-geo';
-import { round } from 'es-toolkit';
 import type { Position } from 'geojson';
 import { feature } from 'topojson-client';
 import { presimplify, simplify } from 'topojson-simplify';
 import type { GeometryCollection, Topology } from 'topojson-specification';
+import { packRing, unpackRing } from '../src/packed-ring';
 import { loadPackage } from './load-package';
 
 const MIN_TRIANGLE_AREA_SQUARE_DEGREES = 0.08;
@@ -15,7 +15,8 @@ function isDrawablePolygon(coordinates: Position[][]): boolean {
   return area > MIN_POLYGON_AREA_STERADIANS && area < 2 * Math.PI;
 }
 
-export function buildOutlines(): Position[][][] {
+/** The packed rings of each polygon. As bytecode, arrays of numbers would take six times the space. */
+export function buildOutlines(): string[][] {
   const source = loadPackage<Topology<{ countries: GeometryCollection }>>('world-atlas/countries-110m.json');
   const topology = simplify(presimplify(source), MIN_TRIANGLE_AREA_SQUARE_DEGREES);
   const polygons = feature(topology, topology.objects.countries).features.flatMap(({ geometry }) => {
@@ -23,8 +24,6 @@ export function buildOutlines(): Position[][][] {
     return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
   });
   return polygons
-    .map((rings) =>
-      rings.map((ring) => ring.map((position) => position.slice(0, 2).map((value) => round(value, 1)))),
-    )
-    .filter(isDrawablePolygon);
+    .map((rings) => rings.map(packRing))
+    .filter((packedRings) => isDrawablePolygon(packedRings.map(unpackRing)));
 }

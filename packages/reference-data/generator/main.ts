@@ -13,8 +13,7 @@ const datasets = {
   cities: buildCityIndex(sourceCities),
   countries: buildCountries(),
   currencies: buildCurrencies(),
-  // As bytecode, nested array literals take twice the space of their JSON text.
-  outlines: { coordinatesJson: JSON.stringify(buildOutlines()) },
+  outlines: buildOutlines(),
 };
 
 mkdirSync(outputDirectory, { recursive: true });

@@ -1,10 +1,11 @@
 import type { MultiPolygon, Position } from 'geojson';
-import outlines from '../data/outlines.json' with { type: 'json' };
+import packedPolygons from '../data/outlines.json' with { type: 'json' };
+import { unpackRing } from './packed-ring';
 
 /** Simplified country outlines for drawing a globe. Rings use d3-geo's winding order. */
 export const COUNTRY_OUTLINES: MultiPolygon = {
   type: 'MultiPolygon',
-  coordinates: JSON.parse(outlines.coordinatesJson) as Position[][][],
+  coordinates: packedPolygons.map((packedRings) => packedRings.map(unpackRing)),
 };
 
 /** Continues a ring past ±180°, because a planar renderer would draw the jump as a band around the world. */
