@@ -1,10 +1,19 @@
 import type { SyncedRecord, SyncedTable } from '@business-travel/domain/records';
-import { mapKeys, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Transaction } from '../database';
 import { assignVersions } from './versions';
 
 const toColumnName = memoize((fieldName: string) => fieldName.replace(/[A-Z]/g, '_$&').toLowerCase());
+
+/** Omits null fields, which are most of a segment. PostgreSQL reads a missing key as null. */
+function toJsonRow(record: object): Record<string, unknown> {
+  const row: Record<string, unknown> = {};
+  for (const [fieldName, value] of Object.entries(record)) {
+    if (value !== null) row[toColumnName(fieldName)] = value;
+  }
+  return row;
+}
 
 /** Only the server can reuse an id. A pull that held both the record and its old tombstone would delete it. */
 async function deleteTombstones(
@@ -28,7 +37,7 @@ export async function saveRecords<TRecord extends SyncedRecord>(
 ): Promise<void> {
   if (records.length === 0) return;
   const versionedRecords = await assignVersions(transaction, records);
-  const rows = versionedRecords.map((record) => mapKeys(record, (_value, key) => toColumnName(String(key))));
+  const rows = versionedRecords.map(toJsonRow);
   const columns = ['version', ...table.columns.map(({ name }) => name)].map((name) => sql.ref(name));
   await sql`
     insert into ${sql.table(table.name)} (user_id, id, ${sql.join(columns)})
