@@ -12,7 +12,7 @@ interface KeyBlocks {
   firstKeys: string[];
 }
 
-const BLOCK_SIZE = 16;
+const BLOCK_SIZE = 8;
 const HEADER_LENGTH = 3;
 const MAX_SHARED_LENGTH = 23;
 /** The headers of this many rows fit in `HEADER_LENGTH` digits. */

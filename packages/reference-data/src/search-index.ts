@@ -82,6 +82,7 @@ export function rankByNamePrefix<TResult extends object>(
   query: string,
   getName: (result: TResult) => string,
 ): TResult[] {
+  if (results.length < 2) return results;
   const prefix = normalizeSearchText(query);
   return partition(results, (result) => normalizeSearchText(getName(result)).startsWith(prefix)).flat();
 }
