@@ -1,6 +1,8 @@
 import { buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { test } from '../support/browser/screenshot-fixtures';
 
+/** The map reports no completion of its first frame. */
+const MAP_RENDER_TIME_MS = 2000;
 const GRANTED = { 'permission:location': 'granted', 'permission:camera': 'granted' };
 
 /** Runs in the page. It replaces Chromium's green test pattern with a drawn skyline. */
@@ -46,12 +48,14 @@ test('offline trip with its guide', async ({ demo, openPhone, t, captureScreen }
   await phone.restartApp(`${tripPath}/guide`);
   await phone.getButton(t('guides:plan.addToTrip')).click();
   await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.page.waitForTimeout(MAP_RENDER_TIME_MS);
   await captureScreen('guide-itinerary', phone.getText(t('guides:plan.title')));
   await phone.page.goBack();
   await captureScreen('guide', phone.getButton(t('guides:plan.addToTrip')));
   await phone.page.getByRole('searchbox').fill('mercado');
   await captureScreen('guide-search', phone.getButton(/Mercado del Puerto/));
   await phone.getButton(/Mercado del Puerto/).click();
+  await phone.page.waitForTimeout(MAP_RENDER_TIME_MS);
   await captureScreen('guide-place', phone.getButton(t('maps:directions.title')));
 });
 

@@ -142,6 +142,6 @@ export async function requestTripDownload(account: AccountServices, plan: TripPl
     // A poll is not a failure, so it does not lengthen the backoff.
     await updateDownloadRecord(database, tripId, () => ({ attemptCount: 0 }));
     await downloadTrip(account, plan, 'automatic');
-    await delay(POLL_INTERVAL_MS);
+    if (await isAwaitingBackend(account, plan)) await delay(POLL_INTERVAL_MS);
   }
 }
