@@ -19,7 +19,7 @@ export interface PlannedSegment {
 
 const PLAN_TABLES = [tripsTable, segmentsTable];
 
-const RECENT_PAST_TRIP_COUNT = 4;
+export const RECENT_PAST_TRIP_COUNT = 4;
 
 async function attachSegments(database: LocalDatabase, trips: Trip[]): Promise<TripPlan[]> {
   const segments = await listRecords(
@@ -36,8 +36,11 @@ export async function fetchTripPlans(database: LocalDatabase): Promise<TripPlan[
   return attachSegments(database, await listRecords(database, tripsTable));
 }
 
-/** The trips that end today or later, and the last few before them, in order of start date. */
-export async function fetchRecentTripPlans(database: LocalDatabase): Promise<TripPlan[]> {
+/** The trips that end today or later, and the last `pastTripCount` before them, in order of start date. */
+export async function fetchRecentTripPlans(
+  database: LocalDatabase,
+  pastTripCount = RECENT_PAST_TRIP_COUNT,
+): Promise<TripPlan[]> {
   const today = getDeviceDate(database.clock.now());
   const tripLists = await Promise.all([
     listRecords(database, tripsTable, Q.where('endDate', Q.gte(today))),
@@ -46,7 +49,7 @@ export async function fetchRecentTripPlans(database: LocalDatabase): Promise<Tri
       tripsTable,
       Q.where('endDate', Q.lt(today)),
       Q.sortBy('endDate', Q.desc),
-      Q.take(RECENT_PAST_TRIP_COUNT),
+      Q.take(pastTripCount),
     ),
   ]);
   return attachSegments(database, tripLists.flat());
@@ -78,10 +81,14 @@ export async function countTripRecords(
   return Object.fromEntries(await Promise.all(entries));
 }
 
+export function createRecentTripPlansQuery(pastTripCount: number): typeof tripPlansQuery {
+  return defineLocalQuery(PLAN_TABLES, (database) => fetchRecentTripPlans(database, pastTripCount));
+}
+
 export const tripsQuery = defineLocalQuery([tripsTable], (database) =>
   listRecords(database, tripsTable, Q.sortBy('startDate', Q.desc)),
 );
 export const tripPlansQuery = defineLocalQuery(PLAN_TABLES, fetchTripPlans);
-export const recentTripPlansQuery = defineLocalQuery(PLAN_TABLES, fetchRecentTripPlans);
+export const recentTripPlansQuery = createRecentTripPlansQuery(RECENT_PAST_TRIP_COUNT);
 export const tripPlanQuery = defineLocalQuery(PLAN_TABLES, fetchTripPlan);
 export const segmentQuery = defineLocalQuery(PLAN_TABLES, fetchPlannedSegment);

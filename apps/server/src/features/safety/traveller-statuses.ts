@@ -86,7 +86,9 @@ export async function listHelpRequests(
       kind as stop_kind, city_name as stop_city_name, arrives_at as stop_arrives_at
     from ${selectHelpRequests(companyId)} as requests
     join ${selectMembers(companyId)} as members using (user_id)
-    left join ${selectCurrentStops(companyId, context.adapters.clock.now())} as stops using (user_id)
+    left join lateral (
+      select * from ${selectCurrentStops(companyId, context.adapters.clock.now())} as current_stops
+      where current_stops.user_id = requests.user_id limit 1) as stops using (user_id)
     order by is_acknowledged, replied_at, user_id
     limit ${PAGE_SIZE} offset ${offset}`.execute(context.database);
   return createPage(
