@@ -129,7 +129,7 @@ export async function pushChanges(
     for (const table of USER_OWNED_TABLES) {
       outcomes.set(table, await applyUpserts(push, table, changes[table.name]?.updated ?? []));
     }
-    for (const table of USER_OWNED_TABLES) {
+    for (const table of USER_OWNED_TABLES.filter(({ isSingleton }) => !isSingleton)) {
       await deleteRecords(transaction, table, userId, changes[table.name]?.deleted ?? []);
     }
     for (const listener of listeners) {

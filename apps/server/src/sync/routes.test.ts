@@ -64,6 +64,14 @@ describe('POST /sync', () => {
     ]);
   });
 
+  it('ignores the deletion of the profile', async () => {
+    const user = await server.createUser();
+
+    await pushChanges(user, 'profiles', { deleted: [user.userId] });
+
+    expect(await server.pullRecords(user, profilesTable)).toHaveLength(1);
+  });
+
   it('rejects a second profile', async () => {
     const user = await server.createUser();
     const [profile] = await server.pullRecords(user, profilesTable);

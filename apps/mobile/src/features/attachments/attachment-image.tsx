@@ -43,7 +43,7 @@ export function AttachmentImage({
       {typeof uri === 'string' && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel={accessibilityLabel}
           contentFit={contentFit}
           allowDownscaling={!isFullResolution}
           recyclingKey={file.id}
