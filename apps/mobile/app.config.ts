@@ -33,7 +33,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/logo.png',
       backgroundColor: BRAND_COLOR,
     },
-    permissions: ['android.permission.CAMERA'],
+    permissions: ['android.permission.CAMERA', 'android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.RECORD_AUDIO',

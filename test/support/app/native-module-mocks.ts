@@ -30,7 +30,13 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
 }));
-jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'Map', Camera: 'Camera', Marker: 'Marker' }));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'Map',
+  Camera: 'Camera',
+  Marker: 'Marker',
+  GeoJSONSource: 'GeoJSONSource',
+  Layer: 'Layer',
+}));
 jest.mock('react-native-image-crop-picker', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',

@@ -49,6 +49,7 @@ export function BrowserMapView({
         container,
         interactive: isInteractive,
         attributionControl: false,
+        locale: { 'Map.Title': '' },
         dragRotate: false,
         fadeDuration: 0,
         transformRequest: redirectFileRequest,

@@ -3,7 +3,6 @@ import { getDateInZone } from '@business-travel/domain/time';
 import type { ServerContext } from '@business-travel/server/src/context';
 import type { DemoData } from './demo-data';
 import { seedExpenseData } from './expense-data';
-import { seedGuideData } from './guide-data';
 import { seedImportData } from './import-data';
 import { seedSafetyData } from './safety-data';
 import { seedTravelDayData } from './travel-day-data';
@@ -35,6 +34,5 @@ export async function seedDemoData(
   await seedTravelDayData(context, demo);
   await seedSafetyData(context, demo);
   await seedExpenseData(context, demo);
-  await seedGuideData(context, demo);
   return demo;
 }

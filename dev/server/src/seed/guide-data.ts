@@ -1,5 +1,0 @@
-import type { ServerContext } from '@business-travel/server/src/context';
-import type { DemoData } from './demo-data';
-
-export const seedGuideData: (context: ServerContext, demo: DemoData) => Promise<void> = () =>
-  Promise.resolve();
