@@ -1,6 +1,6 @@
 export { deleteRecords } from './delete-records';
 export { rotateEpoch } from './pull';
-export { definePushListener, type PushListener } from './push-listener';
+export { definePushListener, defineTripPushListeners, type PushListener } from './push-listener';
 export { findRecord, findRecords, listUserRecords } from './read-records';
 export { createSyncRoutes } from './routes';
 export { lockUsers } from './versions';

@@ -6,12 +6,11 @@ import {
 } from '@business-travel/domain/maps';
 import { IdSchema } from '@business-travel/domain/records';
 import { DAY_MS, getUtcDate, MINUTE_MS } from '@business-travel/domain/time';
-import { segmentsTable, tripsTable } from '@business-travel/domain/trips';
-import { uniq } from 'es-toolkit';
+import { tripsTable } from '@business-travel/domain/trips';
 import * as v from 'valibot';
 import type { Database } from '../../database';
 import { defineJob, enqueueJobs, type Job } from '../../jobs';
-import { definePushListener, findRecord, type PushListener } from '../../sync';
+import { defineTripPushListeners, findRecord, type PushListener } from '../../sync';
 import { requestAirport } from './airport-packs';
 import { geocodeSegments } from './geocode-segments';
 import { requestRegion } from './region-packs';
@@ -61,23 +60,8 @@ function createJobRequest(payload: Payload): { payload: Payload; key: string } {
 }
 
 function enqueueTrips(transaction: Database, userId: string, tripIds: string[]): Promise<void> {
-  const requests = uniq(tripIds).map((tripId) => createJobRequest({ userId, tripId, pollCount: 0 }));
+  const requests = tripIds.map((tripId) => createJobRequest({ userId, tripId, pollCount: 0 }));
   return enqueueJobs(transaction, prepareTripMapsJob, requests);
 }
 
-export const tripMapListeners: PushListener[] = [
-  definePushListener(tripsTable, ({ transaction, userId, savedRecords }) =>
-    enqueueTrips(
-      transaction,
-      userId,
-      savedRecords.map(({ id }) => id),
-    ),
-  ),
-  definePushListener(segmentsTable, ({ transaction, userId, savedRecords }) =>
-    enqueueTrips(
-      transaction,
-      userId,
-      savedRecords.map(({ tripId }) => tripId),
-    ),
-  ),
-];
+export const tripMapListeners: PushListener[] = defineTripPushListeners(enqueueTrips);

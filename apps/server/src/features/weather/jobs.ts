@@ -1,14 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { IdSchema } from '@business-travel/domain/records';
 import { DAY_MS, getUtcDate, MINUTE_MS, type Instant, type IsoDate } from '@business-travel/domain/time';
-import { segmentsTable, tripsTable } from '@business-travel/domain/trips';
+import { tripsTable } from '@business-travel/domain/trips';
 import { listWeatherCities, tripWeatherTable, type CityWeather } from '@business-travel/domain/weather';
-import { uniq } from 'es-toolkit';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database';
 import { defineJob, defineScheduledJob, enqueueJobs } from '../../jobs';
-import { definePushListener, findRecord, lockUsers, saveRecord } from '../../sync';
+import { defineTripPushListeners, findRecord, lockUsers, saveRecord } from '../../sync';
 import { fetchCityWeather } from './city-weather';
 
 /** MET Norway asks clients to spread their requests. */
@@ -82,26 +81,11 @@ export const refreshAllWeatherJob = defineScheduledJob(
 );
 
 function enqueueRefreshes(database: Database, userId: string, tripIds: string[]): Promise<void> {
-  const requests = uniq(tripIds).map((tripId) => ({
+  const requests = tripIds.map((tripId) => ({
     payload: { userId, tripId },
     key: `${userId}/${tripId}`,
   }));
   return enqueueJobs(database, refreshTripWeatherJob, requests);
 }
 
-export const weatherListeners = [
-  definePushListener(tripsTable, ({ transaction, userId, savedRecords }) =>
-    enqueueRefreshes(
-      transaction,
-      userId,
-      savedRecords.map(({ id }) => id),
-    ),
-  ),
-  definePushListener(segmentsTable, ({ transaction, userId, savedRecords }) =>
-    enqueueRefreshes(
-      transaction,
-      userId,
-      savedRecords.map(({ tripId }) => tripId),
-    ),
-  ),
-];
+export const weatherListeners = defineTripPushListeners(enqueueRefreshes);
