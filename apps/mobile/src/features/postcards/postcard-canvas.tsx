@@ -66,7 +66,7 @@ export function PostcardCanvas({
         <View style={styles.fill}>
           <Image
             source={{ uri: photoUri }}
-            accessibilityLabel=""
+            aria-hidden
             cachePolicy="memory"
             onDisplay={onPhotoLoad}
             onError={onPhotoError}
