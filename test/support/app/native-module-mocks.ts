@@ -25,7 +25,17 @@ jest.mock('expo-location', () => {
   };
 });
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  addNotificationReceivedListener: () => ({ remove: jest.fn() }),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
@@ -48,3 +58,5 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `businesstravel://${path}`,
 }));
+jest.mock('expo-sensors', () => ({ DeviceMotion: { isAvailableAsync: async () => false } }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
