@@ -88,7 +88,7 @@ export const test = baseTest.extend({
       });
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('pageerror', (error) => pageErrors.push(error.stack));
       page.on('console', (message) => isAppError(message) && pageErrors.push(message.text()));
       if (time !== undefined) await page.clock.setSystemTime(time);
       await page.goto(path);

@@ -67,7 +67,11 @@ const ARABIC_LETTER = /[\u0600-\u06ff]/;
 export function joinDetails(...details: (string | null | undefined | false)[]): string {
   const parts = compact(details);
   const hasArabicPart = parts.some((part) => ARABIC_LETTER.test(part));
-  return parts.map((part) => (hasArabicPart ? `\u2068${part}\u2069` : part)).join(' · ');
+  return (hasArabicPart ? parts.map(isolateDirection) : parts).join(' · ');
+}
+
+function isolateDirection(text: string): string {
+  return ARABIC_LETTER.test(text) ? `\u2067${text}\u2069` : `\u2068${text}\u2069`;
 }
 
 function roundToTens(value: number): number {
