@@ -16,11 +16,4 @@ export {
 } from './offline-routes';
 export { getPackFilePath } from './pack-files';
 export { fetchRegionStatus, getPollInterval } from './pack-status';
-export {
-  downloadTripAirports,
-  downloadTripAreas,
-  estimateTripAreaBytes,
-  freeTripMaps,
-  getTripMaps,
-  type TripMaps,
-} from './trip-maps';
+export { downloadTripAreas, freeTripMaps, getTripMaps, type TripMaps } from './trip-maps';

@@ -10,7 +10,7 @@ import {
 import type { TripPlan } from '@business-travel/domain/trips';
 import { compact, difference, sumBy, uniq } from 'es-toolkit';
 import type { AccountServices } from '../../services';
-import { deleteAirportPack, downloadAirportPack } from './airport-packs';
+import { deleteAirportPack } from './airport-packs';
 import { deleteAreas, downloadArea, type AreaRequest } from './area-downloads';
 import { readMapStorage, type MapStorage, type StoredAirportPack } from './map-storage';
 import { fetchRegionStatus } from './pack-status';
@@ -57,11 +57,6 @@ async function listMissingAreas(account: AccountServices, plan: TripPlan): Promi
   return requests;
 }
 
-/** The size that `downloadTripAreas` would fetch. It needs a connection. */
-export async function estimateTripAreaBytes(account: AccountServices, plan: TripPlan): Promise<number> {
-  return sumBy(await listMissingAreas(account, plan), ({ pack }) => getPackSizeBytes(pack));
-}
-
 export async function downloadTripAreas(
   account: AccountServices,
   plan: TripPlan,
@@ -69,10 +64,6 @@ export async function downloadTripAreas(
 ): Promise<void> {
   for (const request of await listMissingAreas(account, plan))
     await downloadArea(account, { ...request, ...options });
-}
-
-export async function downloadTripAirports(account: AccountServices, plan: TripPlan): Promise<void> {
-  for (const airport of listTripAirports(plan)) await downloadAirportPack(account, airport);
 }
 
 /** Deletes the areas and airport packs of `plan`, except those that `retainedPlans` also use. */
