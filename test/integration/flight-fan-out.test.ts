@@ -1,14 +1,13 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { DAY_MS, getUtcDate } from '@business-travel/domain/time';
 import { trackFlights } from '@business-travel/server/src/features/flights';
 import { pollFlightJob } from '@business-travel/server/src/features/flights/poll-flight';
 import { enqueueJobs } from '@business-travel/server/src/jobs';
-import { setUpTestServer } from '@business-travel/test/server';
 import { serve } from '@hono/node-server';
 import { range } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { setUpTestServer } from '../support/server';
+import { startServerProcess } from '../support/server-process';
 
 const TRAVELLER_COUNT = 200;
 /** More than one process runs at a time, so both processes take some. */
@@ -18,7 +17,7 @@ const server = await setUpTestServer();
 const date = getUtcDate(Date.now() + 5 * DAY_MS);
 const provider = { gate: 'B2', callCount: 0 };
 const tokens = [];
-const messages = [];
+let serverProcesses;
 
 const providerServer = serve({
   hostname: '127.0.0.1',
@@ -48,17 +47,10 @@ async function addTraveller() {
   await trackFlights(server.context, user.userId);
 }
 
-async function startServerProcess() {
-  const env = {
-    DATABASE_URL: server.context.config.DATABASE_URL,
-    PORT: '0',
-    AERODATABOX_KEY: 'test-key',
-    AERODATABOX_URL: `http://127.0.0.1:${providerServer.address().port}`,
-  };
-  const child = fork('test/support/flight-polling-process.ts', { execArgv: ['--import', 'tsx'], env });
-  child.on('message', (batch) => messages.push(...batch));
-  await once(child, 'message');
-  return child;
+function listPushMessages() {
+  return serverProcesses.flatMap(({ logEntries }) =>
+    logEntries.flatMap(({ pushMessages }) => pushMessages ?? []),
+  );
 }
 
 describe('a gate change for 200 travellers, with two server processes', () => {
@@ -69,25 +61,26 @@ describe('a gate change for 200 travellers, with two server processes', () => {
       { gate: 'B2' },
     );
     await server.runJobs();
-    const children = await Promise.all([startServerProcess(), startServerProcess()]);
+    const settings = {
+      DATABASE_URL: server.context.config.DATABASE_URL,
+      AERODATABOX_KEY: 'test-key',
+      AERODATABOX_URL: `http://127.0.0.1:${providerServer.address().port}`,
+    };
+    serverProcesses = await Promise.all([startServerProcess(settings), startServerProcess(settings)]);
 
-    try {
-      provider.gate = 'B4';
-      const { flightKey } = await server.database
-        .updateTable('trackedFlights')
-        .set({ nextPollAt: 0 })
-        .returning('flightKey')
-        .executeTakeFirst();
-      await enqueueJobs(
-        server.database,
-        pollFlightJob,
-        range(COMPETING_JOB_COUNT).map(() => ({ payload: { flightKey } })),
-      );
-      await vi.waitUntil(() => messages.length >= TRAVELLER_COUNT, { timeout: 20_000 });
-    } finally {
-      for (const child of children) child.kill();
-      await Promise.all(children.map((child) => once(child, 'close')));
-    }
+    provider.gate = 'B4';
+    const { flightKey } = await server.database
+      .updateTable('trackedFlights')
+      .set({ nextPollAt: 0 })
+      .returning('flightKey')
+      .executeTakeFirst();
+    await enqueueJobs(
+      server.database,
+      pollFlightJob,
+      range(COMPETING_JOB_COUNT).map(() => ({ payload: { flightKey } })),
+    );
+    await vi.waitUntil(() => listPushMessages().length >= TRAVELLER_COUNT, { timeout: 20_000 });
+    await Promise.all(serverProcesses.map(({ sendSignal }) => sendSignal('SIGTERM')));
   });
 
   it('costs one provider call', () => {
@@ -95,6 +88,10 @@ describe('a gate change for 200 travellers, with two server processes', () => {
   });
 
   it('sends each traveller one push message', () => {
-    expect(messages.map(({ token }) => token).sort()).toEqual(tokens.sort());
+    expect(
+      listPushMessages()
+        .map(({ token }) => token)
+        .sort(),
+    ).toEqual(tokens.sort());
   });
 });

@@ -2,16 +2,18 @@ import { S3Client } from '@aws-sdk/client-s3';
 import type { Config } from '../config';
 import type { ServerAdapters } from '../ports';
 import type { BlobStore } from '../ports/blob-store';
+import { createAlertFeeds } from './alert-feeds';
 import { createDirectoryBlobStore } from './directory-blob-store';
-import { createExpenseProviders } from './expense-providers';
 import { createExpoPushGateway } from './expo-push-gateway';
-import { createGuideProviders } from './guide-providers';
+import { createFrankfurterSource } from './frankfurter-source';
 import { createImportProviders } from './import-providers';
-import { createMapProviders } from './map-providers';
+import { createOidcClient } from './oidc-client';
+import { createOverpassOsmSource } from './overpass-osm-source';
+import { createPmtilesTileStore } from './pmtiles-tile-store';
 import { createS3BlobStore } from './s3-blob-store';
-import { createSafetyProviders } from './safety-providers';
 import { createSmtpMailer } from './smtp-mailer';
-import { createTravelDayProviders } from './travel-day-providers';
+import { createFlightStatusSource, createWaitTimeSources, createWeatherSource } from './travel-day';
+import { createWikivoyageSource } from './wikivoyage-source';
 
 function createBlobStore({ BLOB_DIRECTORY, S3_BUCKET, S3_ENDPOINT }: Config): BlobStore {
   if (!S3_BUCKET) return createDirectoryBlobStore(BLOB_DIRECTORY);
@@ -20,16 +22,26 @@ function createBlobStore({ BLOB_DIRECTORY, S3_BUCKET, S3_ENDPOINT }: Config): Bl
 }
 
 export function createProductionAdapters(config: Config): ServerAdapters {
+  const { EXPO_ACCESS_TOKEN, FRANKFURTER_URL, OVERPASS_URL, TILE_ARCHIVE, WIKIVOYAGE_URL } = config;
+  const operatorContact = config.OPERATOR_CONTACT;
   return {
+    ...createImportProviders(config),
+    alertFeeds: createAlertFeeds(config),
     blobStore: createBlobStore(config),
     clock: Date,
+    exchangeRateSource: FRANKFURTER_URL
+      ? createFrankfurterSource({ baseUrl: FRANKFURTER_URL, operatorContact })
+      : null,
+    flightStatusSource: createFlightStatusSource(config),
+    guideSource: WIKIVOYAGE_URL
+      ? createWikivoyageSource({ urlTemplate: WIKIVOYAGE_URL, operatorContact })
+      : null,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    pushGateway: config.EXPO_ACCESS_TOKEN ? createExpoPushGateway(config.EXPO_ACCESS_TOKEN) : null,
-    ...createImportProviders(config),
-    ...createTravelDayProviders(config),
-    ...createSafetyProviders(config),
-    ...createExpenseProviders(config),
-    ...createMapProviders(config),
-    ...createGuideProviders(config),
+    oidcClient: createOidcClient(),
+    osmSource: OVERPASS_URL ? createOverpassOsmSource(OVERPASS_URL, operatorContact) : null,
+    pushGateway: EXPO_ACCESS_TOKEN ? createExpoPushGateway(EXPO_ACCESS_TOKEN) : null,
+    tileStore: TILE_ARCHIVE ? createPmtilesTileStore(TILE_ARCHIVE) : null,
+    waitTimeSources: createWaitTimeSources(config),
+    weatherSource: createWeatherSource(config),
   };
 }

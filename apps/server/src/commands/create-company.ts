@@ -9,7 +9,7 @@ import type { Transaction } from '../database';
 import { configureSingleSignOn, createCompany } from '../features/companies';
 import { OperatorError } from '../operator-error';
 import { runCommand } from './run-command';
-import { runWithDatabase } from './with-database';
+import { runWithDatabase } from './run-with-database';
 
 const USAGE = `Usage: npm run create-company -- --name NAME --manager-email ADDRESS [--travel-desk-phone NUMBER] [SSO]
        npm run create-company -- --company-id ID SSO

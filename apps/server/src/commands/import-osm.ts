@@ -7,7 +7,7 @@ import { readConfig } from '../config';
 import { importAdditions, importAirport, importRegion } from '../features/maps';
 import { OperatorError } from '../operator-error';
 import { runCommand } from './run-command';
-import { runWithDatabase } from './with-database';
+import { runWithDatabase } from './run-with-database';
 
 const USAGE = `Usage:
   npm run import-osm -- EXTRACT --city NAME

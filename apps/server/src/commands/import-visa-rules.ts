@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { parseVisaMatrix, replaceVisaRules } from '../features/visas';
 import { OperatorError } from '../operator-error';
 import { runCommand } from './run-command';
-import { runWithDatabase } from './with-database';
+import { runWithDatabase } from './run-with-database';
 
 const USAGE = 'Usage: npm run import-visa-rules -- FILE_OR_URL SOURCE_DATE';
 

@@ -1,6 +1,6 @@
 import { rotateEpoch } from '../sync';
 import { runCommand } from './run-command';
-import { runWithDatabase } from './with-database';
+import { runWithDatabase } from './run-with-database';
 
 await runCommand(async () => {
   await runWithDatabase(rotateEpoch);

@@ -1,25 +1,32 @@
+import type { FeedName } from '@business-travel/domain/alerts';
+import type { AlertFeed } from './alert-feed';
 import type { BlobStore } from './blob-store';
 import type { Clock } from './clock';
-import type { ExpenseProviders } from './expense-providers';
-import type { GuideProviders } from './guide-providers';
+import type { ExchangeRateSource } from './exchange-rate-source';
+import type { FlightStatusSource } from './flight-status-source';
+import type { GuideSource } from './guide-source';
 import type { ImportProviders } from './import-providers';
 import type { Mailer } from './mailer';
-import type { MapProviders } from './map-providers';
+import type { OidcClient } from './oidc-client';
+import type { OsmSource } from './osm-source';
 import type { PushGateway } from './push-gateway';
-import type { SafetyProviders } from './safety-providers';
-import type { TravelDayProviders } from './travel-day-providers';
+import type { TileStore } from './tile-store';
+import type { WaitTimeSource } from './wait-time-source';
+import type { WeatherSource } from './weather-source';
 
 /** A provider is null when the operator has not configured it. */
-export interface ServerAdapters
-  extends
-    ImportProviders,
-    TravelDayProviders,
-    SafetyProviders,
-    ExpenseProviders,
-    MapProviders,
-    GuideProviders {
+export interface ServerAdapters extends ImportProviders {
+  alertFeeds: Record<FeedName, AlertFeed | null>;
   blobStore: BlobStore;
   clock: Clock;
+  exchangeRateSource: ExchangeRateSource | null;
+  flightStatusSource: FlightStatusSource | null;
+  guideSource: GuideSource | null;
   mailer: Mailer;
+  oidcClient: OidcClient;
+  osmSource: OsmSource | null;
   pushGateway: PushGateway | null;
+  tileStore: TileStore | null;
+  waitTimeSources: WaitTimeSource[];
+  weatherSource: WeatherSource | null;
 }

@@ -7,12 +7,14 @@ import type {
 
 /** Keeps messages in memory, where the preview and a development build collect them. A receipt id is its token. */
 export class FakePushGateway implements PushGateway {
+  onMessages?: (messages: PushMessage[]) => void;
   readonly unregisteredTokens = new Set<string>();
   readonly sentMessages: PushMessage[] = [];
   private readonly collectedCounts = new Map<string, number>();
 
   sendMessages(messages: PushMessage[]): Promise<PushTicket[]> {
     this.sentMessages.push(...messages);
+    this.onMessages?.(messages);
     return Promise.resolve(messages.map(({ token }) => ({ status: 'accepted', receiptId: token })));
   }
 

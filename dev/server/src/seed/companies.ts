@@ -6,9 +6,9 @@ import {
   configureSingleSignOn,
   createCompany,
   joinCompany,
-  runTransaction,
 } from '@business-travel/server/src/features/companies';
 import type { OidcProvider } from '@business-travel/server/src/ports/oidc-client';
+import { runTransaction } from '@business-travel/server/src/run-transaction';
 import { seedRecords, seedUser } from './users';
 
 /** Creates a company with `manager` as its first manager, and returns its id. */

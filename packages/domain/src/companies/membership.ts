@@ -10,7 +10,6 @@ const MembershipSchema = v.object({
   companyName: v.string(),
   travelDeskPhone: v.nullable(PhoneNumberSchema),
 });
-export type Membership = v.InferOutput<typeof MembershipSchema>;
 export const membershipsTable = defineSyncedTable({
   name: 'memberships',
   owner: 'server',
@@ -26,7 +25,6 @@ export const ContactSchema = v.object({
   email: v.string(),
   phoneNumber: v.nullable(v.string()),
 });
-export type Contact = v.InferOutput<typeof ContactSchema>;
 
 export const MemberSchema = v.object({ ...ContactSchema.entries, isManager: v.boolean() });
 export type Member = v.InferOutput<typeof MemberSchema>;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Sha256Schema } from '../attachments';
-import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES, type SyncedTable } from '../records';
+import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES } from '../records';
 import { createTextSchema } from '../text';
 
 export const MAX_DOCUMENT_BYTES = 25_000_000;
@@ -27,8 +27,6 @@ export const documentsTable = defineSyncedTable({
   owner: 'server',
   schema: TravelDocumentSchema,
 });
-
-export const DOCUMENT_TABLES: SyncedTable[] = [documentsTable];
 
 export const DocumentUploadSchema = v.object({
   title: TravelDocumentSchema.entries.title,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { CurrencyCodeSchema, MAX_AMOUNT_MINOR_UNITS, MinorUnitsSchema } from '../money';
-import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES, type SyncedTable } from '../records';
+import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES } from '../records';
 import { createTextSchema } from '../text';
 import { InstantSchema, IsoDateSchema } from '../time';
 import { tripsTable } from '../trips';
@@ -54,5 +54,3 @@ export const exchangeRatesTable = defineSyncedTable({
   owner: 'server',
   schema: ExchangeRateSchema,
 });
-
-export const EXPENSE_TABLES: SyncedTable[] = [expensesTable, exchangeRatesTable];

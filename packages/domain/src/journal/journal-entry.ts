@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LatitudeSchema, LongitudeSchema, MAX_PLACE_NAME_LENGTH } from '../places';
 import { POSTCARD_FRAMES } from '../postcards';
-import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES, type SyncedTable } from '../records';
+import { defineSyncedTable, IdSchema, SYNCED_RECORD_ENTRIES } from '../records';
 import { createTextSchema } from '../text';
 import { InstantSchema, IsoDateSchema } from '../time';
 import { tripsTable } from '../trips';
@@ -30,5 +30,3 @@ export const journalEntriesTable = defineSyncedTable({
   hasAttachments: true,
   parent: { table: tripsTable, column: 'tripId' },
 });
-
-export const JOURNAL_TABLES: SyncedTable[] = [journalEntriesTable];

@@ -6,7 +6,6 @@ export const POSITION_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** Separate from the profile, so that a stale profile edit cannot switch sharing back on. */
 const LocationConsentSchema = v.object({ ...SYNCED_RECORD_ENTRIES, shareLocation: v.boolean() });
-export type LocationConsent = v.InferOutput<typeof LocationConsentSchema>;
 export const locationConsentsTable = defineSyncedTable({
   name: 'locationConsents',
   owner: 'user',

@@ -1,17 +1,18 @@
 import { accountsTable, profilesTable } from '../accounts';
 import { alertsTable } from '../alerts';
 import { attachmentsTable, attachmentUploadsTable } from '../attachments';
-import { COMPANY_TABLES } from '../companies';
-import { DOCUMENT_TABLES } from '../documents';
-import { EXPENSE_TABLES } from '../expenses';
-import { FLIGHT_TABLES } from '../flights';
+import { membershipsTable } from '../companies';
+import { documentsTable } from '../documents';
+import { exchangeRatesTable, expensesTable } from '../expenses';
+import { flightStatusesTable } from '../flights';
 import { parsedImportsTable } from '../imports';
-import { JOURNAL_TABLES } from '../journal';
+import { journalEntriesTable } from '../journal';
 import type { SyncedTable } from '../records';
-import { SAFETY_TABLES } from '../safety';
+import { locationConsentsTable, safetyRepliesTable } from '../safety';
 import { segmentsTable, tripsTable } from '../trips';
-import { VISA_TABLES } from '../visas';
-import { WEATHER_TABLES } from '../weather';
+import { visaRuleSetsTable } from '../visas';
+import { airportWaitsTable } from '../waits';
+import { tripWeatherTable } from '../weather';
 
 /** Every synced table. A parent precedes its children. */
 export const SYNCED_TABLES: SyncedTable[] = [
@@ -21,14 +22,17 @@ export const SYNCED_TABLES: SyncedTable[] = [
   segmentsTable,
   parsedImportsTable,
   alertsTable,
-  ...FLIGHT_TABLES,
-  ...WEATHER_TABLES,
-  ...VISA_TABLES,
-  ...COMPANY_TABLES,
-  ...SAFETY_TABLES,
-  ...DOCUMENT_TABLES,
-  ...EXPENSE_TABLES,
-  ...JOURNAL_TABLES,
+  flightStatusesTable,
+  airportWaitsTable,
+  tripWeatherTable,
+  visaRuleSetsTable,
+  membershipsTable,
+  locationConsentsTable,
+  safetyRepliesTable,
+  documentsTable,
+  expensesTable,
+  exchangeRatesTable,
+  journalEntriesTable,
   attachmentsTable,
   attachmentUploadsTable,
 ];

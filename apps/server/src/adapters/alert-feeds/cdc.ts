@@ -4,9 +4,9 @@ import { getCountryName } from '@business-travel/reference-data/countries';
 import { XMLParser } from 'fast-xml-parser';
 import * as v from 'valibot';
 import type { AlertFeed, FeedAlert } from '../../ports/alert-feed';
+import { TimestampSchema } from '../field-schemas';
 import { ProviderError, type ProviderClient } from '../provider-client';
 import { findCountryCodes } from './country-names';
-import { TimestampSchema } from './feed-schemas';
 
 const DISCLAIMER = 'The CDC does not endorse this app.';
 

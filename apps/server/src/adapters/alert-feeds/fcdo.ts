@@ -3,9 +3,9 @@ import { DAY_MS, type Instant } from '@business-travel/domain/time';
 import { compact } from 'es-toolkit';
 import * as v from 'valibot';
 import type { AlertFeed, FeedAlert } from '../../ports/alert-feed';
+import { TimestampSchema } from '../field-schemas';
 import type { ProviderClient } from '../provider-client';
 import { findCountryCodes } from './country-names';
-import { TimestampSchema } from './feed-schemas';
 import { fetchEach } from './fetch-each';
 
 const ADVICE_PATH = 'api/content/foreign-travel-advice';

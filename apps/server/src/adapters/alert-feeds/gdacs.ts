@@ -3,8 +3,9 @@ import type { IncidentKind } from '@business-travel/domain/safety';
 import { DAY_MS, getUtcDate, type Instant } from '@business-travel/domain/time';
 import * as v from 'valibot';
 import type { AlertFeed, FeedAlert } from '../../ports/alert-feed';
+import { TimestampSchema } from '../field-schemas';
 import type { ProviderClient } from '../provider-client';
-import { OuterRingsSchema, TimestampSchema } from './feed-schemas';
+import { OuterRingsSchema } from './outer-rings';
 
 interface Hazard {
   kind: IncidentKind;

@@ -3,8 +3,8 @@ import type { Instant } from '@business-travel/domain/time';
 import { compact } from 'es-toolkit';
 import * as v from 'valibot';
 import type { AlertFeed, FeedAlert } from '../../ports/alert-feed';
+import { TimestampSchema } from '../field-schemas';
 import type { ProviderClient } from '../provider-client';
-import { TimestampSchema } from './feed-schemas';
 import { fetchEach } from './fetch-each';
 import slugsByCountryCode from './meteoalarm-slugs.json' with { type: 'json' };
 

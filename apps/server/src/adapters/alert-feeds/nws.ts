@@ -3,9 +3,10 @@ import type { Coordinates } from '@business-travel/domain/places';
 import { compact, uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import type { AlertFeed, FeedAlert } from '../../ports/alert-feed';
+import { TimestampSchema } from '../field-schemas';
 import { ProviderError, type ProviderClient } from '../provider-client';
-import { OuterRingsSchema, TimestampSchema } from './feed-schemas';
 import { fetchEach } from './fetch-each';
+import { OuterRingsSchema } from './outer-rings';
 
 const COVERED_COUNTRY_CODES = ['US', 'PR', 'VI', 'GU', 'AS', 'MP'];
 /** `Minor` and `Unknown` are omitted. */

@@ -8,7 +8,7 @@ import {
   OptionalAirportCodeSchema,
   OptionalTextSchema,
   OptionalTimestampSchema,
-} from './field-schemas';
+} from '../field-schemas';
 
 const AirportSchema = createOptionalSchema(v.object({ code_iata: OptionalAirportCodeSchema }));
 

@@ -13,9 +13,9 @@ import { findAirport } from '@business-travel/reference-data/airports';
 import { compact, groupBy } from 'es-toolkit';
 import * as v from 'valibot';
 import type { FlightStatusSource, ProviderFlight } from '../../ports/flight-status-source';
+import { createOptionalSchema, OptionalTextSchema, TimestampSchema } from '../field-schemas';
 import { createProviderClient } from '../provider-client';
 import { convertFlightRows, convertScheduleRow, FlightRowSchema, ScheduleRowSchema } from './aeroapi-rows';
-import { createOptionalSchema, OptionalTextSchema, TimestampSchema } from './field-schemas';
 import { selectLeg } from './select-leg';
 import type { SourceOptions } from './source-options';
 

@@ -10,13 +10,13 @@ import type { Instant } from '@business-travel/domain/time';
 import { listAirlines } from '@business-travel/reference-data/airlines';
 import * as v from 'valibot';
 import type { FlightStatusSource, ProviderFlight } from '../../ports/flight-status-source';
-import { createProviderClient } from '../provider-client';
 import {
   createOptionalSchema,
   OptionalAirportCodeSchema,
   OptionalTextSchema,
   TimestampSchema,
-} from './field-schemas';
+} from '../field-schemas';
+import { createProviderClient } from '../provider-client';
 import { selectLeg } from './select-leg';
 import type { SourceOptions } from './source-options';
 

@@ -3,8 +3,8 @@ import type { ForecastPeriod, WeatherCondition } from '@business-travel/domain/w
 import { round } from 'es-toolkit';
 import * as v from 'valibot';
 import type { WeatherSource } from '../../ports/weather-source';
+import { TimestampSchema } from '../field-schemas';
 import { createProviderClient, ProviderError } from '../provider-client';
-import { TimestampSchema } from './field-schemas';
 import type { SourceOptions } from './source-options';
 
 const NOT_MODIFIED = 304;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { WaitTimeSource } from '../../ports/wait-time-source';
+import { createOptionalSchema, OptionalTextSchema, TimestampSchema } from '../field-schemas';
 import { createProviderClient } from '../provider-client';
-import { createOptionalSchema, OptionalTextSchema, TimestampSchema } from './field-schemas';
 import type { SourceOptions } from './source-options';
 
 const AIRPORT_CODES = ['ARN', 'BMA', 'GOT'];

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import { isAnyOf } from '../../database';
 import type { FeedAlert } from '../../ports/alert-feed';
-import { runTransaction } from '../companies';
+import { runTransaction } from '../../run-transaction';
 import { expireIncident, saveIncident } from '../safety';
 import { FEED_POLICIES } from './feed-policies';
 

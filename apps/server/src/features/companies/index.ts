@@ -8,7 +8,6 @@ export { configureSingleSignOn, createCompany } from './company-setup';
 export { assertNotLastManager, type Manager, notifyManagers, requireManager } from './managers';
 export { getMember, getUserLocale, matchesSearch, selectMembers } from './members';
 export { getCompany, joinCompany } from './membership';
-export { runTransaction } from './run-transaction';
 
 export const companiesFeature: ServerFeature = {
   routes: [...memberRoutes, ...invitationRoutes, ...ssoRoutes],

@@ -2,11 +2,11 @@ import { InvitationRequestSchema, InvitationSchema } from '@business-travel/doma
 import { DAY_MS } from '@business-travel/domain/time';
 import * as v from 'valibot';
 import { defineRateLimit, defineRoute, type Route } from '../../http';
+import { runTransaction } from '../../run-transaction';
 import { deleteInvitation, inviteMember, listInvitations } from './invitations';
 import { requireManager } from './managers';
 import { getUserLocale } from './members';
 import { joinCompany } from './membership';
-import { runTransaction } from './run-transaction';
 
 const invitationLimit = defineRateLimit({ name: 'invitations', maxCount: 500, windowMs: DAY_MS });
 const ParamsSchema = v.pick(InvitationSchema, ['id']);

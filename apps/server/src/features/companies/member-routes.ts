@@ -7,10 +7,10 @@ import {
 } from '@business-travel/domain/companies';
 import * as v from 'valibot';
 import { defineRoute, type Route } from '../../http';
+import { runTransaction } from '../../run-transaction';
 import { requireManager } from './managers';
 import { getMember, listMembers, listMemberTrips } from './members';
 import { leaveCompany, removeMember, setMemberRole, setTravelDeskPhone } from './membership';
-import { runTransaction } from './run-transaction';
 
 const MEMBER_RESOURCE = { path: '/company/members/:userId', params: v.pick(MemberSchema, ['userId']) };
 

@@ -4,8 +4,8 @@ import { DAY_MS } from '@business-travel/domain/time';
 import { createTestCompany, readErrorCode } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
 import { describe, expect, it } from 'vitest';
+import { runTransaction } from '../../run-transaction';
 import { createCompany } from './company-setup';
-import { runTransaction } from './run-transaction';
 
 const server = await setUpTestServer();
 

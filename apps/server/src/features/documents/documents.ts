@@ -10,8 +10,9 @@ import type { ServerContext } from '../../context';
 import type { Database, SyncedRow, Transaction } from '../../database';
 import { ApiError } from '../../http';
 import { getTranslator } from '../../i18n';
+import { runTransaction } from '../../run-transaction';
 import { deleteRecords, findRecord, saveRecord } from '../../sync';
-import { getCompany, getMember, getUserLocale, runTransaction } from '../companies';
+import { getCompany, getMember, getUserLocale } from '../companies';
 import { enqueueNotifications } from '../notifications';
 
 declare module '../../database/tables' {

@@ -7,7 +7,8 @@ import {
 import { IdSchema } from '@business-travel/domain/records';
 import * as v from 'valibot';
 import { ApiError, defineRoute, type Route } from '../../http';
-import { requireManager, runTransaction } from '../companies';
+import { runTransaction } from '../../run-transaction';
+import { requireManager } from '../companies';
 import { listMemberDocuments, publishDocument, readDocumentContent, withdrawDocument } from './documents';
 
 const DOCUMENT_RESOURCE = {

@@ -12,7 +12,8 @@ import {
 import { HOUR_MS } from '@business-travel/domain/time';
 import * as v from 'valibot';
 import { defineRateLimit, defineRoute, type Route } from '../../http';
-import { requireManager, runTransaction } from '../companies';
+import { runTransaction } from '../../run-transaction';
+import { requireManager } from '../companies';
 import { countAudience } from './audience';
 import { exportIncidentLog } from './incident-log';
 import { getIncidentDetails, listIncidents } from './incident-queries';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@business-travel/domain/time';
 import type { ServerContext } from '../../context';
 import { defineScheduledJob } from '../../jobs';
-import { runTransaction } from '../companies';
+import { runTransaction } from '../../run-transaction';
 import { distributeIncident, lockIncident } from './incidents';
 import { refreshItineraries } from './itineraries';
 import { erasePositionsAfterTrips } from './positions';

@@ -7,8 +7,9 @@ import { minBy, once } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import { isAnyOf, type Database } from '../../database';
+import { runTransaction } from '../../run-transaction';
 import { findRecord, lockUsers } from '../../sync';
-import { runTransaction, type Manager } from '../companies';
+import { type Manager } from '../companies';
 import { refreshItineraries } from './itineraries';
 
 const MAX_CITY_DISTANCE_M = 50_000;

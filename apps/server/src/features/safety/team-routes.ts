@@ -9,7 +9,8 @@ import {
 } from '@business-travel/domain/safety';
 import * as v from 'valibot';
 import { defineRoute, type Route } from '../../http';
-import { requireManager, runTransaction } from '../companies';
+import { runTransaction } from '../../run-transaction';
+import { requireManager } from '../companies';
 import { getTravelSummary, listActiveTravellers } from './active-travellers';
 import { recordReply, updateHelpRequest } from './replies';
 import { listHelpRequests } from './traveller-statuses';

@@ -2,7 +2,7 @@ import { CoordinatesSchema } from '@business-travel/domain/places';
 import { ReplyRequestSchema } from '@business-travel/domain/safety';
 import { MINUTE_MS } from '@business-travel/domain/time';
 import { ApiError, defineRateLimit, defineRoute, type Route } from '../../http';
-import { runTransaction } from '../companies';
+import { runTransaction } from '../../run-transaction';
 import { savePosition } from './positions';
 import { recordReply } from './replies';
 

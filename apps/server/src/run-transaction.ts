@@ -1,6 +1,6 @@
 import type { Instant } from '@business-travel/domain/time';
-import type { ServerContext } from '../../context';
-import type { Transaction } from '../../database';
+import type { ServerContext } from './context';
+import type { Transaction } from './database';
 
 /** Runs `operation` in a transaction, with one reading of the clock for all its writes. */
 export function runTransaction<TResult>(

@@ -3,19 +3,12 @@ import { containsPoint, getCenter, type Bounds } from '@business-travel/domain/b
 import { MINUTE_MS } from '@business-travel/domain/time';
 import { readOsmFile } from '@business-travel/server/src/adapters/file-osm-source';
 import { createPmtilesTileStore } from '@business-travel/server/src/adapters/pmtiles-tile-store';
-import type { Config } from '@business-travel/server/src/config';
 import { defineWorkerTask } from '@business-travel/server/src/jobs';
-import type { Clock } from '@business-travel/server/src/ports/clock';
 import type { OsmDocument, OsmSource } from '@business-travel/server/src/ports/osm-source';
 import type { TileStore } from '@business-travel/server/src/ports/tile-store';
 import { once } from 'es-toolkit';
 import { CACHE_DIRECTORY, DATA_BOUNDS, hasTileData, MIN_TILE_ZOOM } from './montevideo/coverage';
 import { buildOverviewTile } from './overview-tiles';
-
-export interface FakeMapProviders {
-  tileStore: TileStore;
-  osmSource: OsmSource;
-}
 
 const buildCacheInWorker = defineWorkerTask<void, void>({
   moduleUrl: new URL('montevideo/cache-worker.ts', import.meta.url),
@@ -34,21 +27,23 @@ async function readDocument(bounds: Bounds, fileName: string): Promise<OsmDocume
   return readOsmFile(`${CACHE_DIRECTORY}/${fileName}`);
 }
 
-/** Real OpenStreetMap data of Montevideo and its airport, and only coasts and city names elsewhere. */
-export function createFakeMapProviders(_config: Config, _clock: Clock): FakeMapProviders {
+/** Real OpenStreetMap tiles of Montevideo, and only coasts and city names elsewhere. */
+export function createFakeTileStore(): TileStore {
   const archive = createPmtilesTileStore(`${CACHE_DIRECTORY}/tiles.pmtiles`);
   return {
-    tileStore: {
-      async readTile(zoom, x, y) {
-        if (zoom < MIN_TILE_ZOOM) return buildOverviewTile(zoom, x, y);
-        if (!hasTileData(zoom, x, y)) return null;
-        await ensureCache();
-        return archive.readTile(zoom, x, y);
-      },
+    async readTile(zoom, x, y) {
+      if (zoom < MIN_TILE_ZOOM) return buildOverviewTile(zoom, x, y);
+      if (!hasTileData(zoom, x, y)) return null;
+      await ensureCache();
+      return archive.readTile(zoom, x, y);
     },
-    osmSource: {
-      fetchRegion: ({ bounds }) => readDocument(bounds, 'city.json'),
-      fetchAirport: (bounds) => readDocument(bounds, 'airport.json'),
-    },
+  };
+}
+
+/** Real OpenStreetMap data of Montevideo and its airport, and none elsewhere. */
+export function createFakeOsmSource(): OsmSource {
+  return {
+    fetchRegion: ({ bounds }) => readDocument(bounds, 'city.json'),
+    fetchAirport: (bounds) => readDocument(bounds, 'airport.json'),
   };
 }

@@ -1,5 +1,3 @@
-import type { Config } from '@business-travel/server/src/config';
-
 const LOOPBACK_SPF_RECORD = 'v=spf1 ip4:127.0.0.0/8 ip6:::1 -all';
 
 /** Never queries the network. Every domain allows loopback senders unless `txtRecords` has an entry for it. */
@@ -15,12 +13,4 @@ export class FakeDnsResolver {
     }
     return record instanceof Error ? Promise.reject(record) : Promise.resolve([[record]]);
   };
-}
-
-export interface FakeImportProviders {
-  dnsResolver: FakeDnsResolver;
-}
-
-export function createFakeImportProviders(_config: Config, _clock: { now(): number }): FakeImportProviders {
-  return { dnsResolver: new FakeDnsResolver() };
 }

@@ -1,8 +1,5 @@
 import type { Ring } from '@business-travel/domain/alerts';
-import { InstantSchema } from '@business-travel/domain/time';
 import * as v from 'valibot';
-
-export const TimestampSchema = v.pipe(v.string(), v.transform(Date.parse), InstantSchema);
 
 const PolygonSchema = v.array(v.array(v.tuple([v.number(), v.number()])));
 

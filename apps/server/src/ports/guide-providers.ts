@@ -1,5 +1,0 @@
-import type { GuideSource } from './guide-source';
-
-export interface GuideProviders {
-  guideSource: GuideSource | null;
-}
