@@ -26,11 +26,11 @@ async function createSyncedDevice() {
 
 /** Queues a creation, an update and a deletion, which leave the trips "Lima" and "Munich". */
 async function createDeviceWithQueuedEdits() {
-  const scene = await createSyncedDevice();
-  await scene.device.createRecords(tripsTable, [buildTrip({ title: 'Lima' })]);
-  await scene.device.updateRecord(tripsTable, scene.berlin.id, { title: 'Munich' });
-  await scene.device.deleteRecord(tripsTable, scene.oslo.id);
-  return scene;
+  const fixture = await createSyncedDevice();
+  await fixture.device.createRecords(tripsTable, [buildTrip({ title: 'Lima' })]);
+  await fixture.device.updateRecord(tripsTable, fixture.berlin.id, { title: 'Munich' });
+  await fixture.device.deleteRecord(tripsTable, fixture.oslo.id);
+  return fixture;
 }
 
 function listTitles(trips) {

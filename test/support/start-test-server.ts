@@ -10,6 +10,7 @@ import { JOBS } from '@business-travel/server/src/features';
 import { runPendingJobs } from '@business-travel/server/src/jobs';
 import { createLogger } from '@business-travel/server/src/logger';
 import { createServerContext, startHttpServer } from '@business-travel/server/src/start-server';
+import { mapValues } from 'es-toolkit';
 import ky from 'ky';
 import { createTestDatabase } from './test-databases';
 
@@ -50,6 +51,13 @@ export async function startTestServer({
     },
     seedRecords: (user, table, records) => seedRecords(context, user, table, records),
     seedTrip: (user, trip, segments = []) => seedTripPlans(context, user, [{ trip, segments }]),
+    /** Sends `POST /sync`. `changes` maps table names to `updated` records and `deleted` ids, both optional. */
+    pushChanges(user, changes, requestOptions = {}) {
+      const json = {
+        changes: mapValues(changes, (tableChanges) => ({ updated: [], deleted: [], ...tableChanges })),
+      };
+      return createApi(user.token).post('sync', { json, ...requestOptions });
+    },
     /** The user's records of `table`, as a device would pull them. */
     async pullRecords(user, table) {
       const { changes } = await createApi(user.token).get('sync?since=0').json();

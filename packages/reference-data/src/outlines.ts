@@ -1,3 +1,4 @@
+import { unwrapLongitude } from '@business-travel/domain/alerts';
 import type { MultiPolygon, Position } from 'geojson';
 import packedPolygons from '../data/outlines.json' with { type: 'json' };
 import { unpackRing } from './packed-ring';
@@ -12,7 +13,7 @@ export const COUNTRY_OUTLINES: MultiPolygon = {
 export function unwrapRing(ring: Position[]): Position[] {
   let previousLng = ring[0]?.[0] ?? 0;
   return ring.map(([lng = 0, lat = 0]) => {
-    previousLng = lng + 360 * Math.round((previousLng - lng) / 360);
+    previousLng = unwrapLongitude(lng, previousLng);
     return [previousLng, lat];
   });
 }

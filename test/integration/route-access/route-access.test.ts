@@ -8,7 +8,7 @@ import { SUCCESS } from './access-levels';
  * Each file in `rows/` exports the rows of one server feature. A row has:
  * - `route`: the method and the path pattern.
  * - `expected`: an access level.
- * - `buildRequest(scene)`, optional: returns `path` and ky options, for a request about `scene.traveller`.
+ * - `buildRequest(fixture)`, optional: returns `path` and ky options, for a request about `fixture.traveller`.
  * - `allowedCaller`, optional: `traveller` or `manager`, who must succeed, which shows that a 404 is a refusal.
  */
 const rows = Object.values(import.meta.glob('./rows/*.ts', { eager: true, import: 'default' })).flat();
@@ -25,7 +25,7 @@ async function createOtherManager() {
 }
 
 /** A traveller on a trip with an alert, a help request and a document, and three callers who must not see them. */
-async function createScene() {
+async function createFixture() {
   const [company, otherManager] = await Promise.all([createTestCompany(server), createOtherManager()]);
   const trip = buildActiveTrip(server, { title: PRIVATE_TEXT, destinationCity: PRIVATE_TEXT });
   const traveller = await company.createTraveller({ trip, displayName: PRIVATE_TEXT, shareLocation: true });
@@ -43,20 +43,25 @@ async function createScene() {
 
 /** Returns each caller's status, with a remark if an outsider's response holds the traveller's data. */
 async function callRoute({ route, buildRequest, allowedCaller }) {
-  const scene = await createScene();
+  const fixture = await createFixture();
   const [method, pattern] = route.split(' ');
-  const { path = pattern.slice(1), ...options } = (await buildRequest?.(scene)) ?? {};
+  const { path = pattern.slice(1), ...options } = (await buildRequest?.(fixture)) ?? {};
   // An error message can repeat an id that the caller sent.
-  const privateValues = [PRIVATE_TEXT.toLowerCase(), scene.traveller.userId, scene.traveller.email].filter(
-    (value) => !path.includes(value),
-  );
-  const callers = { ...scene.outsiders, ...(allowedCaller && { allowedCaller: scene[allowedCaller].api }) };
+  const privateValues = [
+    PRIVATE_TEXT.toLowerCase(),
+    fixture.traveller.userId,
+    fixture.traveller.email,
+  ].filter((value) => !path.includes(value));
+  const callers = {
+    ...fixture.outsiders,
+    ...(allowedCaller && { allowedCaller: fixture[allowedCaller].api }),
+  };
   const results = {};
   for (const [name, api] of Object.entries(callers)) {
     const response = await api(path, { method, redirect: 'manual', ...options });
     const body = (await response.text()).toLowerCase();
     const status = response.status < 400 ? SUCCESS : response.status;
-    const hasLeak = name in scene.outsiders && privateValues.some((value) => body.includes(value));
+    const hasLeak = name in fixture.outsiders && privateValues.some((value) => body.includes(value));
     results[name] = hasLeak ? `${status} with private data` : status;
   }
   return results;

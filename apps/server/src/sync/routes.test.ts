@@ -6,10 +6,6 @@ import { describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 
-function pushChanges(user, tableName, { updated = [], deleted = [] }) {
-  return user.api.post('sync', { json: { changes: { [tableName]: { updated, deleted } } } });
-}
-
 describe('GET /sync', () => {
   it('omits the records of other users', async () => {
     await server.seedTrip(await server.createUser(), buildTrip());
@@ -28,8 +24,10 @@ describe('POST /sync', () => {
   it('refuses a write to a server-owned table', async () => {
     const user = await server.createUser();
 
-    const response = await pushChanges(user, 'accounts', {
-      updated: [{ id: user.userId, updatedAt: Date.now(), isManager: true }],
+    const response = await server.pushChanges(user, {
+      accounts: {
+        updated: [{ id: user.userId, updatedAt: Date.now(), isManager: true }],
+      },
     });
 
     expect(response.status).toBe(400);
@@ -40,24 +38,29 @@ describe('POST /sync', () => {
     const trip = buildTrip();
     await server.seedTrip(owner, trip);
 
-    await pushChanges(otherUser, 'trips', { deleted: [trip.id] });
+    await server.pushChanges(otherUser, { trips: { deleted: [trip.id] } });
 
     expect(await server.pullRecords(owner, tripsTable)).toEqual([trip]);
   });
 
-  it('stores text without NUL characters and lone surrogates', async () => {
+  it.each([
+    ['removes a NUL character', 'To\0kyo', 'Tokyo'],
+    ['replaces a lone surrogate', 'Tokyo \ud83d', 'Tokyo \ufffd'],
+  ])('%s', async (_description, title, expectedTitle) => {
     const user = await server.createUser();
 
-    await pushChanges(user, 'trips', { updated: [buildTrip({ title: 'To\0kyo \ud83d' })] });
+    await server.pushChanges(user, { trips: { updated: [buildTrip({ title })] } });
 
-    expect(await server.pullRecords(user, tripsTable)).toMatchObject([{ title: 'Tokyo \ufffd' }]);
+    expect(await server.pullRecords(user, tripsTable)).toMatchObject([{ title: expectedTitle }]);
   });
 
   it('clamps a timestamp in the future to the server time', async () => {
     server.adapters.clock.setTime('2027-03-01T12:00Z');
     const user = await server.createUser();
 
-    await pushChanges(user, 'trips', { updated: [buildTrip({ updatedAt: Date.parse('2099-01-01') })] });
+    await server.pushChanges(user, {
+      trips: { updated: [buildTrip({ updatedAt: Date.parse('2099-01-01') })] },
+    });
 
     expect(await server.pullRecords(user, tripsTable)).toMatchObject([
       { updatedAt: Date.parse('2027-03-01T12:00Z') },
@@ -67,7 +70,7 @@ describe('POST /sync', () => {
   it('ignores the deletion of the profile', async () => {
     const user = await server.createUser();
 
-    await pushChanges(user, 'profiles', { deleted: [user.userId] });
+    await server.pushChanges(user, { profiles: { deleted: [user.userId] } });
 
     expect(await server.pullRecords(user, profilesTable)).toHaveLength(1);
   });
@@ -76,8 +79,10 @@ describe('POST /sync', () => {
     const user = await server.createUser();
     const [profile] = await server.pullRecords(user, profilesTable);
 
-    const response = await pushChanges(user, 'profiles', {
-      updated: [{ ...profile, id: crypto.randomUUID() }],
+    const response = await server.pushChanges(user, {
+      profiles: {
+        updated: [{ ...profile, id: crypto.randomUUID() }],
+      },
     });
 
     expect(await response.json()).toMatchObject({ rejected: [{ reason: 'invalid' }] });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Sha256Schema } from '../attachments';
 
 /** The only font stack. Its name has no space, because it is part of `file://` URLs. */
 export const MAP_FONT_NAME = 'noto-sans';
@@ -7,7 +8,7 @@ export const MAP_FONT_NAME = 'noto-sans';
 export const MAP_ASSETS_VERSION = 1;
 
 export const MapFileSchema = v.object({
-  sha256: v.pipe(v.string(), v.hash(['sha256'])),
+  sha256: Sha256Schema,
   sizeBytes: v.pipe(v.number(), v.integer(), v.minValue(0)),
 });
 export type MapFile = v.InferOutput<typeof MapFileSchema>;

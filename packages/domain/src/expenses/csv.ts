@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { formatCsv } from '../csv';
 import { formatPlainAmount, getDecimalSeparator, type GetMinorUnitDigits } from '../money';
 import type { ExpenseCategory } from './expense';
 import type { ExpenseLine } from './totals';
@@ -26,18 +26,10 @@ interface CsvOptions {
   countReceipts: (expenseId: string) => number;
 }
 
-/** Without it, Excel decodes the file in the system's legacy code page. */
-const BYTE_ORDER_MARK = '\ufeff';
-/** Papa Parse's default pattern misses multi-line text and full-width operators. */
-const FORMULA_PREFIX = /^[=+\-@\t\r＝＋－＠]/;
-/** The locales whose list separator is a semicolon although their decimal separator is a point. */
-const SEMICOLON_LANGUAGE_TAG = /^ar\b|-(CH|LI)\b/;
-
 /** Uses the decimal and list separators that Excel expects under `languageTag`. Lines are numbered from 1. */
 export function buildExpenseCsv(lines: ExpenseLine[], options: CsvOptions): string {
   const { languageTag, homeCurrency, columnLabels, categoryLabels, getMinorUnitDigits } = options;
   const separator = getDecimalSeparator(languageTag);
-  const delimiter = separator === ',' || SEMICOLON_LANGUAGE_TAG.test(languageTag) ? ';' : ',';
   const homeDigitCount = getMinorUnitDigits(homeCurrency);
   const rows = lines.map(({ expense, rate, homeMinorUnits }, index) => [
     index + 1,
@@ -53,5 +45,5 @@ export function buildExpenseCsv(lines: ExpenseLine[], options: CsvOptions): stri
     options.countReceipts(expense.id),
   ]);
   const header = COLUMNS.map((column) => columnLabels[column]);
-  return BYTE_ORDER_MARK + Papa.unparse([header, ...rows], { delimiter, escapeFormulae: FORMULA_PREFIX });
+  return formatCsv([header, ...rows], languageTag);
 }

@@ -64,9 +64,13 @@ function resolveArrival(
   movement?: FlightInfo['arrival'],
 ): FlightEnd {
   const bookedTime = getEndTime(segment);
-  const place = { terminal: movement?.terminal ?? segment.arrTerminal, gate: movement?.gate ?? null };
+  const terminalAndGate = {
+    terminal: movement?.terminal ?? segment.arrTerminal,
+    gate: movement?.gate ?? null,
+  };
   const scheduledAt = movement?.scheduledAt ?? segment.endAt;
-  if (scheduledAt === null) return { ...place, bookedTime, expectedTime: null, delayMs: departure.delayMs };
+  if (scheduledAt === null)
+    return { ...terminalAndGate, bookedTime, expectedTime: null, delayMs: departure.delayMs };
 
   const estimatedAt = movement?.estimatedAt ?? 0;
   const expectedAt =
@@ -74,7 +78,7 @@ function resolveArrival(
   const expectedTime = bookedTime
     ? moveTime(bookedTime, expectedAt)
     : getZonedTime(expectedAt, segment.endTimeZone);
-  return { ...place, bookedTime, expectedTime, delayMs: expectedAt - scheduledAt };
+  return { ...terminalAndGate, bookedTime, expectedTime, delayMs: expectedAt - scheduledAt };
 }
 
 export function resolveFlight(segment: Segment, statusRecord?: FlightStatusRecord | null): Flight {

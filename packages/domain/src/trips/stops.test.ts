@@ -20,7 +20,7 @@ describe('deriveStops', () => {
     ]);
   });
 
-  it('lists the layover and the stay of a return journey', () => {
+  it('lists each city of a return journey except home', () => {
     expect(describeStops(flights)).toEqual(['layover Frankfurt', 'stay Helsinki']);
   });
 

@@ -29,6 +29,6 @@ export default [
     route: 'PUT /attachments/:id/content',
     expected: OWNER_ONLY,
     allowedCaller: 'traveller',
-    buildRequest: async (scene) => ({ ...(await uploadAttachment(scene)), body: PDF_BYTES }),
+    buildRequest: async (fixture) => ({ ...(await uploadAttachment(fixture)), body: PDF_BYTES }),
   },
 ];

@@ -22,8 +22,8 @@ async function inviteTraveller({ manager, traveller }) {
   return id;
 }
 
-async function buildListRequest(scene) {
-  await inviteTraveller(scene);
+async function buildListRequest(fixture) {
+  await inviteTraveller(fixture);
   return {};
 }
 
@@ -37,17 +37,17 @@ export default [
   {
     ...MANAGER_ACCESS,
     route: 'GET /company/members/:userId',
-    buildRequest: (scene) => ({ path: getMemberPath(scene) }),
+    buildRequest: (fixture) => ({ path: getMemberPath(fixture) }),
   },
   {
     ...MANAGER_ACCESS,
     route: 'PATCH /company/members/:userId',
-    buildRequest: (scene) => ({ path: getMemberPath(scene), json: { isManager: true } }),
+    buildRequest: (fixture) => ({ path: getMemberPath(fixture), json: { isManager: true } }),
   },
   {
     ...MANAGER_ACCESS,
     route: 'DELETE /company/members/:userId',
-    buildRequest: (scene) => ({ path: getMemberPath(scene) }),
+    buildRequest: (fixture) => ({ path: getMemberPath(fixture) }),
   },
   { route: 'DELETE /membership', expected: SIGNED_IN },
   { route: 'GET /company/invitations', expected: ANY_MANAGER, buildRequest: buildListRequest },
@@ -59,18 +59,18 @@ export default [
   {
     ...MANAGER_ACCESS,
     route: 'DELETE /company/invitations/:id',
-    buildRequest: async (scene) => ({ path: `company/invitations/${await inviteTraveller(scene)}` }),
+    buildRequest: async (fixture) => ({ path: `company/invitations/${await inviteTraveller(fixture)}` }),
   },
   { route: 'GET /invitations', expected: SIGNED_IN, buildRequest: buildListRequest },
   {
     ...INVITEE_ACCESS,
     route: 'POST /invitations/:id/accept',
-    buildRequest: async (scene) => ({ path: `invitations/${await inviteTraveller(scene)}/accept` }),
+    buildRequest: async (fixture) => ({ path: `invitations/${await inviteTraveller(fixture)}/accept` }),
   },
   {
     ...INVITEE_ACCESS,
     route: 'DELETE /invitations/:id',
-    buildRequest: async (scene) => ({ path: `invitations/${await inviteTraveller(scene)}` }),
+    buildRequest: async (fixture) => ({ path: `invitations/${await inviteTraveller(fixture)}` }),
   },
   {
     route: 'POST /auth/sso/start',

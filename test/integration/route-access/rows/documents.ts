@@ -16,8 +16,8 @@ export default [
   {
     ...MANAGER_ACCESS,
     route: 'PUT /company/members/:userId/documents/:id',
-    buildRequest: (scene) => ({
-      path: getDocumentPath(scene),
+    buildRequest: (fixture) => ({
+      path: getDocumentPath(fixture),
       searchParams: { title: 'Policy' },
       body: PDF_BYTES,
     }),
@@ -25,7 +25,7 @@ export default [
   {
     ...MANAGER_ACCESS,
     route: 'DELETE /company/members/:userId/documents/:id',
-    buildRequest: (scene) => ({ path: getDocumentPath(scene) }),
+    buildRequest: (fixture) => ({ path: getDocumentPath(fixture) }),
   },
   {
     route: 'GET /documents/:id/content',

@@ -1,7 +1,7 @@
 import { buildCircleArea, buildIncidentRequest } from '@business-travel/dev-server/src/builders/incidents';
 import { ANY_MANAGER, expectStatuses, OWN_MANAGER_ONLY, OWNER_ONLY } from '../access-levels';
 
-/** A row for a route whose `:id` is the scene's alert, and whose `:userId` is its traveller. */
+/** A row for a route whose `:id` is the fixture's alert, and whose `:userId` is its traveller. */
 function buildManagerRow(route, json = undefined) {
   return {
     route,

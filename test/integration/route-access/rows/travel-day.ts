@@ -19,13 +19,15 @@ export default [
     route: 'GET /flights/position',
     expected: OWNER_ONLY,
     allowedCaller: 'traveller',
-    buildRequest: async (scene) => ({ searchParams: { segmentId: await seedDepartingFlight(scene) } }),
+    buildRequest: async (fixture) => ({ searchParams: { segmentId: await seedDepartingFlight(fixture) } }),
   },
   {
     route: 'PUT /wait-report',
     expected: OWNER_ONLY,
     allowedCaller: 'traveller',
-    buildRequest: async (scene) => ({ json: { segmentId: await seedDepartingFlight(scene), minutes: 10 } }),
+    buildRequest: async (fixture) => ({
+      json: { segmentId: await seedDepartingFlight(fixture), minutes: 10 },
+    }),
   },
   {
     route: 'POST /barcodes',

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { HOUR_MS } from '@business-travel/domain/time';
-import { defineRateLimit, defineRoute, type Route } from '../../http';
+import { createFileResponse, defineRateLimit, defineRoute, type Route } from '../../http';
 import { deleteAccount } from './delete-account';
 import { generateAccountArchive } from './export-account';
 
@@ -14,9 +14,7 @@ export const accountDataRoutes: Route[] = [
       const body = Readable.toWeb(
         Readable.from(generateAccountArchive(context, user.id), { objectMode: false }),
       ) as ReadableStream;
-      return new Response(body, {
-        headers: { 'Content-Type': 'application/zip', 'Cache-Control': 'no-store' },
-      });
+      return createFileResponse(body, 'application/zip');
     },
   ),
   defineRoute(

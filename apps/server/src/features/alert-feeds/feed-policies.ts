@@ -11,8 +11,6 @@ interface FeedPolicy {
   lookaheadMs: number;
 }
 
-export const POLL_SCHEDULE = '*/5 * * * *';
-
 export const FEED_POLICIES: Record<FeedName, FeedPolicy> = {
   gdacs: { cacheMs: 0, lookaheadMs: ARRIVAL_LOOKAHEAD_MS },
   nws: { cacheMs: 0, lookaheadMs: ARRIVAL_LOOKAHEAD_MS },

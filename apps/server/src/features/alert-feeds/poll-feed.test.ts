@@ -4,7 +4,8 @@ import { DAY_MS, HOUR_MS } from '@business-travel/domain/time';
 import { buildActiveTrip, createTestCompany } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listFeedStatuses, pollFeed } from './poll-feed';
+import { listFeedStatuses } from './feed-statuses';
+import { pollFeed } from './poll-feed';
 
 const server = await setUpTestServer();
 const { clock, alertFeeds, pushGateway, mailer } = server.adapters;

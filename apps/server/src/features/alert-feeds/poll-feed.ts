@@ -1,13 +1,9 @@
-import { FEED_NAMES, type FeedName, type FeedStatus } from '@business-travel/domain/alerts';
-import { MINUTE_MS } from '@business-travel/domain/time';
+import { type FeedName } from '@business-travel/domain/alerts';
 import type { ServerContext } from '../../context';
 import type { FeedResult } from '../../ports/alert-feed';
 import { listDestinations } from '../safety';
 import { FEED_POLICIES } from './feed-policies';
 import { expireOmittedAlerts, importAlerts } from './import-alerts';
-
-/** A feed whose poll is overdue by this long counts as failing, which also reveals a stopped job runner. */
-const MAX_POLL_DELAY_MS = 20 * MINUTE_MS;
 
 /** After any failure, the feed's stored alerts stay in force and the feed is marked as failing. */
 export async function pollFeed(context: ServerContext, feedName: FeedName): Promise<void> {
@@ -49,15 +45,4 @@ export async function pollFeed(context: ServerContext, feedName: FeedName): Prom
     .values({ feedName, ...poll })
     .onConflict((conflict) => conflict.column('feedName').doUpdateSet(poll))
     .execute();
-}
-
-export async function listFeedStatuses({ database, adapters }: ServerContext): Promise<FeedStatus[]> {
-  const polls = await database.selectFrom('feedPolls').selectAll().execute();
-  return FEED_NAMES.map((name) => {
-    if (!adapters.alertFeeds[name]) return { name, state: 'unconfigured', lastSuccessAt: null };
-    const { isFailing = true, lastSuccessAt = null } = polls.find(({ feedName }) => feedName === name) ?? {};
-    const isOverdue =
-      adapters.clock.now() - (lastSuccessAt ?? 0) > FEED_POLICIES[name].cacheMs + MAX_POLL_DELAY_MS;
-    return { name, state: isFailing || isOverdue ? 'failing' : 'working', lastSuccessAt };
-  });
 }

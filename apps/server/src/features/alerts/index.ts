@@ -1,2 +1,2 @@
-export { type NewAlert, publishAlerts } from './publish-alerts';
+export { publishAlerts } from './publish-alerts';
 export { broadcastAlert } from './broadcast-alert';

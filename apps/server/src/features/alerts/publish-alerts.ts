@@ -1,15 +1,9 @@
 import { alertsTable, type Alert } from '@business-travel/domain/alerts';
 import type { Instant } from '@business-travel/domain/time';
-import type { SyncedRow, Transaction } from '../../database';
+import type { Transaction } from '../../database';
 import { saveRecords } from '../../sync';
 
-declare module '../../database/tables' {
-  interface Tables {
-    alerts: SyncedRow<Alert>;
-  }
-}
-
-export type NewAlert = Partial<Alert> &
+type NewAlert = Partial<Alert> &
   Pick<Alert, 'id' | 'kind' | 'severity' | 'title' | 'body'> & { userId: string };
 
 const DEFAULT_FIELDS = {

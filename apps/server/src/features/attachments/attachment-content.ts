@@ -2,7 +2,7 @@ import { attachmentsTable, attachmentUploadsTable } from '@business-travel/domai
 import type { ServerContext } from '../../context';
 import { enqueueJob } from '../../jobs';
 import { findRecord, lockUsers, saveRecord } from '../../sync';
-import { deleteBlobJob } from './cleanup';
+import { deleteBlobJob } from './jobs';
 
 /** The trigger on `attachment_uploads` builds the same key. */
 function getBlobKey(userId: string, attachmentId: string): string {

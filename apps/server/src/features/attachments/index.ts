@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../../feature';
-import { deleteBlobJob, orphanedAttachmentListener } from './cleanup';
+import { deleteBlobJob } from './jobs';
+import { orphanedAttachmentListener } from './push-listeners';
 import { attachmentRoutes } from './routes';
 
 export { readAttachmentContent, storeAttachmentContent } from './attachment-content';

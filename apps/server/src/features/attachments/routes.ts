@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { attachmentsTable, MAX_ATTACHMENT_BYTES } from '@business-travel/domain/attachments';
 import { IdSchema } from '@business-travel/domain/records';
 import * as v from 'valibot';
-import { ApiError, defineRoute, type Route } from '../../http';
+import { ApiError, createFileResponse, defineRoute, type Route } from '../../http';
 import { findRecord } from '../../sync';
 import { readAttachmentContent, storeAttachmentContent } from './attachment-content';
 
@@ -32,9 +32,7 @@ export const attachmentRoutes: Route[] = [
       const bytes = await readAttachmentContent(context, user.id, id);
       if (!bytes)
         throw new ApiError(404, 'not_found', `id (${id}) is not an uploaded attachment of this user`);
-      return new Response(bytes, {
-        headers: { 'Content-Type': 'application/octet-stream', 'Cache-Control': 'no-store' },
-      });
+      return createFileResponse(bytes, 'application/octet-stream');
     },
   ),
 ];

@@ -99,12 +99,15 @@ describe('POST /auth/sign-up', () => {
 });
 
 describe('POST /auth/sign-in', () => {
-  it('accepts an address typed with capitals and spaces', async () => {
+  it.each([
+    ['in capitals', (email) => email.toUpperCase()],
+    ['with surrounding spaces', (email) => ` ${email} `],
+  ])('accepts an address typed %s', async (_description, formatEmail) => {
     const { email } = await server.createUser();
 
-    expect(
-      (await postJson('sign-in', { email: ` ${email.toUpperCase()} `, password: DEMO_PASSWORD })).status,
-    ).toBe(200);
+    expect((await postJson('sign-in', { email: formatEmail(email), password: DEMO_PASSWORD })).status).toBe(
+      200,
+    );
   });
 
   it('answers a wrong password like an unregistered address', async () => {

@@ -8,10 +8,11 @@ import {
 } from '@business-travel/domain/companies';
 import type { Locale } from '@business-travel/domain/locales';
 import { normalizeTypedText } from '@business-travel/domain/text';
-import { DAY_MS, getUtcDate, type Instant } from '@business-travel/domain/time';
+import { type Instant } from '@business-travel/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database';
 import { ApiError } from '../../http';
+import { getEarliestEndDate } from '../trips';
 
 /** A subquery with one `Member` row for each member of the company. */
 export function selectMembers(companyId: string): RawBuilder<Member> {
@@ -69,7 +70,7 @@ export function listMemberTrips(database: Database, userId: string, now: Instant
     .selectFrom('trips')
     .select(['id as tripId', 'destinationCity', 'destinationCountry', 'startDate', 'endDate'])
     .where('userId', '=', userId)
-    .where('endDate', '>=', getUtcDate(now - DAY_MS))
+    .where('endDate', '>=', getEarliestEndDate(now))
     .orderBy('startDate')
     .limit(PAGE_SIZE)
     .execute();

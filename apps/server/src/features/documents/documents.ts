@@ -7,19 +7,13 @@ import {
 } from '@business-travel/domain/documents';
 import { tripsTable } from '@business-travel/domain/trips';
 import type { ServerContext } from '../../context';
-import type { Database, SyncedRow, Transaction } from '../../database';
+import type { Database, Transaction } from '../../database';
 import { ApiError } from '../../http';
 import { getTranslator } from '../../i18n';
 import { runTransaction } from '../../run-transaction';
 import { deleteRecords, findRecord, saveRecord } from '../../sync';
 import { getCompany, getMember, getUserLocale } from '../companies';
 import { enqueueNotifications } from '../notifications';
-
-declare module '../../database/tables' {
-  interface Tables {
-    documents: SyncedRow<TravelDocument>;
-  }
-}
 
 interface DocumentKey {
   companyId: string;

@@ -6,7 +6,7 @@ import {
 } from '@business-travel/domain/documents';
 import { IdSchema } from '@business-travel/domain/records';
 import * as v from 'valibot';
-import { ApiError, defineRoute, type Route } from '../../http';
+import { ApiError, createFileResponse, defineRoute, type Route } from '../../http';
 import { runTransaction } from '../../run-transaction';
 import { requireManager } from '../companies';
 import { listMemberDocuments, publishDocument, readDocumentContent, withdrawDocument } from './documents';
@@ -64,7 +64,7 @@ export const documentRoutes: Route[] = [
     async ({ context, user, params: { id } }) => {
       const bytes = await readDocumentContent(context, user.id, id);
       if (!bytes) throw new ApiError(404, 'not_found', `id (${id}) is not a document of this user`);
-      return new Response(bytes, { headers: { 'Content-Type': PDF_MIME_TYPE, 'Cache-Control': 'no-store' } });
+      return createFileResponse(bytes, PDF_MIME_TYPE);
     },
   ),
 ];

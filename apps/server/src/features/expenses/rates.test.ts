@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 async function pushRecord(user, table, record) {
-  await user.api.post('sync', { json: { changes: { [table.name]: { updated: [record], deleted: [] } } } });
+  await server.pushChanges(user, { [table.name]: { updated: [record] } });
   await server.runJobs();
 }
 

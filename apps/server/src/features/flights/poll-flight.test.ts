@@ -23,14 +23,7 @@ beforeEach(() => {
 });
 
 function pushSegments(user, segments, trips = []) {
-  return user.api.post('sync', {
-    json: {
-      changes: {
-        trips: { updated: trips, deleted: [] },
-        segments: { updated: [], deleted: [], ...segments },
-      },
-    },
-  });
+  return server.pushChanges(user, { trips: { updated: trips }, segments });
 }
 
 async function addTraveller(profileFields) {

@@ -11,7 +11,8 @@ import { lockUsers, saveRecords } from '../../sync';
 import { announceUpdate } from './announce-update';
 import { applyReply } from './apply-reply';
 import { listPassengers } from './passengers';
-import { toStatusRecord, type TrackedFlight } from './tables';
+import { toStatusRecord } from './status-record';
+import { type TrackedFlight } from './tables';
 
 /** If a process dies during a poll, the flight is due again after this time. */
 const POLL_LEASE_MS = 2 * MINUTE_MS;

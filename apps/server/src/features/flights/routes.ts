@@ -1,25 +1,26 @@
 import {
   AircraftPositionSchema,
+  BarcodeImageSchema,
+  BarcodeSchema,
   FlightQuerySchema,
   FlightSearchResponseSchema,
   flightStatusesTable,
   isAirborne,
-  type AircraftPosition,
 } from '@business-travel/domain/flights';
 import { IdSchema } from '@business-travel/domain/records';
-import { HOUR_MS, MINUTE_MS } from '@business-travel/domain/time';
+import { HOUR_MS } from '@business-travel/domain/time';
 import { segmentsTable } from '@business-travel/domain/trips';
 import { sortBy } from 'es-toolkit';
 import * as v from 'valibot';
-import type { ServerContext } from '../../context';
-import { ApiError, defineRateLimit, defineRoute } from '../../http';
+import { ApiError, defineRateLimit, defineRoute, type Route } from '../../http';
 import { findRecord } from '../../sync';
+import { fetchPosition } from './aircraft-position';
+import { renderBarcode } from './render-barcode';
 
-const POSITION_CACHE_MS = 2 * MINUTE_MS;
-
+const barcodeRateLimit = defineRateLimit({ name: 'barcode', maxCount: 120, windowMs: HOUR_MS });
 const searchRateLimit = defineRateLimit({ name: 'flight-search', maxCount: 60, windowMs: HOUR_MS });
 
-export const flightStatusRoute = defineRoute(
+const flightStatusRoute = defineRoute(
   {
     method: 'GET',
     path: '/flights/status',
@@ -44,33 +45,7 @@ export const flightStatusRoute = defineRoute(
   },
 );
 
-/** Calls the provider at most once per `POSITION_CACHE_MS` and flight. A failed call leaves the cached position. */
-async function fetchPosition(
-  { database, adapters, logger }: ServerContext,
-  flightKey: string,
-): Promise<AircraftPosition | null> {
-  const now = adapters.clock.now();
-  const updateFlight = database.updateTable('trackedFlights').where('flightKey', '=', flightKey);
-  const claimedFlight = await updateFlight
-    .set({ positionRequestedAt: now })
-    .where('positionRequestedAt', '<=', now - POSITION_CACHE_MS)
-    .returning(['booking', 'providerFlightId'])
-    .executeTakeFirst();
-  if (claimedFlight) {
-    const position = await adapters.flightStatusSource
-      ?.fetchPosition(claimedFlight.booking, claimedFlight.providerFlightId)
-      .catch((error: unknown) => logger.warn({ error, flightKey }, 'Fetching an aircraft position failed'));
-    if (position) await updateFlight.set({ position }).execute();
-  }
-  const flight = await database
-    .selectFrom('trackedFlights')
-    .select('position')
-    .where('flightKey', '=', flightKey)
-    .executeTakeFirst();
-  return flight?.position ?? null;
-}
-
-export const flightPositionRoute = defineRoute(
+const flightPositionRoute = defineRoute(
   {
     method: 'GET',
     path: '/flights/position',
@@ -86,3 +61,20 @@ export const flightPositionRoute = defineRoute(
     return record?.info && isAirborne(record.info) ? fetchPosition(context, record.flightKey) : null;
   },
 );
+
+/** The message holds the passenger's name and booking code, so it is neither stored nor logged. */
+const barcodeRoute = defineRoute(
+  {
+    method: 'POST',
+    path: '/barcodes',
+    summary: 'Draw the barcode of a boarding pass',
+    body: BarcodeSchema,
+    response: BarcodeImageSchema,
+  },
+  async ({ context, user, body }) => {
+    await barcodeRateLimit.consumeRequest(context, user.id);
+    return { dataUri: `data:image/png;base64,${(await renderBarcode(body)).toString('base64')}` };
+  },
+);
+
+export const flightRoutes: Route[] = [flightStatusRoute, flightPositionRoute, barcodeRoute];

@@ -34,17 +34,3 @@ declare module '../../database/tables' {
     flightStatuses: SyncedRow<FlightStatusRecord>;
   }
 }
-
-export function toStatusRecord(flight: TrackedFlight, segmentId: string, now: Instant): FlightStatusRecord {
-  const { flightKey, info, fetchedAt, previousGate, isUnavailable } = flight;
-  return {
-    id: segmentId,
-    segmentId,
-    updatedAt: now,
-    flightKey,
-    info,
-    fetchedAt,
-    previousGate,
-    isUnavailable,
-  };
-}

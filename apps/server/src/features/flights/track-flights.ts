@@ -14,7 +14,7 @@ import type { ServerContext } from '../../context';
 import { defineJob, enqueueJob } from '../../jobs';
 import { definePushListener, findRecord, findRecords, lockUsers, saveRecord } from '../../sync';
 import { enqueuePoll } from './poll-flight';
-import { toStatusRecord } from './tables';
+import { toStatusRecord } from './status-record';
 
 /** Bounds the provider cost that one edit can cause. */
 const MAX_TRACKED_FLIGHT_COUNT = 100;

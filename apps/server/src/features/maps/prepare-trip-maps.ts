@@ -5,12 +5,12 @@ import {
   type RegionPack,
 } from '@business-travel/domain/maps';
 import { IdSchema } from '@business-travel/domain/records';
-import { DAY_MS, getUtcDate, MINUTE_MS } from '@business-travel/domain/time';
-import { tripsTable } from '@business-travel/domain/trips';
+import { MINUTE_MS } from '@business-travel/domain/time';
 import * as v from 'valibot';
 import type { Database } from '../../database';
 import { defineJob, enqueueJobs, type Job } from '../../jobs';
-import { defineTripPushListeners, findRecord, type PushListener } from '../../sync';
+import { defineTripPushListeners, type PushListener } from '../../sync';
+import { findUnfinishedTripPlan } from '../trips';
 import { requestAirport } from './airport-packs';
 import { geocodeSegments } from './geocode-segments';
 import { requestRegion } from './region-packs';
@@ -27,26 +27,19 @@ export const prepareTripMapsJob: Job<Payload> = defineJob(
   async (context, { userId, tripId, pollCount }) => {
     const { database } = context;
     const now = context.adapters.clock.now();
-    const trip = await findRecord(database, tripsTable, userId, tripId);
-    if (!trip || trip.endDate < getUtcDate(now - DAY_MS)) return;
-    const segments = await database
-      .selectFrom('segments')
-      .selectAll()
-      .where('userId', '=', userId)
-      .where('tripId', '=', tripId)
-      .execute();
+    const plan = await findUnfinishedTripPlan(database, userId, tripId, now);
+    if (!plan) return;
 
     const packs: RegionPack[] = [];
     let isWaiting = false;
-    for (const anchor of listMapAnchors({ trip, segments })) {
+    for (const anchor of listMapAnchors(plan)) {
       if (findCoveringRegion(packs, anchor)) continue;
       const { pack, isPreparing } = await requestRegion(context, userId, anchor);
       if (pack) packs.push(pack);
       else isWaiting ||= isPreparing;
     }
-    for (const airport of listTripAirports({ trip, segments }))
-      await requestAirport(context, userId, airport);
-    await geocodeSegments(context, userId, segments, packs);
+    for (const airport of listTripAirports(plan)) await requestAirport(context, userId, airport);
+    await geocodeSegments(context, userId, plan.segments, packs);
 
     if (isWaiting && pollCount < MAX_POLL_COUNT) {
       const request = createJobRequest({ userId, tripId, pollCount: pollCount + 1 });

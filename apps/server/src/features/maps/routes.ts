@@ -3,7 +3,7 @@ import { AirportStatusSchema, PlaceSchema, RegionStatusSchema } from '@business-
 import { AirportCodeSchema, LatitudeSchema, LongitudeSchema } from '@business-travel/domain/places';
 import { MINUTE_MS } from '@business-travel/domain/time';
 import * as v from 'valibot';
-import { defineRateLimit, defineRoute, type Route } from '../../http';
+import { createFileResponse, defineRateLimit, defineRoute, type Route } from '../../http';
 import { requestAirport } from './airport-packs';
 import { readPackFile } from './pack-store';
 import { searchPlaces } from './place-search';
@@ -49,9 +49,10 @@ export const mapRoutes: Route[] = [
       }),
     },
     async ({ context, params }) =>
-      new Response(await readPackFile(context, params.packId, params.sha256), {
-        headers: { 'Content-Type': 'application/octet-stream', 'Cache-Control': 'no-store' },
-      }),
+      createFileResponse(
+        await readPackFile(context, params.packId, params.sha256),
+        'application/octet-stream',
+      ),
   ),
   defineRoute(
     {

@@ -4,7 +4,7 @@ import type { Database } from '../../database';
 import { enqueueJobs } from '../../jobs';
 import { MAX_BATCH_SIZE, sendMessagesJob } from './jobs';
 
-export interface UserNotification extends NotificationContent {
+interface UserNotification extends NotificationContent {
   userId: string;
 }
 

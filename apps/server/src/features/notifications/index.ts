@@ -2,7 +2,7 @@ import type { ServerFeature } from '../../feature';
 import { checkReceiptsJob, sendMessagesJob } from './jobs';
 import { registerTokenRoute } from './routes';
 
-export { enqueueNotifications, type UserNotification } from './enqueue-notifications';
+export { enqueueNotifications } from './enqueue-notifications';
 
 export const notificationsFeature: ServerFeature = {
   routes: [registerTokenRoute],

@@ -1,13 +1,6 @@
 import { PushTokenRequestSchema } from '@business-travel/domain/notifications';
 import { defineRoute } from '../../http';
 
-declare module '../../database/tables' {
-  interface Tables {
-    /** A token is deleted with its session. */
-    pushTokens: { token: string; userId: string; sessionTokenHash: string };
-  }
-}
-
 /** A session has one token. A token that another account used on the same phone moves to this one. */
 export const registerTokenRoute = defineRoute(
   {

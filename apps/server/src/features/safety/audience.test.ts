@@ -5,7 +5,7 @@ import { DAY_MS } from '@business-travel/domain/time';
 import { buildActiveTrip, createTestCompany } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { matchOpenIncidents } from './jobs';
+import { matchOpenIncidents } from './match-incidents';
 
 const server = await setUpTestServer();
 const { clock } = server.adapters;
@@ -119,10 +119,10 @@ describe("an alert's audience", () => {
   });
 
   it('keeps a traveller who deletes the trip', async () => {
-    const { api, trip } = await company.createTraveller();
+    const traveller = await company.createTraveller();
     const alertId = await company.issueAlert();
 
-    await api.post('sync', { json: { changes: { trips: { updated: [], deleted: [trip.id] } } } });
+    await server.pushChanges(traveller, { trips: { deleted: [traveller.trip.id] } });
     await matchOpenIncidents(server.context);
 
     expect(await company.listRecipients(alertId)).toHaveLength(1);

@@ -1,11 +1,11 @@
-import { formatIncidentLog, type IncidentEvent } from '@business-travel/domain/incident-log';
+import { formatCsv } from '@business-travel/domain/csv';
 import type { Instant } from '@business-travel/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import { getTranslator } from '../../i18n';
 import { getUserLocale, type Manager } from '../companies';
 import { getCompanyIncident } from './incident-queries';
-import type { LoggedEvent } from './tables';
+import type { IncidentEvent, LoggedEvent } from './tables';
 
 interface LogRow {
   occurredAt: Instant;
@@ -70,7 +70,8 @@ export async function exportIncidentLog(
   now: Instant,
 ): Promise<string> {
   await getCompanyIncident(database, manager.companyId, incidentId, now);
-  const t = getTranslator(await getUserLocale(database, manager.id), 'safety');
+  const locale = await getUserLocale(database, manager.id);
+  const t = getTranslator(locale, 'safety');
   const rows = (await listLogRows(database, manager.companyId, incidentId, now)).map((row) => [
     new Date(row.occurredAt).toISOString().slice(0, 19).replace('T', ' '),
     t(`log.events.${row.event}`),
@@ -79,5 +80,5 @@ export async function exportIncidentLog(
     row.managerName ?? '',
     row.note ?? '',
   ]);
-  return formatIncidentLog([COLUMN_KEYS.map((key) => t(`log.columns.${key}`)), ...rows]);
+  return formatCsv([COLUMN_KEYS.map((key) => t(`log.columns.${key}`)), ...rows], locale);
 }

@@ -11,7 +11,7 @@ import {
 } from '@business-travel/domain/safety';
 import { HOUR_MS } from '@business-travel/domain/time';
 import * as v from 'valibot';
-import { defineRateLimit, defineRoute, type Route } from '../../http';
+import { createFileResponse, defineRateLimit, defineRoute, type Route } from '../../http';
 import { runTransaction } from '../../run-transaction';
 import { requireManager } from '../companies';
 import { countAudience } from './audience';
@@ -130,8 +130,9 @@ export const incidentRoutes: Route[] = [
       params: ParamsSchema,
     },
     async ({ context: { database, adapters }, user, params }) =>
-      new Response(await exportIncidentLog(database, requireManager(user), params.id, adapters.clock.now()), {
-        headers: { 'Content-Type': 'text/csv; charset=utf-8', 'Cache-Control': 'no-store' },
-      }),
+      createFileResponse(
+        await exportIncidentLog(database, requireManager(user), params.id, adapters.clock.now()),
+        'text/csv; charset=utf-8',
+      ),
   ),
 ];

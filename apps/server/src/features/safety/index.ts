@@ -8,7 +8,6 @@ import { travellerRoutes } from './traveller-routes';
 export { ARRIVAL_LOOKAHEAD_MS } from './audience';
 export { expireIncident, saveIncident } from './incidents';
 export { listDestinations } from './itineraries';
-export { matchOpenIncidents } from './jobs';
 export { issueIncident } from './manager-actions';
 export { savePosition } from './positions';
 export { recordReply } from './replies';

@@ -1,11 +1,12 @@
 import { getActivePeriod, listStopPositions, type ActivePeriod } from '@business-travel/domain/safety';
-import { DAY_MS, getUtcDate, type Instant } from '@business-travel/domain/time';
-import { deriveStops, type TripPlan } from '@business-travel/domain/trips';
-import { chunk, groupBy, uniq } from 'es-toolkit';
+import { DAY_MS, getUtcDate } from '@business-travel/domain/time';
+import { deriveStops } from '@business-travel/domain/trips';
+import { chunk, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
-import { isAnyOf, type Database, type Transaction } from '../../database';
+import { isAnyOf, type Transaction } from '../../database';
 import type { FeedRequest } from '../../ports/alert-feed';
+import { listTripPlans, type UserTripPlan } from '../trips';
 import type { TripStop } from './tables';
 
 const USER_BATCH_SIZE = 200;
@@ -14,40 +15,12 @@ const INSERT_BATCH_SIZE = 2000;
 /** Segments can continue after a trip's end date. */
 const MAX_OVERRUN_MS = 30 * DAY_MS;
 
-type UserPlan = TripPlan & { userId: string };
-
 interface Itinerary {
   period: ActivePeriod & { userId: string; tripId: string };
   stops: TripStop[];
 }
 
-async function listRecentPlans(database: Database, userIds: string[], now: Instant): Promise<UserPlan[]> {
-  const trips = await database
-    .selectFrom('trips')
-    .selectAll()
-    .where(isAnyOf('userId', userIds))
-    .where('endDate', '>=', getUtcDate(now - MAX_OVERRUN_MS))
-    .execute();
-  const segments = await database
-    .selectFrom('segments')
-    .selectAll()
-    .where(isAnyOf('userId', userIds))
-    .where(
-      isAnyOf(
-        'tripId',
-        trips.map(({ id }) => id),
-      ),
-    )
-    .execute();
-  const segmentsByTrip = groupBy(segments, ({ userId, tripId }) => userId + tripId);
-  return trips.map((trip) => ({
-    userId: trip.userId,
-    trip,
-    segments: segmentsByTrip[trip.userId + trip.id] ?? [],
-  }));
-}
-
-function buildItinerary(plan: UserPlan): Itinerary {
+function buildItinerary(plan: UserTripPlan): Itinerary {
   const key = { userId: plan.userId, tripId: plan.trip.id };
   const stops = deriveStops(plan.trip, plan.segments);
   return {
@@ -90,7 +63,8 @@ async function rebuildStaleBatch(
   if (entries.length === 0) return 0;
 
   const userIds = uniq(entries.map(({ userId }) => userId));
-  const itineraries = (await listRecentPlans(transaction, userIds, adapters.clock.now())).flatMap((plan) => {
+  const plans = await listTripPlans(transaction, userIds, getUtcDate(adapters.clock.now() - MAX_OVERRUN_MS));
+  const itineraries = plans.flatMap((plan) => {
     try {
       return buildItinerary(plan);
     } catch (error) {
@@ -99,17 +73,13 @@ async function rebuildStaleBatch(
       return [];
     }
   });
+  const periods = itineraries.map((itinerary) => itinerary.period);
+  const stops = itineraries.flatMap((itinerary) => itinerary.stops);
   await transaction.deleteFrom('tripPeriods').where(isAnyOf('userId', userIds)).execute();
-  for (const batch of chunk(
-    itineraries.map(({ period }) => period),
-    INSERT_BATCH_SIZE,
-  )) {
+  for (const batch of chunk(periods, INSERT_BATCH_SIZE)) {
     await transaction.insertInto('tripPeriods').values(batch).execute();
   }
-  for (const batch of chunk(
-    itineraries.flatMap(({ stops }) => stops),
-    INSERT_BATCH_SIZE,
-  )) {
+  for (const batch of chunk(stops, INSERT_BATCH_SIZE)) {
     await transaction.insertInto('tripStops').values(batch).execute();
   }
   return entries.length;

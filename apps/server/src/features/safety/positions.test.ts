@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@business-travel/domain/time';
 import { createTestCompany, readErrorCode } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { matchOpenIncidents } from './jobs';
+import { matchOpenIncidents } from './match-incidents';
 
 const server = await setUpTestServer();
 const { clock } = server.adapters;
@@ -21,9 +21,7 @@ function sendPosition() {
 
 function switchSharingOff() {
   const consent = { id: traveller.userId, updatedAt: clock.now() + 1, shareLocation: false };
-  return traveller.api.post('sync', {
-    json: { changes: { locationConsents: { updated: [consent], deleted: [] } } },
-  });
+  return server.pushChanges(traveller, { locationConsents: { updated: [consent] } });
 }
 
 function listStoredPositions() {

@@ -18,7 +18,7 @@ import { getMember, getUserLocale, notifyManagers } from '../companies';
 import { enqueueNotifications } from '../notifications';
 import { logEvent } from './incident-log';
 
-interface ReplyParties {
+export interface ReplyParties {
   companyId: string;
   travellerId: string;
   /** Null when the traveller acts. */

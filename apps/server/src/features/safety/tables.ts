@@ -1,5 +1,4 @@
 import type { Area } from '@business-travel/domain/alerts';
-import type { IncidentEvent } from '@business-travel/domain/incident-log';
 import type { Coordinates } from '@business-travel/domain/places';
 import type { ActivePeriod, DevicePosition, SafetyReply } from '@business-travel/domain/safety';
 import type { Instant } from '@business-travel/domain/time';
@@ -29,6 +28,18 @@ export interface TripStop extends Coordinates, Pick<Stop, 'kind' | 'arrivesAt' |
   cityLng: number;
   countryCode: string;
 }
+
+export type IncidentEvent =
+  | 'issued'
+  | 'updated'
+  | 'closed'
+  | 'notified'
+  | 'asked_again'
+  | 'replied_safe'
+  | 'replied_help'
+  | 'help_acknowledged'
+  | 'help_resolved'
+  | 'position_viewed';
 
 export interface LoggedEvent {
   /** Null for a help request, which appears in the log of each incident that lists its traveller. */

@@ -8,14 +8,18 @@ import {
   TravelSummarySchema,
 } from '@business-travel/domain/safety';
 import * as v from 'valibot';
-import { defineRoute, type Route } from '../../http';
+import { defineRoute, type Route, type SessionUser } from '../../http';
 import { runTransaction } from '../../run-transaction';
 import { requireManager } from '../companies';
 import { getTravelSummary, listActiveTravellers } from './active-travellers';
-import { recordReply, updateHelpRequest } from './replies';
+import { recordReply, updateHelpRequest, type ReplyParties } from './replies';
 import { listHelpRequests } from './traveller-statuses';
 
 const ParamsSchema = v.object({ userId: IdSchema });
+
+function getManagerParties(user: SessionUser, travellerId: string): ReplyParties {
+  return { companyId: requireManager(user).companyId, managerId: user.id, travellerId };
+}
 
 export const teamRoutes: Route[] = [
   defineRoute(
@@ -42,10 +46,10 @@ export const teamRoutes: Route[] = [
       method: 'GET',
       path: '/company/help-requests',
       summary: 'List the members who need help',
-      query: PageQuerySchema,
+      query: v.pick(PageQuerySchema, ['offset']),
       response: createPageSchema(TravellerStatusSchema),
     },
-    ({ context, user, query }) => listHelpRequests(context, requireManager(user), query),
+    ({ context, user, query }) => listHelpRequests(context, requireManager(user), query.offset),
   ),
   defineRoute(
     {
@@ -56,11 +60,7 @@ export const teamRoutes: Route[] = [
       body: HelpRequestUpdateSchema,
     },
     ({ context, user, params, body }) => {
-      const parties = {
-        companyId: requireManager(user).companyId,
-        managerId: user.id,
-        travellerId: params.userId,
-      };
+      const parties = getManagerParties(user, params.userId);
       return runTransaction(context, (transaction, now) =>
         updateHelpRequest(transaction, parties, body, now),
       );
@@ -75,11 +75,7 @@ export const teamRoutes: Route[] = [
       body: ManagerReplyRequestSchema,
     },
     ({ context, user, params, body }) => {
-      const parties = {
-        companyId: requireManager(user).companyId,
-        managerId: user.id,
-        travellerId: params.userId,
-      };
+      const parties = getManagerParties(user, params.userId);
       return runTransaction(context, (transaction, now) =>
         recordReply(transaction, parties, { ...body, repliedAt: now }, now),
       );

@@ -1,4 +1,4 @@
-import { createPage, PAGE_SIZE, type Page, type PageQuery } from '@business-travel/domain/companies';
+import { createPage, PAGE_SIZE, type Page } from '@business-travel/domain/companies';
 import {
   SAFETY_STATUSES,
   type HelpRequest,
@@ -77,7 +77,7 @@ export async function listRecipientStatuses(
 export async function listHelpRequests(
   context: ServerContext,
   manager: Manager,
-  { offset }: PageQuery,
+  offset: number,
 ): Promise<Page<TravellerStatus>> {
   const { companyId } = manager;
   await refreshItineraries(context);

@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../../feature';
-import { passportListener, renewVisaRulesJob } from './visa-rules';
+import { renewVisaRulesJob } from './jobs';
+import { passportListener } from './push-listeners';
 
 export { parseVisaMatrix } from './parse-visa-matrix';
 export { publishVisaRules, replaceVisaRules } from './visa-rules';

@@ -1,20 +1,9 @@
-import { profilesTable } from '@business-travel/domain/accounts';
-import { DAY_MS, type Instant } from '@business-travel/domain/time';
-import { visaRuleSetsTable, type VisaRule, type VisaRuleSet } from '@business-travel/domain/visas';
+import { type Instant } from '@business-travel/domain/time';
+import { visaRuleSetsTable, type VisaRule } from '@business-travel/domain/visas';
 import { chunk, groupBy, uniq } from 'es-toolkit';
-import { isAnyOf, type Database, type SyncedRow, type Transaction } from '../../database';
-import { defineScheduledJob } from '../../jobs';
-import { definePushListener, lockUsers, saveRecords } from '../../sync';
+import { isAnyOf, type Database, type Transaction } from '../../database';
+import { lockUsers, saveRecords } from '../../sync';
 
-declare module '../../database/tables' {
-  interface Tables {
-    visaRules: VisaRule;
-    visaRuleSets: SyncedRow<VisaRuleSet>;
-  }
-}
-
-/** Well inside the phone's 30-day cache lifetime, so only a phone that stays offline reaches it. */
-const RENEWAL_AGE_MS = 7 * DAY_MS;
 const USER_BATCH_SIZE = 100;
 const RULE_BATCH_SIZE = 5000;
 
@@ -46,7 +35,7 @@ export async function publishVisaRules(
   await saveRecords(transaction, visaRuleSetsTable, records);
 }
 
-async function publishInBatches(
+export async function publishInBatches(
   database: Database,
   users: { userId: string }[],
   now: Instant,
@@ -68,20 +57,3 @@ export async function replaceVisaRules(database: Database, rules: VisaRule[], no
   });
   await publishInBatches(database, await database.selectFrom('profiles').select('userId').execute(), now);
 }
-
-export const renewVisaRulesJob = defineScheduledJob(
-  { name: 'renew-visa-rules', schedule: '40 3 * * *' },
-  async ({ database, adapters }) => {
-    const now = adapters.clock.now();
-    const users = await database
-      .selectFrom('visaRuleSets')
-      .select('userId')
-      .where('cachedAt', '<', now - RENEWAL_AGE_MS)
-      .execute();
-    await publishInBatches(database, users, now);
-  },
-);
-
-export const passportListener = definePushListener(profilesTable, ({ transaction, userId, now }) =>
-  publishVisaRules(transaction, [userId], now),
-);

@@ -2,8 +2,9 @@ import { DAY_MS } from '@business-travel/domain/time';
 import { visaRuleSetsTable } from '@business-travel/domain/visas';
 import { setUpTestServer } from '@business-travel/test/server';
 import { describe, expect, it } from 'vitest';
+import { renewVisaRulesJob } from './jobs';
 import { parseVisaMatrix } from './parse-visa-matrix';
-import { renewVisaRulesJob, replaceVisaRules } from './visa-rules';
+import { replaceVisaRules } from './visa-rules';
 
 const server = await setUpTestServer();
 const { clock } = server.adapters;
@@ -54,7 +55,7 @@ describe('visa rules', () => {
     const user = await server.createUser();
     const profile = { id: user.userId, updatedAt: clock.now() + 1000, passportCountries: ['GB'] };
 
-    await user.api.post('sync', { json: { changes: { profiles: { updated: [profile], deleted: [] } } } });
+    await server.pushChanges(user, { profiles: { updated: [profile] } });
 
     expect(await server.pullRecords(user, visaRuleSetsTable)).toMatchObject([{ rules: [BRITISH_RULE] }]);
   });

@@ -1,24 +1,9 @@
 import type { City } from '@business-travel/domain/places';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '@business-travel/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@business-travel/domain/time';
 import { summarizeDays, type CityWeather } from '@business-travel/domain/weather';
 import { pick, round } from 'es-toolkit';
-import type { Generated, Selectable } from 'kysely';
 import type { ServerContext } from '../../context';
-import type { Forecast } from '../../ports/weather-source';
-
-interface CachedForecastsTable {
-  locationKey: string;
-  forecast: Forecast | null;
-  fetchedAt: Instant | null;
-  isUnavailable: Generated<boolean>;
-  expiresAt: Generated<Instant>;
-}
-
-declare module '../../database/tables' {
-  interface Tables {
-    cachedForecasts: CachedForecastsTable;
-  }
-}
+import type { CachedForecast } from './tables';
 
 const RETRY_DELAY_MS = 10 * MINUTE_MS;
 const HOURLY_LOOKBACK_MS = 6 * HOUR_MS;
@@ -28,7 +13,7 @@ const HOURLY_LOOKAHEAD_MS = 2 * DAY_MS;
 function fetchCachedForecast(
   { database, adapters, logger }: ServerContext,
   city: City,
-): Promise<Selectable<CachedForecastsTable>> {
+): Promise<CachedForecast> {
   const coordinates = { lat: round(city.lat, 2), lng: round(city.lng, 2) };
   const locationKey = `${coordinates.lat},${coordinates.lng}`;
   return database.transaction().execute(async (transaction) => {

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@business-travel/domain/time';
 import { tripWeatherTable } from '@business-travel/domain/weather';
 import { setUpTestServer } from '@business-travel/test/server';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { refreshTripWeather } from './jobs';
+import { refreshTripWeather } from './trip-weather';
 
 const server = await setUpTestServer();
 const { clock, weatherSource } = server.adapters;
@@ -13,11 +13,7 @@ beforeEach(() => clock.setTime(NOW));
 
 async function pushTrip(trip, segments = []) {
   const user = await server.createUser();
-  await user.api.post('sync', {
-    json: {
-      changes: { trips: { updated: [trip], deleted: [] }, segments: { updated: segments, deleted: [] } },
-    },
-  });
+  await server.pushChanges(user, { trips: { updated: [trip] }, segments: { updated: segments } });
   await server.runJobs();
   return { user, pullCities: async () => (await server.pullRecords(user, tripWeatherTable))[0].cities };
 }

@@ -1,0 +1,1 @@
+export { findUnfinishedTripPlan, getEarliestEndDate, listTripPlans, type UserTripPlan } from './trip-plans';
