@@ -1,4 +1,5 @@
-export { isConnectionError } from './connection-error';
+export { acquireAdvisoryLock } from './advisory-lock';
 export { describeConnectionFailure, openDatabase } from './open-database';
 export { isAnyOf } from './sql-fragments';
 export type { Database, SyncedRow, Transaction } from './tables';
+export { isTransientError } from './transient-error';

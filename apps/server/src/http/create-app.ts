@@ -9,7 +9,7 @@ import { routePath } from 'hono/route';
 import { secureHeaders } from 'hono/secure-headers';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
-import { isConnectionError } from '../database';
+import { isTransientError } from '../database';
 import { requestDuration } from '../metrics';
 import { ApiError } from './api-error';
 import { buildOpenApiDocument } from './openapi';
@@ -46,7 +46,8 @@ function limitBodySize(maxSize: number): MiddlewareHandler {
 function toApiError(error: Error, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   logger.error({ error }, 'Request failed');
-  if (isConnectionError(error)) return new ApiError(503, 'unavailable', 'A backing service is unreachable');
+  if (isTransientError(error))
+    return new ApiError(503, 'unavailable', 'A backing service is unreachable or busy');
   return new ApiError(500, 'internal_error', 'The request failed on the server');
 }
 

@@ -1,3 +1,11 @@
-export { defineJob, defineScheduledJob, enqueueJob, enqueueJobs, type Job } from './job';
+export {
+  defineJob,
+  defineRetentionJob,
+  defineScheduledJob,
+  enqueueJob,
+  enqueueJobs,
+  type Job,
+  URGENT_PRIORITY,
+} from './job';
 export { runPendingJobs, startJobRunner } from './job-runner';
 export { defineWorkerTask } from './worker-task';

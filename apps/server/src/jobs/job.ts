@@ -10,20 +10,27 @@ export interface Job<TPayload = unknown> {
   payloadSchema: v.GenericSchema<unknown, TPayload>;
   /** A failed attempt is retried with exponential backoff. */
   maxAttemptCount: number;
+  /** Among the jobs that are due, the lowest value starts first. Defaults to 0. */
+  priority?: number;
+  /** The jobs of one queue run one at a time across all processes, so slow jobs cannot occupy every worker. */
+  queueName?: string;
   /** A crontab expression in UTC. */
   schedule?: string;
   runJob(context: ServerContext, payload: unknown): Promise<void>;
 }
 
+/** For messages that a person awaits, and for scheduled jobs. */
+export const URGENT_PRIORITY = -1;
+
 interface JobRequest<TPayload> {
   payload: TPayload;
   runAt?: Instant;
-  /** Replaces a waiting job with the same name and key. */
+  /** Replaces a waiting job with the same name and key. In a queue, it keeps that job's position. */
   key?: string;
 }
 
 export function defineJob<TPayload>(
-  definition: Pick<Job<TPayload>, 'name' | 'payloadSchema' | 'maxAttemptCount'>,
+  definition: Omit<Job<TPayload>, 'schedule' | 'runJob'>,
   handleJob: (context: ServerContext, payload: TPayload) => Promise<void>,
 ): Job<TPayload> {
   return {
@@ -37,7 +44,18 @@ export function defineScheduledJob(
   definition: { name: string; schedule: string },
   runJob: (context: ServerContext) => Promise<void>,
 ): Job {
-  return { ...definition, payloadSchema: v.unknown(), maxAttemptCount: 1, runJob };
+  return { ...definition, payloadSchema: v.unknown(), maxAttemptCount: 1, priority: URGENT_PRIORITY, runJob };
+}
+
+/** Runs daily. `docs/limits.md` lists the retention periods. */
+export function defineRetentionJob(
+  name: string,
+  deleteOldData: (context: ServerContext, now: Instant) => Promise<void>,
+): Job {
+  const job = defineScheduledJob({ name, schedule: '20 3 * * *' }, (context) =>
+    deleteOldData(context, context.adapters.clock.now()),
+  );
+  return { ...job, queueName: 'retention' };
 }
 
 /** Pass the transaction that causes the jobs, so that both commit together. */
@@ -50,13 +68,16 @@ export async function enqueueJobs<TPayload>(
   const specifications = requests.map(({ payload, runAt, key }) => ({
     identifier: job.name,
     payload,
+    priority: job.priority,
+    queue_name: job.queueName,
     max_attempts: job.maxAttemptCount,
     run_at: runAt === undefined ? null : new Date(runAt),
     job_key: key === undefined ? null : `${job.name}:${key}`,
   }));
   await sql`
     select count(*) from graphile_worker.add_jobs(
-      array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specifications)}))
+      array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specifications)})),
+      job_key_preserve_run_at => ${job.queueName !== undefined}
     )`.execute(database);
 }
 

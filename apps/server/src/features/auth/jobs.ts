@@ -1,12 +1,17 @@
 import { AUTH_CODE_LIFETIME_MIN, AuthCodeRequestSchema } from '@business-travel/domain/auth';
 import { getTranslator } from '../../i18n';
-import { defineJob, defineScheduledJob } from '../../jobs';
+import { defineJob, defineScheduledJob, URGENT_PRIORITY } from '../../jobs';
 import { findUserByEmail } from '../accounts';
 import { issueAuthCode } from './auth-codes';
 
 /** The job, not the route, looks up the account, so the response is the same for every address. */
 export const sendAuthCodeJob = defineJob(
-  { name: 'send-auth-code', payloadSchema: AuthCodeRequestSchema, maxAttemptCount: 5 },
+  {
+    name: 'send-auth-code',
+    priority: URGENT_PRIORITY,
+    payloadSchema: AuthCodeRequestSchema,
+    maxAttemptCount: 5,
+  },
   async (context, { email, purpose, locale }) => {
     const t = getTranslator(locale, 'auth');
     const { mailer } = context.adapters;

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
-import { defineJob, defineScheduledJob } from '../../jobs';
+import { defineJob, defineScheduledJob, URGENT_PRIORITY } from '../../jobs';
 
 export const sendCompanyMailJob = defineJob(
   {
     name: 'send-company-mail',
+    priority: URGENT_PRIORITY,
     payloadSchema: v.object({ to: v.string(), subject: v.string(), text: v.string() }),
     maxAttemptCount: 10,
   },

@@ -55,7 +55,12 @@ export async function publishAirport(
 }
 
 export const buildAirportJob = defineJob(
-  { name: 'build-airport-pack', payloadSchema: v.object({ airport: AirportCodeSchema }), maxAttemptCount: 7 },
+  {
+    name: 'build-airport-pack',
+    queueName: 'airport-builds',
+    payloadSchema: v.object({ airport: AirportCodeSchema }),
+    maxAttemptCount: 7,
+  },
   async (context, { airport }) => {
     const bounds = getAirportBounds(airport);
     const document = await context.adapters.osmSource?.fetchAirport(bounds);

@@ -39,6 +39,7 @@ export async function publishRegion(
 export const buildRegionJob = defineJob(
   {
     name: 'build-region-pack',
+    queueName: 'region-builds',
     payloadSchema: v.object({ id: v.string(), center: CoordinatesSchema }),
     maxAttemptCount: 7,
   },

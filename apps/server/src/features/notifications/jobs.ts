@@ -4,7 +4,7 @@ import { chunk, groupBy, omit, zip } from 'es-toolkit';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import { isAnyOf } from '../../database';
-import { defineJob, enqueueJob, type Job } from '../../jobs';
+import { defineJob, enqueueJob, URGENT_PRIORITY, type Job } from '../../jobs';
 import type { PushFailure, PushGateway } from '../../ports/push-gateway';
 
 export const MAX_BATCH_SIZE = 100;
@@ -90,6 +90,7 @@ async function sendBatch(
 export const sendMessagesJob: Job<{ notifications: QueuedNotification[] }> = defineJob(
   {
     name: 'send-push-messages',
+    priority: URGENT_PRIORITY,
     payloadSchema: v.object({ notifications: v.array(QueuedNotificationSchema) }),
     maxAttemptCount: 8,
   },

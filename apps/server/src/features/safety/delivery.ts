@@ -5,7 +5,7 @@ import { compact, partition, pick, uniq } from 'es-toolkit';
 import * as v from 'valibot';
 import type { Transaction } from '../../database';
 import { getTranslator } from '../../i18n';
-import { defineJob, enqueueJobs } from '../../jobs';
+import { defineJob, enqueueJobs, URGENT_PRIORITY } from '../../jobs';
 import { broadcastAlert } from '../alerts';
 import { notifyManagers } from '../companies';
 import { enqueueNotifications } from '../notifications';
@@ -16,6 +16,7 @@ import type { Incident } from './tables';
 export const pushIncidentJob = defineJob(
   {
     name: 'push-incident',
+    priority: URGENT_PRIORITY,
     payloadSchema: v.object({ content: NotificationContentSchema, userIds: v.array(v.string()) }),
     maxAttemptCount: 8,
   },
