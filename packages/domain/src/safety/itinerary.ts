@@ -1,6 +1,6 @@
 import { compact, uniqBy } from 'es-toolkit';
 import { isSameMetropolitanArea, type Coordinates } from '../places';
-import { addDays, resolveLocalTime, type Instant } from '../time';
+import { addDays, resolveLocalTime, type Instant, type IsoDate } from '../time';
 import {
   getLastInstant,
   listConfirmedSegments,
@@ -15,14 +15,26 @@ export interface ActivePeriod {
   endsAt: Instant;
 }
 
-/** When the trip is active for the server: from its first date at the destination to its last date at the last stop. */
+function getStartOfDay(date: IsoDate, timeZone: string): Instant {
+  return resolveLocalTime(date, '00:00', timeZone).instant;
+}
+
+/**
+ * When the trip is active for the server: from its first date at the origin or the destination, whichever
+ * begins earlier, to its last date at the last stop.
+ */
 export function getActivePeriod({ trip, segments }: TripPlan, stops: Stop[]): ActivePeriod {
+  const confirmedSegments = listConfirmedSegments(segments);
+  const firstTimeZone = confirmedSegments[0]?.startTimeZone ?? trip.destinationTimeZone;
   const lastTimeZone = stops.at(-1)?.city.timeZone ?? trip.destinationTimeZone;
   return {
-    startsAt: resolveLocalTime(trip.startDate, '00:00', trip.destinationTimeZone).instant,
+    startsAt: Math.min(
+      getStartOfDay(trip.startDate, firstTimeZone),
+      getStartOfDay(trip.startDate, trip.destinationTimeZone),
+    ),
     endsAt: Math.max(
-      resolveLocalTime(addDays(trip.endDate, 1), '00:00', lastTimeZone).instant,
-      ...listConfirmedSegments(segments).map(getLastInstant),
+      getStartOfDay(addDays(trip.endDate, 1), lastTimeZone),
+      ...confirmedSegments.map(getLastInstant),
     ),
   };
 }

@@ -1,9 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 import { isAlertActive, type FeedName } from '@business-travel/domain/alerts';
 import { uniqBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
-import { isAnyOf } from '../../database';
+import { acquireAdvisoryLock, isAnyOf } from '../../database';
 import type { FeedAlert } from '../../ports/alert-feed';
 import { runTransaction } from '../../run-transaction';
 import { expireIncident, saveIncident } from '../safety';
@@ -24,7 +23,7 @@ function importAlert(
   const contentHash = hash('sha256', JSON.stringify([key, content]));
   return runTransaction(context, async (transaction, now) => {
     // A slow poll can overlap the next one.
-    await sql`select pg_advisory_xact_lock(hashtext(${`feed:${feedName}`}))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `feed:${feedName}`);
     const items = await transaction
       .selectFrom('feedItems')
       .selectAll()
@@ -70,19 +69,13 @@ export async function expireOmittedAlerts(
   feedName: FeedName,
   alerts: FeedAlert[],
 ): Promise<void> {
+  const currentKeys = alerts.map(({ key }) => key);
   const omittedItems = await context.database
     .selectFrom('feedItems')
     .select('incidentId')
     .where('feedName', '=', feedName)
     .where('contentHash', 'is not', null)
-    .where((expression) =>
-      expression.not(
-        isAnyOf(
-          'key',
-          alerts.map(({ key }) => key),
-        ),
-      ),
-    )
+    .where((expression) => expression.not(isAnyOf('key', currentKeys)))
     .execute();
   for (const { incidentId } of omittedItems) {
     await runTransaction(context, async (transaction, now) => {

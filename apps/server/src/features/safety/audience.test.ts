@@ -148,6 +148,16 @@ describe('GET /company/travellers', () => {
     ]);
   });
 
+  it('lists a member who has departed before the first date begins at the destination', async () => {
+    const trip = buildActiveTrip(server, { cityName: 'Los Angeles', startDate: '2027-03-16' });
+    await company.createTraveller({
+      trip,
+      segments: [buildFlight(trip, { from: 'HND 2027-03-16 10:00', to: 'LAX 2027-03-16 04:00' })],
+    });
+
+    expect((await company.manager.api.get('company/travellers').json()).items).toHaveLength(1);
+  });
+
   it('keeps a member on an overnight flight home', async () => {
     const trip = buildActiveTrip(server, { cityName: 'Singapore', endDate: '2027-03-15' });
     await company.createTraveller({

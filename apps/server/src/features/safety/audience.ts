@@ -98,6 +98,19 @@ export async function addRecipients(
   return rows;
 }
 
+/**
+ * Standing advice never ends, so its recipients leave it after their trip. Otherwise they would get its
+ * revisions for ever, and would not get it for their next trip.
+ */
+export async function removePastRecipients(transaction: Transaction, incident: Incident): Promise<void> {
+  if (incident.expiresAt !== null || incident.replyRequestedAt !== null) return;
+  await sql`
+    delete from incident_recipients as recipients
+    where incident_id = ${incident.id}
+      and not exists (select from trip_periods where (user_id, trip_id) = (recipients.user_id, recipients.trip_id))
+  `.execute(transaction);
+}
+
 export async function listRecipients(database: Database, incidentId: string): Promise<Recipient[]> {
   const { rows } = await sql<Recipient>`
     select recipients.user_id, trips.id as trip_id, matched_at,

@@ -39,6 +39,14 @@ describe("a manager's alert", () => {
     expect(await listPushMessages()).toHaveLength(1);
   });
 
+  it('pushes once when a retry overlaps the first request', async () => {
+    const id = crypto.randomUUID();
+
+    await Promise.all([company.issueAlert({ id }), company.issueAlert({ id })]);
+
+    expect(await listPushMessages()).toHaveLength(1);
+  });
+
   it("updates the traveller's entry", async () => {
     await company.issueAlert({ id: await company.issueAlert(), body: 'Trains run again.' });
 
@@ -112,6 +120,15 @@ describe('GET /incidents/:id/log', () => {
     const events = (await listLogLines(alertId)).map((line) => line.split(',')[1]);
 
     expect(events).toEqual(['Event', 'Alert issued', 'Notified', 'Safe', 'Alert closed']);
+  });
+
+  it("uses the list separator of the manager's language", async () => {
+    const profile = { id: company.manager.userId, updatedAt: clock.now() + 1, locale: 'de' };
+    await server.pushChanges(company.manager, { profiles: { updated: [profile] } });
+
+    const [header] = await listLogLines(await company.issueAlert());
+
+    expect(header.split(';')).toHaveLength(6);
   });
 
   it('keeps a formula in a note as text', async () => {

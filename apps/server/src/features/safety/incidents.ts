@@ -2,7 +2,7 @@ import { isAlertActive, isMoreSevere, simplifyArea } from '@business-travel/doma
 import type { Instant } from '@business-travel/domain/time';
 import type { Transaction } from '../../database';
 import type { AlertContent } from '../../ports/alert-feed';
-import { addRecipients, listRecipients } from './audience';
+import { addRecipients, listRecipients, removePastRecipients } from './audience';
 import { addToConsoles, announceToManagers, publishFeedEntries, pushIncident } from './delivery';
 import { logEvent } from './incident-log';
 import type { Incident } from './tables';
@@ -32,6 +32,7 @@ export async function distributeIncident(
   { change, isSilent }: Distribution,
   now: Instant,
 ): Promise<void> {
+  await removePastRecipients(transaction, incident);
   const newRecipients = isAlertActive(incident, now) ? await addRecipients(transaction, incident, now) : [];
   const recipients = change === 'none' ? newRecipients : await listRecipients(transaction, incident.id);
   await addToConsoles(transaction, incident, newRecipients);

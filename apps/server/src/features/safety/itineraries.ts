@@ -2,9 +2,8 @@ import { getActivePeriod, listStopPositions, type ActivePeriod } from '@business
 import { DAY_MS, getUtcDate } from '@business-travel/domain/time';
 import { deriveStops } from '@business-travel/domain/trips';
 import { chunk, uniq } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
-import { isAnyOf, type Transaction } from '../../database';
+import { acquireAdvisoryLock, isAnyOf, type Transaction } from '../../database';
 import type { FeedRequest } from '../../ports/alert-feed';
 import { listTripPlans, type UserTripPlan } from '../trips';
 import type { TripStop } from './tables';
@@ -50,7 +49,7 @@ async function rebuildStaleBatch(
   { adapters, logger }: ServerContext,
   transaction: Transaction,
 ): Promise<number> {
-  await sql`select pg_advisory_xact_lock(hashtext('itineraries'))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, 'itineraries');
   const entries = await transaction
     .deleteFrom('staleItineraries')
     .where(
@@ -87,6 +86,9 @@ async function rebuildStaleBatch(
 
 /** Brings `tripPeriods` and `tripStops` up to date with the trips. Call it before reading either. */
 export async function refreshItineraries(context: ServerContext): Promise<void> {
+  // An entry stays visible until its rebuild commits, so an empty queue needs no lock.
+  if (!(await context.database.selectFrom('staleItineraries').select('id').limit(1).executeTakeFirst()))
+    return;
   let entryCount: number;
   do {
     entryCount = await context.database

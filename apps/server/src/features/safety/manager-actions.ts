@@ -3,7 +3,7 @@ import type { IncidentRequest } from '@business-travel/domain/safety';
 import { DAY_MS, type Instant } from '@business-travel/domain/time';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
-import type { Transaction } from '../../database';
+import { acquireAdvisoryLock, type Transaction } from '../../database';
 import { ApiError } from '../../http';
 import { runTransaction } from '../../run-transaction';
 import { getCompany, type Manager } from '../companies';
@@ -27,6 +27,8 @@ export async function issueIncident(
 ): Promise<void> {
   await refreshItineraries(context);
   await runTransaction(context, async (transaction, now) => {
+    // A retry can arrive before the first request has committed the incident's row.
+    await acquireAdvisoryLock(transaction, `incident:${id}`);
     const previous = await lockIncident(transaction, id);
     if (previous && previous.issuerCompanyId !== manager.companyId) throw createNotFoundError(id);
     if (previous && !isAlertActive(previous, now)) throw createClosedError(id);
