@@ -3,7 +3,6 @@ import { buildHotel, buildTrip } from '@business-travel/dev-server/src/builders/
 import { SYNCED_TABLES } from '@business-travel/domain/sync';
 import { segmentsTable, tripsTable } from '@business-travel/domain/trips';
 import { buildSchema } from '@business-travel/mobile/src/database/schema';
-import { rotateEpoch } from '@business-travel/server/src/sync';
 import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { omit, range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -180,11 +179,11 @@ describe('a server restored from pg_dump', () => {
     const device = createDevice(restoredServer, user);
     await device.runSync();
 
-    const backup = execFileSync('pg_dump', ['--clean', DATABASE_URL]);
+    const backup = execFileSync('pg_dump', ['--clean', '--if-exists', DATABASE_URL]);
     await changeRecords(device, trip);
     await device.runSync();
-    execFileSync('psql', ['--quiet', '--set=ON_ERROR_STOP=1', DATABASE_URL], { input: backup });
-    await rotateEpoch(restoredServer.database);
+    execFileSync('psql', ['--single-transaction', '--set=ON_ERROR_STOP=1', DATABASE_URL], { input: backup });
+    execFileSync('npm', ['run', 'rotate-sync-epoch'], { env: { ...process.env, DATABASE_URL } });
     await device.runSync();
     return restoredServer.pullRecords(user, tripsTable);
   }

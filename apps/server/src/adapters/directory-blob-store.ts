@@ -19,8 +19,12 @@ export function createDirectoryBlobStore(directory: string): BlobStore {
       const blobPath = resolveBlobPath(key);
       const temporaryPath = `${blobPath}.${randomUUID()}.tmp`;
       await mkdir(path.dirname(blobPath), { recursive: true });
-      await writeFile(temporaryPath, bytes, { flush: true });
-      await rename(temporaryPath, blobPath);
+      try {
+        await writeFile(temporaryPath, bytes, { flush: true });
+        await rename(temporaryPath, blobPath);
+      } finally {
+        await rm(temporaryPath, { force: true });
+      }
     },
     async readBlob(key) {
       try {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@business-travel/domain/time';
 import { mapValues, withTimeout } from 'es-toolkit';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
+import { providerLastSuccess } from '../metrics';
 import type { PushFailure, PushGateway, PushMessage } from '../ports/push-gateway';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
@@ -35,6 +36,7 @@ export function createExpoPushGateway(accessToken: string): PushGateway {
         () => expo.sendPushNotificationsAsync(messages.map(toExpoMessage)),
         REQUEST_TIMEOUT_MS,
       );
+      providerLastSuccess.setToCurrentTime({ provider: 'Expo' });
       return tickets.map((ticket) =>
         ticket.status === 'ok' ? { status: 'accepted', receiptId: ticket.id } : toFailure(ticket),
       );

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { providerLastSuccess } from '../metrics';
 import type { Mailer } from '../ports/mailer';
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
@@ -6,6 +7,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from });
+      providerLastSuccess.setToCurrentTime({ provider: 'SMTP' });
     },
   };
 }

@@ -47,7 +47,7 @@ export function createWikivoyageSource({
     parameters: Record<string, string | number>,
   ): Promise<TBody> {
     const baseUrl = urlTemplate.replace('{language}', language);
-    const client = createProviderClient({ name: 'wikivoyage', baseUrl, operatorContact });
+    const client = createProviderClient({ name: 'Wikivoyage', baseUrl, operatorContact });
     await mutex.acquire();
     try {
       return await client.fetchJson('api.php', schema, {
@@ -99,7 +99,7 @@ export function createWikivoyageSource({
       });
       if ('parse' in body) return body.parse;
       if (MISSING_PAGE_CODES.includes(body.error.code)) return null;
-      throw new ProviderError(`wikivoyage returned error.code (${body.error.code})`);
+      throw new ProviderError(`Wikivoyage returned error.code (${body.error.code})`);
     },
   };
 }

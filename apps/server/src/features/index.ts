@@ -5,6 +5,7 @@ import { createSyncRoutes } from '../sync';
 import { accountDataFeature } from './account-data';
 import { airportsFeature } from './airports';
 import { alertFeedsFeature } from './alert-feeds';
+import { alertsFeature } from './alerts';
 import { attachmentsFeature } from './attachments';
 import { authFeature } from './auth';
 import { baseMapFeature } from './base-map';
@@ -27,6 +28,7 @@ export const FEATURES: ServerFeature[] = [
   accountDataFeature,
   airportsFeature,
   alertFeedsFeature,
+  alertsFeature,
   attachmentsFeature,
   authFeature,
   baseMapFeature,

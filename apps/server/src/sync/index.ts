@@ -1,3 +1,4 @@
+export { deleteMatchingRecords } from './delete-matching-records';
 export { deleteRecords } from './delete-records';
 export { rotateEpoch } from './pull';
 export { definePushListener, defineTripPushListeners, type PushListener } from './push-listener';

@@ -1,6 +1,7 @@
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { describe, expect, it } from 'vitest';
-import { findBestRule, findStrictestEntry, listCountryEntries } from '.';
+import { findBestRule, findStrictestEntry, isVisaCacheExpired, listCountryEntries } from '.';
+import { DAY_MS } from '../time';
 
 function buildRule(passportCountry, destinationCountry, requirement, maxStayDays = null) {
   return { passportCountry, destinationCountry, requirement, maxStayDays, checkedAt: '2026-12-01' };
@@ -58,5 +59,14 @@ describe('findStrictestEntry', () => {
     const entries = listCountryEntries(planViaFrankfurt, ['US'], [buildRule('US', 'FI', requirement)]);
 
     expect(findStrictestEntry(entries).countryCode).toBe(expected);
+  });
+});
+
+describe('isVisaCacheExpired', () => {
+  it.each([
+    [30, false],
+    [31, true],
+  ])('after %d days is %s', (dayCount, expected) => {
+    expect(isVisaCacheExpired(0, dayCount * DAY_MS)).toBe(expected);
   });
 });

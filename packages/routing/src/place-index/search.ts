@@ -1,7 +1,7 @@
 import type { Place } from '@business-travel/domain/maps';
 import { getDistanceM, type Coordinates } from '@business-travel/domain/places';
 import { normalizeSearchText, splitSearchTerms } from '@business-travel/domain/text';
-import { sortBy, uniqWith } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { findAddresses } from './geocode';
 import { findEntries, findHouse, type IndexEntry, type PlaceIndex } from './index-format';
 import { abbreviateWord } from './street-words';
@@ -46,6 +46,10 @@ function getMatchRank({ kind, name }: Place, normalizedQuery: string): number {
   return normalizedName.startsWith(normalizedQuery) || kind === 'guide' ? 1 : 2;
 }
 
+function isSamePlace(first: Place, second: Place): boolean {
+  return first.name === second.name && getDistanceM(first, second) < DUPLICATE_DISTANCE_M;
+}
+
 /** The best matches first and, among equal matches, the nearest to `center`. */
 export function rankPlaces(places: Place[], query: string, center: Coordinates): Place[] {
   const normalizedQuery = normalizeSearchText(query);
@@ -54,8 +58,10 @@ export function rankPlaces(places: Place[], query: string, center: Coordinates):
     rank: getMatchRank(place, normalizedQuery),
     distanceM: getDistanceM(center, place),
   }));
-  return uniqWith(
-    sortBy(scoredPlaces, ['rank', 'distanceM']).map(({ place }) => place),
-    (first, second) => first.name === second.name && getDistanceM(first, second) < DUPLICATE_DISTANCE_M,
-  ).slice(0, MAX_RESULT_COUNT);
+  const results: Place[] = [];
+  for (const { place } of sortBy(scoredPlaces, ['rank', 'distanceM'])) {
+    if (!results.some((result) => isSamePlace(result, place))) results.push(place);
+    if (results.length === MAX_RESULT_COUNT) break;
+  }
+  return results;
 }

@@ -6,6 +6,7 @@ import type { ServerContext } from '../../context';
 import { listUserRecords } from '../../sync';
 import { readAttachmentContent } from '../attachments';
 import { readDocumentContent } from '../documents';
+import { findOwnPosition } from '../safety';
 
 interface ExportFile {
   name: string;
@@ -26,6 +27,7 @@ async function* generateFiles(context: ServerContext, userId: string): AsyncGene
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(),
   );
+  yield createJsonFile('devicePosition', (await findOwnPosition(database, userId)) ?? null);
   for (const table of SYNCED_TABLES)
     yield createJsonFile(table.name, await listUserRecords(database, table, userId));
   for (const { id, mimeType } of await listUserRecords(database, attachmentsTable, userId)) {

@@ -1,2 +1,8 @@
-export { publishAlerts } from './publish-alerts';
+import type { ServerFeature } from '../../feature';
+import { alertRetentionJob } from './retention';
+
 export { broadcastAlert } from './broadcast-alert';
+export { publishAlerts } from './publish-alerts';
+export { ENDED_ALERT_RETENTION_MS } from './retention';
+
+export const alertsFeature: ServerFeature = { jobs: [alertRetentionJob] };

@@ -4,7 +4,7 @@ import { enqueueJob } from '../../jobs';
 import { findRecord, lockUsers, saveRecord } from '../../sync';
 import { deleteBlobJob } from './jobs';
 
-/** The trigger on `attachment_uploads` builds the same key. */
+/** The trigger on `attachments` builds the same key. */
 function getBlobKey(userId: string, attachmentId: string): string {
   return `attachments/${userId}/${attachmentId}`;
 }

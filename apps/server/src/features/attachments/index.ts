@@ -4,6 +4,7 @@ import { orphanedAttachmentListener } from './push-listeners';
 import { attachmentRoutes } from './routes';
 
 export { readAttachmentContent, storeAttachmentContent } from './attachment-content';
+export { deleteBlobJob } from './jobs';
 
 export const attachmentsFeature: ServerFeature = {
   routes: attachmentRoutes,

@@ -42,6 +42,19 @@ describe('POST /auth/codes', () => {
     expect(await receiveCode(email, 'sign_up')).toBeUndefined();
   });
 
+  it('stores the code as an argon2id hash', async () => {
+    const email = generateEmail();
+
+    await receiveCode(email, 'sign_up');
+
+    const { codeHash } = await server.database
+      .selectFrom('authCodes')
+      .select('codeHash')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    expect(codeHash).toMatch(/^\$argon2id\$/);
+  });
+
   it('writes the mail in the requested locale', async () => {
     const { email } = await server.createUser();
 

@@ -11,19 +11,15 @@ import type { Database, Transaction } from '../../database';
 import { ApiError } from '../../http';
 import { getTranslator } from '../../i18n';
 import { runTransaction } from '../../run-transaction';
-import { deleteRecords, findRecord, saveRecord } from '../../sync';
+import { deleteRecords, findRecord, lockUsers, saveRecord } from '../../sync';
 import { getCompany, getMember, getUserLocale } from '../companies';
 import { enqueueNotifications } from '../notifications';
+import { storeDocumentContent } from './document-content';
 
 interface DocumentKey {
   companyId: string;
   userId: string;
   id: string;
-}
-
-/** The trigger on `documents` builds the same key. */
-function getBlobKey(userId: string, documentId: string): string {
-  return `documents/${userId}/${documentId}`;
 }
 
 /** Omits the documents that an earlier company gave the member. */
@@ -64,7 +60,7 @@ export async function publishDocument(
   upload: DocumentKey & DocumentUpload,
   bytes: Uint8Array,
 ): Promise<void> {
-  const { database, adapters } = context;
+  const { database } = context;
   const { companyId, userId, id, title, tripId = null, replacesId } = upload;
   const companyDocuments = await listMemberDocuments(database, companyId, userId);
   if (!hasPdfHeader(bytes)) throw new ApiError(415, 'not_a_pdf', 'The body is not a PDF file');
@@ -80,8 +76,10 @@ export async function publishDocument(
     .map((document) => document.id)
     .filter((storedId) => storedId === replacesId && storedId !== id);
 
-  await adapters.blobStore.writeBlob(getBlobKey(userId, id), bytes);
+  await storeDocumentContent(context, userId, id, bytes);
   await runTransaction(context, async (transaction, now) => {
+    await lockUsers(transaction, [userId]);
+    const isRepeated = (await findRecord(transaction, documentsTable, userId, id)) !== undefined;
     const { name: uploadedBy } = await getCompany(transaction, companyId);
     const document = {
       id,
@@ -95,7 +93,7 @@ export async function publishDocument(
     };
     await saveRecord(transaction, documentsTable, userId, document);
     await deleteRecords(transaction, documentsTable, userId, replacedIds);
-    if (!stored) await announceDocument(transaction, upload);
+    if (!isRepeated) await announceDocument(transaction, upload);
   });
 }
 
@@ -108,13 +106,4 @@ export async function withdrawDocument(
     throw new ApiError(404, 'not_found', `id (${id}) is not a document of this member`);
   }
   await deleteRecords(transaction, documentsTable, userId, [id]);
-}
-
-export async function readDocumentContent(
-  { database, adapters }: ServerContext,
-  userId: string,
-  id: string,
-): Promise<Uint8Array<ArrayBuffer> | null> {
-  const document = await findRecord(database, documentsTable, userId, id);
-  return document ? adapters.blobStore.readBlob(getBlobKey(userId, id)) : null;
 }

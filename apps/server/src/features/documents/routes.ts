@@ -9,7 +9,8 @@ import * as v from 'valibot';
 import { ApiError, createFileResponse, defineRoute, type Route } from '../../http';
 import { runTransaction } from '../../run-transaction';
 import { requireManager } from '../companies';
-import { listMemberDocuments, publishDocument, readDocumentContent, withdrawDocument } from './documents';
+import { readDocumentContent } from './document-content';
+import { listMemberDocuments, publishDocument, withdrawDocument } from './documents';
 
 const DOCUMENT_RESOURCE = {
   path: '/company/members/:userId/documents/:id',

@@ -30,8 +30,10 @@ function enqueueRateJobs(database: Database, userDates: UserDate[]): Promise<voi
 /** Covers expenses that were dated in the future, long outages and a newly configured source. */
 export const retryMissingRatesJob = defineScheduledJob(
   { name: 'retry-missing-exchange-rates', schedule: '20 17 * * *' },
-  async ({ database, adapters }) =>
-    enqueueRateJobs(database, await listMissingRates(database, adapters.clock.now())),
+  async ({ database, adapters }) => {
+    if (!adapters.exchangeRateSource) return;
+    await enqueueRateJobs(database, await listMissingRates(database, adapters.clock.now()));
+  },
 );
 
 export const rateListeners = [

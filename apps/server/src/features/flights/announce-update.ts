@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AlertSeverity } from '@business-travel/domain/alerts';
+import { getCurrentValues, getFlightDurationMs } from '@business-travel/domain/flights';
 import type { Instant } from '@business-travel/domain/time';
 import { uniqBy } from 'es-toolkit';
 import type { Transaction } from '../../database';
@@ -25,6 +26,7 @@ export async function announceUpdate(
   update: FlightUpdate,
   now: Instant,
 ): Promise<void> {
+  const { departureAt, arrivalAt } = getCurrentValues(update.info);
   const alerts = uniqBy(passengers, ({ userId }) => userId).map(({ userId, locale, segment }) => ({
     ...describeUpdate(update, segment, locale),
     id: randomUUID(),
@@ -34,7 +36,7 @@ export async function announceUpdate(
     kind: 'flight' as const,
     severity: getSeverity(update),
     gate: update.changes.gate ?? null,
-    expiresAt: update.info.arrival.estimatedAt ?? update.info.arrival.scheduledAt,
+    expiresAt: arrivalAt ?? departureAt + getFlightDurationMs(segment),
   }));
   await publishAlerts(transaction, alerts, now);
   await enqueueNotifications(

@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../../feature';
-import { deleteFinishedFlightsJob, enqueueDuePollsJob, pollFlightJob } from './poll-flight';
+import { enqueueDuePollsJob, pollFlightJob } from './poll-flight';
+import { flightRetentionJob } from './retention';
 import { flightRoutes } from './routes';
 import { flightSegmentListener, trackFlightsJob } from './track-flights';
 
@@ -8,6 +9,6 @@ export { trackFlights } from './track-flights';
 
 export const flightsFeature: ServerFeature = {
   routes: flightRoutes,
-  jobs: [trackFlightsJob, pollFlightJob, enqueueDuePollsJob, deleteFinishedFlightsJob],
+  jobs: [trackFlightsJob, pollFlightJob, enqueueDuePollsJob, flightRetentionJob],
   pushListeners: [flightSegmentListener],
 };

@@ -1,7 +1,6 @@
 import { flightStatusesTable } from '@business-travel/domain/flights';
-import { DAY_MS, MINUTE_MS, SECOND_MS, type Instant } from '@business-travel/domain/time';
+import { MINUTE_MS, SECOND_MS, type Instant } from '@business-travel/domain/time';
 import { omit } from 'es-toolkit';
-import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database';
@@ -110,16 +109,5 @@ export const enqueueDuePollsJob = defineScheduledJob(
       pollFlightJob,
       flights.map((payload) => ({ payload, key: `overdue/${payload.flightKey}` })),
     );
-  },
-);
-
-export const deleteFinishedFlightsJob = defineScheduledJob(
-  { name: 'delete-finished-flights', schedule: '20 3 * * *' },
-  async ({ database, adapters }) => {
-    await database
-      .deleteFrom('trackedFlights')
-      .where('nextPollAt', 'is', null)
-      .where(sql`coalesce(fetched_at, 0)`, '<', adapters.clock.now() - 2 * DAY_MS)
-      .execute();
   },
 );

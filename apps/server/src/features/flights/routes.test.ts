@@ -1,8 +1,7 @@
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { MINUTE_MS } from '@business-travel/domain/time';
 import { setUpTestServer } from '@business-travel/test/server';
-import { startTestServer } from '@business-travel/test/start-test-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { trackFlights } from './track-flights';
 
 const server = await setUpTestServer();
@@ -25,16 +24,6 @@ describe('GET /flights/status', () => {
     expect(
       (await user.api.get('flights/status?carrierCode=LH&flightNumber=4/0&date=2027-03-15')).status,
     ).toBe(400);
-  });
-
-  it('reports an unconfigured source as unavailable', async () => {
-    const bareServer = await startTestServer({ adapters: { flightStatusSource: null } });
-    onTestFinished(bareServer.stop);
-    const user = await bareServer.createUser();
-
-    expect(
-      (await user.api.get('flights/status?carrierCode=LH&flightNumber=400&date=2027-03-15')).status,
-    ).toBe(503);
   });
 });
 

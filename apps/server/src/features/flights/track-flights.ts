@@ -19,7 +19,7 @@ import { toStatusRecord } from './status-record';
 /** Bounds the provider cost that one edit can cause. */
 const MAX_TRACKED_FLIGHT_COUNT = 100;
 /** Exceeds the longest flight plus the polling timeout. */
-const MAX_DEPARTURE_AGE_MS = 2 * DAY_MS;
+export const MAX_DEPARTURE_AGE_MS = 2 * DAY_MS;
 
 /** Locks the flight before the user, as a poll does, so the two cannot deadlock. */
 function subscribeToFlight(

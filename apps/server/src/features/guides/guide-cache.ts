@@ -1,11 +1,5 @@
-import {
-  listSearchablePlaces,
-  selectGuide,
-  type GuideState,
-  type GuideStatus,
-} from '@business-travel/domain/guides';
+import { listSearchablePlaces, type GuideState, type GuideStatus } from '@business-travel/domain/guides';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@business-travel/domain/time';
-import { findBundledGuide } from '@business-travel/reference-data/guides';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database';
 import { defineRateLimit } from '../../http';
@@ -49,7 +43,7 @@ async function fetchStatus({ adapters, logger }: ServerContext, request: GuideRe
     const guide = await buildGuide(adapters.guideSource, request);
     return { state: guide ? 'ready' : 'not_found', guide };
   } catch (error) {
-    logger.warn({ err: error, request }, 'The guide build failed');
+    logger.warn({ error, request }, 'The guide build failed');
     return { state: 'failed', guide: null };
   }
 }
@@ -57,20 +51,15 @@ async function fetchStatus({ adapters, logger }: ServerContext, request: GuideRe
 /** Builds and caches the guide, and adds its places to the place search. */
 async function refreshGuide(context: ServerContext, request: GuideRequest): Promise<void> {
   const status = await fetchStatus(context, request);
-  const guide = selectGuide(findBundledGuide(request), status.guide);
+  const { guide } = status;
   await context.database.transaction().execute(async (transaction) => {
     await saveStatus(transaction, request, status, context.adapters.clock.now());
-    if (guide)
-      await saveListedPlaces(
-        transaction,
-        `guide:${guide.sourceUrl ?? guide.city}`,
-        listSearchablePlaces(guide),
-      );
+    if (guide) await saveListedPlaces(transaction, `guide:${guide.sourceUrl}`, listSearchablePlaces(guide));
   });
 }
 
 export const buildGuideJob = defineJob(
-  { name: 'build-guide', payloadSchema: GuideRequestSchema, maxAttemptCount: 3 },
+  { name: 'build-guide', queueName: 'guide-builds', payloadSchema: GuideRequestSchema, maxAttemptCount: 3 },
   refreshGuide,
 );
 

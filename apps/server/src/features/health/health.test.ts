@@ -1,8 +1,14 @@
+import { startLoopbackServer } from '@business-travel/test/loopback-server';
 import { setUpTestServer } from '@business-travel/test/server';
 import { describe, expect, it } from 'vitest';
+import { createProviderClient } from '../../adapters/provider-client';
+import { createLogger } from '../../logger';
 import { renderMetrics } from './metrics-server';
 
-const server = await setUpTestServer();
+const logLines = [];
+const server = await setUpTestServer({
+  logger: createLogger('error', { write: (line) => logLines.push(line) }),
+});
 
 describe('metrics', () => {
   it('counts a waiting job as backlog', async () => {
@@ -13,7 +19,32 @@ describe('metrics', () => {
     expect(await renderMetrics(server.database)).toContain('jobs{name="send-auth-code",state="backlog"} 1');
   });
 
+  it("has a provider's last success", async () => {
+    const { url } = await startLoopbackServer(() => new Response());
+    const client = createProviderClient({
+      name: 'Test',
+      baseUrl: url,
+      operatorContact: 'operator@example.com',
+    });
+
+    await client.fetchText('rates');
+
+    expect(await renderMetrics(server.database)).toMatch(
+      /provider_last_success_timestamp_seconds\{provider="Test"\} \d{10}/,
+    );
+  });
+
   it('is not served on the API port', async () => {
     expect((await server.anonymousApi.get('metrics')).status).toBe(404);
+  });
+});
+
+describe('POST /crash-reports', () => {
+  it('logs only the declared fields', async () => {
+    const report = { appVersion: '1.0.0', platform: 'ios', errorName: 'TypeError', frames: ['1:20'] };
+
+    await server.anonymousApi.post('crash-reports', { json: { ...report, message: 'LH 401', lat: 35.68 } });
+
+    expect(JSON.parse(logLines.at(-1)).crashReport).toEqual(report);
   });
 });

@@ -1,11 +1,14 @@
 import { hash } from 'node:crypto';
 import type { MapFile } from '@business-travel/domain/base-map';
 import { listPackFiles } from '@business-travel/domain/maps';
-import { DAY_MS } from '@business-travel/domain/time';
+import { DAY_MS, type Instant } from '@business-travel/domain/time';
 import { differenceBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
+import { isAnyOf } from '../../database';
 import { ApiError } from '../../http';
+import { enqueueJobs } from '../../jobs';
 import type { RegionExtent } from '../../ports/osm-source';
+import { deleteBlobJob } from '../attachments';
 
 export type PackContext = Pick<ServerContext, 'database' | 'adapters'>;
 
@@ -45,17 +48,18 @@ export async function publishPack(
     storedFiles[name] = { sha256, sizeBytes: bytes.length };
   }
   const previousFiles = await database.transaction().execute(async (transaction) => {
-    const { manifest } = await transaction
+    const { manifest, version: previousVersion } = await transaction
       .insertInto('mapPacks')
       .values({ id })
       .onConflict((conflict) => conflict.column('id').doUpdateSet({ preparingUntil: 0 }))
-      .returning('manifest')
+      .returning(['manifest', 'version'])
       .executeTakeFirstOrThrow();
-    const version = (manifest?.version ?? 0) + 1;
+    const version = previousVersion + 1;
     await transaction
       .updateTable('mapPacks')
       .set({
         manifest: JSON.stringify({ id, version, ...extent, files: storedFiles }),
+        version,
         isImported,
         refreshAt: adapters.clock.now() + PACK_MAX_AGE_MS,
       })
@@ -75,4 +79,25 @@ export async function markPackEmpty({ database, adapters }: PackContext, id: str
     .set({ preparingUntil: 0, refreshAt: adapters.clock.now() + PACK_MAX_AGE_MS })
     .where('id', '=', id)
     .execute();
+}
+
+/** Deletes the packs that were due for a refresh before `cutoffAt`. Any request since then would have moved `refreshAt`. */
+export function deleteUnusedPacks({ database }: PackContext, cutoffAt: Instant): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const rows = await transaction
+      .selectFrom('mapPacks')
+      .select('manifest')
+      .where('isImported', '=', false)
+      .where('refreshAt', '<', cutoffAt)
+      .where('manifest', 'is not', null)
+      .forUpdate()
+      .execute();
+    const packs = rows.flatMap(({ manifest }) => manifest ?? []);
+    const packIds = packs.map(({ id }) => id);
+    const deletions = packs.flatMap((pack) =>
+      listPackFiles(pack).map(({ sha256 }) => ({ payload: { key: getBlobKey(pack.id, sha256) } })),
+    );
+    await transaction.updateTable('mapPacks').set({ manifest: null }).where(isAnyOf('id', packIds)).execute();
+    await enqueueJobs(transaction, deleteBlobJob, deletions);
+  });
 }

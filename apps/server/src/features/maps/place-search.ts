@@ -1,4 +1,5 @@
 import { getSquareBounds } from '@business-travel/domain/base-map';
+import { listSearchablePlaces } from '@business-travel/domain/guides';
 import {
   listNearbyAirportPlaces,
   SEARCH_RADIUS_M,
@@ -8,6 +9,7 @@ import {
 import type { Coordinates } from '@business-travel/domain/places';
 import { matchesSearchQuery } from '@business-travel/domain/text';
 import { searchAirports } from '@business-travel/reference-data/airports';
+import { findBundledGuide } from '@business-travel/reference-data/guides';
 import {
   decodePlaceIndex,
   rankPlaces,
@@ -67,7 +69,10 @@ export async function searchPlaces(
   query: string,
   center: Coordinates,
 ): Promise<Place[]> {
-  const listedPlaces = await listNearbyListedPlaces(context.database, center);
+  const listedPlaces = [
+    ...listSearchablePlaces(findBundledGuide(center)),
+    ...(await listNearbyListedPlaces(context.database, center)),
+  ];
   const matches = [
     ...listNearbyAirportPlaces(searchAirports(query, Infinity), center),
     ...listedPlaces.filter(({ name }) => matchesSearchQuery(name, query)),

@@ -6,8 +6,10 @@ declare module '../../database/tables' {
   interface Tables {
     mapPacks: {
       id: string;
-      /** Null until a build succeeds. */
-      manifest: JSONColumnType<RegionPack | AirportPack | null, string | undefined>;
+      /** Null until a build succeeds, and after an unused pack is deleted. */
+      manifest: JSONColumnType<RegionPack | AirportPack | null, string | undefined, string | null>;
+      /** Outlives the manifest, so that a phone sees a rebuilt pack as newer than its own. */
+      version: Generated<number>;
       /** An operator's import is never replaced from `OsmSource`. */
       isImported: Generated<boolean>;
       preparingUntil: Generated<Instant>;

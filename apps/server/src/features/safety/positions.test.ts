@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@business-travel/domain/time';
 import { createTestCompany, readErrorCode } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
+import { strFromU8, unzipSync } from 'fflate';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { matchOpenIncidents } from './match-incidents';
 
@@ -33,6 +34,12 @@ function listStoredPositions() {
 }
 
 describe('PUT /position', () => {
+  it('is refused before a new member has consented', async () => {
+    const { api } = await company.createTraveller();
+
+    expect(await readErrorCode(await api.put('position', { json: POSITION }))).toBe('sharing_off');
+  });
+
   it('is refused while sharing is off', async () => {
     await switchSharingOff();
 
@@ -79,6 +86,12 @@ describe('a stored position', () => {
     await traveller.sendReply('help', null, { position: POSITION });
 
     expect(await listStoredPositions()).toEqual([]);
+  });
+
+  it("is part of the traveller's data export", async () => {
+    const files = unzipSync(new Uint8Array(await traveller.api.get('account/export').arrayBuffer()));
+
+    expect(JSON.parse(strFromU8(files['devicePosition.json']))).toMatchObject(POSITION);
   });
 
   it('is erased when the trip ends', async () => {

@@ -62,6 +62,15 @@ export async function savePosition(
   });
 }
 
+/** For the user's own data export, so the read is not logged. */
+export function findOwnPosition(database: Database, userId: string): Promise<DevicePosition | undefined> {
+  return database
+    .selectFrom('devicePositions')
+    .select(['lat', 'lng', 'cityName', 'recordedAt'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
 /** The only function that gives positions to a manager. It logs each read. */
 export async function readPositions(
   { database, adapters }: ServerContext,

@@ -1,9 +1,10 @@
 import type { ServerFeature } from '../../feature';
 import { refreshAllWeatherJob, refreshTripWeatherJob, weatherListeners } from './jobs';
+import { weatherRetentionJob } from './retention';
 
 export { refreshTripWeather } from './trip-weather';
 
 export const weatherFeature: ServerFeature = {
-  jobs: [refreshTripWeatherJob, refreshAllWeatherJob],
+  jobs: [refreshTripWeatherJob, refreshAllWeatherJob, weatherRetentionJob],
   pushListeners: weatherListeners,
 };

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { IdSchema } from '@business-travel/domain/records';
-import { DAY_MS, MINUTE_MS } from '@business-travel/domain/time';
+import { MINUTE_MS } from '@business-travel/domain/time';
 import * as v from 'valibot';
 import type { Database } from '../../database';
 import { defineJob, defineScheduledJob, enqueueJobs } from '../../jobs';
@@ -10,7 +10,6 @@ import { refreshTripWeather } from './trip-weather';
 
 /** MET Norway asks clients to spread their requests. */
 const MAX_JITTER_MS = 30 * MINUTE_MS;
-const UNUSED_FORECAST_LIFETIME_MS = 10 * DAY_MS;
 
 export const refreshTripWeatherJob = defineJob(
   {
@@ -25,10 +24,6 @@ export const refreshAllWeatherJob = defineScheduledJob(
   { name: 'refresh-all-trip-weather', schedule: '7 * * * *' },
   async ({ database, adapters }) => {
     const now = adapters.clock.now();
-    await database
-      .deleteFrom('cachedForecasts')
-      .where('expiresAt', '<', now - UNUSED_FORECAST_LIFETIME_MS)
-      .execute();
     const trips = await database
       .selectFrom('trips')
       .select(['userId', 'id as tripId'])
@@ -37,7 +32,11 @@ export const refreshAllWeatherJob = defineScheduledJob(
     await enqueueJobs(
       database,
       refreshTripWeatherJob,
-      trips.map((payload) => ({ payload, runAt: now + randomInt(MAX_JITTER_MS) })),
+      trips.map((payload) => ({
+        payload,
+        key: `hourly/${payload.userId}/${payload.tripId}`,
+        runAt: now + randomInt(MAX_JITTER_MS),
+      })),
     );
   },
 );
