@@ -1,55 +1,26 @@
-import { hash } from 'node:crypto';
 import { accountsTable } from '@business-travel/domain/accounts';
 import { MINUTE_MS } from '@business-travel/domain/time';
 import { readErrorCode } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
-import { createSignOnCompany } from '@business-travel/test/sign-on';
+import {
+  APP_VERIFIER,
+  createSignOnCompany,
+  fetchCallbackUrl,
+  followCallback,
+  startSignOn,
+} from '@business-travel/test/sign-on';
 import { afterAll, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 const [company, otherCompany] = [await createSignOnCompany(server), await createSignOnCompany(server)];
 afterAll(() => [company, otherCompany].forEach(({ provider }) => provider.stop()));
 
-const APP_VERIFIER = 'v'.repeat(64);
-
 function generateEmail({ domain }, prefix = 'alex') {
   return `${prefix}.${crypto.randomUUID().slice(0, 8)}@${domain}`;
 }
 
-function startSignOn(email) {
-  return server.anonymousApi.post('auth/sso/start', {
-    json: { email, locale: 'en', appChallenge: hash('sha256', APP_VERIFIER) },
-  });
-}
-
-/** Acts as the browser at the provider of `email`, where it signs in as `loginEmail`. */
-async function fetchCallbackUrl(email, loginEmail = email) {
-  const cookies = [];
-  let url = new URL((await startSignOn(email).json()).authorizationUrl);
-  while (url.origin !== server.url) {
-    const login = url.pathname.startsWith('/login/') && {
-      method: 'POST',
-      body: new URLSearchParams({ email: loginEmail }),
-    };
-    const { headers } = await fetch(url, {
-      redirect: 'manual',
-      headers: { Cookie: cookies.join('; ') },
-      ...login,
-    });
-    cookies.push(...headers.getSetCookie().map((cookie) => cookie.split(';')[0]));
-    url = new URL(headers.get('Location') ?? expect.unreachable(`${url.pathname} did not redirect`), url);
-  }
-  return url;
-}
-
-/** The query parameters with which the browser returns to the app. */
-async function followCallback(url) {
-  const { headers } = await fetch(url, { redirect: 'manual' });
-  return Object.fromEntries(new URL(headers.get('Location')).searchParams);
-}
-
 async function authenticateAtProvider(email, loginEmail) {
-  return followCallback(await fetchCallbackUrl(email, loginEmail));
+  return followCallback(await fetchCallbackUrl(server, email, loginEmail));
 }
 
 function redeemCode({ code }, appVerifier = APP_VERIFIER) {
@@ -92,7 +63,7 @@ describe('single sign-on', () => {
   });
 
   it('reports a domain without a provider', async () => {
-    expect(await readErrorCode(await startSignOn('alex@example.org'))).toBe('sso_not_configured');
+    expect(await readErrorCode(await startSignOn(server, 'alex@example.org'))).toBe('sso_not_configured');
   });
 
   it("refuses an address in another company's domain", async () => {
@@ -129,14 +100,14 @@ describe('single sign-on', () => {
   });
 
   it('refuses a callback with an unknown state', async () => {
-    const url = await fetchCallbackUrl(generateEmail(company));
+    const url = await fetchCallbackUrl(server, generateEmail(company));
     url.searchParams.set('state', 'other');
 
     expect(await followCallback(url)).toEqual({ error: 'provider_failed' });
   });
 
   it.each(['nonce', 'codeVerifier'])('refuses a response for another %s', async (column) => {
-    const url = await fetchCallbackUrl(generateEmail(company));
+    const url = await fetchCallbackUrl(server, generateEmail(company));
     await server.database.updateTable('ssoAttempts').set(column, 'x'.repeat(43)).execute();
 
     expect(await followCallback(url)).toEqual({ error: 'provider_failed' });
