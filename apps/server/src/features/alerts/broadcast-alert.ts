@@ -24,6 +24,7 @@ export async function broadcastAlert(
   await sql`
     select count(*) from (select from sync_counters where user_id = any(${userIds}) order by user_id for no key update) as locks
   `.execute(transaction);
+  // An entry is deleted with its trip. A pull that held both it and that tombstone would delete it again.
   await sql`
     with entries as (
       update sync_counters set version = version + 1
@@ -35,6 +36,9 @@ export async function broadcastAlert(
       ) as recipients (user_id, trip_id, delivered_at, needs_safety_reply)
       where sync_counters.user_id = recipients.user_id
       returning recipients.*, version
+    ), obsolete_tombstones as (
+      delete from tombstones using entries
+      where (tombstones.user_id, table_name, id) = (entries.user_id, ${alertsTable.name}, ${alert.id})
     )
     insert into alerts (user_id, trip_id, delivered_at, needs_safety_reply, version,
       ${sql.join(Object.keys(sharedFields).map((name) => sql.ref(name)))})
@@ -43,8 +47,4 @@ export async function broadcastAlert(
     set ${sql.join(replacedColumns.map((column) => sql`${column} = excluded.${column}`))}`.execute(
     transaction,
   );
-  // An entry is deleted with its trip. A pull that held both it and that tombstone would delete it again.
-  await sql`
-    delete from tombstones where user_id = any(${userIds}) and (table_name, id) = (${alertsTable.name}, ${alert.id})
-  `.execute(transaction);
 }

@@ -59,6 +59,16 @@ describe("a manager's alert", () => {
     expect(await listPushMessages()).toHaveLength(2);
   });
 
+  it('returns to the feed of a traveller who deleted the trip', async () => {
+    const id = await company.issueAlert();
+    await server.pushChanges(traveller, { trips: { deleted: [traveller.trip.id] } });
+
+    await company.issueAlert({ id });
+
+    const { changes } = await traveller.api.get('sync?since=0').json();
+    expect(changes.alerts).toMatchObject({ updated: [{ id, tripId: null }], deleted: [] });
+  });
+
   it('does not ask a traveller who replied again', async () => {
     const alertId = await company.issueAlert();
     await traveller.sendReply('safe', alertId);
