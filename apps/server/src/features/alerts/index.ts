@@ -4,5 +4,6 @@ import { alertRetentionJob } from './retention';
 export { broadcastAlert } from './broadcast-alert';
 export { publishAlerts } from './publish-alerts';
 export { ENDED_ALERT_RETENTION_MS } from './retention';
+export { withdrawSafetyRequests } from './withdraw-safety-requests';
 
 export const alertsFeature: ServerFeature = { jobs: [alertRetentionJob] };

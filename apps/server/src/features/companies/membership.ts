@@ -6,6 +6,7 @@ import type { Instant } from '@business-travel/domain/time';
 import type { Database, Transaction } from '../../database';
 import { ApiError } from '../../http';
 import { deleteRecords, lockUsers, saveRecord, saveRecords } from '../../sync';
+import { withdrawSafetyRequests } from '../alerts';
 import { assertNotLastManager } from './managers';
 import { getMember } from './members';
 import type { Company } from './tables';
@@ -98,6 +99,7 @@ export async function leaveCompany(transaction: Transaction, userId: string, now
   });
   await deleteRecords(transaction, membershipsTable, userId, [userId]);
   await revokeLocationConsent(transaction, userId, now);
+  await withdrawSafetyRequests(transaction, userId, now);
   await transaction.deleteFrom('ssoIdentities').where('userId', '=', userId).execute();
 }
 

@@ -1,9 +1,9 @@
 import { startLoopbackServer } from '@business-travel/test/loopback-server';
 import { setUpTestServer } from '@business-travel/test/server';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createProviderClient } from '../../adapters/provider-client';
 import { createLogger } from '../../logger';
-import { renderMetrics } from './metrics-server';
+import { renderMetrics, startMetricsServer } from './metrics-server';
 
 const logLines = [];
 const server = await setUpTestServer({
@@ -32,6 +32,16 @@ describe('metrics', () => {
     expect(await renderMetrics(server.database)).toMatch(
       /provider_last_success_timestamp_seconds\{provider="Test"\} \d{10}/,
     );
+  });
+
+  it('is served on METRICS_PORT', async () => {
+    const { port, stop } = await startMetricsServer({
+      ...server.context,
+      config: { ...server.context.config, METRICS_PORT: 0 },
+    });
+    onTestFinished(() => stop(0));
+
+    expect((await fetch(`http://127.0.0.1:${port}/metrics`)).status).toBe(200);
   });
 
   it('is not served on the API port', async () => {

@@ -111,13 +111,16 @@ export async function removePastRecipients(transaction: Transaction, incident: I
   `.execute(transaction);
 }
 
+/** Omits those who have left the company that issued the incident. */
 export async function listRecipients(database: Database, incidentId: string): Promise<Recipient[]> {
   const { rows } = await sql<Recipient>`
     select recipients.user_id, trips.id as trip_id, matched_at,
       ${selectMonitoringCompany(incidentId, 'accounts.companyId')} as monitoring_company_id
     from incident_recipients as recipients
+    join incidents on incidents.id = incident_id
     left join trips on (trips.user_id, trips.id) = (recipients.user_id, recipients.trip_id)
     left join accounts on (accounts.user_id, accounts.company_id) = (recipients.user_id, recipients.company_id)
-    where incident_id = ${incidentId} and recipients.user_id is not null`.execute(database);
+    where incident_id = ${incidentId} and recipients.user_id is not null
+      and (issuer_company_id is null or accounts.company_id = issuer_company_id)`.execute(database);
   return rows;
 }

@@ -84,6 +84,23 @@ describe("a manager's alert", () => {
     expect(await server.pullRecords(traveller, alertsTable)).toMatchObject([{ expiresAt: clock.now() }]);
   });
 
+  it('keeps a revision from a former member', async () => {
+    const id = await company.issueAlert({ body: 'Stay indoors.' });
+    await traveller.api.delete('membership');
+
+    await company.issueAlert({ id, body: 'Meet at the office.' });
+
+    expect(await server.pullRecords(traveller, alertsTable)).toMatchObject([{ body: 'Stay indoors.' }]);
+  });
+
+  it('stops asking a former member for a reply', async () => {
+    await company.issueAlert();
+
+    await traveller.api.delete('membership');
+
+    expect(await server.pullRecords(traveller, alertsTable)).toMatchObject([{ needsSafetyReply: false }]);
+  });
+
   it('cannot be updated once it is closed', async () => {
     const alertId = await company.issueAlert();
     await company.manager.api.post(`incidents/${alertId}/close`);
