@@ -60,11 +60,13 @@ export function listIds(database: LocalDatabase, table: Table, ...clauses: Q.Cla
   return database.watermelon.get(table.name).query(clauses).fetchIds();
 }
 
-/** The records with a local edit that the server has not accepted yet. */
+/** Selects the records with a local edit that the server has not accepted yet. */
+export const IS_UNSYNCED = Q.where('_status', Q.oneOf(['created', 'updated']));
+
 export function listUnsyncedIds(
   database: LocalDatabase,
   table: Table,
   ...clauses: Q.Clause[]
 ): Promise<string[]> {
-  return listIds(database, table, Q.where('_status', Q.oneOf(['created', 'updated'])), ...clauses);
+  return listIds(database, table, IS_UNSYNCED, ...clauses);
 }

@@ -1,19 +1,8 @@
 import { USER_OWNED_TABLES, type Rejection } from '@business-travel/domain/sync';
 import { Q } from '@nozbe/watermelondb';
-import { deleteRecord, listUnsyncedIds, type LocalDatabase } from '../database';
+import { deleteRecord, type LocalDatabase } from '../database';
 import { fetchModels } from '../database/read-records';
 import { needsFullPull, rejections } from './sync-state';
-
-/** The number of local edits and deletions that the server does not have. */
-export async function countUnsyncedChanges(database: LocalDatabase): Promise<number> {
-  const idLists = await Promise.all(
-    USER_OWNED_TABLES.flatMap((table) => [
-      listUnsyncedIds(database, table),
-      database.watermelon.adapter.getDeletedRecords(table.name),
-    ]),
-  );
-  return idLists.flat().length;
-}
 
 /** Deletes a record that never reached the server. Otherwise the next sync restores the server's version. */
 export async function discardRejectedRecord(
