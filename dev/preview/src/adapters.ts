@@ -33,6 +33,8 @@ export function createPreviewAdapters(): AppAdapters {
     network,
     permissions: createStoredPermissions(secureStorage),
     secureStorage,
+    // A page cannot change the colours of the browser's dialogs.
+    systemAppearance: { applyAppearance: () => undefined },
     authBrowser,
     backgroundLocation: createBackgroundLocation(),
     viewCapture,

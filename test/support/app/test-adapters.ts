@@ -71,5 +71,6 @@ export function createTestAdapters({ now, handleRequest }) {
     WebView: createNativeView('web-view'),
     permissions: createStoredPermissions(secureStorage),
     secureStorage,
+    systemAppearance: { applyAppearance: jest.fn() },
   };
 }

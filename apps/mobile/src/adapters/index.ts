@@ -18,6 +18,7 @@ import { permissions } from './permissions';
 import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
 import { sqliteDriver } from './sqlite-driver';
+import { systemAppearance } from './system-appearance';
 import { SystemDateTimePicker } from './system-date-time-picker';
 import { viewCapture } from './view-capture';
 import { NativeWebView } from './web-view';
@@ -37,6 +38,7 @@ export function createNativeAdapters(
     network: createNetwork(apiBaseUrl),
     permissions,
     secureStorage,
+    systemAppearance,
     authBrowser,
     backgroundLocation: createBackgroundLocation(),
     viewCapture,

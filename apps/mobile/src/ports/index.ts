@@ -17,6 +17,7 @@ import type { OrientationSensor } from './orientation-sensor';
 import type { PdfPrinter } from './pdf-printer';
 import type { Permissions } from './permissions';
 import type { SecureStorage } from './secure-storage';
+import type { SystemAppearance } from './system-appearance';
 import type { ViewCapture } from './view-capture';
 import type { WebViewProps } from './web-view';
 
@@ -30,6 +31,7 @@ export interface AppAdapters {
   network: Network;
   permissions: Permissions;
   secureStorage: SecureStorage;
+  systemAppearance: SystemAppearance;
   authBrowser: AuthBrowser;
   backgroundLocation: BackgroundLocation;
   viewCapture: ViewCapture;
