@@ -21,9 +21,15 @@ const INFO_PLIST_KEYS = [
   'NSPhotoLibraryUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'BGTaskSchedulerPermittedIdentifiers',
 ];
-const ANDROID_PERMISSIONS = ['CAMERA', 'ACCESS_FINE_LOCATION', 'ACCESS_BACKGROUND_LOCATION'];
+const ANDROID_PERMISSIONS = [
+  'CAMERA',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_BACKGROUND_LOCATION',
+  'SCHEDULE_EXACT_ALARM',
+];
 const BLOCKED_ANDROID_PERMISSIONS = ['ACTIVITY_RECOGNITION', 'RECORD_AUDIO'];
 
 function checkBundle(platform: Platform): void {
@@ -59,23 +65,37 @@ function checkNativeModules(platform: Platform): void {
   console.log(`${platform}: autolinking and codegen passed`);
 }
 
-function checkNativeProjects(): void {
+function generateNativeProjects(): void {
   for (const name of ['package.json', 'app.config.ts', 'assets', 'src/i18n/locales']) {
     cpSync(path.join(APP_DIRECTORY, name), path.join(PREBUILD_DIRECTORY, name), { recursive: true });
   }
   runCommand('npx', ['expo', 'prebuild', '--no-install'], PREBUILD_DIRECTORY);
+}
 
-  const infoPlist = readFileSync(path.join(PREBUILD_DIRECTORY, 'ios/BusinessTravel/Info.plist'), 'utf8');
+function readGeneratedFile(relativePath: string): string {
+  return readFileSync(path.join(PREBUILD_DIRECTORY, relativePath), 'utf8');
+}
+
+function checkIosProject(): void {
+  const infoPlist = readGeneratedFile('ios/BusinessTravel/Info.plist');
   for (const key of INFO_PLIST_KEYS) assert(infoPlist.includes(key), `Info.plist lacks ${key}`);
+  assert(
+    !infoPlist.includes('Allow $(PRODUCT_NAME)'),
+    "Info.plist has a config plugin's default usage description: add its key to each system.json",
+  );
   assert(
     !infoPlist.includes('ExpoLocalization_supportsRTL'),
     'ExpoLocalization_supportsRTL overrides the chosen layout direction',
   );
-
-  const manifest = readFileSync(
-    path.join(PREBUILD_DIRECTORY, 'android/app/src/main/AndroidManifest.xml'),
-    'utf8',
+  assert(
+    readGeneratedFile('ios/BusinessTravel/AppDelegate.swift').includes('isExcludedFromBackup'),
+    'AppDelegate.swift lacks the backup exclusion',
   );
+  console.log('ios: generated project passed');
+}
+
+function checkAndroidProject(): void {
+  const manifest = readGeneratedFile('android/app/src/main/AndroidManifest.xml');
   for (const name of ANDROID_PERMISSIONS)
     assert(manifest.includes(`permission.${name}"/>`), `AndroidManifest.xml lacks ${name}`);
   for (const name of BLOCKED_ANDROID_PERMISSIONS) {
@@ -84,12 +104,15 @@ function checkNativeProjects(): void {
       `AndroidManifest.xml does not block ${name}`,
     );
   }
-  console.log('prebuild: permissions passed');
+  assert(!manifest.includes('FOREGROUND_SERVICE'), 'AndroidManifest.xml requests a foreground service');
+  console.log('android: generated project passed');
 }
 
 rmSync(PREBUILD_DIRECTORY, { recursive: true, force: true });
 mkdirSync(PREBUILD_DIRECTORY, { recursive: true });
-checkNativeProjects();
+generateNativeProjects();
+checkIosProject();
+checkAndroidProject();
 PLATFORMS.forEach(checkNativeModules);
 rmSync(PREBUILD_DIRECTORY, { recursive: true });
 PLATFORMS.forEach(checkBundle);

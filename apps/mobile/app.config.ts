@@ -1,10 +1,31 @@
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withAppDelegate } from 'expo/config-plugins';
 import englishPermissions from './src/i18n/locales/en/system.json';
 
 const LOCALES = ['en', 'de', 'fr', 'es', 'it', 'pt-BR', 'nl', 'sv', 'pl', 'ru', 'ja', 'ko', 'zh-Hans', 'ar'];
 const APPLICATION_ID = 'com.example.businesstravel';
 const BRAND_COLOR = '#0B1A3A';
 const usageDescriptions = englishPermissions.ios;
+
+const BACKUP_EXCLUSION_SWIFT = `    var documentsDirectory = URL.documentsDirectory
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? documentsDirectory.setResourceValues(resourceValues)`;
+
+/** Keeps the databases and downloads out of iCloud backups. expo-file-system has no option for that. */
+function withBackupExclusion(appConfig: ExpoConfig): ExpoConfig {
+  return withAppDelegate(appConfig, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'backup-exclusion',
+      src: modConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return modConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Business Travel',
@@ -33,7 +54,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/logo.png',
       backgroundColor: BRAND_COLOR,
     },
-    permissions: ['android.permission.CAMERA', 'android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    permissions: [
+      'android.permission.CAMERA',
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.RECORD_AUDIO',
@@ -53,6 +78,7 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1F55E0' }],
@@ -61,4 +87,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withBackupExclusion(config);
