@@ -11,6 +11,8 @@ import type { Geolocation, Position } from '../ports/geolocation';
 
 const FIX_TIMEOUT_MS = 8 * SECOND_MS;
 const MIN_MOVEMENT_M = 3;
+/** Location sharing requests a fix after each sync, so Android's "turn on location" dialog would open every minute. */
+const FIX_OPTIONS = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
 
 export function toPosition({ latitude, longitude, accuracy }: LocationObjectCoords): Position {
   return { lat: latitude, lng: longitude, accuracyM: accuracy };
@@ -18,7 +20,7 @@ export function toPosition({ latitude, longitude, accuracy }: LocationObjectCoor
 
 async function fetchPosition(): Promise<Position> {
   const recentLocation = await getLastKnownPositionAsync({ maxAge: MINUTE_MS });
-  return toPosition((recentLocation ?? (await getCurrentPositionAsync({ accuracy: Accuracy.High }))).coords);
+  return toPosition((recentLocation ?? (await getCurrentPositionAsync(FIX_OPTIONS))).coords);
 }
 
 export const geolocation: Geolocation = {
