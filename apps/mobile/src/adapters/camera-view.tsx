@@ -2,7 +2,7 @@ import { useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../ports/media';
-import { toFileUri } from './media-picker';
+import { toFileUri } from './file-uri';
 
 export function NativeCameraView({ isActive, onError, ref }: CameraViewProps): ReactElement {
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });

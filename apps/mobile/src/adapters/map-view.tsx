@@ -77,7 +77,11 @@ export function NativeMapView({
           key={marker.id}
           id={marker.id}
           lngLat={[marker.coordinates.lng, marker.coordinates.lat]}
-          onPress={marker.onPress}
+          onPress={(event) => {
+            // The event bubbles, so the map would also handle it as a press beside the marker.
+            event.stopPropagation();
+            marker.onPress?.();
+          }}
         >
           {marker.view}
         </Marker>

@@ -1,14 +1,15 @@
 import ImageCropPicker from 'react-native-image-crop-picker';
+import { PhotoAccessDeniedError } from '../files';
 import type { MediaPicker } from '../ports/media';
 import { downscalePhoto, encodePhoto, pickFile } from './expo-media';
+import { toFileUri } from './file-uri';
 
-/** The library returns a URL on Android and a bare path on iOS. */
-export function toFileUri(path: string): string {
-  return path.startsWith('/') ? `file://${path}` : path;
-}
-
-function ignoreCancellation(error: unknown): null {
-  if (error instanceof Error && 'code' in error && error.code === 'E_PICKER_CANCELLED') return null;
+/** Returns null for a cancellation, and throws for any other `error`. */
+function handlePickerError(error: unknown): null {
+  const code = error instanceof Error && 'code' in error ? error.code : null;
+  if (code === 'E_PICKER_CANCELLED') return null;
+  if (code === 'E_NO_LIBRARY_PERMISSION')
+    throw new PhotoAccessDeniedError('The photo library permission is denied', { cause: error });
   throw error;
 }
 
@@ -22,7 +23,7 @@ export const mediaPicker: MediaPicker = {
       multiple: maxCount > 1,
       maxFiles: maxCount,
       forceJpg: true,
-    }).catch(ignoreCancellation);
+    }).catch(handlePickerError);
     return [selection ?? []]
       .flat()
       .slice(0, maxCount)
@@ -37,7 +38,7 @@ export const mediaPicker: MediaPicker = {
       cropperToolbarTitle: labels.title,
       cropperChooseText: labels.confirm,
       cropperCancelText: labels.cancel,
-    }).catch(ignoreCancellation);
+    }).catch(handlePickerError);
     return image && toFileUri(image.path);
   },
 };

@@ -1,5 +1,7 @@
 export class StorageFullError extends Error {}
 
+export class PhotoAccessDeniedError extends Error {}
+
 export class FileTooLargeError extends Error {
   constructor(
     sizeBytes: number,
