@@ -1,5 +1,16 @@
 // Mocks for the third-party native modules behind the production adapters.
 
+/** The state that the operating system keeps. A test sets it, or calls its tasks. */
+export const mockSystem = { lastNotificationResponse: null, tasksByName: new Map() };
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name, runTask) => mockSystem.tasksByName.set(name, runTask),
+  isTaskRegisteredAsync: async () => false,
+}));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => undefined,
+}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
@@ -25,6 +36,7 @@ jest.mock('expo-location', () => {
   };
 });
 jest.mock('expo-notifications', () => ({
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   AndroidImportance: {},
   SchedulableTriggerInputTypes: {},
   setNotificationHandler: jest.fn(),
@@ -33,12 +45,14 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   addNotificationReceivedListener: () => ({ remove: jest.fn() }),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: () => mockSystem.lastNotificationResponse,
+  clearLastNotificationResponse: () => (mockSystem.lastNotificationResponse = null),
 }));
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'Map',
@@ -47,7 +61,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   GeoJSONSource: 'GeoJSONSource',
   Layer: 'Layer',
 }));
-jest.mock('react-native-image-crop-picker', () => ({}));
+jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   VisionCamera: { cameraPermissionStatus: 'denied' },

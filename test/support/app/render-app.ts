@@ -32,6 +32,19 @@ export const DEFAULT_PROFILE = {
 
 const startedServices = [];
 
+// In development, WatermelonDB starts a timer for each queued write and never clears it. It would keep Jest's worker alive.
+const QUEUE_WARNING_DELAY_MS = 1500;
+const startTimer = setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...callbackArguments) => {
+  const timer = startTimer(callback, delayMs, ...callbackArguments);
+  return delayMs === QUEUE_WARNING_DELAY_MS ? timer.unref() : timer;
+};
+
+// SQLite and the file system answer between the steps of a test, where no `act` can wrap the update.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   cleanup();
   for (const { sessionManager, adapters } of startedServices.splice(0)) {

@@ -1,16 +1,19 @@
-import '@business-travel/test/app/native-module-mocks';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, rmSync } from 'node:fs';
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
+import { SSO_APP_URL } from '@business-travel/domain/companies';
+import { mockSystem } from '@business-travel/test/app/native-module-mocks';
 import {
   createBackendResponse,
   DEFAULT_ACCOUNT,
   DEFAULT_PROFILE,
+  typeText,
 } from '@business-travel/test/app/render-app';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { DEFAULT_ACTION_IDENTIFIER } from 'expo-notifications';
 import { router } from 'expo-router';
 import { setItemAsync } from 'expo-secure-store';
-import { AppRegistry } from 'react-native';
+import { Appearance, AppRegistry, Linking } from 'react-native';
 import { errorListeners } from '../report-error';
 import { App } from './app';
 
@@ -45,28 +48,28 @@ async function fetchFirstPull(request) {
   });
 }
 
-function listRoutePaths(group) {
+function listRouteFiles(group) {
   const fileNames = readdirSync(`apps/mobile/app/${group}`, { recursive: true });
-  return fileNames
-    .filter((name) => /(?<!_layout)\.tsx$/.test(name))
-    .map((name) => `/${name.replace(/\(\w+\)\/|(index)?\.tsx$/g, '')}`);
+  return fileNames.filter((name) => /(?<!_layout)\.tsx$/.test(name)).map((name) => `${group}/${name}`);
 }
 
-async function openRoute(path) {
+async function renderRoot() {
   render(<RootComponent />);
   services = screen.UNSAFE_getByType(App).props.services;
   await screen.findAllByRole('button');
-  act(() =>
-    router.navigate(
-      `${path.replace('[segmentId]', flight.id).replace(/\[\w+\]/g, trip.id)}?tripId=${trip.id}&segmentId=${flight.id}`,
-    ),
-  );
+}
+
+async function openRoute(path) {
+  await renderRoot();
+  const pathname = path.replace('[segmentId]', flight.id).replace(/\[\w+\]/g, trip.id);
+  const params = pathname === path ? { tripId: trip.id, segmentId: flight.id } : {};
+  act(() => router.navigate({ pathname, params }));
   await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toEqual([]));
 }
 
 beforeAll(async () => {
   process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
-  globalThis.fetch = fetchFirstPull;
+  globalThis.fetch = jest.fn(fetchFirstPull);
   errorListeners.add((error) => reportedErrors.push(error));
   await setItemAsync('session', JSON.stringify({ userId, token: 'test-token', email: 'alex@example.com' }));
   jest
@@ -78,18 +81,75 @@ beforeAll(async () => {
 // Under Node, WatermelonDB creates its file in the working directory.
 afterAll(() => rmSync(`account-${userId}.db`));
 
-async function expectNoError(path) {
-  await openRoute(path);
+afterEach(() => expect(reportedErrors.splice(0)).toEqual([]));
 
-  expect(reportedErrors.splice(0)).toEqual([]);
+async function expectRouteToRender(fileName) {
+  await openRoute(`/${fileName.replace(/\(\w+\)\/|(index)?\.tsx$/g, '')}`);
+
+  expect(screen.UNSAFE_queryAllByType(jest.requireActual(`../../app/${fileName}`).default).length).toBe(1);
 }
 
+describe('the production entry point, without a React tree', () => {
+  it('syncs in the background task', async () => {
+    await mockSystem.tasksByName.get('background-refresh')();
+
+    expect(fetch.mock.calls[0][0].url).toBe('http://127.0.0.1/sync?since=0');
+  });
+});
+
 describe('the production entry point, signed in', () => {
-  it.each(listRoutePaths('(account)'))('renders %s', expectNoError);
+  it.each(listRouteFiles('(account)'))('renders %s', expectRouteToRender);
+
+  it('passes the appearance setting to the system', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await renderRoot();
+
+    await act(() => services.preferences.updatePreferences({ appearance: 'dark' }));
+
+    expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+});
+
+describe('the production entry point, started by a tap on a notification', () => {
+  beforeEach(() => {
+    mockSystem.lastNotificationResponse = {
+      actionIdentifier: DEFAULT_ACTION_IDENTIFIER,
+      notification: { request: { identifier: '1', content: { data: { type: 'route', path: '/settings' } } } },
+    };
+  });
+
+  it("opens the notification's screen", async () => {
+    await renderRoot();
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('does not repeat the tap when the screens mount again', async () => {
+    await renderRoot();
+    await screen.findByRole('heading', { name: 'Settings' });
+    screen.unmount();
+    const pushRoute = jest.spyOn(router, 'push');
+
+    await openRoute('/');
+
+    expect(pushRoute).not.toHaveBeenCalled();
+  });
 });
 
 describe('the production entry point, signed out', () => {
   beforeAll(() => services.sessionManager.signOut());
 
-  it.each(listRoutePaths('(auth)'))('renders %s', expectNoError);
+  it.each(listRouteFiles('(auth)'))('renders %s', expectRouteToRender);
+
+  // Android also delivers the return URL to the router.
+  it('keeps the sign-on form when its return URL arrives', async () => {
+    Linking.addEventListener.mockClear();
+    await openRoute('/company-sign-on');
+    await typeText('Work e-mail', 'sam@example.com');
+    const [[, handleUrl]] = Linking.addEventListener.mock.calls.slice(-1);
+
+    await act(async () => handleUrl({ url: `${SSO_APP_URL}?code=abc` }));
+
+    expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('sam@example.com');
+  });
 });
