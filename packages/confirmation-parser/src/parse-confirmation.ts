@@ -1,19 +1,22 @@
 import { MAX_IMPORT_BYTES } from '@business-travel/domain/imports';
 import { getUtcDate, type Instant, type IsoDate } from '@business-travel/domain/time';
-import { uniq } from 'es-toolkit';
+import { compact, sumBy, uniq } from 'es-toolkit';
 import { assembleBestReading } from './assemble/assemble-segments';
 import { classifyConfirmation, type ConfirmationKind } from './classify/classify-confirmation';
+import { listStatements, type Statement } from './classify/statements';
 import { readGdsSegments } from './gds/read-gds-segments';
 import { readBoardingPassSegments } from './markup/boarding-pass';
 import { readEventSegments } from './markup/calendar-events';
 import { readSchemaOrgSegments } from './markup/schema-org';
 import { mergeEvidence } from './merge-evidence';
 import type { Block } from './normalize/block';
-import { separatePanels } from './normalize/columns';
+import { readMailBody } from './normalize/mail-body';
+import { separatePanels } from './normalize/panels';
 import { readDocument } from './normalize/read-document';
 import type { ParsedSegment } from './parsed-segment';
 import { assertWithinLimit } from './rejected-input-error';
 import { resolveCities } from './resolve/segment-cities';
+import { tagText } from './tag/tag-text';
 
 export interface Confirmation {
   kind: ConfirmationKind;
@@ -27,20 +30,48 @@ export interface Confirmation {
 interface Evidence {
   structured: ParsedSegment[];
   inferred: ParsedSegment[];
+  statements: Statement[];
 }
+
+const MAX_TEXT_LENGTH = 1_000_000;
 
 function collectEvidence(block: Block, receivedOn: IsoDate): Evidence {
   const { text, alternativeText, html, event, barcode, issuedAt } = block;
   const referenceDate = issuedAt === undefined ? receivedOn : getUtcDate(issuedAt);
-  if (event) return { structured: [], inferred: readEventSegments(text, event, referenceDate) };
+  if (event)
+    return { structured: [], inferred: readEventSegments(text, event, referenceDate), statements: [] };
 
+  const tagged = tagText(text, referenceDate);
+  const otherTexts = compact(uniq([text, separatePanels(text), alternativeText]).slice(1));
+  const structured = [
+    ...(html ? readSchemaOrgSegments(html, tagged) : []),
+    ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
+    ...readGdsSegments(text, referenceDate),
+  ];
+  const inferred = assembleBestReading([tagged, ...otherTexts.map((other) => tagText(other, referenceDate))]);
+
+  return { structured, inferred, statements: listStatements(tagged) };
+}
+
+function readConfirmation(blocks: Block[], receivedOn: IsoDate): Confirmation {
+  assertWithinLimit(
+    'too_large',
+    'textLength',
+    sumBy(blocks, ({ text }) => text.length),
+    MAX_TEXT_LENGTH,
+  );
+  const evidence = blocks.map((block) => collectEvidence(block, receivedOn));
+  const segments = mergeEvidence(
+    evidence.flatMap(({ structured }) => structured),
+    evidence.flatMap(({ inferred }) => inferred),
+  );
   return {
-    structured: [
-      ...(html ? readSchemaOrgSegments(html, text, referenceDate) : []),
-      ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
-      ...readGdsSegments(text, referenceDate),
-    ],
-    inferred: assembleBestReading(uniq([text, separatePanels(text), alternativeText ?? text]), referenceDate),
+    ...classifyConfirmation(
+      evidence.flatMap(({ statements }) => statements),
+      resolveCities(segments),
+    ),
+    text: compact(blocks.map(({ text }) => text)).join('\n\n'),
+    issuedAt: blocks.findLast(({ issuedAt }) => issuedAt !== undefined)?.issuedAt ?? null,
   };
 }
 
@@ -50,22 +81,12 @@ function collectEvidence(block: Block, receivedOn: IsoDate): Evidence {
  */
 export async function parseConfirmation(bytes: Uint8Array, receivedOn: IsoDate): Promise<Confirmation> {
   assertWithinLimit('too_large', 'byteCount', bytes.length, MAX_IMPORT_BYTES);
-  const { blocks, attachmentErrors } = await readDocument(bytes);
-  const evidence = blocks.map((block) => collectEvidence(block, receivedOn));
-  const segments = mergeEvidence(
-    evidence.flatMap(({ structured }) => structured),
-    evidence.flatMap(({ inferred }) => inferred),
-  );
+  const { blocks, plainTextBodies, attachmentErrors } = await readDocument(bytes);
+  const confirmation = readConfirmation(blocks, receivedOn);
+  if (confirmation.kind !== 'none') return confirmation;
+  const plainTextConfirmation = readConfirmation(plainTextBodies.flatMap(readMailBody), receivedOn);
+  if (plainTextConfirmation.kind !== 'none') return plainTextConfirmation;
   // An unreadable attachment, such as the terms of carriage, matters only if the rest holds no booking.
-  if (segments.length === 0 && attachmentErrors[0]) throw attachmentErrors[0];
-
-  const issueTimes = blocks.flatMap(({ issuedAt }) => issuedAt ?? []);
-  return {
-    ...classifyConfirmation(blocks, resolveCities(segments)),
-    text: blocks
-      .map(({ text }) => text)
-      .join('\n\n')
-      .trim(),
-    issuedAt: issueTimes.at(-1) ?? null,
-  };
+  if (attachmentErrors[0]) throw attachmentErrors[0];
+  return confirmation;
 }

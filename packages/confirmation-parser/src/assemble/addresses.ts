@@ -1,18 +1,18 @@
-import type { City } from '@business-travel/domain/places';
-import { findAirportsByName } from '@business-travel/reference-data/airports';
-import { findCitiesByName } from '@business-travel/reference-data/cities';
-import { minBy } from 'es-toolkit';
-import { findCitiesInText, findCountryCodes } from '../resolve/cities';
-import { isMajorAirport } from '../tag/airport-lookup';
-import { getCell } from '../tag/cells';
-import { filterKeywords, FUNCTION_WORD_KINDS, hasKind, NAME_PART_KINDS } from '../tag/keywords';
-import { createSpan, findSpanAfter, getDistance, getText, listSpansNear, type Span } from '../tag/spans';
-import type { TaggedText } from '../tag/tag-text';
-import { containsDateOrTime, findLabelledValue, readValue } from './labelled-values';
+import { minBy, uniq } from 'es-toolkit';
+import { findCitiesNamed } from '../places/cities';
+import { findCountryCodes } from '../places/countries';
+import { findCitiesInText } from '../resolve/cities';
+import { hasKind, listKeywords } from '../tag/keywords';
+import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
+import { isParticle, isSentence } from '../tag/word-classes';
+import { findCellInColumn, findNextCell, getCell } from '../text/cells';
+import { getText } from '../text/source-text';
+import { getDistance, listSpansIn, listSpansNear, type Span } from '../text/spans';
+import { findLabelledValue, readValue } from './labelled-values';
 
-const POSTAL_CODE = /\d{4}|\d{3} \d\d|\d\d-\d{3}|\b\d[A-Z]{2}\b/i;
+const POSTAL_CODE = /(?<![a-z\d])\d{4,6}(?!\d)|\d{3} \d\d|\d\d-\d{3}|\b\d[a-z]{2}\b/;
 const STREET =
-  /^(?:rue|avenue|via|viale|corso|piazza|calle|avenida|paseo|rua|ul\.|ул\.) | (?:street|road|avenue|lane|drive|square|way)$|(?:stra(?:ß|ss)e|platz|gasse|straat|gatan|vägen)$/i;
+  /^(?:rue|avenue|via|viale|corso|piazza|calle|avenida|paseo|rua|ul\.|ул\.) | (?:street|road|avenue|lane|drive|square|way)$|(?:stra(?:ß|ss)e|platz|gasse|straat|gatan|vägen)$/;
 const MAX_LINE_COUNT = 3;
 const MAX_LINE_LENGTH = 140;
 const MAX_CONTINUATION_LENGTH = 50;
@@ -24,23 +24,18 @@ export function isStreet(text: string): boolean {
 
 function isAddressLine(tagged: TaggedText, cell: Span, maxLength: number): boolean {
   const text = getText(tagged, cell);
-  const keyword = findSpanAfter(tagged.keywords, cell.start);
-  const startsWithLabel =
-    keyword !== undefined &&
-    /^[\d\s【[■]{0,3}$/.test(tagged.text.slice(cell.start, Math.min(keyword.start, cell.start + 4))) &&
-    !hasKind(keyword, 'seat', 'railDetail', ...FUNCTION_WORD_KINDS, ...NAME_PART_KINDS) &&
-    !/^(?:via|no\.) /i.test(text);
-  return (
-    text.length <= maxLength &&
-    /\p{L}/u.test(text) &&
-    !/[:@€$£]/.test(text) &&
-    !startsWithLabel &&
-    !containsDateOrTime(tagged, cell)
+  if (text.length > maxLength || /[:@€$£%!?]/.test(text) || containsDateOrTime(tagged, cell)) return false;
+  const words = listSpansIn(tagged.words, cell).filter(
+    (word) => word.wordClass !== 'number' && !isParticle(word),
   );
-}
-
-function getNextCell(tagged: TaggedText, span: Span): Span {
-  return getCell(tagged, createSpan(tagged, Math.min(getCell(tagged, span).end + 1, tagged.text.length), 0));
+  const [first] = words;
+  // "Place", "Via" and "No." are labels elsewhere.
+  const startsWithLabel =
+    first?.wordClass === 'label' &&
+    first.keyword &&
+    !hasKind(first.keyword, 'seat', 'railDetail') &&
+    first.key !== 'no';
+  return first !== undefined && !startsWithLabel && !isSentence(words);
 }
 
 function continuesAddress(tagged: TaggedText, cell: Span): boolean {
@@ -49,58 +44,59 @@ function continuesAddress(tagged: TaggedText, cell: Span): boolean {
   return (
     POSTAL_CODE.test(text) ||
     findCountryCodes(text).length > 0 ||
-    findCitiesByName(text.replace(/,.*/, '')).length > 0
+    findCitiesNamed(text.replace(/,.*/, '')).length > 0
   );
+}
+
+function removePhoneNumber(tagged: TaggedText, span: Span): Span {
+  return { ...span, end: listSpansIn(listKeywords(tagged, 'phone'), span)[0]?.start ?? span.end };
 }
 
 /** Joins `firstLine` with the short lines that continue it. */
 function readAddress(tagged: TaggedText, firstLine: Span): string {
   const lines = [firstLine];
-  let next = getNextCell(tagged, firstLine);
-  while (
-    lines.length < MAX_LINE_COUNT &&
-    next.end > (lines.at(-1)?.end ?? 0) &&
-    continuesAddress(tagged, next)
-  ) {
+  let next = findNextCell(tagged, firstLine);
+  while (next && lines.length < MAX_LINE_COUNT && continuesAddress(tagged, next)) {
     lines.push(next);
-    next = getNextCell(tagged, next);
+    next = findNextCell(tagged, next);
   }
-  return lines.map((line) => readValue(tagged, line)).join(', ');
+  return lines.map((line) => readValue(tagged, removePhoneNumber(tagged, line))).join(', ');
 }
 
-/** The unlabelled address that follows `name`: it has a number, and a city or a postal code. */
+/** An unlabelled address has a number, and a city or a postal code. */
+function findAddressAt(tagged: TaggedText, span: Span | undefined): string | undefined {
+  const firstLine = span && removePhoneNumber(tagged, span);
+  if (!firstLine || !isAddressLine(tagged, firstLine, MAX_LINE_LENGTH)) return undefined;
+  if (!/[\d,]/.test(getText(tagged, firstLine)) && !isStreet(getText(tagged, firstLine))) return undefined;
+  const address = readAddress(tagged, firstLine);
+  const isAddress =
+    POSTAL_CODE.test(address.toLowerCase()) || (/\d/.test(address) && findCitiesInText(address).length > 0);
+  return isAddress ? address : undefined;
+}
+
+/** The unlabelled address in the rest of the cell of `name`, in the next cell or in the one below. */
 export function findAddressAfter(tagged: TaggedText, name: Span): string | undefined {
   const cell = getCell(tagged, name);
   const [separator] = /^ ?[,•·–-] ?/.exec(tagged.text.slice(name.end, cell.end)) ?? [];
-  const firstLine = separator ? { ...cell, start: name.end + separator.length } : getNextCell(tagged, name);
-  if (firstLine.start < name.end || !isAddressLine(tagged, firstLine, MAX_LINE_LENGTH)) return undefined;
-  if (!/[\d,]/.test(getText(tagged, firstLine)) && !isStreet(getText(tagged, firstLine))) return undefined;
-  const address = readAddress(tagged, firstLine);
-  return POSTAL_CODE.test(address) || (/\d/.test(address) && findCitiesInText(address).length > 0)
-    ? address
-    : undefined;
+  if (separator) return findAddressAt(tagged, { ...cell, start: name.end + separator.length });
+  return uniq([findNextCell(tagged, name), findCellInColumn(tagged, name, 1)])
+    .map((candidate) => findAddressAt(tagged, candidate))
+    .find(Boolean);
 }
 
-/** The first line shortly after `name` that has a postal code and a city. */
+/** The first cell shortly after `name` that has a postal code and a city. */
 export function findPostalLine(tagged: TaggedText, name: Span): string | undefined {
   return tagged.lines
     .slice(name.line + 1, name.line + 2 * MAX_LINE_COUNT)
-    .filter((line) => isAddressLine(tagged, line, MAX_LINE_LENGTH))
+    .flatMap(({ cells }) => cells)
+    .filter((line) => isAddressLine(tagged, line, MAX_LINE_LENGTH) && POSTAL_CODE.test(getText(tagged, line)))
     .map((line) => readValue(tagged, line))
-    .find((text) => POSTAL_CODE.test(text) && findCitiesInText(text).length > 0);
-}
-
-/** For a mail without an address: the one large city that the lines around `span` name, if there is only one. */
-export function findOnlyCity(tagged: TaggedText, span: Span): City | undefined {
-  const cities = listSpansNear(tagged.lines, span, MAX_LABEL_DISTANCE)
-    .flatMap((line) => findCitiesInText(getText(tagged, line)).slice(0, 1))
-    .filter(({ name }) => findAirportsByName(name).some(({ iataCode }) => isMajorAirport(iataCode)));
-  return cities.every(({ name }) => name === cities[0]?.name) ? cities[0] : undefined;
+    .find((text) => findCitiesInText(text).length > 0);
 }
 
 /** The value of the address label nearest to `name`. */
 export function findLabelledAddress(tagged: TaggedText, name: Span): string | undefined {
-  const values = filterKeywords(listSpansNear(tagged.keywords, name, MAX_LABEL_DISTANCE), 'address')
+  const values = listSpansNear(listKeywords(tagged, 'address'), name, MAX_LABEL_DISTANCE)
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
     .filter((value) => !getText(tagged, value).includes('@'));
   const value =

@@ -1,5 +1,5 @@
 import type { ParsedSegment } from '../parsed-segment';
-import type { Span } from '../tag/spans';
+import type { Span } from '../text/spans';
 
 /** A segment with the part of the text that states it. */
 export interface Booking extends Span {
@@ -8,4 +8,13 @@ export interface Booking extends Span {
   anchor: Span;
   /** How well the text supports this reading. */
   score: number;
+}
+
+export function createBooking(
+  { start, end, line }: Span,
+  anchor: Span,
+  score: number,
+  segment: ParsedSegment,
+): Booking {
+  return { start, end, line, anchor, score, segment };
 }

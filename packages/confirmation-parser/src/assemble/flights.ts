@@ -1,53 +1,43 @@
-import { addDays, type IsoDate } from '@business-travel/domain/time';
-import { minBy, uniqBy } from 'es-toolkit';
-import { isAirportService } from '../classify/airport-services';
-import { joinLocal, type ParsedSegment } from '../parsed-segment';
+import { addDays } from '@business-travel/domain/time';
+import { isSuperseded } from '../classify/booking-status';
+import { isFirstProduct } from '../classify/first-product';
+import { joinLocal } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
-import { lookUpAirport, MULTI_AIRPORT_CITIES } from '../tag/airport-lookup';
-import { findAirportTags, isExplicitAirport, servesSameCity, type AirportTag } from '../tag/airports';
+import { findAirportTags, getCertainCode, type AirportTag } from '../tag/airports';
 import { findFlightNumbers, type FlightNumberTag } from '../tag/flight-numbers';
-import { filterKeywords } from '../tag/keywords';
-import { getDistance, joinSpans, listSpansNear, overlapsAny, type Span } from '../tag/spans';
+import { listItineraryWords } from '../tag/itinerary-words';
 import type { TaggedText } from '../tag/tag-text';
-import { findTrainTags } from '../tag/train-numbers';
-import type { Booking } from './booking';
-import { removeCheckInTimes } from './check-in-times';
+import { joinSpans, overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import { createBooking, type Booking } from './booking';
 import { MAX_DETAIL_DISTANCE } from './details';
-import { findOperator, findTerminals } from './flight-details';
 import { findFlightLegs, MAX_NUMBER_DISTANCE, type FlightLeg } from './flight-legs';
+import { findOperator } from './flight-operator';
 import { findDepartureDates } from './leg-dates';
-import { addPlaceRoles, getLegSpan, isTravelRole, type Place } from './legs';
-
-const MAX_SENTENCE_DISTANCE = 150;
-
-/** "London" alone stays empty for the traveller to complete. */
-function getCertainCode(airport: AirportTag | undefined): string | undefined {
-  const cityName = lookUpAirport(airport?.code)?.city.name ?? '';
-  return airport?.precision === 'city' && [...MULTI_AIRPORT_CITIES.values()].includes(cityName)
-    ? undefined
-    : airport?.code || undefined;
-}
-
-/** "IC 2311" has the form of a flight number, so the words around it decide. */
-function removeTrainNumbers(tagged: TaggedText, numbers: FlightNumberTag[]): FlightNumberTag[] {
-  const trains = findTrainTags(tagged);
-  return numbers.filter((number) => {
-    if (number.isCorroborated) return true;
-    const keywords = listSpansNear(tagged.keywords, number, MAX_NUMBER_DISTANCE);
-    const railCount =
-      filterKeywords(keywords, 'train', 'railDetail').length + (overlapsAny(trains, number) ? 2 : 0);
-    return filterKeywords(keywords, 'flight').length >= railCount;
-  });
-}
-
-function getFlightSpan(leg: FlightLeg): Span {
-  return joinSpans([getLegSpan(leg), leg.number]);
-}
+import { getLegSpan } from './legs';
+import { createPlaces } from './place-roles';
+import { findTerminals } from './terminals';
+import { assembleUntimedFlights, isPastMention } from './untimed-flights';
 
 /** A flight that is repeated, for its seats or baggage, can pick up unrelated values the second time. */
 function isLowScoreDuplicate(leg: FlightLeg, legs: FlightLeg[]): boolean {
   return legs.some(
     (other) => other.number.flightNumber === leg.number.flightNumber && other.score > 2 * leg.score,
+  );
+}
+
+/** A summary of the journey can give a second, weaker reading of its first flight. */
+function contradictsBetterReading(
+  tagged: TaggedText,
+  { segment, score }: Booking,
+  flights: Booking[],
+): boolean {
+  return flights.some(
+    (other) =>
+      other.score > score &&
+      other.segment.flightNumber === segment.flightNumber &&
+      other.segment.startLocal === segment.startLocal &&
+      other.segment.endLocal !== segment.endLocal &&
+      !isSuperseded(tagged, other.anchor),
   );
 }
 
@@ -59,97 +49,65 @@ function hasItineraryLayout({ origin, destination, departure, arrival }: FlightL
   return isLabelled || (isParallel && Math.abs(origin.line - departure.line) <= 1);
 }
 
-function assembleTimedFlights(
+function buildFlights(
   tagged: TaggedText,
+  legs: FlightLeg[],
   numbers: FlightNumberTag[],
   airports: AirportTag[],
 ): Booking[] {
-  const foundLegs = findFlightLegs(
-    removeCheckInTimes(tagged, airports),
-    numbers.filter(({ isOperating }) => !isOperating),
-    airports,
-  );
-  const legs = foundLegs
-    .filter((leg) => !isLowScoreDuplicate(leg, foundLegs))
-    .filter((leg) => hasItineraryLayout(leg) || !isAirportService(tagged));
   const dates = findDepartureDates(
     tagged,
     legs,
-    (previous, leg) => previous.destination.code === leg.origin.code,
+    (previous, leg) => previous.destination.tag.code === leg.origin.tag.code,
   );
+  const spans = legs.map((leg) => joinSpans(getLegSpan(leg), leg.number));
   return legs.map((leg, index) => {
     const { number, origin, destination, departure, arrival, dayOffset, score } = leg;
-    const [date, next, span] = [dates[index], legs[index + 1], getFlightSpan(leg)];
-    const detailsEnd = Math.min(next ? getFlightSpan(next).start : Infinity, span.end + MAX_DETAIL_DISTANCE);
-    const segment: ParsedSegment = {
+    const [date, span = departure] = [dates[index], spans[index]];
+    const section = {
+      ...span,
+      end: Math.min(spans[index + 1]?.start ?? Infinity, span.end + MAX_DETAIL_DISTANCE),
+    };
+    return createBooking(span, departure, score, {
       type: 'flight',
       carrierCode: number.carrierCode,
       flightNumber: number.flightNumber,
-      ...findOperator(tagged, numbers, leg, detailsEnd),
-      depAirport: getCertainCode(origin),
-      arrAirport: getCertainCode(destination),
-      ...findTerminals(tagged, leg, detailsEnd),
+      depAirport: getCertainCode(origin.tag),
+      arrAirport: getCertainCode(destination.tag),
       startLocal: joinLocal(date, departure.time),
       endLocal: date && arrival && joinLocal(addDays(date, dayOffset), arrival.time),
-    };
-    return { ...span, segment, anchor: departure, score };
+      ...findOperator(tagged, numbers, number, section.end),
+      ...findTerminals(tagged, airports, leg, section),
+    });
   });
 }
 
-/** "Your flight LH 400 from Frankfurt to Boston on 15 March", as cancellations and calendar entries put it. */
-function assembleUntimedFlight(
-  tagged: TaggedText,
-  number: FlightNumberTag,
-  airports: (AirportTag & Place)[],
-): Booking[] {
-  const dates = listSpansNear(tagged.dates, number, MAX_SENTENCE_DISTANCE).filter(({ role }) =>
-    isTravelRole(role),
-  );
-  const date =
-    dates.find(({ line }) => line === number.line) ?? minBy(dates, (tag) => getDistance(tag, number));
-  const nearbyPlaces = listSpansNear(airports, number, MAX_SENTENCE_DISTANCE).filter(
-    ({ score }) => score > 0,
-  );
-  const placesOnLine = nearbyPlaces.filter(({ line }) => line === number.line);
-  const places = placesOnLine.length > 1 ? placesOnLine : nearbyPlaces;
-  const origin =
-    places.find(({ role }) => role === 'departure') ?? places.find(({ role }) => role !== 'arrival');
-  const destination = places.find(({ code }) => !servesSameCity(code, origin?.code ?? ''));
-  const hasCodes = origin && destination && [origin, destination].every(isExplicitAirport);
-  const isCancellation =
-    filterKeywords(listSpansNear(tagged.keywords, number, MAX_SENTENCE_DISTANCE), 'cancellation').length > 0;
-  if (!date || !(hasCodes || (number.isCorroborated && (isCancellation || (origin && destination)))))
-    return [];
-  const segment: ParsedSegment = {
-    type: 'flight',
-    carrierCode: number.carrierCode,
-    flightNumber: number.flightNumber,
-    depAirport: getCertainCode(origin),
-    arrAirport: getCertainCode(destination),
-    startLocal: date.date,
-  };
-  return [{ ...joinSpans([number, date]), segment, anchor: number, score: 1 }];
-}
-
-export function assembleFlights(tagged: TaggedText, referenceDate: IsoDate): Booking[] {
-  const airlines = findAirlineTags(tagged);
-  const numbers = removeTrainNumbers(tagged, findFlightNumbers(tagged, airlines));
+/** A rental, a stay or a transfer can quote the traveller's flight number beside times of its own. */
+export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[] {
+  const airlines = findAirlineTags(fullText);
+  const numbers = findFlightNumbers(fullText, airlines);
   if (numbers.length === 0) return [];
-  const words = tagged.words.filter(
-    (word) =>
-      listSpansNear(numbers, word, MAX_NUMBER_DISTANCE).length > 0 &&
-      !overlapsAny(numbers, word) &&
-      !overlapsAny(airlines, word),
+  const tagged = {
+    ...fullText,
+    dates: fullText.dates.filter((date) => !overlapsAny(cars, date)),
+    times: fullText.times.filter((time) => !overlapsAny(cars, time)),
+  };
+  const takenSpans = removeOverlaps<Span>([...numbers, ...airlines]);
+  const words = listItineraryWords(tagged, numbers, MAX_NUMBER_DISTANCE).filter(
+    (word) => !overlapsAny(takenSpans, word),
   );
-  const airports = addPlaceRoles(tagged, findAirportTags(tagged, words));
-  const flights = assembleTimedFlights(tagged, numbers, airports);
-  if (flights.length > 0 || isAirportService(tagged)) return flights;
-  const untimedFlights = numbers
-    .filter(({ isOperating }) => !isOperating)
-    .flatMap((number) => assembleUntimedFlight(tagged, number, airports));
-  // Mileage statements list past flights in the same way.
-  const upcomingFlights = untimedFlights.filter(
-    ({ segment }) => (segment.startLocal ?? '') >= addDays(referenceDate, -1),
+  const airports = findAirportTags(tagged, words);
+  const places = createPlaces(tagged, airports);
+  const marketingNumbers = numbers.filter(({ isOperating }) => !isOperating);
+  const foundLegs = findFlightLegs(tagged, marketingNumbers, places);
+  const isOtherProduct = isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand');
+  const legs = foundLegs.filter(
+    (leg) => !isLowScoreDuplicate(leg, foundLegs) && (!isOtherProduct || hasItineraryLayout(leg)),
   );
-  return uniqBy(upcomingFlights, ({ segment }) => segment.flightNumber);
+  if (legs.length === 0 && cars.length === 0 && !isOtherProduct)
+    return assembleUntimedFlights(tagged, marketingNumbers, places);
+  const flights = buildFlights(tagged, legs, numbers, airports);
+  return flights.filter(
+    (flight) => !contradictsBetterReading(tagged, flight, flights) && !isPastMention(tagged, flight.segment),
+  );
 }

@@ -1,35 +1,43 @@
 import { maxBy } from 'es-toolkit';
+import { isAirportService } from '../classify/airport-services';
+import { isFirstProduct } from '../classify/first-product';
 import type { ParsedSegment } from '../parsed-segment';
-import { findSegmentCities } from '../resolve/segment-cities';
+import { findCitiesInText } from '../resolve/cities';
 import type { CodeTag } from '../tag/codes';
-import { filterKeywords } from '../tag/keywords';
-import { getDistance, joinSpans, overlapsAny, type Span } from '../tag/spans';
+import { hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { findAddressAfter, findLabelledAddress, findOnlyCity, findPostalLine } from './addresses';
-import type { Booking } from './booking';
+import { getDistance, isNearAny, joinSpans } from '../text/spans';
+import { findLabelledAddress, findPostalLine } from './addresses';
+import { createBooking, type Booking } from './booking';
 import { findPhoneNumber, MAX_DETAIL_DISTANCE } from './details';
-import { findFullName, findHotelNames, type HotelName } from './hotel-names';
+import { findHotelNames, type HotelName } from './hotel-names';
+import { findOnlyCity } from './only-city';
 import type { Period } from './periods';
 import { findStayPeriods } from './stay-periods';
 
-const MIN_NAME_SCORE = 2.5;
 const MIN_EVIDENCE_COUNT = 2;
+const MAX_ROOM_DISTANCE = 100;
 /** A name loses one point for this distance from the dates. It matters more among several bookings. */
 const DISTANCE_PER_POINT = { singleBooking: 1500, severalBookings: 100 };
 /** A name usually precedes its dates. */
 const LATER_NAME_DISTANCE_FACTOR = 2;
 
-function selectName(
-  tagged: TaggedText,
-  names: HotelName[],
-  period: Period,
-  distancePerPoint: number,
-): HotelName | undefined {
+/** A sentence often names just the brand, and the line above the address the property. */
+function findFullName(names: HotelName[], shortName: HotelName): HotelName {
+  const locatedNames = names.filter(({ isBeforeAddress }) => isBeforeAddress);
+  if (locatedNames.some(({ key }) => key === shortName.key)) return shortName;
+  return locatedNames.find(({ key }) => ` ${key} `.includes(` ${shortName.key} `)) ?? shortName;
+}
+
+function selectName(names: HotelName[], period: Period, isSingleBooking: boolean): HotelName | undefined {
+  const distancePerPoint = isSingleBooking
+    ? DISTANCE_PER_POINT.singleBooking
+    : DISTANCE_PER_POINT.severalBookings;
   const bestName = maxBy(names, (name) => {
     const factor = name.start > period.end ? LATER_NAME_DISTANCE_FACTOR : 1;
     return name.score - (factor * getDistance(name, period.anchor)) / distancePerPoint;
   });
-  return bestName && findFullName(tagged, names, bestName);
+  return bestName && findFullName(names, bestName);
 }
 
 function buildHotel(
@@ -38,54 +46,66 @@ function buildHotel(
   name: HotelName | undefined,
   names: HotelName[],
 ): ParsedSegment {
-  const center: Span = name ?? period;
-  const mentions = names.filter((other) => other.name === name?.name);
-  const hotel: ParsedSegment = {
+  const locatedName = names.find(({ key, isBeforeAddress }) => key === name?.key && isBeforeAddress);
+  const center = locatedName ?? name ?? period;
+  const address =
+    locatedName?.address ?? findLabelledAddress(tagged, center) ?? findPostalLine(tagged, center);
+  return {
     type: 'hotel',
     name: name?.name,
     startLocal: period.startLocal,
     endLocal: period.endLocal,
-    address:
-      mentions.map((mention) => findAddressAfter(tagged, mention)).find(Boolean) ??
-      findLabelledAddress(tagged, center) ??
-      findPostalLine(tagged, center),
-    phoneNumber: findPhoneNumber(tagged, center.start, center.end + MAX_DETAIL_DISTANCE),
+    address,
+    phoneNumber: findPhoneNumber(tagged, center),
+    startCity: address ? undefined : (findCitiesInText(name?.name ?? '')[0] ?? findOnlyCity(tagged, center)),
   };
-  const isLocated = hotel.address ?? findSegmentCities(hotel).startCity;
-  return isLocated ? hotel : { ...hotel, startCity: findOnlyCity(tagged, center) };
+}
+
+/** Beside a flight, a stay is more than an offer if it has a code of its own, or states its room and nights. */
+function isPartOfItinerary(tagged: TaggedText, period: Period, codes: CodeTag[]): boolean {
+  return (
+    codes.some(
+      (tag) => tag.isDirect && tag.code !== codes[0]?.code && getDistance(tag, period) <= MAX_DETAIL_DISTANCE,
+    ) ||
+    (['hotel', 'nights'] as const).every((kind) =>
+      isNearAny(listKeywords(tagged, kind), period, MAX_ROOM_DISTANCE),
+    )
+  );
+}
+
+/** Parking has an arrival and a departure too, and an event has dates and often a hotel as its venue. */
+function booksOtherProduct(tagged: TaggedText, hasStayLabels: boolean): boolean {
+  const mentionsStay = hasKeyword(tagged, 'nights') || (hasStayLabels && hasKeyword(tagged, 'hotel'));
+  if (mentionsStay || isFirstProduct(tagged, 'hotel', 'lodging')) return false;
+  return isAirportService(tagged) || isFirstProduct(tagged, 'otherTopic');
 }
 
 export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: Booking[]): Booking[] {
   const { periods, isExplicit } = findStayPeriods(tagged, transport);
-  const isAdvertisement = codes.length === 0 && filterKeywords(tagged.keywords, 'advertisement').length > 0;
-  if (periods.length === 0 || isAdvertisement) return [];
-  const names = findHotelNames(tagged, periods).filter(
-    (name) => name.score >= MIN_NAME_SCORE && !overlapsAny(transport, name),
-  );
-  const mentionsRoom = filterKeywords(tagged.keywords, 'hotel', 'nights').length > 0;
+  const isAdvertisement = codes.length === 0 && hasKeyword(tagged, 'advertisement');
+  if (periods.length === 0 || isAdvertisement || booksOtherProduct(tagged, isExplicit)) return [];
+  const names = findHotelNames(tagged, periods, transport);
+  const mentionsRoom = hasKeyword(tagged, 'hotel', 'nights');
   const isSingleBooking = periods.length + transport.length === 1;
 
   return periods.flatMap((period) => {
-    const name = selectName(
-      tagged,
-      names,
-      period,
-      DISTANCE_PER_POINT[isSingleBooking ? 'singleBooking' : 'severalBookings'],
-    );
+    const name = selectName(names, period, isSingleBooking);
     const isNameNearby = name !== undefined && getDistance(name, period) <= MAX_DETAIL_DISTANCE;
+    const isBooked = transport.length > 0 ? isPartOfItinerary(tagged, period, codes) : codes.length > 0;
     // An offer has dates and a name too, but neither check-in labels nor a code.
     const evidence = [
       isExplicit,
       isExplicit && mentionsRoom,
       isSingleBooking ? name : isNameNearby,
-      codes[0],
+      isBooked,
     ].filter(Boolean);
     if (evidence.length < MIN_EVIDENCE_COUNT) return [];
-    return {
-      ...(isNameNearby ? joinSpans([name, period]) : period),
-      anchor: period.anchor,
-      score: evidence.length + (name?.score ?? 0),
-      segment: buildHotel(tagged, period, name, names),
-    };
+    const span = isNameNearby ? joinSpans(name, period) : period;
+    return createBooking(
+      span,
+      period.anchor,
+      evidence.length + (name?.score ?? 0),
+      buildHotel(tagged, period, name, names),
+    );
   });
 }

@@ -1,41 +1,49 @@
-import { findCellInColumn, getCell } from '../tag/cells';
-import { hasKind, NAME_PART_KINDS } from '../tag/keywords';
-import { createSpan, getLine, getText, listSpansBetween, overlapsAny, type Span } from '../tag/spans';
+import { hasKind } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
+import type { TaggedWord } from '../tag/word-classes';
+import { findCellInColumn, findNextCell, getCell } from '../text/cells';
+import { getOriginalText } from '../text/source-text';
+import { listSpansBetween, type Span } from '../text/spans';
 
 const LABEL_END = /^[^:】\]\d]{0,20}[:】\]][ *]*/;
+const MAX_LABEL_LENGTH = 60;
 
-/** True if `span` has no words besides keywords. */
-export function isLabel(tagged: TaggedText, span: Span): boolean {
-  const keywords = listSpansBetween(tagged.keywords, span.start, span.end).filter(
-    (keyword) => hasKind(keyword, 'hotelName', 'station') || !hasKind(keyword, ...NAME_PART_KINDS),
+function isLabelWord({ wordClass, keyword }: TaggedWord): boolean {
+  return (
+    wordClass === 'label' ||
+    wordClass === 'common' ||
+    (keyword !== undefined && hasKind(keyword, 'hotelName', 'station', 'airport'))
   );
-  return listSpansBetween(tagged.words, span.start, span.end).every((word) => overlapsAny(keywords, word));
+}
+
+/** True if `span` has only keywords and common words. */
+export function isLabel(tagged: TaggedText, { start, end }: Span): boolean {
+  return listSpansBetween(tagged.words, start, end).every(isLabelWord);
 }
 
 /** The value after the colon of `label`, in the next cell, or below it. Undefined if `label` is part of a sentence. */
 export function findLabelledValue(tagged: TaggedText, label: Span): Span | undefined {
+  const { line } = label;
   const cell = getCell(tagged, label);
   const labelEnd = LABEL_END.exec(tagged.text.slice(label.end, cell.end));
   const valueStart = labelEnd ? label.end + labelEnd[0].length : cell.end;
-  const sentenceStart = cell.start + tagged.text.slice(cell.start, label.start).search(/[^.。,;]*$/);
-  if (!isLabel(tagged, { ...cell, start: labelEnd ? sentenceStart : cell.start, end: valueStart }))
+  const prefix = tagged.text.slice(Math.max(cell.start, label.start - MAX_LABEL_LENGTH), label.start);
+  const start = labelEnd ? label.start - prefix.length + prefix.search(/[^.。,;]*$/) : cell.start;
+  if (valueStart - start > MAX_LABEL_LENGTH || !isLabel(tagged, { start, end: valueStart, line }))
     return undefined;
-  if (valueStart < cell.end) return { ...cell, start: valueStart };
-  if (cell.end >= tagged.text.length) return undefined;
+  if (valueStart < cell.end) return { start: valueStart, end: cell.end, line };
 
-  const nextCell = getCell(tagged, createSpan(tagged, cell.end + 1, 0));
-  const isBesideValue = cell.end < getLine(tagged, label).end && !isLabel(tagged, nextCell);
+  const nextCell = findNextCell(tagged, cell);
+  const isBesideValue = nextCell?.line === line && !isLabel(tagged, nextCell);
   const value = isBesideValue ? nextCell : (findCellInColumn(tagged, label, 1) ?? nextCell);
-  return isLabel(tagged, value) ? undefined : value;
+  return value && !isLabel(tagged, value) ? value : undefined;
 }
 
-/** The text of `span` without the decoration around it. */
+/** The text of `span`, as the input spells it, without the decoration around it. */
 export function readValue(tagged: TaggedText, span: Span): string {
-  const value = getText(tagged, span).replace(/^[\s*"«“「■●•:,–-]+|[\s*★☆"»”」,;:!.。–-]+$/g, '');
+  const value = getOriginalText(tagged, span).replace(
+    /^[\s*"«“「■●•:,–-]+|[\s*★☆"»”」,;:!.。–-]{1,20}$/g,
+    '',
+  );
   return /«[^»]*$/.test(value) ? `${value}»` : value;
-}
-
-export function containsDateOrTime(tagged: TaggedText, span: Span): boolean {
-  return overlapsAny(tagged.dates, span) || overlapsAny(tagged.times, span);
 }

@@ -1,14 +1,10 @@
 import { addDays, countDaysBetween, type IsoDate } from '@business-travel/domain/time';
 import { sumBy } from 'es-toolkit';
-import { findCellInColumn } from '../tag/cells';
-import { findSpanAfter, findSpanBefore, getDistance, listSpansBetween, type Span } from '../tag/spans';
 import type { DateTag, TaggedText } from '../tag/tag-text';
-import { isTravelRole, type Leg } from './legs';
-
-export interface DatedLeg extends Leg {
-  /** The days from the local departure date to the local arrival date. */
-  dayOffset: number;
-}
+import { findCellInColumn } from '../text/cells';
+import { findSpanAfter, findSpanBefore, getDistance, listSpansBetween, type Span } from '../text/spans';
+import type { DatedLeg, Leg } from './legs';
+import { isTravelRole } from './schedules';
 
 const MAX_DATE_DISTANCE = 500;
 
@@ -87,7 +83,9 @@ export function findDepartureDates<TLeg extends DatedLeg>(
   isConnection: (previous: TLeg, leg: TLeg) => boolean,
 ): (IsoDate | undefined)[] {
   const travelDates = tagged.dates.filter(({ role }) => isTravelRole(role));
-  const dates = travelDates.length > 0 ? travelDates : tagged.dates;
+  // A ticket can state only the day on which it is valid, but a date of issue is never in the future.
+  const dates =
+    travelDates.length > 0 ? travelDates : tagged.dates.filter(({ date }) => date > tagged.referenceDate);
   const isTrailing = areDatesTrailing(dates, legs);
   const departureDates: (IsoDate | undefined)[] = [];
   let previousNearest: DateTag | undefined;

@@ -1,17 +1,20 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { inRange, sortBy, uniqBy } from 'es-toolkit';
 import { joinLocal } from '../parsed-segment';
-import { filterKeywords, type Role } from '../tag/keywords';
+import type { Role } from '../tag/keyword-kinds';
+import { listKeywords } from '../tag/keywords';
+import type { DateTag, TaggedText } from '../tag/tag-text';
 import {
   findSpanAfter,
   findSpanBefore,
   getDistance,
+  isNearAny,
   joinSpans,
   listSpansBetween,
-  listSpansNear,
+  sortSpans,
   type Span,
-} from '../tag/spans';
-import type { DateTag, TaggedText, TimeTag } from '../tag/tag-text';
+} from '../text/spans';
+import { findPeriodTimes, type PeriodEnd } from './period-times';
 
 /** The dates of a stay or rental. */
 export interface Period extends Span {
@@ -23,8 +26,11 @@ export interface Period extends Span {
 const MAX_LABEL_DISTANCE = 200;
 const MAX_CAPTION_GAP = 30;
 const MAX_SECTION_LENGTH = 700;
-const MAX_TIME_DISTANCE = 70;
-export const MAX_PERIOD_DAYS = 120;
+const MAX_PERIOD_DAYS = 120;
+
+export function isValidPeriod(start: DateTag, end: DateTag): boolean {
+  return inRange(countDaysBetween(start.date, end.date), MAX_PERIOD_DAYS + 1);
+}
 
 function listDatesAfter(tagged: TaggedText, label: Span): DateTag[] {
   return listSpansBetween(tagged.dates, label.end, label.end + MAX_LABEL_DISTANCE).filter(
@@ -32,15 +38,14 @@ function listDatesAfter(tagged: TaggedText, label: Span): DateTag[] {
   );
 }
 
-function listTimes(tagged: TaggedText, start: number, end: number): TimeTag[] {
-  return listSpansBetween(tagged.times, start, end).filter(({ role }) => role !== 'unrelated');
-}
-
 /** Each label precedes its date, or both do as the headings of a table, or each follows it as a caption. */
 function findDates(tagged: TaggedText, startLabel: Span, endLabel: Span): (DateTag | undefined)[] {
+  const hasLaterDate = listDatesAfter(tagged, endLabel).length > 0;
   const captionedDates = [startLabel, endLabel].map((label) => {
     const date = findSpanBefore(tagged.dates, label.start);
-    return date && label.start - date.end <= (date.role ? 0 : MAX_CAPTION_GAP) ? date : undefined;
+    return date && label.start - date.end <= (date.role && hasLaterDate ? 0 : MAX_CAPTION_GAP)
+      ? date
+      : undefined;
   });
   const hasDateAfterEnd =
     listSpansBetween(tagged.dates, endLabel.end, endLabel.end + MAX_CAPTION_GAP).length > 0;
@@ -53,61 +58,42 @@ function findDates(tagged: TaggedText, startLabel: Span, endLabel: Span): (DateT
   ];
 }
 
-function readPeriod(tagged: TaggedText, startLabel: Span, endLabel: Span): Period | undefined {
-  const [startDate, endDate] = findDates(tagged, startLabel, endLabel);
-  if (!startDate || !endDate) return undefined;
-  const dayCount = countDaysBetween(startDate.date, endDate.date);
-  if (dayCount < 0 || dayCount > MAX_PERIOD_DAYS) return undefined;
-
-  const timesEnd = Math.min(
-    Math.max(endDate.end, endLabel.end) + MAX_TIME_DISTANCE,
-    findSpanAfter(tagged.dates, endDate.end)?.start ?? Infinity,
-  );
-  const laterTimes = listTimes(tagged, endLabel.end, timesEnd);
-  const isTable = endLabel.start < startDate.start;
-  const [firstTime] = isTable ? laterTimes : listTimes(tagged, startLabel.end, endLabel.start);
-  // A form can list both dates first, and then both times with labels of their own.
-  const startTime = firstTime ?? (laterTimes[0]?.role === 'pickUp' ? laterTimes[0] : undefined);
-  const endTime = laterTimes.find(
-    (time) => time !== startTime && (!isTable || time.start > endDate.start || laterTimes.length === 2),
-  );
-  // "07:00 - 11:00" is a window, and its end is the deadline.
-  const windowEnd = laterTimes.find(
-    ({ start }) => endTime && /^ ?[-–] ?$/.test(tagged.text.slice(endTime.end, start)),
-  );
+function readPeriod(tagged: TaggedText, start: PeriodEnd, end: PeriodEnd): Period | undefined {
+  const hasOtherLabel =
+    (start.date.role ?? start.role) !== start.role &&
+    (start.date.start < end.label.start || start.date.role !== end.role);
+  if (hasOtherLabel || !isValidPeriod(start.date, end.date)) return undefined;
+  const [startTime, endTime] = findPeriodTimes(tagged, start, end);
   return {
-    ...joinSpans([startLabel, startDate, endLabel, endDate, endTime ?? endDate]),
-    anchor: startDate,
-    startLocal: joinLocal(startDate.date, startTime?.time),
-    endLocal: joinLocal(endDate.date, (windowEnd ?? endTime)?.time),
+    ...joinSpans(start.label, start.date, end.label, end.date, endTime ?? end.date),
+    anchor: start.date,
+    startLocal: joinLocal(start.date.date, startTime?.time),
+    endLocal: joinLocal(end.date.date, endTime?.time),
   };
 }
 
 /** The periods that a label of `startRole` and the next label of `endRole` introduce, each once. */
 export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole: Role): Period[] {
-  const endLabels = filterKeywords(tagged.keywords, endRole).filter(
+  const endLabels = listKeywords(tagged, endRole).filter(
     (label) =>
-      listDatesAfter(tagged, label).length > 0 ||
-      listSpansNear(tagged.dates, label, 2 * MAX_CAPTION_GAP).length > 0,
+      listDatesAfter(tagged, label).length > 0 || isNearAny(tagged.dates, label, MAX_CAPTION_GAP + 1),
   );
-  const candidates = filterKeywords(tagged.keywords, startRole).flatMap((startLabel) => {
+  const candidates = listKeywords(tagged, startRole).flatMap((startLabel) => {
     const endLabel = findSpanAfter(endLabels, startLabel.end);
-    const period =
-      endLabel &&
-      endLabel.start - startLabel.end <= MAX_SECTION_LENGTH &&
-      readPeriod(tagged, startLabel, endLabel);
-    if (!period) return [];
-    const hasOtherLabel = (period.anchor.role ?? startRole) !== startRole;
-    if (hasOtherLabel && period.anchor.start < endLabel.start) return [];
-    return {
-      period,
-      distance: getDistance(startLabel, period.anchor),
-      detail: -`${period.startLocal}${period.endLocal}`.length,
-    };
+    if (!endLabel || endLabel.start - startLabel.end > MAX_SECTION_LENGTH) return [];
+    const [startDate, endDate] = findDates(tagged, startLabel, endLabel);
+    if (!startDate || !endDate) return [];
+    const period = readPeriod(
+      tagged,
+      { role: startRole, label: startLabel, date: startDate },
+      { role: endRole, label: endLabel, date: endDate },
+    );
+    return period ? { period, distance: getDistance(startLabel, startDate) } : [];
   });
-  const periods = sortBy(candidates, ['detail', 'distance']).map(({ period }) => period);
-  return sortBy(
-    uniqBy(periods, ({ anchor }) => anchor.date),
-    ['start'],
-  );
+  // Of several mentions of one period, the one with times comes first.
+  const periods = sortBy(candidates, [
+    ({ period }) => -`${period.startLocal}${period.endLocal}`.length,
+    'distance',
+  ]).map(({ period }) => period);
+  return sortSpans(uniqBy(periods, ({ anchor }) => anchor.date));
 }

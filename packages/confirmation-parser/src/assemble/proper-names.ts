@@ -1,64 +1,85 @@
 import { dropRightWhile, takeRightWhile, takeWhile } from 'es-toolkit';
-import { getCell } from '../tag/cells';
-import { FUNCTION_WORD_KINDS, hasKind, NAME_PART_KINDS } from '../tag/keywords';
-import { findSpanAfter, getText, isLowerCase, listSpansBetween, overlapsAny, type Span } from '../tag/spans';
+import { hasKind } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import type { Word } from '../tag/words';
+import { isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
+import { getCell } from '../text/cells';
+import { getTextBefore } from '../text/source-text';
+import { listSpansBetween, type Span } from '../text/spans';
 
-const PARTICLE = /^(?:by|at|the|of|and|on|de|del|la|le|les|du|des|di|da|do|am|an|der|im|zum|zur|[a-z])$/i;
-const LEADING_ARTICLE = /^[\s:*'’«"]*(?:the |el |l['’]|L['’](?=\p{Lu}{2})|het |il )?/u;
-const CLAUSE_END = /[,;!?。،»]|(?<!\bSt)\.(?: |$)| [-–] (?=\d)| \((?=\p{Ll})|$/u;
+export const MAX_NAME_LENGTH = 80;
+const LEADING_ARTICLE = /^(?:the|el|il|lo|l|le|la|o|a|het|das)$/;
+/** Punctuation, a Japanese particle, or the word that ends the name of a Chinese hotel. */
+const CLAUSE_END =
+  /[,;:!?。،»」]|(?<!\bst)\.(?: |$)| [-–] (?=\d)|[をはがへ]|[のに](?:ご|予約|宿泊|て)|(?<=酒店|饭店|宾馆|店\))(?!\()|$/;
 
-/** A short word that can stand in lower case inside a name. */
-export function isParticle(tagged: TaggedText, word: Word): boolean {
-  return PARTICLE.test(getText(tagged, word));
+/** A label continues a name if a name word follows it, as in "Harbour View Lodge", or if it can be a place. */
+function continuesName(word: TaggedWord, next: TaggedWord | undefined): boolean {
+  const { keyword } = word;
+  if (isNameWord(word) || isParticle(word) || (keyword && hasKind(keyword, 'seat'))) return true;
+  const isGeneric = keyword
+    ? hasKind(keyword, 'field', 'hotel')
+    : word.wordClass === 'number' && word.key.length < 4;
+  return isGeneric && next !== undefined && isNameWord(next);
 }
 
-function continuesName(tagged: TaggedText, word: Word): boolean {
-  const [keyword] = listSpansBetween(tagged.keywords, word.start, word.end);
-  if (!keyword) return isParticle(tagged, word) || !isLowerCase(tagged, word);
-  if (hasKind(keyword, ...NAME_PART_KINDS)) return true;
-  if (isParticle(tagged, word)) return keyword.end === word.end;
-  return (
-    !isLowerCase(tagged, word) &&
-    !hasKind(keyword, ...FUNCTION_WORD_KINDS, 'cancellation', 'change', 'checkIn')
+/** An article belongs to "The Hoxton" and "La Perla", and not to "the Hotel Adler". */
+function removeArticle(words: TaggedWord[]): TaggedWord[] {
+  const [first, ...others] = words;
+  if (!first || !LEADING_ARTICLE.test(first.key) || first.wordClass === 'namePart') return words;
+  const isPartOfName = first.key.length > 1 && others.length <= 2 && others.every(({ keyword }) => !keyword);
+  return isPartOfName ? words : others;
+}
+
+function joinWords({ text }: TaggedText, words: TaggedWord[]): Span | undefined {
+  const [first, last] = [words[0], words.at(-1)];
+  if (!first || !last) return undefined;
+  const parenthesisIndex = text.slice(first.start, last.end).search(/ ?\([^)]*$/);
+  if (parenthesisIndex < 0) return { start: first.start, end: last.end, line: first.line };
+  const end = text.charAt(last.end) === ')' ? last.end + 1 : first.start + parenthesisIndex;
+  return { start: first.start, end, line: first.line };
+}
+
+function listNameWordsFrom(tagged: TaggedText, anchor: Span, start: number): TaggedWord[] {
+  const words = listSpansBetween(
+    tagged.words,
+    start,
+    Math.min(getCell(tagged, anchor).end, start + MAX_NAME_LENGTH),
   );
-}
-
-/** The start of a sentence such as "Hotel Adler is expecting you", up to `outro`. */
-export function findNameBefore(tagged: TaggedText, outro: Span): Span {
-  const cell = getCell(tagged, outro);
-  const clause =
-    tagged.text
-      .slice(cell.start, outro.start)
-      .split(/[.!?,:] ?/)
-      .at(-1) ?? '';
-  return { start: outro.start - clause.length, end: outro.start, line: outro.line };
-}
-
-/** The capitalized words on both sides of `keyword`, as in "a room in the Harbour View Lodge for you". */
-export function findNameAround(tagged: TaggedText, keyword: Span): Span {
-  const precedingWords = takeRightWhile(
-    listSpansBetween(tagged.words, findNameBefore(tagged, keyword).start, keyword.start),
-    (word) => /^\p{Lu}/u.test(getText(tagged, word)) && !overlapsAny(tagged.keywords, word),
+  const firstStart = words[0]?.start ?? start;
+  const clauseEnd =
+    firstStart + tagged.text.slice(firstStart, firstStart + MAX_NAME_LENGTH).search(CLAUSE_END);
+  const nameWords = takeWhile(
+    words.filter((word) => word.start < clauseEnd),
+    (word, index, clause) =>
+      continuesName(word, clause[index + 1]) || (index === 0 && LEADING_ARTICLE.test(word.key)),
   );
-  const { start } = precedingWords[0] ?? keyword;
-  return findNameAfter(tagged, { start, end: start, line: keyword.line });
+  return dropRightWhile(nameWords, (word) => !isNameWord(word) && word.wordClass !== 'label');
+}
+
+function listNameWordsBefore(tagged: TaggedText, anchor: Span, allowsParticles: boolean): TaggedWord[] {
+  const prefix = getTextBefore(tagged, anchor, MAX_NAME_LENGTH);
+  const clauseStart =
+    anchor.start - prefix.length + prefix.search(/(?:(?! [-–] )[^.!?,:;\t\n。、「【】を])*$/);
+  return takeRightWhile(
+    listSpansBetween(tagged.words, clauseStart, anchor.start),
+    (word) => isNameWord(word) || (allowsParticles && isParticle(word)),
+  );
 }
 
 /** The name that follows `intro` in a sentence such as "Your stay at Hotel Adler is confirmed". */
-export function findNameAfter(tagged: TaggedText, intro: Span): Span {
-  const rest = tagged.text.slice(intro.end, getCell(tagged, intro).end);
-  const articleLength = LEADING_ARTICLE.exec(rest)?.[0].length ?? 0;
-  const start = intro.end + articleLength;
-  const clauseEnd = Math.min(
-    start + rest.slice(articleLength).search(CLAUSE_END),
-    findSpanAfter(tagged.dates, start)?.start ?? Infinity,
-  );
-  const words = takeWhile(
-    listSpansBetween(tagged.words, start, clauseEnd),
-    (word) => word.start === start || continuesName(tagged, word),
-  );
-  const end = dropRightWhile(words, (word) => isParticle(tagged, word)).at(-1)?.end ?? start;
-  return { start, end: tagged.text.charAt(end) === ')' ? end + 1 : end, line: intro.line };
+export function findNameAfter(tagged: TaggedText, intro: Span): Span | undefined {
+  return joinWords(tagged, removeArticle(listNameWordsFrom(tagged, intro, intro.end)));
+}
+
+/** The start of a sentence such as "Hotel Adler is expecting you", up to `outro`. */
+export function findNameBefore(tagged: TaggedText, outro: Span): Span | undefined {
+  return joinWords(tagged, removeArticle(listNameWordsBefore(tagged, outro, true)));
+}
+
+/** The name words on both sides of `keyword`, as in "a room in the Harbour Lodge for you". */
+export function findNameAround(tagged: TaggedText, keyword: Span): Span | undefined {
+  return joinWords(tagged, [
+    ...listNameWordsBefore(tagged, keyword, false),
+    ...listNameWordsFrom(tagged, keyword, keyword.start),
+  ]);
 }

@@ -1,17 +1,10 @@
-import { addDays } from '@business-travel/domain/time';
-import { minBy, uniqBy } from 'es-toolkit';
-import { getDatePart } from '../parsed-segment';
-import { filterKeywords } from '../tag/keywords';
-import {
-  getDistance,
-  joinSpans,
-  listSpansBetween,
-  listSpansNear,
-  overlapsAny,
-  type Span,
-} from '../tag/spans';
-import type { DateTag, TaggedText } from '../tag/tag-text';
+import { uniqBy } from 'es-toolkit';
+import { getDatePart, getTimePart } from '../parsed-segment';
+import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
+import type { TaggedText } from '../tag/tag-text';
+import { listSpansBetween, overlapsAny, type Span } from '../text/spans';
 import { findDateRanges } from './date-ranges';
+import { findCountedNights, findListedNights } from './night-periods';
 import { findLabelledPeriods, type Period } from './periods';
 
 /** Journeys use these labels too, in the opposite order. */
@@ -20,30 +13,60 @@ const AMBIGUOUS_LABEL_PAIRS = [
   ['arrival', 'departure'],
   ['arrival', 'checkOut'],
 ] as const;
-const LODGING_TOPICS = ['hotel', 'lodging', 'hotelName', 'nameIntro', 'nights'] as const;
+const LODGING_TOPICS = ['hotel', 'lodging', 'hotelName', 'nameIntro', 'nights', 'nightsOf'] as const;
 const MAX_TOPIC_DISTANCE = 500;
-const MAX_NIGHTS_DISTANCE = 250;
+const MAX_CODE_DISTANCE = 40;
 
-/** A date and "3 nights" or "Nights: 3". */
-function findCountedStays(tagged: TaggedText, dates: DateTag[]): Period[] {
-  return filterKeywords(tagged.keywords, 'nights').flatMap((label) => {
-    const [, count] =
-      /(?<![\d.,:])(\d\d?) ?$/.exec(tagged.text.slice(Math.max(label.start - 5, 0), label.start)) ??
-      /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/.exec(tagged.text.slice(label.end, label.end + 7)) ??
-      [];
-    const nearbyDates = listSpansNear(dates, label, MAX_NIGHTS_DISTANCE);
-    const start =
-      nearbyDates.find(({ role }) => role === 'checkIn' || role === 'arrival') ??
-      nearbyDates.findLast((date) => date.start < label.start) ??
-      minBy(nearbyDates, (date) => getDistance(date, label));
-    if (!count || !start) return [];
-    return {
-      ...joinSpans([start, label]),
-      anchor: start,
-      startLocal: start.date,
-      endLocal: addDays(start.date, Number(count)),
-    };
-  });
+function isStay({ anchor, endLocal }: Period, transport: Span[]): boolean {
+  return (
+    !overlapsAny(transport, anchor) && (endLocal === undefined || anchor.date < (getDatePart(endLocal) ?? ''))
+  );
+}
+
+function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): boolean {
+  const topicCount =
+    countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, ...LODGING_TOPICS) -
+    countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, 'otherTopic');
+  const minTopicCount = transport.length > 0 && !hasOwnCode(tagged, period) ? 2 : 1;
+  return topicCount >= minTopicCount && !overlapsAny(transport, period);
+}
+
+/** The stays of the first of `readings` that has any. */
+function selectStays(tagged: TaggedText, readings: Period[][], transport: Span[]): Period[] | undefined {
+  return readings
+    .map((periods) =>
+      periods.filter(
+        (period) =>
+          isStay(period, transport) && !hasEventHours(period) && isAboutLodging(tagged, period, transport),
+      ),
+    )
+    .find((periods) => periods.length > 0);
+}
+
+/** A conference in a hotel starts in the morning and ends later in the day. A stay does the opposite. */
+function hasEventHours({ startLocal, endLocal }: Period): boolean {
+  const [startTime, endTime] = [getTimePart(startLocal), getTimePart(endLocal)];
+  return startTime !== undefined && endTime !== undefined && startTime < endTime;
+}
+
+/** A further range of dates is a rate period or a notice, unless a code of its own follows it. */
+function hasOwnCode(tagged: TaggedText, range: Period): boolean {
+  return listSpansBetween(listKeywords(tagged, 'code'), range.end, range.end + MAX_CODE_DISTANCE).length > 0;
+}
+
+function listUnlabelledReadings(tagged: TaggedText, transport: Span[]): Period[][] {
+  const dates = tagged.dates.filter((date) => date.role !== 'unrelated' && !overlapsAny(transport, date));
+  const ranges = findDateRanges(tagged, dates);
+  if (transport.length > 0) return [ranges, findCountedNights(tagged, dates)];
+  const checkIn = dates.find(({ role }) => role === 'checkIn');
+  const openEnded = checkIn
+    ? [{ ...checkIn, anchor: checkIn, startLocal: checkIn.date, endLocal: undefined }]
+    : [];
+  return [
+    ranges.filter((range, index) => index === 0 || hasOwnCode(tagged, range)),
+    findCountedNights(tagged, dates),
+    openEnded,
+  ];
 }
 
 /** Tries the ways to state a stay from the most explicit to the least. `transport` holds dates that are taken. */
@@ -51,41 +74,16 @@ export function findStayPeriods(
   tagged: TaggedText,
   transport: Span[],
 ): { periods: Period[]; isExplicit: boolean } {
-  function isStay({ anchor, endLocal }: Period): boolean {
-    return (
-      !overlapsAny(transport, anchor) &&
-      (endLocal === undefined || anchor.date < (getDatePart(endLocal) ?? ''))
-    );
-  }
-  function isAboutLodging({ start, end }: Period): boolean {
-    const keywords = listSpansBetween(tagged.keywords, start - MAX_TOPIC_DISTANCE, end + MAX_TOPIC_DISTANCE);
-    const topicCount =
-      filterKeywords(keywords, ...LODGING_TOPICS).length - filterKeywords(keywords, 'otherTopic').length;
-    return transport.length > 0
-      ? topicCount >= 2 && !overlapsAny(transport, { start, end, line: 0 })
-      : topicCount >= 1;
-  }
-
-  const explicitPeriods = [
-    findLabelledPeriods(tagged, 'checkIn', 'checkOut'),
-    ...AMBIGUOUS_LABEL_PAIRS.map(([start, end]) =>
-      findLabelledPeriods(tagged, start, end).filter(isAboutLodging),
-    ),
-  ]
-    .map((reading) => reading.filter(isStay))
-    .find((reading) => reading.length > 0);
-  if (explicitPeriods) return { periods: explicitPeriods, isExplicit: true };
-  const dates = tagged.dates.filter((date) => date.role !== 'unrelated' && !overlapsAny(transport, date));
-  const checkIns = transport.length > 0 ? [] : dates.filter(({ role }) => role === 'checkIn');
-  const readings = [
-    findDateRanges(tagged, dates).slice(0, transport.length > 0 ? undefined : 1),
-    findCountedStays(tagged, dates),
-    checkIns
-      .slice(0, 1)
-      .map((date) => ({ ...date, anchor: date, startLocal: date.date, endLocal: undefined })),
-  ];
-  const periods = readings
-    .map((reading) => reading.filter(isStay).filter(isAboutLodging))
-    .find((reading) => reading.length > 0);
-  return { periods: uniqBy(periods ?? [], ({ anchor }) => anchor.date), isExplicit: false };
+  const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut').filter((period) =>
+    isStay(period, transport),
+  );
+  if (checkIns.length > 0 || !hasKeyword(tagged, ...LODGING_TOPICS))
+    return { periods: checkIns, isExplicit: true };
+  const labelledReadings = AMBIGUOUS_LABEL_PAIRS.map(([start, end]) =>
+    findLabelledPeriods(tagged, start, end),
+  );
+  const labelled = selectStays(tagged, [...labelledReadings, findListedNights(tagged)], transport);
+  if (labelled) return { periods: labelled, isExplicit: true };
+  const unlabelled = selectStays(tagged, listUnlabelledReadings(tagged, transport), transport) ?? [];
+  return { periods: uniqBy(unlabelled, ({ anchor }) => anchor.date), isExplicit: false };
 }

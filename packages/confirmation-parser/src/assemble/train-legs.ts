@@ -1,20 +1,20 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import { clamp, inRange, maxBy } from 'es-toolkit';
-import { getArrivalDayOffset, getDurationMin } from '../resolve/flight-times';
-import { findSpanBefore } from '../tag/spans';
+import { clamp, inRange } from 'es-toolkit';
+import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import type { StationTag } from '../tag/stations';
-import type { TaggedText } from '../tag/tag-text';
-import { isTravelRole, listLegs, selectLegSequence, type Leg, type Schedule } from './legs';
+import type { TaggedText, TimeTag } from '../tag/tag-text';
+import { findSpanBefore } from '../text/spans';
+import { selectLegSequence } from './leg-sequence';
+import { hasParallelOrder, hasRouteConnector, listLegs, type DatedLeg, type Leg } from './legs';
+import type { Place } from './place-roles';
+import { listSchedules, type Schedule } from './schedules';
 
-export interface TrainLeg extends Leg<StationTag> {
-  dayOffset: number;
-}
+type TrainLeg = DatedLeg<StationTag>;
 
-const SCORES = { base: -0.5, parallelLayout: 1.5, timetableRows: 2, routeConnector: 1.5, longRide: -10 };
+const SCORES = { base: -0.5, parallelLayout: 1.5, timetableRows: 2, routeConnector: 2, longRide: -10 };
 const MAX_DISCOUNT = 3;
 const MAX_USUAL_DURATION_MIN = 16 * 60;
 const MAX_DAY_OFFSET = 3;
-const ROUTE_CONNECTOR = /^\)?\s?(?:[-–—→➔➝>›▸►/~〜⇒]|->|=>|to|nach|naar|till|à)\s?$/i;
 
 /** Takes the dates on the lines of the two times, since a train can run for more than a day. */
 function getDayOffset({ dates }: TaggedText, { departure, arrival }: Schedule): number {
@@ -25,58 +25,69 @@ function getDayOffset({ dates }: TaggedText, { departure, arrival }: Schedule): 
   return statedOffset || getArrivalDayOffset(departure.time, arrival.time);
 }
 
-function isValidLeg(tagged: TaggedText, leg: Leg<StationTag>): boolean {
-  const { origin, destination, departure, arrival } = leg;
-  const isSameStation = ` ${origin.name}`.toLowerCase().endsWith(` ${destination.name}`.toLowerCase());
+function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
+  const { departure, arrival } = schedule;
   const isValidityPeriod =
     departure.time === arrival?.time || (departure.time === '00:00' && arrival?.time === '23:59');
-  return (
-    !isSameStation &&
-    !isValidityPeriod &&
-    isTravelRole(arrival?.role) &&
-    inRange(getDayOffset(tagged, leg), MAX_DAY_OFFSET + 1)
-  );
+  return !isValidityPeriod && inRange(getDayOffset(tagged, schedule), MAX_DAY_OFFSET + 1);
 }
 
-function scoreRoute(tagged: TaggedText, leg: Leg<StationTag>): number {
-  if (!isValidLeg(tagged, leg)) return -Infinity;
-  const { origin, destination, departure, arrival } = leg;
+function scoreDuration({ departure, arrival }: Schedule): number {
+  return arrival && getDurationMin(departure.time, arrival.time) > MAX_USUAL_DURATION_MIN
+    ? SCORES.longRide
+    : 0;
+}
+
+function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>): number {
+  const { origin, destination, departure, arrival = departure } = leg;
+  if (origin.tag.key.endsWith(destination.tag.key)) return -Infinity;
   const isParallel =
-    arrival !== undefined &&
-    origin.line - departure.line === destination.line - arrival.line &&
-    origin.start < departure.start === destination.start < arrival.start;
-  const isLong =
-    arrival !== undefined && getDurationMin(departure.time, arrival.time) > MAX_USUAL_DURATION_MIN;
+    hasParallelOrder(leg) && origin.line - departure.line === destination.line - arrival.line;
+  const isTimetable = isParallel && origin.line === departure.line && origin.line !== destination.line;
   return (
     SCORES.base +
     (isParallel ? SCORES.parallelLayout : 0) +
-    (isParallel && origin.line === departure.line && origin.line !== destination.line
-      ? SCORES.timetableRows
-      : 0) +
-    (ROUTE_CONNECTOR.test(tagged.text.slice(origin.end, destination.start)) ? SCORES.routeConnector : 0) +
-    (isLong ? SCORES.longRide : 0)
+    (isTimetable ? SCORES.timetableRows : 0) +
+    (hasRouteConnector(tagged, leg) ? SCORES.routeConnector : 0)
   );
 }
 
 /** Any two times and two names make a weak leg, which must not displace the stations of a convincing one. */
-function discountByBestLeg<TLeg extends Leg>(groups: TLeg[][]): TLeg[][] {
-  const bestScore = maxBy(groups.flat(), ({ score }) => score)?.score ?? 0;
+function selectConvincingLegs<TLeg extends Leg>(groups: TLeg[][]): TLeg[] {
+  const bestScore = Math.max(...groups.map((group) => Math.max(...group.map(({ score }) => score))));
   const discount = clamp(bestScore / 2, 0, MAX_DISCOUNT);
-  return groups.map((group) => group.map((leg) => ({ ...leg, score: leg.score - discount })));
+  return selectLegSequence(
+    groups.map((group) =>
+      group.filter(({ score }) => score > discount).map((leg) => ({ ...leg, score: leg.score - discount })),
+    ),
+  );
 }
 
-/** `scheduleGroups` has the readings of each departure time. Legs with an arrival time take precedence. */
-export function findTrainLegs(
+function findLegs(
   tagged: TaggedText,
   scheduleGroups: Schedule[][],
-  stations: StationTag[],
+  stations: Place<StationTag>[],
 ): TrainLeg[] {
   const groups = scheduleGroups.map((schedules) =>
-    schedules.flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreRoute(tagged, leg))),
+    schedules
+      .filter((schedule) => isValidSchedule(tagged, schedule))
+      .map((schedule) => ({ ...schedule, score: schedule.score + scoreDuration(schedule) }))
+      .flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreLayout(tagged, leg))),
   );
-  const completeLegs = selectLegSequence(
-    discountByBestLeg(groups.map((group) => group.filter(({ arrival }) => arrival))),
+  return selectConvincingLegs(groups).map((leg) => ({ ...leg, dayOffset: getDayOffset(tagged, leg) }));
+}
+
+/** Legs with an arrival time take precedence. */
+export function findTrainLegs(
+  tagged: TaggedText,
+  departures: TimeTag[],
+  stations: Place<StationTag>[],
+): TrainLeg[] {
+  const groups = departures.map((departure) => listSchedules(tagged, departure));
+  const completeLegs = findLegs(
+    tagged,
+    groups.map((group) => group.filter(({ arrival }) => arrival)),
+    stations,
   );
-  const legs = completeLegs.length > 0 ? completeLegs : selectLegSequence(discountByBestLeg(groups));
-  return legs.map((leg) => ({ ...leg, dayOffset: getDayOffset(tagged, leg) }));
+  return completeLegs.length > 0 ? completeLegs : findLegs(tagged, groups, stations);
 }

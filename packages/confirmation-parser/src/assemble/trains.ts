@@ -1,14 +1,20 @@
 import { addDays } from '@business-travel/domain/time';
-import { minBy } from 'es-toolkit';
+import { minBy, uniqBy } from 'es-toolkit';
+import { isFirstProduct } from '../classify/first-product';
 import { joinLocal } from '../parsed-segment';
-import { filterKeywords } from '../tag/keywords';
-import { getDistance, listSpansNear, overlapsAny } from '../tag/spans';
-import { findStationTags, joinCompoundNames } from '../tag/stations';
-import type { TaggedText } from '../tag/tag-text';
+import { findAirlineTags } from '../tag/airlines';
+import { listItineraryWords } from '../tag/itinerary-words';
+import { countKeywordsNear, hasKeyword } from '../tag/keywords';
+import { findStationTags } from '../tag/stations';
+import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findTrainTags, type TrainTag } from '../tag/train-numbers';
-import type { Booking } from './booking';
+import { getOriginalText, getText } from '../text/source-text';
+import { getDistance, isNearAny, listSpansNear, overlapsAny } from '../text/spans';
+import { createBooking, type Booking } from './booking';
 import { findDepartureDates } from './leg-dates';
-import { addPlaceRoles, getLegSpan, isTravelRole, listSchedules, MAX_PLACE_DISTANCE, type Leg } from './legs';
+import { getLegSpan, MAX_PLACE_DISTANCE, type Leg } from './legs';
+import { createPlaces } from './place-roles';
+import { isTravelRole } from './schedules';
 import { findTrainLegs } from './train-legs';
 
 const RAIL_TOPICS = ['train', 'railDetail', 'station'] as const;
@@ -17,11 +23,40 @@ const MAX_TOPIC_DISTANCE = 800;
 const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
 
-function findTrainName(trains: TrainTag[], legs: Leg[], leg: Leg): string | undefined {
-  if (trains.length === legs.length) return trains[legs.indexOf(leg)]?.name;
-  return minBy(listSpansNear(trains, getLegSpan(leg), MAX_TRAIN_DISTANCE), (train) =>
-    getDistance(train, leg.departure),
-  )?.name;
+function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean): boolean {
+  if (countKeywordsNear(tagged, time, MAX_OTHER_TOPIC_DISTANCE, 'otherTopic') > 0) return false;
+  if (isFirstProduct(tagged, 'otherTopic') && !hasKeyword(tagged, 'railDetail')) return false;
+  if (isOnlyBooking && time.role && isFirstProduct(tagged, 'train')) return true;
+  // "Outbound" suggests a train only where it cannot refer to a flight.
+  const railTopics = isOnlyBooking ? ([...RAIL_TOPICS, 'journey'] as const) : RAIL_TOPICS;
+  return (
+    countKeywordsNear(tagged, time, MAX_TOPIC_DISTANCE, ...railTopics) >
+    countKeywordsNear(tagged, time, MAX_TOPIC_DISTANCE, ...OTHER_TOPICS)
+  );
+}
+
+/** Without a train number, a leg needs an arrival time, and a word about trains or else no airline's name. */
+function isConvincing(tagged: TaggedText, { arrival, origin, destination }: Leg): boolean {
+  if (!arrival) return false;
+  if (hasKeyword(tagged, 'train', 'railDetail')) return true;
+  const hasStations = origin.score > 0 && destination.score > 0;
+  return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;
+}
+
+/** The train of each of `legs`. Unless they pair up in order, a train belongs to the leg that is nearest to it. */
+function assignTrains(tagged: TaggedText, trains: TrainTag[], legs: Leg[]): (TrainTag | undefined)[] {
+  const distinctTrains = uniqBy(trains, (train) => getText(tagged, train));
+  if (distinctTrains.length === legs.length) return distinctTrains;
+  const departures = legs.map(({ departure }) => departure);
+  return departures.map((departure) => {
+    const train = minBy(listSpansNear(trains, departure, MAX_TRAIN_DISTANCE), (tag) =>
+      getDistance(tag, departure),
+    );
+    const owner =
+      train &&
+      minBy(listSpansNear(departures, train, MAX_TRAIN_DISTANCE), (time) => getDistance(train, time));
+    return owner === departure ? train : undefined;
+  });
 }
 
 /** A heading that repeats a journey's first departure, with its last arrival or with none. */
@@ -39,49 +74,40 @@ function isSummary({ segment }: Booking, bookings: Booking[]): boolean {
 
 /** Pairs the times that no other booking uses, where the text around them is about trains. */
 export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Booking[] {
+  const freeTimes = tagged.times.filter(
+    (time) => isTravelRole(time.role) && !overlapsAny(otherBookings, time),
+  );
+  if (freeTimes.length === 0) return [];
   const trains = findTrainTags(tagged);
-  // "Outbound" suggests a train only where it cannot refer to a flight.
-  const railTopics = otherBookings.length > 0 ? RAIL_TOPICS : ([...RAIL_TOPICS, 'journey'] as const);
-  const departures = listSchedules(tagged).filter((time) => {
-    if (overlapsAny(otherBookings, time) || !isTravelRole(time.role)) return false;
-    if (listSpansNear(trains, time, MAX_TRAIN_DISTANCE).length > 0) return true;
-    if (
-      filterKeywords(listSpansNear(tagged.keywords, time, MAX_OTHER_TOPIC_DISTANCE), 'otherTopic').length > 0
-    )
-      return false;
-    const keywords = listSpansNear(tagged.keywords, time, MAX_TOPIC_DISTANCE);
-    return filterKeywords(keywords, ...railTopics).length > filterKeywords(keywords, ...OTHER_TOPICS).length;
-  });
+  const departures = freeTimes.filter(
+    (time) =>
+      isNearAny(trains, time, MAX_TRAIN_DISTANCE) || isAboutTrains(tagged, time, otherBookings.length === 0),
+  );
   if (departures.length === 0) return [];
 
-  const words = tagged.words.filter(
-    (word) =>
-      listSpansNear(departures, word, MAX_PLACE_DISTANCE).length > 0 && !overlapsAny(otherBookings, word),
+  const words = listItineraryWords(tagged, departures, MAX_PLACE_DISTANCE).filter(
+    (word) => !overlapsAny(otherBookings, word) && !overlapsAny(trains, word),
   );
-  const stations = addPlaceRoles(tagged, joinCompoundNames(tagged, findStationTags(tagged, words, trains)));
-  const scheduleGroups = departures.map(({ schedules }) => schedules);
-  // A ticket without an arrival time is recognizable by its train number only.
-  const legs = findTrainLegs(tagged, scheduleGroups, stations).filter(({ arrival }) => arrival ?? trains[0]);
+  const stations = createPlaces(tagged, findStationTags(tagged, words));
+  const legs = findTrainLegs(tagged, departures, stations).filter(
+    (leg) => trains.length > 0 || isConvincing(tagged, leg),
+  );
   const dates = findDepartureDates(
     tagged,
     legs,
-    (previous, leg) => previous.destination.name === leg.origin.name,
+    (previous, leg) => previous.destination.tag.key === leg.origin.tag.key,
   );
-  const bookings = legs.map((leg, index): Booking => {
+  const legTrains = assignTrains(tagged, trains, legs);
+  const bookings = legs.map((leg, index) => {
     const date = dates[index];
-    return {
-      ...getLegSpan(leg),
-      anchor: leg.departure,
-      score: leg.score,
-      segment: {
-        type: 'rail',
-        name: findTrainName(trains, legs, leg),
-        depStation: leg.origin.name,
-        arrStation: leg.destination.name,
-        startLocal: joinLocal(date, leg.departure.time),
-        endLocal: date && leg.arrival && joinLocal(addDays(date, leg.dayOffset), leg.arrival.time),
-      },
-    };
+    return createBooking(getLegSpan(leg), leg.departure, leg.score, {
+      type: 'rail',
+      name: legTrains[index]?.name,
+      depStation: getOriginalText(tagged, leg.origin),
+      arrStation: getOriginalText(tagged, leg.destination),
+      startLocal: joinLocal(date, leg.departure.time),
+      endLocal: date && leg.arrival && joinLocal(addDays(date, leg.dayOffset), leg.arrival.time),
+    });
   });
   return bookings.filter((booking) => !isSummary(booking, bookings));
 }

@@ -1,23 +1,35 @@
-import { filterKeywords, hasKind } from '../tag/keywords';
-import { listSpansBetween } from '../tag/spans';
+import type { KeywordKind } from '../tag/keyword-kinds';
+import { hasKeyword, listKeywords } from '../tag/keywords';
+import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
+import { getText } from '../text/source-text';
+import { isFirstProduct } from './first-product';
 
-const OPENING_LENGTH = 300;
-const PRODUCT_KINDS = [
-  'airportService',
-  'flight',
-  'train',
-  'hotel',
-  'lodging',
-  'car',
-  'rentalBrand',
-] as const;
+const MIN_DETAIL_COUNT = 2;
+
+function countDistinctKeywords(tagged: TaggedText, ...kinds: KeywordKind[]): number {
+  return new Set(
+    kinds.flatMap((kind) => listKeywords(tagged, kind)).map((keyword) => getText(tagged, keyword)),
+  ).size;
+}
 
 /**
- * True if the first product that the text names is parking, a transfer or a lounge. Such a booking quotes a flight
- * number or a vehicle beside times of its own.
+ * True for a booking of parking, a transfer, a lounge or insurance, which can quote a flight in full. It has more
+ * fields of such a service, like a licence plate, than fields of a ticket, like a seat.
  */
-export function isAirportService({ keywords }: TaggedText): boolean {
-  const [product] = filterKeywords(listSpansBetween(keywords, 0, OPENING_LENGTH), ...PRODUCT_KINDS);
-  return product !== undefined && hasKind(product, 'airportService');
+export function isAirportService(tagged: TaggedText): boolean {
+  if (!hasKeyword(tagged, 'airportService')) return false;
+  const hasPickUpTime =
+    !hasKeyword(tagged, 'rentalBrand', 'ambiguousRentalBrand') &&
+    [...tagged.dates, ...tagged.times].some(({ role }) => role === 'pickUp');
+  const detailCount = countDistinctKeywords(tagged, 'airportServiceDetail') + Number(hasPickUpTime);
+  const isNamedFirst = isFirstProduct(tagged, 'airportService');
+  const opensWithDetail = listKeywords(tagged, 'airportServiceDetail').some(
+    ({ start }) => start < OPENING_LENGTH,
+  );
+  if (!isNamedFirst && !opensWithDetail && detailCount < MIN_DETAIL_COUNT) return false;
+  return (
+    detailCount + Number(isNamedFirst) >
+    countDistinctKeywords(tagged, 'flightDetail', 'operatedBy', 'airlineCode')
+  );
 }

@@ -3,10 +3,10 @@ import { parseFlightDesignator } from '@business-travel/domain/trips';
 import { findAirport } from '@business-travel/reference-data/airports';
 import { findCitiesByName } from '@business-travel/reference-data/cities';
 import { joinLocal, type ParsedSegment } from '../parsed-segment';
-import { resolveFlightEnd } from '../resolve/flight-times';
+import { MULTI_AIRPORT_CITIES } from '../places/airports';
+import { resolveFlightEnd } from '../resolve/flight-routes';
 import { resolveYear } from '../resolve/year';
 import { findAirlineByName } from '../tag/airlines';
-import { MULTI_AIRPORT_CITIES } from '../tag/airport-lookup';
 import { findMonth } from '../tag/calendar-names';
 import { formatTime } from '../tag/times';
 
@@ -33,7 +33,7 @@ export const STATUS = String.raw`(?<status>[A-Z]{2}) ?\d{1,2}`;
 const CANCELLED_STATUSES = new Set(['HX', 'NO', 'UC', 'UN', 'WK', 'XK', 'XX']);
 
 function parseDate(text: string | undefined, referenceDate: IsoDate): IsoDate | undefined {
-  const month = findMonth(text?.slice(2) ?? '');
+  const month = findMonth(text?.slice(2).toLowerCase() ?? '');
   return month === undefined
     ? undefined
     : resolveYear({ month, day: Number(text?.slice(0, 2)) }, referenceDate);

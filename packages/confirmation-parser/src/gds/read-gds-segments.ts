@@ -6,7 +6,9 @@ import { SABRE } from './sabre';
 import { TRAVELPORT } from './travelport';
 
 const GRAMMARS = [SABRE, AMADEUS, TRAVELPORT];
-const GDS_DATE = /\d\d(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)/i;
+/** Every element has a status such as "HK1", and a date such as "15MAR" on the same line. */
+const GDS_LINE =
+  /\d\d[a-z]{3}\b.{1,20}[ \t*][a-z]{2} ?\d\d?\s|[ \t][a-z]{2} ?\d\d?[ \t].{1,10}\d\d[a-z]{3}\b/i;
 const ELEMENT_NUMBER = /^\d{1,2}(?: ?\. ?| )(?=[A-Z\d]{2})/m;
 const MAX_ELEMENT_LENGTH = 600;
 const CAR_VENDORS = new Map([
@@ -42,7 +44,7 @@ function readElement(grammar: Grammar, element: string, referenceDate: IsoDate):
 
 /** Reads the terminal display of a passenger name record, which agencies paste into their mail. */
 export function readGdsSegments(text: string, referenceDate: IsoDate): ParsedSegment[] {
-  if (!GDS_DATE.test(text)) return [];
+  if (!GDS_LINE.test(text)) return [];
   const display = text.toUpperCase().replaceAll('\t', ' ');
   const recordLocator = GRAMMARS.map((grammar) => grammar.recordLocator.exec(display)?.[1]).find(Boolean);
   return display.split(ELEMENT_NUMBER).flatMap((lines) => {

@@ -2,6 +2,7 @@ import type { IsoDate } from '@business-travel/domain/time';
 import { assembleSegments } from '../assemble/assemble-segments';
 import type { CalendarEvent } from '../normalize/block';
 import { getDatePart, getTimePart, type ParsedSegment } from '../parsed-segment';
+import { tagText } from '../tag/tag-text';
 import { localizeTimes } from './local-times';
 
 function hasSchedule({ type, endLocal }: ParsedSegment): boolean {
@@ -9,19 +10,19 @@ function hasSchedule({ type, endLocal }: ParsedSegment): boolean {
 }
 
 /** A description that lists times can cover several legs, so it takes precedence over the event's own times. */
-function readSegments(text: string, { start, end }: CalendarEvent, referenceDate: IsoDate): ParsedSegment[] {
-  const described = assembleSegments(`${getDatePart(start)}\n${text}`, referenceDate).segments;
+function readSegments(
+  text: string,
+  { start, end, endUtc = end }: CalendarEvent,
+  referenceDate: IsoDate,
+): ParsedSegment[] {
+  const description = tagText(`${getDatePart(start)}\n${text}`, referenceDate);
+  const described = assembleSegments(description).segments;
   if (described.length > 1) return described;
-  const [segment] =
-    described.length > 0
-      ? described
-      : assembleSegments(`${start} - ${end ?? ''}\n${text}`, referenceDate).segments;
+  const segment =
+    described[0] ?? assembleSegments(tagText(`${start} - ${end ?? ''}\n${text}`, referenceDate)).segments[0];
   if (!segment) return [];
-  const timedSegments = localizeTimes(
-    [{ ...segment, startLocal: start, endLocal: end }],
-    text,
-    referenceDate,
-  );
+  const endLocal = segment.arrAirport ? endUtc : end;
+  const timedSegments = localizeTimes([{ ...segment, startLocal: start, endLocal }], description);
   if (described.length === 0 || !hasSchedule(segment)) return timedSegments;
   // The local date can differ from the date in UTC, which the description was read with.
   const hasSameTimes = timedSegments.every(

@@ -1,6 +1,11 @@
-import { isTag, type Document, type Element } from 'domhandler';
-import { findAll, textContent } from 'domutils';
 import { attempt, isPlainObject } from 'es-toolkit';
+import {
+  getAttribute,
+  getTextContent,
+  listChildElements,
+  type HtmlDocument,
+  type HtmlElement,
+} from '../normalize/html-tree';
 
 /** A schema.org item in the shape of JSON-LD. */
 export type MarkupItem = Record<string, unknown>;
@@ -21,38 +26,43 @@ function repairJson(source: string): string {
 }
 
 /** JSON that is beyond repair yields nothing, and the text stages still read the mail. */
-function readJsonLd(script: Element): MarkupItem[] {
-  const [, items] = attempt(() => listJsonLdItems(JSON.parse(repairJson(textContent(script)))));
+function readJsonLd(script: HtmlElement): MarkupItem[] {
+  const [, items] = attempt(() => listJsonLdItems(JSON.parse(repairJson(getTextContent(script)))));
   return items ?? [];
 }
 
-function listPropertyElements(parent: Element): Element[] {
-  return parent.children.filter(isTag).flatMap((child) => {
-    const descendants = 'itemscope' in child.attribs ? [] : listPropertyElements(child);
-    return child.attribs.itemprop ? [child, ...descendants] : descendants;
+function isItem(element: HtmlElement): boolean {
+  return getAttribute(element, 'itemscope') !== undefined;
+}
+
+function listPropertyElements(parent: HtmlElement): HtmlElement[] {
+  return listChildElements(parent).flatMap((child) => {
+    const descendants = isItem(child) ? [] : listPropertyElements(child);
+    return getAttribute(child, 'itemprop') ? [child, ...descendants] : descendants;
   });
 }
 
-function readMicrodataValue(element: Element): unknown {
-  if ('itemscope' in element.attribs) return readMicrodataItem(element);
-  return element.attribs.content ?? element.attribs.datetime ?? element.attribs.href ?? textContent(element);
+function readMicrodataValue(element: HtmlElement): unknown {
+  if (isItem(element)) return readMicrodataItem(element);
+  const values = ['content', 'datetime', 'href'].map((name) => getAttribute(element, name));
+  return values.find((value) => value !== undefined) ?? getTextContent(element);
 }
 
-function readMicrodataItem(element: Element): MarkupItem {
+function readMicrodataItem(element: HtmlElement): MarkupItem {
   const entries = listPropertyElements(element).map(
-    (child) => [child.attribs.itemprop ?? '', readMicrodataValue(child)] as const,
+    (child) => [getAttribute(child, 'itemprop') ?? '', readMicrodataValue(child)] as const,
   );
-  return { ...Object.fromEntries(entries), '@type': element.attribs.itemtype };
+  return { ...Object.fromEntries(entries), '@type': getAttribute(element, 'itemtype') };
 }
 
-function isMarkupRoot({ attribs }: Element): boolean {
-  return attribs.type === 'application/ld+json' || Boolean(attribs.itemtype?.endsWith('Reservation'));
-}
-
-export function listMarkupItems(document: Document): MarkupItem[] {
-  return findAll(isMarkupRoot, document.children).flatMap((element) =>
-    element.name === 'script' ? readJsonLd(element) : [readMicrodataItem(element)],
-  );
+export function listMarkupItems(parent: HtmlDocument | HtmlElement): MarkupItem[] {
+  return listChildElements(parent).flatMap((element) => {
+    if (getAttribute(element, 'type') === 'application/ld+json') return readJsonLd(element);
+    const nestedItems = listMarkupItems(element);
+    return getAttribute(element, 'itemtype')?.endsWith('Reservation')
+      ? [readMicrodataItem(element), ...nestedItems]
+      : nestedItems;
+  });
 }
 
 /** The first non-empty text at one of the dot-separated `paths`. */

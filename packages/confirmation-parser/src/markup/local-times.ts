@@ -6,20 +6,29 @@ import {
   InstantSchema,
   type IsoDate,
 } from '@business-travel/domain/time';
-import { findAirport } from '@business-travel/reference-data/airports';
-import { minBy, once } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { getDatePart, getTimePart, joinLocal, type ParsedSegment } from '../parsed-segment';
-import { getArrivalDayOffset } from '../resolve/flight-times';
+import { lookUpAirport } from '../places/airports';
+import { getArrivalDayOffset } from '../resolve/durations';
 import { findSegmentCities } from '../resolve/segment-cities';
-import { getDistance } from '../tag/spans';
 import { tagText, type TaggedText } from '../tag/tag-text';
+import { getDistance, listSpansIn } from '../text/spans';
 
-const UTC_SUFFIX = /(?:Z|\+00:?00)$/;
+const UTC_SUFFIX = /(?:z|\+00:?00)$/i;
 
-function convertFromUtc(value: string, timeZone: string | undefined): string | undefined {
+function findTimeZone(segment: ParsedSegment, field: 'startLocal' | 'endLocal'): string | undefined {
+  const { startCity, endCity = startCity } = findSegmentCities(segment);
+  const [airportCode, city] =
+    field === 'startLocal' ? [segment.depAirport, startCity] : [segment.arrAirport, endCity];
+  return (lookUpAirport(airportCode)?.city ?? city)?.timeZone;
+}
+
+function convertFromUtc(segment: ParsedSegment, field: 'startLocal' | 'endLocal'): string | undefined {
+  const value = segment[field] ?? '';
   const instant = Date.parse(value);
-  if (!timeZone || !UTC_SUFFIX.test(value) || !v.is(InstantSchema, instant)) return undefined;
+  const timeZone = UTC_SUFFIX.test(value) && v.is(InstantSchema, instant) && findTimeZone(segment, field);
+  if (!timeZone) return undefined;
   const zonedTime = getZonedTime(instant, timeZone);
   return joinLocal(getLocalDate(zonedTime), getLocalTime(zonedTime));
 }
@@ -35,51 +44,56 @@ function findDateNearTime({ dates, times }: TaggedText, time: string | undefined
   return timeTag && minBy(travelDates, (date) => getDistance(date, timeTag))?.date;
 }
 
+function readLine(values: TaggedText, lineIndex: number): { date?: IsoDate; time?: string } {
+  const line = values.lines[lineIndex];
+  return line
+    ? { date: listSpansIn(values.dates, line)[0]?.date, time: listSpansIn(values.times, line)[0]?.time }
+    : {};
+}
+
+/** Vendors mark local times as UTC, which shows if the visible text has the `literal` time only. */
+function selectVisible(
+  visible: TaggedText,
+  literal: string | undefined,
+  converted: string | undefined,
+): string | undefined {
+  const [isLiteralVisible, isConvertedVisible] = [literal, converted].map((local) =>
+    visible.times.some(({ time }) => time === getTimePart(local)),
+  );
+  return converted && (isConvertedVisible || !isLiteralVisible) ? converted : literal;
+}
+
 /**
- * Replaces the raw `startLocal` and `endLocal` of structured data with local times. Vendors omit the date, use
- * their own date format, and mark local times as UTC, so the visible text decides. Other offsets are ignored.
+ * Replaces the raw `startLocal` and `endLocal` of structured data with local times. Vendors omit the date and use
+ * their own date format, so all values are read as one text. Offsets other than UTC are ignored.
  */
-export function localizeTimes(
-  segments: ParsedSegment[],
-  visibleText: string,
-  referenceDate: IsoDate,
-): ParsedSegment[] {
-  const getVisibleTags = once(() => tagText(visibleText, referenceDate));
-
-  function isVisible(local: string | undefined): boolean {
-    return getVisibleTags().times.some(({ time }) => time === getTimePart(local));
-  }
-
-  function localizeTime(
-    value: string | undefined,
-    timeZone: string | undefined,
-    earliest?: string,
-  ): string | undefined {
-    if (!value) return undefined;
-    const { dates, times } = tagText(value, referenceDate);
-    const time = times[0]?.time;
-    const literal = joinLocal(
-      dates[0]?.date ?? findNextDate(earliest, time) ?? findDateNearTime(getVisibleTags(), time),
-      time,
-    );
-    const converted = convertFromUtc(value, timeZone);
-    return converted && (isVisible(converted) || !isVisible(literal)) ? converted : literal;
-  }
-
-  return segments.map((segment) => {
+export function localizeTimes(segments: ParsedSegment[], visible: TaggedText): ParsedSegment[] {
+  if (segments.length === 0) return [];
+  const rawValues = segments.flatMap(({ startLocal = '', endLocal = '' }) => [startLocal, endLocal]);
+  const values = tagText(
+    rawValues.map((value) => value.replace(/\s+/g, ' ')).join('\n'),
+    visible.referenceDate,
+  );
+  return segments.map((segment, index) => {
+    const [start, end] = [readLine(values, 2 * index), readLine(values, 2 * index + 1)];
     // A hotel's midnight in UTC stands for a date, which a conversion would shift.
-    const isDateOnly = segment.type === 'hotel' && segment.startLocal?.includes('T00:00');
-    const [start, end] = [segment.startLocal, segment.endLocal].map((value) =>
-      isDateOnly ? value?.split('T')[0] : value,
+    if (segment.type === 'hotel' && start.time === '00:00')
+      return { ...segment, startLocal: start.date, endLocal: end.date };
+
+    const startDate = start.date ?? findDateNearTime(visible, start.time);
+    const startLocal = selectVisible(
+      visible,
+      joinLocal(startDate, start.time),
+      convertFromUtc(segment, 'startLocal'),
     );
-    const cities = findSegmentCities(segment);
-    const startCity = findAirport(segment.depAirport ?? '')?.city ?? cities.startCity;
-    const endCity = findAirport(segment.arrAirport ?? '')?.city ?? cities.endCity ?? cities.startCity;
-    const startLocal = localizeTime(start, startCity?.timeZone);
-    return {
-      ...segment,
-      startLocal,
-      endLocal: localizeTime(end, endCity?.timeZone, segment.type === 'rail' ? startLocal : undefined),
-    };
+    const endDate =
+      end.date ??
+      (segment.type === 'rail' ? findNextDate(startLocal, end.time) : findDateNearTime(visible, end.time));
+    const endLocal = selectVisible(
+      visible,
+      joinLocal(endDate, end.time),
+      convertFromUtc(segment, 'endLocal'),
+    );
+    return { ...segment, startLocal, endLocal };
   });
 }

@@ -1,34 +1,13 @@
-import type { IsoDate } from '@business-travel/domain/time';
-import { parseFlightDesignator } from '@business-travel/domain/trips';
-import type { Document } from 'domhandler';
 import { compact } from 'es-toolkit';
+import type { HtmlDocument } from '../normalize/html-tree';
 import type { ParsedSegment } from '../parsed-segment';
-import { findAirlineByName } from '../tag/airlines';
 import { parsePrice } from '../tag/prices';
+import type { TaggedText } from '../tag/tag-text';
 import { listMarkupItems, readItemText, type MarkupItem } from './items';
 import { localizeTimes } from './local-times';
+import { readFlight } from './schema-org-flight';
 
 const ADDRESS_PARTS = ['streetAddress', 'postalCode', 'addressLocality', 'addressRegion', 'addressCountry'];
-
-function readFlight(item: MarkupItem): ParsedSegment {
-  const airlineName = readItemText(item, 'reservationFor.airline.name', 'reservationFor.airline') ?? '';
-  const carrierCode =
-    readItemText(item, 'reservationFor.airline.iataCode', 'reservationFor.provider.iataCode') ??
-    findAirlineByName(airlineName) ??
-    '';
-  const flightNumber = readItemText(item, 'reservationFor.flightNumber') ?? '';
-  return {
-    type: 'flight',
-    ...(parseFlightDesignator(flightNumber) ?? parseFlightDesignator(carrierCode + flightNumber)),
-    operatingCarrierCode: readItemText(item, 'reservationFor.operatedBy.iataCode'),
-    depAirport: readItemText(item, 'reservationFor.departureAirport.iataCode')?.toUpperCase(),
-    arrAirport: readItemText(item, 'reservationFor.arrivalAirport.iataCode')?.toUpperCase(),
-    depTerminal: readItemText(item, 'reservationFor.departureTerminal'),
-    arrTerminal: readItemText(item, 'reservationFor.arrivalTerminal'),
-    startLocal: readItemText(item, 'reservationFor.departureTime'),
-    endLocal: readItemText(item, 'reservationFor.arrivalTime'),
-  };
-}
 
 function readContact(item: MarkupItem, path: string): Partial<ParsedSegment> {
   const parts = ADDRESS_PARTS.map((part) =>
@@ -86,16 +65,12 @@ function splitLegs(item: MarkupItem): MarkupItem[] {
   return [item.reservationFor].flat().map((reservationFor) => ({ ...item, reservationFor }));
 }
 
-/** Reads the reservations in JSON-LD and microdata. `visibleText` corrects their times. */
-export function readSchemaOrgSegments(
-  document: Document,
-  visibleText: string,
-  referenceDate: IsoDate,
-): ParsedSegment[] {
+/** Reads the reservations in JSON-LD and microdata. The `visible` text corrects their times. */
+export function readSchemaOrgSegments(document: HtmlDocument, visible: TaggedText): ParsedSegment[] {
   const segments = listMarkupItems(document)
     .flatMap(splitLegs)
     .flatMap((item) => {
-      const readSegment = READERS_BY_TYPE.get(readItemText(item, '@type')?.split('/').at(-1) ?? '');
+      const readSegment = READERS_BY_TYPE.get(/\w+Reservation/.exec(String(item['@type']))?.[0] ?? '');
       if (!readSegment) return [];
       return {
         ...readSegment(item),
@@ -111,5 +86,5 @@ export function readSchemaOrgSegments(
   const identifiedSegments = segments.filter(
     ({ flightNumber, name, depStation, startLocal }) => flightNumber ?? name ?? depStation ?? startLocal,
   );
-  return localizeTimes(identifiedSegments, visibleText, referenceDate);
+  return localizeTimes(identifiedSegments, visible);
 }

@@ -1,17 +1,20 @@
 import { isUtf8 } from 'node:buffer';
+import { stripVTControlCharacters } from 'node:util';
 import { normalizeTypedText } from '@business-travel/domain/text';
-import { joinWrappedCells } from './wrapped-cells';
+import { joinWrappedCells, type PositionedCell } from './wrapped-cells';
+import { joinWrappedLines } from './wrapped-lines';
 
-const LINK = /<?(?:https?:\/\/|mailto:)\S+/gi;
+const LINK_OR_IMAGE =
+  /[<[(]?(?:https?:\/\/|mailto:)\S+|\[(?:image|cid):[^\]\n]{0,200}\]|<tel:[^>\s]{0,50}>/gi;
+/** Mail programs put asterisks around bold text. */
+const EMPHASIS = /\*(?<![^\s(]\*)([^*\n]{1,200})\*(?![\p{L}\d])/gu;
 const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
-const CONTROL_CHARACTERS = /[^\P{Cc}\s]|\u034f/gu;
+/** U+0307 is the dot that "İ" leaves behind in lower case. */
+const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
 const QUOTE_PREFIX = /^[>\s]+/;
 const CELL_SEPARATOR = /[\s|]{2,}|[\t|]/g;
-const LABEL_OR_ROW = /^\D{1,25}:|\t/;
-const MIN_WRAP_WIDTH = 40;
-const MAX_WRAP_WIDTH = 80;
-const MIN_LOWER_CASE_WORD_COUNT = 3;
-const TRAILING_FUNCTION_WORD = / (?:at|on|in|to|from|the|your|is|and|am|um|von|nach|le|du|au|à|de|el|il)$/i;
+const FIXED_WIDTH_CELL = /[^\s>]\S*(?: \S+)*/g;
+const INDENTED_ROW = /^>* {4}.*\S {2}/m;
 const CONTENT = /[\p{L}\p{N}→]/u;
 
 /** For files, which unlike MIME parts declare no charset. */
@@ -21,27 +24,20 @@ export function decodeText(bytes: Uint8Array): string {
   return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
 }
 
-/** True if a mail program seems to have broken a sentence between `line` and `nextLine`. */
-function isWrapped(line: string, nextLine: string, hasCapitals: boolean): boolean {
-  if (line.length < MIN_WRAP_WIDTH || line.length > MAX_WRAP_WIDTH || /\t|[.:!?]$/.test(line)) return false;
-  if (LABEL_OR_ROW.test(nextLine) || (line.match(/ \p{Ll}/gu)?.length ?? 0) < MIN_LOWER_CASE_WORD_COUNT)
-    return false;
-  if (!hasCapitals) return /^\d/.test(nextLine) || / \d\d?$/.test(line) || TRAILING_FUNCTION_WORD.test(line);
-  return /^[\p{Ll}\d]/u.test(nextLine) || / (?:\p{Ll}{1,4}|\d\d?)$/u.test(line);
+function splitFixedWidthCells(line: string): PositionedCell[] {
+  return Array.from(line.matchAll(FIXED_WIDTH_CELL), ({ 0: text, index }) => ({ text, position: index }));
 }
 
-/** Removes links, quote marks, rules and empty lines, rejoins wrapped sentences, and turns column gaps into tabs. */
-export function normalizeLines(text: string): string {
-  const hasCapitals = /\p{Lu}/u.test(text);
-  const contentLines = normalizeTypedText(text)
-    .replace(CONTROL_CHARACTERS, '')
-    .replace(LINK, '')
-    .replace(/[‐‑‒−]/g, '-')
-    .split(LINE_BREAKS)
-    .filter((line) => CONTENT.test(line));
-  return joinWrappedCells(contentLines)
-    .map((line) => line.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').trim())
-    .map((line, index, lines) => line + (isWrapped(line, lines[index + 1] ?? '', hasCapitals) ? ' ' : '\n'))
-    .join('')
-    .trimEnd();
+/** Removes links, decoration and empty lines, rejoins wrapped text, and turns column gaps into tabs. */
+export function normalizeLines(source: string): string {
+  const text = normalizeTypedText(stripVTControlCharacters(source))
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LINK_OR_IMAGE, '')
+    .replace(EMPHASIS, '$1')
+    .replace(/[‐‑‒−]/g, '-');
+  const lines = text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
+  const rows = INDENTED_ROW.test(text) ? joinWrappedCells(lines.map(splitFixedWidthCells)) : lines;
+  return joinWrappedLines(
+    rows.map((row) => row.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').trim()),
+  );
 }

@@ -1,10 +1,10 @@
 import { getUtcDate, type Instant } from '@business-travel/domain/time';
-import { takeWhile } from 'es-toolkit';
+import { compact, takeWhile } from 'es-toolkit';
 import { tagText } from '../tag/tag-text';
 import type { Block } from './block';
 
 function createHeaderPattern(names: string): RegExp {
-  return new RegExp(`^\\*?(?:${names})\\s?:\\*?\\s*`, 'i');
+  return new RegExp(`^(?:${names})\\s?:\\s*`, 'i');
 }
 
 const SENDER = createHeaderPattern(
@@ -40,15 +40,32 @@ function parseQuotedDate(line: string, outerIssuedAt: Instant | undefined): Inst
   return dates[0] && Date.parse(`${dates[0].date}T${times[0]?.time ?? '00:00'}Z`);
 }
 
-/** Reduces the headers of inline forwards to their subjects, and takes `issuedAt` from the innermost. */
-export function removeQuotedHeaders(block: Block): Block {
-  const lines = block.text.split('\n');
-  let { issuedAt } = block;
-  for (const index of lines.keys()) {
-    for (const [offset, header] of listHeadersAt(lines, index).entries()) {
-      if (DATE.test(header)) issuedAt = parseQuotedDate(header, issuedAt) ?? issuedAt;
-      lines[index + offset] = SUBJECT.test(header) ? header.replace(SUBJECT, '') : '';
+/**
+ * Splits `block` at the headers of inline forwards, so that a note or signature does not mix with the mail below it.
+ * Of each header, the subject remains and the date becomes `issuedAt`.
+ */
+export function splitAtQuotedHeaders({ text, html, issuedAt }: Block): Block[] {
+  const lines = text.split('\n');
+  let message = { lines: new Array<string>(), issuedAt };
+  const messages = [message];
+  let index = 0;
+  while (index < lines.length) {
+    const headers = listHeadersAt(lines, index);
+    if (headers.length > 0) {
+      const dateHeader = headers.find((header) => DATE.test(header)) ?? '';
+      message = {
+        lines: headers.filter((header) => SUBJECT.test(header)).map((header) => header.replace(SUBJECT, '')),
+        issuedAt: parseQuotedDate(dateHeader, message.issuedAt) ?? message.issuedAt,
+      };
+      messages.push(message);
+    } else {
+      message.lines.push(lines[index] ?? '');
     }
+    index += Math.max(headers.length, 1);
   }
-  return { ...block, issuedAt, text: lines.filter(Boolean).join('\n') };
+  return messages.map((part) => ({
+    text: compact(part.lines).join('\n'),
+    issuedAt: part.issuedAt,
+    html: part === message ? html : undefined,
+  }));
 }

@@ -1,49 +1,46 @@
-interface Cell {
+export interface PositionedCell {
   text: string;
-  /** The offset of `text` in its line. */
-  column: number;
+  /** The left edge, in characters or points. */
+  position: number;
 }
 
-const CELL = /\S+(?: \S+)*/g;
-const INDENTATION = /^>* {4}/;
 const TIME = /\d:\d\d/;
+const MERIDIEM = /^[ap]\.?m\.?$/i;
 const MIN_COLUMN_COUNT = 3;
-const MAX_ROW_LENGTH = 200;
+const MAX_COLUMN_COUNT = 20;
 
-function splitCells(line: string): Cell[] {
-  const cells = Array.from(line.matchAll(CELL), ({ 0: text, index }) => ({ text, column: index }));
-  return cells.filter(({ text }) => !/^>+$/.test(text));
+function findCellAt(row: PositionedCell[], { position }: PositionedCell): PositionedCell | undefined {
+  return row.find((cell) => cell.position === position);
 }
 
-/** A time below a time starts a row of its own, as the arrival does in a timetable. */
-function continuesRow(row: Cell[], cells: Cell[]): boolean {
-  if (row.length < MIN_COLUMN_COUNT || cells.length < 2) return false;
-  return cells.every(({ text, column }) => {
-    const cellAbove = row.slice(1).find((cell) => cell.column === column);
-    return cellAbove !== undefined && !(TIME.test(text) && TIME.test(cellAbove.text));
+/**
+ * A line continues the row above it if its cells stand below that row's and it lacks the first one, or if it holds
+ * the "PM" of a time. A time below a time starts a row of its own, as the arrival does in a timetable.
+ */
+function continuesRow(row: PositionedCell[], cells: PositionedCell[]): boolean {
+  if (row.length < MIN_COLUMN_COUNT || row.length > MAX_COLUMN_COUNT) return false;
+  const hasMeridiem = cells.some(({ text }) => MERIDIEM.test(text));
+  if (cells.length < 2 && !hasMeridiem) return false;
+  return cells.every((cell) => {
+    const cellAbove = findCellAt(hasMeridiem ? row : row.slice(1), cell);
+    return cellAbove !== undefined && !(TIME.test(cell.text) && TIME.test(cellAbove.text));
   });
 }
 
-function appendCells(row: Cell[], cells: Cell[]): Cell[] {
-  return row.map(({ text, column }) => {
-    const continuation = cells.find((cell) => cell.column === column);
-    return { text: continuation ? `${text} ${continuation.text}` : text, column };
+function appendCells(row: PositionedCell[], cells: PositionedCell[]): PositionedCell[] {
+  return row.map((cell) => {
+    const continuation = findCellAt(cells, cell);
+    return continuation ? { ...cell, text: `${cell.text} ${continuation.text}` } : cell;
   });
 }
 
-/** In a fixed-width table, joins each line that has an empty first column to the cells above it. */
-export function joinWrappedCells(lines: string[]): string[] {
-  const joinedLines: string[] = [];
-  let row: Cell[] = [];
-  for (const line of lines) {
-    const cells = line.length <= MAX_ROW_LENGTH && line.includes('  ') ? splitCells(line) : [];
-    if (INDENTATION.test(line) && continuesRow(row, cells)) {
-      row = appendCells(row, cells);
-      joinedLines[joinedLines.length - 1] = row.map(({ text }) => text).join('\t');
-    } else {
-      row = cells;
-      joinedLines.push(line);
-    }
+/** The rows of a table whose cells wrap over several `lines`, with tabs between the cells. */
+export function joinWrappedCells(lines: PositionedCell[][]): string[] {
+  const rows: PositionedCell[][] = [];
+  for (const cells of lines) {
+    const row = rows.at(-1);
+    if (row && continuesRow(row, cells)) rows[rows.length - 1] = appendCells(row, cells);
+    else rows.push(cells);
   }
-  return joinedLines;
+  return rows.map((row) => row.map(({ text }) => text).join('\t'));
 }

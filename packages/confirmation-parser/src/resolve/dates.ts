@@ -1,7 +1,7 @@
 import { countDaysBetween, type IsoDate } from '@business-travel/domain/time';
 import { sumBy, uniq } from 'es-toolkit';
 import type { DateMention } from '../tag/dates';
-import type { Span } from '../tag/spans';
+import type { Span } from '../text/spans';
 import { formatDate, matchesWeekday, resolveYear } from './year';
 
 const PENALTIES = {
@@ -20,7 +20,23 @@ const TWELVE_HOUR_TIME = /\d ?[ap]\.?m\b(?! \d\d?\.)|\d:\d\d[ap]\b/i;
 const NON_US_CURRENCY = /[£€₹]|\b(?:AED|AUD|EUR|GBP|HKD|INR|MYR|NZD|SAR|SGD|ZAR)\b/i;
 
 function swapOrder(mention: DateMention): DateMention {
-  return mention.isOrderAmbiguous ? { ...mention, day: mention.month, month: mention.day } : mention;
+  return { ...mention, day: mention.month, month: mention.day };
+}
+
+function isOrderAmbiguous({ separator }: DateMention): boolean {
+  return separator === '/' || separator === '-';
+}
+
+function isValidDate(mention: DateMention): boolean {
+  const date = mention.year === undefined ? undefined : formatDate(mention.year, mention);
+  return date !== undefined && matchesWeekday(date, mention);
+}
+
+/** Dates with dots have the day first, unless only the other order makes all of them valid: "04.13.2027". */
+function resolveDottedOrder(mentions: DateMention[]): DateMention[] {
+  const dotted = mentions.filter(({ separator }) => separator === '.');
+  if (dotted.every(isValidDate) || !dotted.map(swapOrder).every(isValidDate)) return mentions;
+  return mentions.map((mention) => (mention.separator === '.' ? swapOrder(mention) : mention));
 }
 
 function getDatePenalty(
@@ -46,8 +62,8 @@ function getDatePenalty(
 
 /** One text uses one order: the one that gives valid, upcoming dates that follow each other closely. */
 function resolveOrder(dayFirst: DateMention[], text: string, referenceDate: IsoDate): DateMention[] {
-  if (!dayFirst.some(({ isOrderAmbiguous }) => isOrderAmbiguous)) return dayFirst;
-  const monthFirst = dayFirst.map(swapOrder);
+  if (!dayFirst.some(isOrderAmbiguous)) return dayFirst;
+  const monthFirst = dayFirst.map((mention) => (isOrderAmbiguous(mention) ? swapOrder(mention) : mention));
   const hasUsConventions = TWELVE_HOUR_TIME.test(text) && !NON_US_CURRENCY.test(text);
   const [usual, unusual] = hasUsConventions ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
 
@@ -77,7 +93,7 @@ export function resolveDates(
   text: string,
   referenceDate: IsoDate,
 ): (Span & { date: IsoDate })[] {
-  const orderedMentions = resolveOrder(mentions, text, referenceDate);
+  const orderedMentions = resolveOrder(resolveDottedOrder(mentions), text, referenceDate);
   const statedDates = uniq(
     orderedMentions.flatMap((mention) => (mention.year && formatDate(mention.year, mention)) || []),
   )

@@ -1,6 +1,7 @@
 import { getDistanceM, type City } from '@business-travel/domain/places';
+import { memoize } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
-import { lookUpAirport } from '../tag/airport-lookup';
+import { lookUpAirport } from '../places/airports';
 import { findCitiesInText, findStationCities } from './cities';
 
 type SegmentCities = Pick<ParsedSegment, 'startCity' | 'endCity'>;
@@ -11,34 +12,36 @@ const MAX_OVERLAND_DISTANCE_M = 1_500_000;
 function selectConnectedCities(startCities: City[], endCities: City[]): SegmentCities {
   const pairs = startCities.flatMap((startCity) => endCities.map((endCity) => ({ startCity, endCity })));
   if (pairs.length === 0) return { startCity: startCities[0], endCity: endCities[0] };
+  const domesticPairs = pairs.filter(
+    ({ startCity, endCity }) => startCity.countryCode === endCity.countryCode,
+  );
   return (
-    pairs.find(({ startCity, endCity }) => getDistanceM(startCity, endCity) <= MAX_OVERLAND_DISTANCE_M) ??
-    pairs.find(({ startCity, endCity }) => startCity.countryCode === endCity.countryCode) ??
+    [...pairs.slice(0, 1), ...domesticPairs].find(
+      ({ startCity, endCity }) => getDistanceM(startCity, endCity) <= MAX_OVERLAND_DISTANCE_M,
+    ) ??
+    domesticPairs[0] ??
     {}
   );
 }
 
-export function findSegmentCities({
-  type,
-  name = '',
-  address = '',
-  depStation = '',
-  arrStation = '',
-}: ParsedSegment): SegmentCities {
+export function findSegmentCities(
+  { type, name = '', address = '', depStation = '', arrStation = '' }: ParsedSegment,
+  findCities = findStationCities,
+): SegmentCities {
   switch (type) {
     case 'flight':
       return {};
     case 'hotel':
       return { startCity: findCitiesInText(address)[0] ?? findCitiesInText(name).at(0) };
     case 'car': {
-      const startCities = [...findCitiesInText(address), ...findStationCities(depStation)];
+      const startCities = [...findCitiesInText(address), ...findCities(depStation)];
       return {
         startCity: startCities[0],
-        ...selectConnectedCities(startCities, findStationCities(arrStation)),
+        ...selectConnectedCities(startCities, findCities(arrStation)),
       };
     }
     case 'rail':
-      return selectConnectedCities(findStationCities(depStation), findStationCities(arrStation));
+      return selectConnectedCities(findCities(depStation), findCities(arrStation));
   }
 }
 
@@ -55,8 +58,10 @@ function findArrivalCity({ type, startLocal }: ParsedSegment, segments: ParsedSe
 
 /** Adds the cities, and with them the time zones, of hotels, rental desks and stations. */
 export function resolveCities(segments: ParsedSegment[]): ParsedSegment[] {
+  // Most stations occur twice, as the end of one leg and the start of another.
+  const findCities = memoize(findStationCities);
   const locatedSegments = segments.map((segment) =>
-    segment.startCity ? segment : { ...segment, ...findSegmentCities(segment) },
+    segment.startCity ? segment : { ...segment, ...findSegmentCities(segment, findCities) },
   );
   return locatedSegments.map((segment) => ({
     ...segment,

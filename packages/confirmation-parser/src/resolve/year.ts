@@ -6,17 +6,15 @@ const MAX_DAYS_IN_PAST = 30;
 
 /** Undefined for a day that the month does not have. */
 export function formatDate(year: number, { month, day }: DateParts): IsoDate | undefined {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day
-    ? date.toISOString().slice(0, 10)
-    : undefined;
+  const isValid = new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+  return isValid ? `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}` : undefined;
 }
 
 export function matchesWeekday(date: IsoDate, { weekdays }: DateParts): boolean {
   return weekdays?.includes(new Date(date).getUTCDay()) ?? true;
 }
 
-export function isLongPast(date: IsoDate, referenceDate: IsoDate): boolean {
+function isLongPast(date: IsoDate, referenceDate: IsoDate): boolean {
   return countDaysBetween(date, referenceDate) > MAX_DAYS_IN_PAST;
 }
 

@@ -1,6 +1,6 @@
 import { LOCALES } from '@business-travel/domain/locales';
 import { once, range } from 'es-toolkit';
-import { normalizeWord } from './words';
+import { getWordKey } from '../text/words';
 
 /** Dates need no keyword list, so they are read in further languages that travellers get mail in. */
 const MONTH_LOCALES = [...LOCALES, 'en-GB', 'ar-SY', 'da', 'nb', 'fi', 'tr', 'cs'];
@@ -19,7 +19,7 @@ function listNames(
     .flatMap((formatter) =>
       instants.map((instant, index): [string, number] => {
         const name = formatter.formatToParts(instant).find(({ type }) => type === part)?.value ?? '';
-        return [normalizeWord(name.replace(/\.|-feira/g, '')), index];
+        return [getWordKey(name.toLowerCase().replace(/\.|-feira/g, '')), index];
       }),
     )
     .filter(([name]) => !/\d/.test(name));
@@ -52,11 +52,11 @@ const getWeekdaysByName = once(() => {
 });
 
 /** January is 1. */
-export function findMonth(name: string): number | undefined {
-  return getMonthsByName().get(normalizeWord(name));
+export function findMonth(wordKey: string): number | undefined {
+  return getMonthsByName().get(wordKey);
 }
 
 /** Sunday is 0. An abbreviation can mean different days in different languages. */
-export function findWeekdays(name: string): number[] | undefined {
-  return getWeekdaysByName().get(normalizeWord(name));
+export function findWeekdays(wordKey: string): number[] | undefined {
+  return getWeekdaysByName().get(wordKey);
 }

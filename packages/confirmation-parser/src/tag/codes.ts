@@ -1,121 +1,116 @@
-import { findCellInColumn } from './cells';
-import { CODE_KINDS, filterKeywords, hasKind, type Keyword } from './keywords';
-import { createSpan, getLine, listSpansBetween, overlapsAny, type Span } from './spans';
+import { findCellInColumn } from '../text/cells';
+import { createSpan, getLine, getText, getTextBefore, getTextBetween, matchAt } from '../text/source-text';
+import { listSpansBetween, type Span } from '../text/spans';
+import { findCodeAt, isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
+import { CODE_KINDS, type CodeKind } from './keyword-kinds';
+import { filterKeywords, hasKind, listKeywords, type Keyword } from './keywords';
 import type { TaggedText } from './tag-text';
-import { LETTER } from './words';
-
-export type CodeKind = (typeof CODE_KINDS)[number];
+import { findUnlabelledCodes } from './unlabelled-codes';
 
 export interface CodeTag extends Span {
+  /** In upper case. */
   code: string;
   kind: CodeKind;
   /** False if other words stand between the label and the code. */
   isDirect: boolean;
 }
 
-const CODE = new RegExp(
-  String.raw`(?<![\d${LETTER}+_@-])(?:\d{3,4}(?: \d{2,4}){1,4}|[A-Z\d]+(?:-[A-Z\d]+|(?<=\d)[./]\d{3,})*)(?![\d${LETTER}_@]|[.,:]\d)`,
-  'gi',
-);
+interface CodeMatch {
+  span: Span;
+  isDirect: boolean;
+}
+
 const DIRECT_GAP =
-  /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est|es|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[A-Z\d]{2}\/)?$/i;
-const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[A-Z])[A-Z\d]{2}\/)[A-Z\d]{5,6}\b/;
+  /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
+const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
+const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/;
 const CODE_BEFORE_LABEL =
-  /(?<=^|\n)[A-Z\d-]{5,}(?=\n$)|(?<=^|\s)[A-Z\d-]{5,}(?= (?:is|as|ist|est|es|[èé]|är) (?:\p{L}{1,5} ){1,2}$)/iu;
+  /(?<=(?<![^\n])([a-z\d-]{5,24})(\n)|(?<!\S)([a-z\d-]{5,24})( (?:is|as|ist|est|es|[èé]|är) (?:\p{L}{1,5} ){1,2}))/uy;
 const MAX_GAP_LENGTH = 70;
-const MIN_CODE_LENGTH = 4;
-const MAX_CODE_LENGTH = 24;
 
-/** A code of letters only must stand apart, or it could be any word of an upper-case sentence. */
-function isCode(tagged: TaggedText, span: Span): boolean {
-  const text = tagged.casedText.slice(span.start, span.end);
-  if (text.length < MIN_CODE_LENGTH || text.length > MAX_CODE_LENGTH) return false;
-  if (overlapsAny(tagged.dates, span) || overlapsAny(tagged.times, span)) return false;
-  if (/\d/.test(text)) return !/[a-z]{4}/.test(text);
-  const isInSentence = /^(?:[ /]|, )\p{Lu}{2}|^:/u.test(tagged.casedText.slice(span.end, span.end + 4));
-  return /^[A-Z]{5,8}$/.test(text) && !isInSentence && !overlapsAny(tagged.keywords, span);
+function isVagueLabel(label: Keyword): boolean {
+  return hasKind(label, 'otherCode', 'ticketNumber');
 }
 
-function findCodeBetween(tagged: TaggedText, start: number, end: number): Span | undefined {
-  return Array.from(tagged.text.slice(start, end + MAX_CODE_LENGTH + 1).matchAll(CODE))
-    .map((match) => createSpan(tagged, start + match.index, match[0].length))
-    .find((span) => span.start < end && isCode(tagged, span));
-}
-
-function findLabelledCode(
-  tagged: TaggedText,
-  label: Keyword,
-): Pick<CodeTag, keyof Span | 'isDirect'> | undefined {
-  const next = findCodeBetween(tagged, label.end, label.end + MAX_GAP_LENGTH);
-  const isDirect = next !== undefined && DIRECT_GAP.test(tagged.text.slice(label.end, next.start));
-  if (isDirect && next.line === label.line) return { ...next, isDirect };
-
-  const line = getLine(tagged, label);
-  const cellBelow = tagged.text.slice(line.start, line.end).includes('\t')
-    ? findCellInColumn(tagged, label, 1)
-    : undefined;
-  const below = cellBelow && findCodeBetween(tagged, cellBelow.start, cellBelow.start + 1);
-  if (below) return { ...below, isDirect: true };
-  if (!next || isDirect) return next && { ...next, isDirect };
-
-  const otherLabels = filterKeywords(
-    listSpansBetween(tagged.keywords, label.end, next.start),
-    'train',
-    'phone',
-    'total',
-    'address',
-    'ticketNumber',
+function findNextCode(tagged: TaggedText, label: Keyword): Span | undefined {
+  const word = listSpansBetween(tagged.words, label.end, label.end + MAX_GAP_LENGTH).find((candidate) =>
+    findCodeAt(tagged, candidate),
   );
-  const endsPhrase = /^(?:[\n\t.,*]|$)/.test(tagged.text.charAt(next.end));
-  const isDistinctive = /^(?=.*\d).{5}|^.{6}$/.test(tagged.text.slice(next.start, next.end));
-  const isInFirstColumn = label.start === line.start && next.start === line.end + 1;
-  return (endsPhrase || isInFirstColumn) &&
-    isDistinctive &&
-    otherLabels.length === 0 &&
-    !hasKind(label, 'otherCode', 'ticketNumber')
-    ? { ...next, isDirect }
-    : undefined;
+  return word && findCodeAt(tagged, word);
+}
+
+/** With other words after its label, a code must look like one, end a phrase and have no nearer label. */
+function isIndirectCode(tagged: TaggedText, label: Keyword, code: Span): boolean {
+  if (isVagueLabel(label) && !NOUN_AND_NUMBER_SIGN.test(getTextBetween(tagged, label, code))) return false;
+  const line = getLine(tagged, label);
+  const labelsBetween = listSpansBetween(tagged.keywords, label.end, code.start);
+  const endsPhrase = /^[\n\t.,*)]?$/.test(tagged.text.charAt(code.end));
+  const isInFirstColumn = label.start === line.start && code.start === line.end + 1;
+  return (
+    (endsPhrase || isInFirstColumn) &&
+    /^(?=.*\d).{5}|^.{6}$/.test(getText(tagged, code)) &&
+    filterKeywords(labelsBetween, 'phone', 'total', 'address', 'ticketNumber').length === 0 &&
+    !(/^\d+$/.test(getText(tagged, code)) && filterKeywords(labelsBetween, 'train').length > 0)
+  );
+}
+
+function findCodeAfterLabel(tagged: TaggedText, label: Keyword): CodeMatch | undefined {
+  const next = findNextCode(tagged, label);
+  const isDirect = next !== undefined && DIRECT_GAP.test(getTextBetween(tagged, label, next));
+  if (isDirect && next.line === label.line) return { span: next, isDirect };
+
+  const cellBelow = getLine(tagged, label).cells.length > 1 && findCellInColumn(tagged, label, 1);
+  const below = cellBelow && findCodeAt(tagged, cellBelow);
+  if (below) return { span: below, isDirect: true };
+  const isAccepted = next && (isDirect || isIndirectCode(tagged, label, next));
+  return isAccepted ? { span: next, isDirect } : undefined;
 }
 
 /** "X7Q2LM is your booking reference", or a code with its label as a caption below it. */
-function findCodeBeforeLabel(
-  tagged: TaggedText,
-  label: Keyword,
-): Pick<CodeTag, keyof Span | 'isDirect'> | undefined {
-  if (hasKind(label, 'otherCode', 'ticketNumber')) return undefined;
-  const searchStart = Math.max(label.start - MAX_GAP_LENGTH, 0);
-  const match = CODE_BEFORE_LABEL.exec(tagged.text.slice(searchStart, label.start));
-  const span = match && createSpan(tagged, searchStart + match.index, match[0].length);
-  return span && isCode(tagged, span) ? { ...span, isDirect: false } : undefined;
+function findCodeBeforeLabel(tagged: TaggedText, label: Keyword): CodeMatch | undefined {
+  const match = isVagueLabel(label) ? null : matchAt(tagged, CODE_BEFORE_LABEL, label.start);
+  if (!match) return undefined;
+  const [code = '', gap = ''] = match.slice(1).filter(Boolean);
+  const span = createSpan(tagged, label.start - gap.length - code.length, code.length);
+  return isCode(tagged, span) ? { span, isDirect: false } : undefined;
+}
+
+/** A code that reads like a word needs two of: a label that is no title, the length of a record locator, a colon. */
+function isConvincing(tagged: TaggedText, label: Keyword, { span, isDirect }: CodeMatch): boolean {
+  const code = getText(tagged, span);
+  if (!isPronounceable(code)) return true;
+  const evidence = [
+    !isVagueLabel(label) && !getText(tagged, label).endsWith('confirmation'),
+    code.length === RECORD_LOCATOR_LENGTH,
+    /[:#][ \t]?$/.test(getTextBefore(tagged, span, 2)),
+  ];
+  return isDirect && evidence.filter(Boolean).length >= 2;
+}
+
+function createTag(tagged: TaggedText, kind: CodeKind, { span, isDirect }: CodeMatch): CodeTag {
+  const code = getText(tagged, span).replaceAll(' ', '').toUpperCase();
+  return { start: span.start, end: span.end, line: span.line, code, kind, isDirect };
+}
+
+function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
+  const after = findCodeAfterLabel(tagged, label);
+  const match = after?.isDirect ? after : (findCodeBeforeLabel(tagged, label) ?? after);
+  const kind = CODE_KINDS.find((candidate) => hasKind(label, candidate));
+  return match && kind && isConvincing(tagged, label, match) ? [createTag(tagged, kind, match)] : [];
 }
 
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */
 function findCarrierPrefixedCode(tagged: TaggedText, label: Keyword): CodeTag[] {
-  const match = CARRIER_PREFIXED_CODE.exec(
-    tagged.casedText.slice(label.end, Math.min(getLine(tagged, label).end, label.end + MAX_GAP_LENGTH)),
-  );
-  if (!match) return [];
-  return [
-    {
-      ...createSpan(tagged, label.end + match.index, match[0].length),
-      code: match[0],
-      kind: 'airlineCode',
-      isDirect: true,
-    },
-  ];
+  const end = Math.min(getLine(tagged, label).end, label.end + MAX_GAP_LENGTH);
+  const match = CARRIER_PREFIXED_CODE.exec(tagged.text.slice(label.end, end));
+  const span = match && createSpan(tagged, label.end + match.index, match[0].length);
+  return span && isCode(tagged, span) ? [createTag(tagged, 'airlineCode', { span, isDirect: true })] : [];
 }
 
 export function findCodeTags(tagged: TaggedText): CodeTag[] {
-  const labelledCodes = filterKeywords(tagged.keywords, ...CODE_KINDS).flatMap((label) => {
-    const codeAfter = findLabelledCode(tagged, label);
-    const span = codeAfter?.isDirect ? codeAfter : (findCodeBeforeLabel(tagged, label) ?? codeAfter);
-    const kind = CODE_KINDS.find((candidate) => hasKind(label, candidate));
-    return span && kind
-      ? { ...span, kind, code: tagged.text.slice(span.start, span.end).replaceAll(' ', '').toUpperCase() }
-      : [];
-  });
   return [
-    ...labelledCodes,
-    ...filterKeywords(tagged.keywords, 'code').flatMap((label) => findCarrierPrefixedCode(tagged, label)),
+    ...filterKeywords(tagged.keywords, ...CODE_KINDS).flatMap((label) => findLabelledCode(tagged, label)),
+    ...listKeywords(tagged, 'code').flatMap((label) => findCarrierPrefixedCode(tagged, label)),
+    ...findUnlabelledCodes(tagged).map((span) => createTag(tagged, 'otherCode', { span, isDirect: false })),
   ];
 }

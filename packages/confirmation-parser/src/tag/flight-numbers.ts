@@ -1,148 +1,88 @@
-import { parseFlightDesignator, type FlightDesignator } from '@business-travel/domain/trips';
+import { parseFlightDesignator } from '@business-travel/domain/trips';
 import { minBy } from 'es-toolkit';
-import { findIataCode } from './airlines';
-import { findCellInColumn } from './cells';
-import { filterKeywords } from './keywords';
-import {
-  createSpan,
-  findSpanBefore,
-  getDistance,
-  getText,
-  overlapsAny,
-  removeOverlaps,
-  type Span,
-} from './spans';
-import type { TaggedText } from './tag-text';
-import { LETTER, type Phrase } from './words';
+import { findCellInColumn } from '../text/cells';
+import { createSpan, getText, getTextBefore, matchAt } from '../text/source-text';
+import { findSpanBefore, getDistance, listSpansNear, removeOverlaps, type Span } from '../text/spans';
+import type { AirlineTag } from './airlines';
+import { findDesignators, FLIGHT_NUMBER, type DesignatorMention } from './designators';
+import { filterKeywords, hasKind, listKeywords } from './keywords';
+import { containsDateOrTime, type TaggedText } from './tag-text';
+import { startsWithTrainCategory } from './train-numbers';
 
-interface NumberMention extends Span, FlightDesignator {
-  /** True if a "flight" label precedes it or the text names its airline. */
-  isCorroborated: boolean;
-}
-
-export interface FlightNumberTag extends NumberMention {
+export interface FlightNumberTag extends DesignatorMention {
   /** True after "operated by". */
   isOperating: boolean;
 }
 
-const NUMBER = String.raw`(\d{1,4})(?![\d${LETTER}]|[:.,]\d)`;
-const CARRIER = String.raw`([A-Z]{2,3}|[A-Z]\d|\d[A-Z])`;
-/** The lookahead lets matches overlap, so that "at 3K 512" also yields its last two words. */
-const DESIGNATOR = new RegExp(
-  String.raw`(?<![\d${LETTER}])(?=(${CARRIER}(?:\)? #|\) |\s|-| - )?0?${NUMBER}))`,
-  'gi',
-);
-const NUMBER_AFTER_LABEL = new RegExp(String.raw`^[\s:#.,-]{0,3}(?:n[or°]\.? ?)?${NUMBER}(?!-\d)`, 'i');
-const AIRCRAFT_TYPE =
-  /^(?:A ?(?:220|3[0-8]\d)|B ?7[0-8]\d|E ?[12][79]\d|Q400|(?:ATR|CRJ|ERJ|MD)[ -]?\d+|CO2)$/;
-/** The rest of a tax or account number. */
-const FURTHER_DIGIT_GROUPS = /^ \d{3,4} \d{2,3}\b(?!:)/;
-const COPYRIGHT_NOTICE = /©|copyright/i;
-const MAX_LABEL_GAP = 4;
-const MAX_NUMBER_LENGTH = 16;
+const NUMBER_AFTER_LABEL = new RegExp(String.raw`[\s:#.,-]{0,3}(?:n[or°]\.? ?)?${FLIGHT_NUMBER}(?!-\d)`, 'y');
+const COPYRIGHT_NOTICE = /©|copyright/;
+const MAX_TOPIC_DISTANCE = 600;
+const MAX_AIRLINE_DISTANCE = 80;
 const MAX_AIRLINE_NAME_LENGTH = 45;
 
-function followsOperatorLabel(operatorLabels: Span[], span: Span): boolean {
-  const label = findSpanBefore(operatorLabels, span.start);
+function followsOperatorLabel(tagged: TaggedText, span: Span): boolean {
+  const label = findSpanBefore(listKeywords(tagged, 'operatedBy'), span.start);
   return label?.line === span.line && span.start - label.end <= MAX_AIRLINE_NAME_LENGTH;
 }
 
-function hasLabel(tagged: TaggedText, labels: Span[], span: Span): boolean {
-  const label = findSpanBefore(labels, span.start);
-  if (!label || label.line < span.line - 1) return false;
-  const heading = findCellInColumn(tagged, span, -1);
-  return (
-    span.start - label.end <= MAX_LABEL_GAP ||
-    (heading?.start === label.start && heading.end - label.end <= MAX_LABEL_GAP)
-  );
-}
-
-/** "LH 400", "LH0400" or, with the ICAO code, "EZY8123". The less usual a spelling, the more support it needs. */
-function findCodedNumbers(tagged: TaggedText, airlines: Phrase<string>[]): NumberMention[] {
-  const namedCarriers = new Set(airlines.flatMap(({ values }) => values));
-  const labels = filterKeywords(tagged.keywords, 'flight');
-  return [...tagged.casedText.matchAll(DESIGNATOR)].flatMap(
-    ({ 1: text = '', 2: code = '', 3: number = '', index }) => {
-      const span = createSpan(tagged, index, text.length);
-      const knownCode = findIataCode(code.toUpperCase());
-      const isNamed = namedCarriers.has(knownCode ?? '');
-      const isCorroborated = isNamed || hasLabel(tagged, labels, span);
-      const isUsualSpelling = /^[A-Z\d]{2}$/.test(code) && !text.includes('\n');
-      const startsWithWord = /^[A-Z]+\s/i.test(text) && overlapsAny(tagged.keywords, span);
-
-      if (AIRCRAFT_TYPE.test(text)) return [];
-      if (startsWithWord && !(isNamed && isUsualSpelling)) return [];
-      if (!isUsualSpelling && !(knownCode && isCorroborated && number.length > 1)) return [];
-      if (
-        !isCorroborated &&
-        FURTHER_DIGIT_GROUPS.test(tagged.text.slice(span.end, span.end + MAX_NUMBER_LENGTH))
-      )
-        return [];
-      // Gates and seats, such as "D43", have the form of a short designator.
-      if ((!knownCode || /^.\d\d/.test(text)) && !isCorroborated && number.length < 3) return [];
-      const designator = parseFlightDesignator(`${knownCode ?? code}${number}`);
-      return designator ? { ...span, ...designator, isCorroborated } : [];
-    },
-  );
-}
-
-function readNumberAt(tagged: TaggedText, offset: number, carrierCode: string | undefined): NumberMention[] {
-  const [text = '', number = ''] =
-    NUMBER_AFTER_LABEL.exec(tagged.text.slice(offset, offset + MAX_NUMBER_LENGTH)) ?? [];
+function readNumberAt(
+  tagged: TaggedText,
+  offset: number,
+  airline: AirlineTag | undefined,
+): DesignatorMention[] {
+  const [text, number] = matchAt(tagged, NUMBER_AFTER_LABEL, offset) ?? [];
+  if (!text || !number || !airline) return [];
+  const span = createSpan(tagged, offset + text.length - number.length, number.length);
   // A single digit without a colon or number sign is a position, as in "Flight 1 of 2".
   const isPosition = number.length === 1 && !/^ ?[:#] /.test(text);
-  const designator =
-    carrierCode && number && !isPosition ? parseFlightDesignator(carrierCode + number) : null;
-  if (!designator) return [];
-  return [
-    {
-      ...createSpan(tagged, offset + text.length - number.length, number.length),
-      ...designator,
-      isCorroborated: true,
-    },
-  ];
+  const isYear = COPYRIGHT_NOTICE.test(getTextBefore(tagged, span, MAX_AIRLINE_NAME_LENGTH));
+  if (isPosition || isYear || containsDateOrTime(tagged, span)) return [];
+  const designator = parseFlightDesignator(`${airline.values[0]}${number}`);
+  return designator ? [{ ...span, ...designator, isCorroborated: true }] : [];
 }
 
-/** "Air Canada 837", or "Flight 837" with the airline named elsewhere. */
-function findBareNumbers(
-  tagged: TaggedText,
-  airlines: Phrase<string>[],
-  operatorLabels: Span[],
-): NumberMention[] {
-  const marketingAirlines = airlines.filter((airline) => !followsOperatorLabel(operatorLabels, airline));
+/** "Air Canada 837", or "Flight 837" of the airline that is named beside it or else first. */
+function findBareNumbers(tagged: TaggedText, airlines: AirlineTag[]): DesignatorMention[] {
+  if (airlines.length === 0) return [];
+  const marketingAirlines = airlines.filter((airline) => !followsOperatorLabel(tagged, airline));
   const candidates = marketingAirlines.length > 0 ? marketingAirlines : airlines;
-  const afterAirlines = airlines
-    .flatMap(({ end, values }) => readNumberAt(tagged, end, values[0]))
-    .filter(
-      ({ start }) =>
-        !COPYRIGHT_NOTICE.test(tagged.text.slice(Math.max(start - MAX_AIRLINE_NAME_LENGTH, 0), start)),
-    );
-  const afterLabels = filterKeywords(tagged.keywords, 'flight').flatMap((label) => {
-    const carrierCode = minBy(candidates, (airline) => getDistance(airline, label))?.values[0];
+  const afterLabels = listKeywords(tagged, 'flight').flatMap((label) => {
     const cellBelow = findCellInColumn(tagged, label, 1);
-    const isNumberBelow = cellBelow && /^\d+$/.test(getText(tagged, cellBelow));
-    return readNumberAt(tagged, isNumberBelow ? cellBelow.start : label.end, carrierCode);
+    const offset = cellBelow && /^\d+$/.test(getText(tagged, cellBelow)) ? cellBelow.start : label.end;
+    const nearbyAirlines = listSpansNear(candidates, label, MAX_AIRLINE_DISTANCE);
+    return readNumberAt(
+      tagged,
+      offset,
+      minBy(nearbyAirlines, (airline) => getDistance(airline, label)) ?? candidates[0],
+    );
   });
-  return [...afterAirlines, ...afterLabels];
+  return [...airlines.flatMap((airline) => readNumberAt(tagged, airline.end, airline)), ...afterLabels];
 }
 
-export function findFlightNumbers(tagged: TaggedText, airlines: Phrase<string>[]): FlightNumberTag[] {
-  const operatorLabels = filterKeywords(tagged.keywords, 'operatedBy');
-  const codedNumbers = findCodedNumbers(tagged, airlines);
+/** "IC 2311" has the form of a flight number, so the words around it decide. */
+function isTrainNumber(tagged: TaggedText, designator: DesignatorMention): boolean {
+  if (designator.isCorroborated) return false;
+  const keywords = listSpansNear(tagged.keywords, designator, MAX_TOPIC_DISTANCE);
+  const topics = filterKeywords(keywords, 'flight', 'train', 'railDetail');
+  const flightCount = filterKeywords(topics, 'flight').length;
+  const railCount = topics.length - flightCount;
+  if (startsWithTrainCategory(tagged, designator)) return railCount + 1 >= flightCount;
+  const previousTopic = findSpanBefore(topics, designator.start);
+  return railCount > flightCount && !(previousTopic && hasKind(previousTopic, 'flight'));
+}
+
+export function findFlightNumbers(tagged: TaggedText, airlines: AirlineTag[]): FlightNumberTag[] {
+  const designators = findDesignators(tagged, airlines).filter(
+    (designator) => !isTrainNumber(tagged, designator),
+  );
   // Beside a full designator, a single digit is a count, as in "Flights: 2".
-  const bareNumbers = findBareNumbers(tagged, airlines, operatorLabels).filter(
-    ({ start, end }) => end - start > 1 || !codedNumbers.some(({ isCorroborated }) => isCorroborated),
-  );
-  const numbers = removeOverlaps(
-    [...codedNumbers, ...bareNumbers].filter(
-      (span) => !overlapsAny(tagged.dates, span) && !overlapsAny(tagged.times, span),
-    ),
-  );
-  return numbers.map((number, index) => ({
-    ...number,
-    isOperating:
-      index > 0 &&
-      numbers[index - 1]?.carrierCode !== number.carrierCode &&
-      followsOperatorLabel(operatorLabels, number),
-  }));
+  const minLength = designators.some(({ isCorroborated }) => isCorroborated) ? 2 : 1;
+  const bareNumbers = findBareNumbers(tagged, airlines).filter(({ start, end }) => end - start >= minLength);
+  const numbers = removeOverlaps([...designators, ...bareNumbers]);
+  return numbers.map((number, index) => {
+    const { start, end, line, carrierCode, flightNumber, isCorroborated } = number;
+    const isOperating =
+      index > 0 && numbers[index - 1]?.carrierCode !== carrierCode && followsOperatorLabel(tagged, number);
+    return { start, end, line, carrierCode, flightNumber, isCorroborated, isOperating };
+  });
 }

@@ -1,129 +1,114 @@
 import { dropRightWhile, dropWhile, memoize } from 'es-toolkit';
-import { findCitiesInText, findStationCities } from '../resolve/cities';
-import { getCell } from './cells';
-import { filterKeywords, FUNCTION_WORD_KINDS, hasKind, NAME_PART_KINDS } from './keywords';
-import {
-  getText,
-  isLowerCase,
-  joinSpans,
-  listSpansBetween,
-  overlapsAny,
-  removeOverlaps,
-  type Span,
-} from './spans';
+import { findCitiesNamed, getStationIndex } from '../places/cities';
+import { getCell } from '../text/cells';
+import { findPhrases } from '../text/phrases';
+import { getText, getTextBetween, matchAt } from '../text/source-text';
+import { listSpansBetween, listSpansIn, overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import { CJK_CHARACTER } from '../text/words';
+import { hasKind } from './keywords';
+import { findPlaceNames } from './place-names';
 import type { TaggedText } from './tag-text';
-import { CJK_CHARACTER, type Word } from './words';
+import { isArticle, isNameWord, isParticle, type TaggedWord } from './word-classes';
 
 export interface StationTag extends Span {
-  name: string;
+  /** The name in lower case. */
+  key: string;
   /** How likely the name is a station. */
   score: number;
 }
 
-/** Lower-case words that occur inside names, as in "Frankfurt am Main". */
-const PARTICLES = new Set(
-  'am an der im de del du des la le les di d l s sur en upon on aan den na'.split(' '),
-);
 const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
-/** Up to two lower-case words, one word in parentheses or one digit, at the end of a cell. */
-const QUALIFIER = /^(?:,?(?: \p{Ll}{4,12}){1,2}| ?\(\p{L}{2,12}\)| \d)(?=[\t\n]|$| - \D)/u;
+/** One word in parentheses or a number such as "1 et 2", at the end of a cell. */
+const QUALIFIER = /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d)?)(?=[\t\n]|$| - \D)/uy;
 const MAX_NAME_LENGTH = 50;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 
-function continuesName({ text }: TaggedText, previous: Word, word: Word): boolean {
-  const gap = text.slice(previous.end, Math.min(word.start, previous.end + 4));
-  return CJK_CHARACTER.test(previous.key + word.key) ? gap === '' : NAME_GAP.test(gap);
+function isStationWord({ keyword }: TaggedWord): boolean {
+  return keyword !== undefined && hasKind(keyword, 'station', 'stationHint');
 }
 
-function splitIntoRuns(words: Word[], isJoined: (previous: Word, word: Word) => boolean): Word[][] {
-  const runs: Word[][] = [];
-  words.forEach((word, index) => {
-    const previous = words[index - 1];
-    if (previous && isJoined(previous, word)) runs.at(-1)?.push(word);
+function canBeInName(word: TaggedWord): boolean {
+  if (word.keyword && hasKind(word.keyword, 'to', 'hotelName')) return false;
+  return isNameWord(word) || isParticle(word);
+}
+
+function continuesName(tagged: TaggedText, cities: Span[], run: TaggedWord[], word: TaggedWord): boolean {
+  const previous = run.at(-1);
+  if (!previous || /^(?:and|at|by|the|und|et|e|y|i)$/.test(word.key)) return false;
+  const gap = getTextBetween(tagged, previous, word);
+  if (CJK_CHARACTER.test(previous.key + word.key)) return gap === '';
+  // In a table row that has lost its tabs, a city after "Köln Hbf" starts the next station.
+  const startsNextStation =
+    run.length > 1 &&
+    isStationWord(previous) &&
+    previous.key !== 'st' &&
+    listSpansIn(cities, word).length > 0;
+  const startsSentence = gap === '. ' && previous.key.length > 4;
+  return NAME_GAP.test(gap) && !startsNextStation && !startsSentence;
+}
+
+function splitIntoRuns(tagged: TaggedText, words: TaggedWord[], cities: Span[]): TaggedWord[][] {
+  const runs: TaggedWord[][] = [];
+  for (const word of words.filter(canBeInName)) {
+    const run = runs.at(-1);
+    if (run && continuesName(tagged, cities, run, word)) run.push(word);
     else runs.push([word]);
-  });
+  }
   return runs;
 }
 
 /** Completes "Frankfurt (Main" and "hl.n", and drops a parenthesis that does not close. */
-function readName(tagged: TaggedText, span: Span, labels: Span[]): string {
+function findNameEnd(tagged: TaggedText, span: Span): number {
   const name = getText(tagged, span);
   const nextCharacter = tagged.text.charAt(span.end);
-  if (/\([^)]*$/.test(name)) return nextCharacter === ')' ? `${name})` : name.replace(/ ?\([^)]*$/, '');
-  if (nextCharacter === '.' && /\. ?\p{L}$/u.test(name)) return `${name}.`;
-  const [qualifier = ''] = QUALIFIER.exec(tagged.text.slice(span.end, span.end + MAX_NAME_LENGTH)) ?? [];
-  return overlapsAny(labels, { ...span, start: span.end, end: span.end + qualifier.length })
-    ? name
-    : name + qualifier;
+  const parenthesisIndex = name.search(/ ?\([^)]*$/);
+  if (parenthesisIndex >= 0) return nextCharacter === ')' ? span.end + 1 : span.start + parenthesisIndex;
+  if (nextCharacter === '.' && /\. ?\p{L}$/u.test(name)) return span.end + 1;
+  const end = span.end + (matchAt(tagged, QUALIFIER, span.end)?.[0].length ?? 0);
+  return listSpansBetween(tagged.words, span.end, end).some(({ wordClass }) => wordClass === 'label')
+    ? span.end
+    : end;
+}
+
+function readStation(tagged: TaggedText, run: TaggedWord[], cities: Span[]): StationTag | undefined {
+  const words = dropWhile(
+    dropRightWhile(run, (word) => !isNameWord(word) && word.key !== 's'),
+    (word) => !isNameWord(word) && !(isArticle(word) && overlapsAny(cities, word)),
+  );
+  const [first, last] = [words[0], words.at(-1)];
+  if (!first || !last) return undefined;
+  const { start, line } = first;
+  const end = findNameEnd(tagged, { start, end: last.end, line });
+  const key = tagged.text.slice(start, end);
+  const namesCity = overlapsAny(cities, { start, end, line });
+  if (!namesCity && words.every(({ wordClass }) => wordClass !== 'name')) return undefined;
+  if (key.length >= MAX_NAME_LENGTH || key.length < (CJK_CHARACTER.test(key) ? 2 : 3)) return undefined;
+  const score = (words.some(isStationWord) ? SCORES.stationWord : 0) + (namesCity ? SCORES.city : 0);
+  if (score > 0) return { start, end, line, key, score };
+  const isRepeated = tagged.text.indexOf(key) < start || tagged.text.includes(key, end);
+  return { start, end, line, key, score: isRepeated ? SCORES.repeated : SCORES.other };
 }
 
 /** In a cell with one time, "Lisboa - Oriente" is a city and its station rather than a route. */
-export function joinCompoundNames(tagged: TaggedText, stations: StationTag[]): StationTag[] {
+function joinCompoundNames(tagged: TaggedText, stations: StationTag[], cities: Span[]): StationTag[] {
   const compoundNames = stations.flatMap((city, index) => {
     const station = stations[index + 1];
-    if (!station || tagged.text.slice(city.end, station.start) !== ' - ') return [];
-    const { start, end } = getCell(tagged, city);
+    if (!station || getTextBetween(tagged, city, station) !== ' - ') return [];
     const isCompound =
-      listSpansBetween(tagged.times, start, end).length === 1 &&
-      findStationCities(city.name).length > 0 &&
-      findCitiesInText(station.name).length === 0;
-    return isCompound ? { ...city, end: station.end, name: `${city.name} - ${station.name}` } : [];
+      listSpansIn(tagged.times, getCell(tagged, city)).length === 1 &&
+      overlapsAny(cities, city) &&
+      !overlapsAny(cities, station);
+    return isCompound ? { ...city, end: station.end, key: `${city.key} - ${station.key}` } : [];
   });
   return removeOverlaps([...compoundNames, ...stations]);
 }
 
-/** No list of stations exists, so every proper name among `words` that no other tag covers is a candidate. */
-export function findStationTags(tagged: TaggedText, words: Word[], trains: Span[]): StationTag[] {
-  const labels = tagged.keywords.filter(
-    (keyword) =>
-      hasKind(keyword, 'to', 'hotelName') || !hasKind(keyword, ...NAME_PART_KINDS, ...FUNCTION_WORD_KINDS),
-  );
-  const stationWords = filterKeywords(tagged.keywords, 'station', 'stationHint');
-  const functionWords = filterKeywords(tagged.keywords, ...FUNCTION_WORD_KINDS);
-  const namesCity = memoize((name: string) => findStationCities(name).length > 0);
-
-  const isRepeated = memoize((name: string) => tagged.text.indexOf(name) !== tagged.text.lastIndexOf(name));
-
-  function isNameWord(word: Word): boolean {
-    if (
-      /\d/.test(word.key) ||
-      [labels, tagged.dates, tagged.times, trains].some((spans) => overlapsAny(spans, word))
-    )
-      return false;
-    return !isLowerCase(tagged, word) || PARTICLES.has(word.key) || overlapsAny(stationWords, word);
-  }
-
-  function isStopWord(word: Word): boolean {
-    if (/['’]/.test(tagged.text.charAt(word.start - 1))) return false;
-    return (
-      !overlapsAny(stationWords, word) && (isLowerCase(tagged, word) || overlapsAny(functionWords, word))
-    );
-  }
-
-  /** An article belongs to "Le Mans" and "Den Haag". */
-  function isLeadingStopWord(word: Word): boolean {
-    return isStopWord(word) && !/^(?:L[ae]|Las|El|Den)$/.test(getText(tagged, word));
-  }
-
-  /** In a table row that has lost its tabs, a city after "Köln Hbf" starts the next station. */
-  function isJoined(previous: Word, word: Word): boolean {
-    const endsStation =
-      overlapsAny(stationWords, previous) &&
-      /\p{L}[ -]/u.test(tagged.text.slice(previous.start - 2, previous.start));
-    return (
-      continuesName(tagged, previous, word) &&
-      !(endsStation && findCitiesInText(getText(tagged, word)).length > 0)
-    );
-  }
-
-  return splitIntoRuns(words.filter(isNameWord), isJoined).flatMap((run) => {
-    const nameWords = dropWhile(dropRightWhile(run, isStopWord), isLeadingStopWord);
-    if (nameWords.every((word) => overlapsAny(stationWords, word))) return [];
-    const span = joinSpans(nameWords.slice(0, MAX_NAME_LENGTH));
-    const name = readName(tagged, span, labels);
-    if (name.length >= MAX_NAME_LENGTH || name.length < (CJK_CHARACTER.test(name) ? 2 : 3)) return [];
-    const score =
-      (overlapsAny(stationWords, span) ? SCORES.stationWord : 0) + (namesCity(name) ? SCORES.city : 0);
-    return { ...span, name, score: score || (isRepeated(name) ? SCORES.repeated : SCORES.other) };
-  });
+/** No list of stations exists, so every name among `words` is a candidate. */
+export function findStationTags(tagged: TaggedText, words: TaggedWord[]): StationTag[] {
+  const cityNames = findPlaceNames(tagged, words, memoize(findCitiesNamed));
+  const cities = removeOverlaps<Span>([...cityNames, ...findPhrases(tagged, words, getStationIndex())]);
+  const stations = splitIntoRuns(tagged, words, cities)
+    .map((run) => readStation(tagged, run, cities))
+    .filter((station) => station !== undefined);
+  return joinCompoundNames(tagged, stations, cityNames);
 }

@@ -1,12 +1,17 @@
 import type { IsoDate, IsoTime } from '@business-travel/domain/time';
+import { assertWithinLimit } from '../rejected-input-error';
 import { resolveDates } from '../resolve/dates';
+import { createSourceText, type SourceText } from '../text/source-text';
+import { overlapsAny, sortSpans, type Span } from '../text/spans';
+import { listNumberOffsets, splitWords } from '../text/words';
 import { findDateMentions } from './dates';
-import { filterKeywords, findKeywords, type Keyword, type Role } from './keywords';
-import { findOpeningHours } from './opening-hours';
-import { findRole, findTimetableRole } from './roles';
-import { createSourceText, overlapsAny, type SourceText, type Span } from './spans';
+import type { Role } from './keyword-kinds';
+import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
+import { removeOpeningHours } from './opening-hours';
+import { findRole, findTimeRole } from './roles';
+import { listPartsWithoutSmallPrint } from './small-print';
 import { findTimeMentions } from './times';
-import { splitWords, type Word } from './words';
+import { tagWords, type TaggedWord } from './word-classes';
 
 export interface DateTag extends Span {
   date: IsoDate;
@@ -19,32 +24,55 @@ export interface TimeTag extends Span {
 }
 
 /** Each list is sorted by offset. */
-export interface TaggedText extends SourceText {
-  words: Word[];
-  keywords: Keyword[];
+export interface TaggedText extends SourceText, KeywordTags {
+  /** The date on which the text was written. */
+  referenceDate: IsoDate;
+  words: TaggedWord[];
   dates: DateTag[];
   times: TimeTag[];
 }
 
-export function tagText(text: string, referenceDate: IsoDate): TaggedText {
-  const source = createSourceText(text);
-  const words = splitWords(source);
-  const dates = resolveDates(findDateMentions(source, words), text, referenceDate);
-  const keywords = findKeywords(source, words).filter((keyword) => !overlapsAny(dates, keyword));
-  const openingHours = findOpeningHours(source, words, dates);
-  const times = findTimeMentions(
+/** Far more than the most bookings that an import holds can have. It bounds the work of the later stages. */
+const MAX_DATE_AND_TIME_COUNT = 2000;
+
+export function tagText(originalText: string, referenceDate: IsoDate): TaggedText {
+  const source = createSourceText(originalText);
+  const numberOffsets = listNumberOffsets(source);
+  const dateMentions = findDateMentions(source, numberOffsets);
+  assertWithinLimit('too_many_segments', 'dateCount', dateMentions.length, MAX_DATE_AND_TIME_COUNT);
+  const dates = resolveDates(dateMentions, source.text, referenceDate);
+  const words = splitWords(source, listPartsWithoutSmallPrint(source, dates));
+  const keywordTags = tagKeywords(source, words, dates);
+  const { keywords, keywordsByKind, languages } = keywordTags;
+  const timeLabels = [listKeywords(keywordTags, 'departure'), listKeywords(keywordTags, 'arrival')];
+  const times = removeOpeningHours(
     source,
-    [dates, openingHours],
-    [dates, filterKeywords(keywords, 'departure', 'arrival')],
-  );
-  return {
-    ...source,
     words,
+    dates,
+    findTimeMentions(source, numberOffsets, dates, timeLabels),
+  );
+  assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
+  return {
+    text: source.text,
+    originalText,
+    lines: source.lines,
+    cells: source.cells,
+    referenceDate,
+    languages,
     keywords,
-    dates: dates.map((date) => ({ ...date, role: findRole(source, keywords, date, dates) })),
-    times: times.map((time) => ({
-      ...time,
-      role: findTimetableRole(keywords, time) ?? findRole(source, keywords, time, times),
-    })),
+    keywordsByKind,
+    words: tagWords(words, keywordTags, sortSpans([...dates, ...times])),
+    dates: dates.map((mention) => {
+      const { start, end, line, date } = mention;
+      return { start, end, line, date, role: findRole(source, keywords, mention, dates) };
+    }),
+    times: times.map((mention) => {
+      const { start, end, line, time } = mention;
+      return { start, end, line, time, role: findTimeRole(source, keywords, mention, times) };
+    }),
   };
+}
+
+export function containsDateOrTime({ dates, times }: TaggedText, span: Span): boolean {
+  return overlapsAny(dates, span) || overlapsAny(times, span);
 }

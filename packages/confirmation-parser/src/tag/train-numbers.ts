@@ -1,34 +1,42 @@
-import { filterKeywords } from './keywords';
-import { createSpan, overlapsAny, removeOverlaps, type Span } from './spans';
-import type { TaggedText } from './tag-text';
+import { createSpan, getOriginalText, listMatchesAt, matchAt } from '../text/source-text';
+import { findSpanAfter, removeOverlaps, type Span } from '../text/spans';
+import { listKeywords } from './keywords';
+import { containsDateOrTime, type TaggedText } from './tag-text';
+import { listOffsetsBeforeNumbers } from './word-classes';
 
 export interface TrainTag extends Span {
   name: string;
 }
 
 const CATEGORIES =
-  'ICE|IC|ECE?|EN|NJ|RJX?|RE|RB|IRE?|CNL|TGV(?: INOUI| Lyria)?|TER|OUIGO|Intercit(?:y|és)|Eurostar|Thalys|Railjet|AVE|AVLO|Alvia|Avant|iryo|Frecci(?:arossa|argento|abianca)|Regionale(?: Veloce)?|Italo|EIP|EIC|TLK|Snabbtåg|Acela|KTX|SRT|ITX|Сапсан|のぞみ|ひかり|こだま|はやぶさ|かがやき|さくら|みずほ';
+  'ice|ic|ece?|en(?=\\d| \\d{3}\\b)|nj|rjx?|re|rb|ire?|cnl|tgv(?: inoui| lyria)?|ter|ouigo|intercit(?:y|és)|eurostar|thalys|railjet|nightjet|flx|ave|avlo|alvia|avant|iryo|frecci(?:arossa|argento|abianca)|regionale(?: veloce)?|italo|eip|eic|tlk|snabbtåg|acela|ktx|srt|itx|сапсан|ласточка|のぞみ|ひかり|こだま|はやぶさ|かがやき|さくら|みずほ';
 const CATEGORY_AND_NUMBER = new RegExp(
-  String.raw`(?<![A-Z\d])(?:(?:${CATEGORIES})[ \t]?\d{1,5}(?![A-Z\d:])号?|[GDCZTK]\d{1,4}(?=次))`,
-  'gi',
+  String.raw`(?<![a-z\d'’])(?:(?:${CATEGORIES})[ \t]?\d{1,6}(?![a-z\d:])号?|[gdcztk]\d{1,4}(?=次))`,
+  'y',
 );
 const NUMBER_AFTER_LABEL =
-  /^([\s:#.°]{0,3}(?:n[or°]\.? ?)?)((?:\p{Lu}{1,4} ?)?\d{2,5}[А-Я]{0,2})(?![\d:A-Za-z]|[./]\d)/iu;
+  /([\s:#.°]{0,3}(?:n[or°]\.? ?)?)((?:\p{Ll}{1,4} ?)?\d{2,5}[а-я]{0,2})(?![\d:a-z]|[.,/]\d)/uy;
+
+/** "train in 20 minutes" and "avant 30 jours" name no train. */
+function startsWithCommonWord(tagged: TaggedText, train: TrainTag): boolean {
+  return / \d\d?$/.test(train.name) && findSpanAfter(tagged.words, train.start)?.wordClass === 'common';
+}
+
+export function startsWithTrainCategory(tagged: TaggedText, { start }: Span): boolean {
+  return matchAt(tagged, CATEGORY_AND_NUMBER, start) !== null;
+}
 
 export function findTrainTags(tagged: TaggedText): TrainTag[] {
-  const categorized = Array.from(tagged.text.matchAll(CATEGORY_AND_NUMBER), ({ 0: name, index }) => ({
-    name,
-    index,
-  }));
-  const labelled = filterKeywords(tagged.keywords, 'train').flatMap(({ end }) => {
-    const [, gap = '', name] = NUMBER_AFTER_LABEL.exec(tagged.text.slice(end, end + 24)) ?? [];
-    return name ? { name, index: end + gap.length } : [];
+  const categorized = listMatchesAt(
+    tagged,
+    [CATEGORY_AND_NUMBER],
+    listOffsetsBeforeNumbers(tagged.words),
+  ).map((match) => createSpan(tagged, match.index, match[0].length));
+  const labelled = listKeywords(tagged, 'train').flatMap(({ end }) => {
+    const [, gap = '', number] = matchAt(tagged, NUMBER_AFTER_LABEL, end) ?? [];
+    return number ? createSpan(tagged, end + gap.length, number.length) : [];
   });
-  const tags = [...categorized, ...labelled].map(({ name, index }) => ({
-    ...createSpan(tagged, index, name.length),
-    name: name.replace('\t', ' '),
-  }));
-  return removeOverlaps(
-    tags.filter((tag) => !overlapsAny(tagged.dates, tag) && !overlapsAny(tagged.times, tag)),
-  );
+  return removeOverlaps([...categorized, ...labelled])
+    .map((span) => ({ ...span, name: getOriginalText(tagged, span).replace('\t', ' ') }))
+    .filter((train) => !containsDateOrTime(tagged, train) && !startsWithCommonWord(tagged, train));
 }

@@ -65,7 +65,7 @@ async function receiveData(
 }
 
 async function createServer(context: ServerContext): Promise<SMTPServer> {
-  function toSmtpError(error: unknown): SmtpError {
+  function convertToSmtpError(error: unknown): SmtpError {
     if (error instanceof SmtpError) return error;
     if (error instanceof ApiError) return new SmtpError(452, error.message);
     context.logger.error({ error }, 'Receiving a mail failed');
@@ -75,7 +75,7 @@ async function createServer(context: ServerContext): Promise<SMTPServer> {
   function sendReply(operation: Promise<void>, callback: (error?: Error) => void): void {
     operation.then(
       () => callback(),
-      (error: unknown) => callback(toSmtpError(error)),
+      (error: unknown) => callback(convertToSmtpError(error)),
     );
   }
 

@@ -1,0 +1,89 @@
+import { memoize } from 'es-toolkit';
+import { servesSameCity } from '../places/airports';
+import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
+import { classifyFlightDuration, createRouteLookup, type Route } from '../resolve/flight-routes';
+import { createAirportTag, isExplicitAirport, type AirportTag } from '../tag/airports';
+import type { TaggedText, TimeTag } from '../tag/tag-text';
+import { findSpanBefore, getDistance, listSpansIn, sortSpans } from '../text/spans';
+import { getLegSpan, hasParallelOrder, hasRouteConnector, listLegs, type DatedLeg, type Leg } from './legs';
+import type { Place } from './place-roles';
+import { isTravelRole, listSchedules } from './schedules';
+
+const DURATION_SCORES = { plausible: 3, unknown: 1, tooLong: -1, impossible: -Infinity };
+const UNKNOWN_AIRPORT_SCORE = -2;
+const LAYOUT_SCORES = { parallelOrder: 0.5, routeConnector: 1, enclosedAirport: -2 };
+const MAX_WEAK_SCHEDULE_DISTANCE = 150;
+
+/** A leg can leave one airport empty rather than take another leg's. */
+function createUnknownAirport(time: TimeTag): Place<AirportTag> {
+  const tag = createAirportTag(time, '', 'city', UNKNOWN_AIRPORT_SCORE);
+  return {
+    start: tag.start,
+    end: tag.end,
+    line: tag.line,
+    tag,
+    score: tag.score,
+    role: undefined,
+    isBesideTime: false,
+  };
+}
+
+function scoreRoute({ origin, destination, departure, arrival }: Leg<AirportTag>, route: Route): number {
+  const hasWeakAirport = origin.score < 0 || destination.score < 0;
+  const hasWeakTimes =
+    !arrival ||
+    departure.role === 'arrival' ||
+    !isTravelRole(departure.role) ||
+    getDistance(departure, arrival) > MAX_WEAK_SCHEDULE_DISTANCE;
+  if (route.isWithinCity || (hasWeakAirport && hasWeakTimes)) return -Infinity;
+  if (!arrival) return 0;
+  const durationMin = getDurationMin(departure.time, arrival.time, route.offsetDifferenceMin);
+  return DURATION_SCORES[classifyFlightDuration(route, durationMin)];
+}
+
+/** A third airport among the parts of a leg shows that they come from a summary, or from two flights. */
+function enclosesOtherAirport(leg: Leg<AirportTag>, airports: Place<AirportTag>[]): boolean {
+  const codes = [leg.origin.tag.code, leg.destination.tag.code];
+  return listSpansIn(airports, getLegSpan(leg)).some(
+    ({ tag }) =>
+      isExplicitAirport(tag) &&
+      !codes.includes(tag.code) &&
+      !codes.some((code) => servesSameCity(code, tag.code)),
+  );
+}
+
+function scoreLayout(tagged: TaggedText, leg: Leg<AirportTag>, airports: Place<AirportTag>[]): number {
+  return (
+    (hasParallelOrder(leg) ? LAYOUT_SCORES.parallelOrder : 0) +
+    (hasRouteConnector(tagged, leg) ? LAYOUT_SCORES.routeConnector : 0) +
+    (enclosesOtherAirport(leg, airports) ? LAYOUT_SCORES.enclosedAirport : 0)
+  );
+}
+
+/** Returns a function that lists the physically possible flights that depart at one of the times of `tagged`. */
+export function createFlightCandidateLookup(
+  tagged: TaggedText,
+  airports: Place<AirportTag>[],
+): (departure: TimeTag) => DatedLeg<AirportTag>[] {
+  const places = sortSpans([...airports, ...tagged.times.map(createUnknownAirport)]);
+  const getRouteLookup = memoize(createRouteLookup);
+  return memoize((departure: TimeTag) =>
+    listSchedules(tagged, departure).flatMap((schedule) => {
+      const nearbyDate =
+        findSpanBefore(tagged.dates, (schedule.arrival ?? departure).start) ?? tagged.dates[0];
+      const getRoute = getRouteLookup(nearbyDate?.date ?? tagged.referenceDate);
+      const legs = listLegs(schedule, places, (leg) =>
+        scoreRoute(leg, getRoute(leg.origin.tag.code, leg.destination.tag.code)),
+      );
+      return legs.map((leg) => {
+        const { arrival, origin, destination } = leg;
+        const { offsetDifferenceMin } = getRoute(origin.tag.code, destination.tag.code);
+        const dayOffset = arrival
+          ? getArrivalDayOffset(departure.time, arrival.time, offsetDifferenceMin)
+          : 0;
+        const score = leg.score + scoreLayout(tagged, leg, airports);
+        return { departure, arrival, origin, destination, score, dayOffset };
+      });
+    }),
+  );
+}

@@ -1,0 +1,95 @@
+import { uniq } from 'es-toolkit';
+import { hasKind, listKeywords, type Keyword } from '../tag/keywords';
+import type { TaggedText } from '../tag/tag-text';
+import { isNameWord, isSentence, type TaggedWord } from '../tag/word-classes';
+import { getCell } from '../text/cells';
+import { getText } from '../text/source-text';
+import { isNearAny, listSpansBetween, listSpansIn, overlapsAny, type Span } from '../text/spans';
+import { findLabelledValue } from './labelled-values';
+import { findNameAfter, findNameAround, findNameBefore, MAX_NAME_LENGTH } from './proper-names';
+
+/** Where in the text a possible name stands. `embedded` is a lodging word inside a sentence. */
+export type NameSource = 'labelled' | 'introduced' | 'cell' | 'embedded';
+
+const MAX_PERIOD_DISTANCE = 1500;
+/** An address or a star rating follows the name. */
+const NAME_END = /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\d)| \d ?[*★]| [*★]|$/u;
+const LABEL_PREFIX = /^[^:,\d]{0,80}[:\]】]/;
+const TITLE_SEPARATOR = / [-–—] /;
+
+function trimToName(tagged: TaggedText, { start, end, line }: Span): Span {
+  return {
+    start,
+    end: start + tagged.text.slice(start, Math.min(end, start + 2 * MAX_NAME_LENGTH)).search(NAME_END),
+    line,
+  };
+}
+
+/** "Hotel" and "Your hotel" label a name, but "Hotel phone" and "Book a hotel" do not. */
+function findLabelledName(tagged: TaggedText, label: Keyword): Span | undefined {
+  const cell = getCell(tagged, label);
+  const value = findLabelledValue(tagged, label);
+  if (!value) return undefined;
+  const labelStart = value.start < cell.end ? label.start : cell.start;
+  const isNameLabel = listSpansBetween(tagged.words, labelStart, Math.min(cell.end, value.start)).every(
+    ({ keyword }) => keyword && hasKind(keyword, 'field', 'hotelName'),
+  );
+  return isNameLabel ? trimToName(tagged, value) : undefined;
+}
+
+function isTitle(tagged: TaggedText, start: number, end: number): boolean {
+  return listSpansBetween(tagged.keywords, start, end).some((keyword) =>
+    hasKind(keyword, 'code', 'otherCode'),
+  );
+}
+
+/** `cell` without a label, and without a title as in "Booking confirmation - Hotel Adler" or the reverse. */
+function findCellName(tagged: TaggedText, cell: Span): Span {
+  const { end, line } = cell;
+  const start = cell.start + (LABEL_PREFIX.exec(getText(tagged, cell))?.[0].length ?? 0);
+  const separator = TITLE_SEPARATOR.exec(tagged.text.slice(start, end));
+  if (!separator || !isTitle(tagged, start, end)) return trimToName(tagged, { start, end, line });
+  const middle = start + separator.index;
+  const part = isTitle(tagged, start, middle)
+    ? { start: middle + separator[0].length, end }
+    : { start, end: middle };
+  return trimToName(tagged, { ...part, line });
+}
+
+function canHoldName(words: TaggedWord[]): boolean {
+  return words.some(isNameWord) && !isSentence(words);
+}
+
+function isAboutBooking(tagged: TaggedText, keyword: Span): boolean {
+  const cell = getCell(tagged, keyword);
+  return (
+    overlapsAny(tagged.dates, cell) ||
+    listSpansIn(tagged.keywords, cell).some((other) => hasKind(other, 'code', 'otherCode', 'hotel', 'nights'))
+  );
+}
+
+/** The parts of the text that can be the name of a property where one of `periods` is spent. */
+export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameSource, (Span | undefined)[]> {
+  const lodgingWords = listKeywords(tagged, 'lodging');
+  const cells = uniq([
+    ...lodgingWords.map((keyword) => getCell(tagged, keyword)),
+    ...tagged.cells.filter(
+      (cell) =>
+        (cell.line === 0 || isNearAny(periods, cell, MAX_PERIOD_DISTANCE)) &&
+        canHoldName(listSpansIn(tagged.words, cell)),
+    ),
+  ]);
+  return {
+    labelled: listKeywords(tagged, 'hotelName').map((label) => findLabelledName(tagged, label)),
+    introduced: [
+      ...listKeywords(tagged, 'nameIntro').map((intro) => findNameAfter(tagged, intro)),
+      ...listKeywords(tagged, 'nameOutro').map((outro) => findNameBefore(tagged, outro)),
+    ],
+    cell: cells.map((cell) => findCellName(tagged, cell)),
+    embedded: lodgingWords
+      .filter(
+        (keyword) => isNearAny(periods, keyword, MAX_PERIOD_DISTANCE) && isAboutBooking(tagged, keyword),
+      )
+      .map((keyword) => findNameAround(tagged, keyword)),
+  };
+}

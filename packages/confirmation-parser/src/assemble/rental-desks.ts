@@ -1,0 +1,112 @@
+import { dropRightWhile, dropWhile, takeWhile } from 'es-toolkit';
+import { findStationCities } from '../resolve/cities';
+import type { KeywordKind } from '../tag/keyword-kinds';
+import { hasKind, listKeywords } from '../tag/keywords';
+import type { TaggedText } from '../tag/tag-text';
+import { isArticle, isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
+import { findCellInColumn, getCell } from '../text/cells';
+import { getLine, getText } from '../text/source-text';
+import {
+  findSpanAfter,
+  listSpansBetween,
+  listSpansIn,
+  listSpansNear,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
+import { MAX_DETAIL_DISTANCE } from './details';
+import { findLabelledValue, isLabel } from './labelled-values';
+
+const SECTION_LINE_OFFSETS = [1, 2, 3];
+const MAX_DESK_NAME_LENGTH = 120;
+
+function splitAt({ start, end, line }: Span, boundaries: Span[]): Span[] {
+  return [start, ...boundaries.map((boundary) => boundary.end)].map((partStart, index) => ({
+    start: partStart,
+    end: boundaries[index]?.start ?? end,
+    line,
+  }));
+}
+
+function isNameBoundary({ text }: TaggedText, word: TaggedWord): boolean {
+  return (isNameWord(word) || word.wordClass === 'number') && text.charAt(word.end) !== ':';
+}
+
+/** The name in `part`, without the label before it and the rest of a sentence after it. */
+function findDeskName(tagged: TaggedText, part: Span): Span[] {
+  const allWords = listSpansIn(tagged.words, part);
+  const fromName = dropWhile(allWords, (word, index) => {
+    const next = allWords[index + 1];
+    return (
+      !isNameBoundary(tagged, word) && !(isArticle(word) && word.key !== 'the' && next?.wordClass === 'name')
+    );
+  });
+  const words = dropRightWhile(
+    takeWhile(fromName, (word) => word.wordClass !== 'common' || isParticle(word) || word.key.length <= 2),
+    (word) => !isNameBoundary(tagged, word),
+  );
+  const [first, last] = [words[0], words.at(-1)];
+  if (!first || !last || last.end - first.start > MAX_DESK_NAME_LENGTH) return [];
+  const span = {
+    start: first.start,
+    end: last.end + (/^ ?\)/.exec(tagged.text.slice(last.end, last.end + 2))?.[0].length ?? 0),
+    line: first.line,
+  };
+  return /\p{L}{2}/u.test(getText(tagged, span)) && !isLabel(tagged, span) ? [span] : [];
+}
+
+/** The names in `cell` between its dates, times and semicolons. */
+function listNames(tagged: TaggedText, cell: Span): Span[] {
+  const semicolons = Array.from(getText(tagged, cell).matchAll(/;/g), ({ index }) => ({
+    ...cell,
+    start: cell.start + index,
+    end: cell.start + index + 1,
+  }));
+  const boundaries = [...listSpansIn(tagged.dates, cell), ...listSpansIn(tagged.times, cell), ...semicolons];
+  return splitAt(
+    cell,
+    boundaries.sort((first, second) => first.start - second.start),
+  ).flatMap((part) => findDeskName(tagged, part));
+}
+
+/** The cells below a column heading, or else those that follow `label` up to the next of `otherLabels`. */
+function listSectionCells(tagged: TaggedText, label: Span, otherLabels: Span[]): Span[] {
+  const [line, cell] = [getLine(tagged, label), getCell(tagged, label)];
+  if (line.cells.length > 1 && overlapsAny(otherLabels, line) && isLabel(tagged, line))
+    return SECTION_LINE_OFFSETS.flatMap((offset) => findCellInColumn(tagged, label, offset) ?? []);
+  // "Pick-up and return" introduces one desk for both.
+  const sectionEnd =
+    findSpanAfter(otherLabels, isLabel(tagged, cell) ? cell.end : label.end)?.start ?? Infinity;
+  const end = Math.min(sectionEnd, label.end + MAX_DETAIL_DISTANCE);
+  return [{ ...cell, start: label.end }, ...listSpansBetween(tagged.cells, label.end, end)]
+    .filter((candidate) => candidate.line <= label.line + SECTION_LINE_OFFSETS.length)
+    .map((candidate) => ({ ...candidate, end: Math.min(candidate.end, end) }));
+}
+
+function isKnownPlace(tagged: TaggedText, span: Span): boolean {
+  return (
+    listSpansIn(tagged.keywords, span).some((keyword) => hasKind(keyword, 'airport', 'station')) ||
+    findStationCities(getText(tagged, span)).length > 0
+  );
+}
+
+/** The first name after a label of `kind` that is a known place, or else the value of such a label. */
+export function findDesk(
+  tagged: TaggedText,
+  period: Span,
+  kind: KeywordKind,
+  otherKind: KeywordKind,
+): Span | undefined {
+  const labels = listSpansNear(listKeywords(tagged, kind), period, MAX_DETAIL_DISTANCE);
+  const labelledNames = labels
+    .flatMap((label) => findLabelledValue(tagged, label) ?? [])
+    .flatMap((value) => listNames(tagged, value));
+  return (
+    labelledNames.find((name) => isKnownPlace(tagged, name)) ??
+    labels
+      .flatMap((label) => listSectionCells(tagged, label, listKeywords(tagged, otherKind)))
+      .flatMap((cell) => listNames(tagged, cell))
+      .find((name) => isKnownPlace(tagged, name)) ??
+    labelledNames[0]
+  );
+}

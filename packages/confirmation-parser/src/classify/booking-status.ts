@@ -1,0 +1,53 @@
+import { minBy } from 'es-toolkit';
+import type { ParsedSegment } from '../parsed-segment';
+import { listKeywords } from '../tag/keywords';
+import type { TaggedText } from '../tag/tag-text';
+import { getCell } from '../text/cells';
+import { findSpanBefore, getDistance, type Span } from '../text/spans';
+
+const MAX_HEADING_PREFIX_LENGTH = 15;
+const MAX_STATUS_DISTANCE = 250;
+
+function findHeadingOffset(tagged: TaggedText, kind: 'previous' | 'replacement', end: number): number {
+  const heading = listKeywords(tagged, kind).findLast(
+    (keyword) =>
+      keyword.start < end && keyword.start - getCell(tagged, keyword).start <= MAX_HEADING_PREFIX_LENGTH,
+  );
+  return heading?.start ?? -1;
+}
+
+/** True under a heading such as "Your previous flight", in a change mail that also has a "Your new flight". */
+export function isSuperseded(tagged: TaggedText, { start }: Span): boolean {
+  return (
+    findHeadingOffset(tagged, 'previous', start) > findHeadingOffset(tagged, 'replacement', start) &&
+    findHeadingOffset(tagged, 'replacement', Infinity) >= 0
+  );
+}
+
+/** Those of `bookings` that have the status "Cancelled" as a cell or as the value of a label. */
+export function findCancelledBookings<TBooking extends Span>(
+  tagged: TaggedText,
+  bookings: TBooking[],
+): TBooking[] {
+  return listKeywords(tagged, 'cancelledStatus').flatMap((status) => {
+    const cell = getCell(tagged, status);
+    const prefix = tagged.text.slice(cell.start, status.start);
+    if (cell.end - status.end > 1 || !/(?:^|[:(–-] ?)$/.test(prefix)) return [];
+    const booking =
+      bookings.find(({ line }) => line === status.line) ??
+      findSpanBefore(bookings, status.start) ??
+      minBy(bookings, (candidate) => getDistance(candidate, status));
+    return booking && Math.max(status.start - booking.end, booking.start - status.end) <= MAX_STATUS_DISTANCE
+      ? booking
+      : [];
+  });
+}
+
+export function isReplacedBy(cancelled: ParsedSegment, other: ParsedSegment): boolean {
+  const fields = ['type', 'depAirport', 'arrAirport', 'depStation', 'arrStation'] as const;
+  const identityFields = cancelled.type === 'hotel' ? ([...fields, 'name'] as const) : fields;
+  return (
+    !other.isCancelled &&
+    identityFields.every((field) => cancelled[field]?.toLowerCase() === other[field]?.toLowerCase())
+  );
+}

@@ -1,0 +1,69 @@
+import { getDistanceM, type Airport } from '@business-travel/domain/places';
+import { findAirportsByName, listAirports } from '@business-travel/reference-data/airports';
+import { once, partition } from 'es-toolkit';
+import airportNames from '../../data/airport-names.json' with { type: 'json' };
+import { createPhraseIndex } from '../text/phrases';
+import { resolveCityAlias } from './city-aliases';
+import { cacheKnownNames } from './name-cache';
+
+/** The cities, by IATA city code, whose name alone does not identify an airport. */
+export const MULTI_AIRPORT_CITIES = new Map(
+  Object.entries({
+    BJS: 'Beijing',
+    BUE: 'Buenos Aires',
+    CHI: 'Chicago',
+    LON: 'London',
+    MIL: 'Milan',
+    MOW: 'Moscow',
+    NYC: 'New York',
+    OSA: 'Osaka',
+    PAR: 'Paris',
+    RIO: 'Rio de Janeiro',
+    SAO: 'São Paulo',
+    SEL: 'Seoul',
+    SHA: 'Shanghai',
+    TYO: 'Tokyo',
+    WAS: 'Washington',
+  }),
+);
+
+/** The reference data ranks a smaller airport of the same city, or of a namesake, above these. */
+const MAIN_AIRPORTS = new Set(['CMH', 'KUL', 'LAX', 'NCL', 'TPE']);
+const SUCCESSOR_CODES = new Map(Object.entries({ SXF: 'BER', TSE: 'NQZ', TXL: 'BER' }));
+const MAJOR_AIRPORT_COUNT = 1200;
+const MAX_SAME_CITY_DISTANCE_M = 90_000;
+
+const getAirportsByCode = once(() => new Map(listAirports().map((airport) => [airport.iataCode, airport])));
+const getMajorCodes = once(
+  () =>
+    new Set([...[...getAirportsByCode().keys()].slice(0, MAJOR_AIRPORT_COUNT), ...Object.keys(airportNames)]),
+);
+
+/** Maps names that identify an airport without its city, such as "Heathrow", to IATA codes. */
+export const getAirportNameIndex = once(() => createPhraseIndex(Object.entries(airportNames)));
+
+/** Like `findAirport` of the reference data, in constant time. A closed airport gives its successor. */
+export function lookUpAirport(code = ''): Airport | undefined {
+  return getAirportsByCode().get(SUCCESSOR_CODES.get(code) ?? code);
+}
+
+export function isMajorAirport(code: string): boolean {
+  return getMajorCodes().has(code);
+}
+
+/** The airports with `name`, in lower case, as their own or their city's name. The main airport comes first. */
+export const findAirportsNamed = cacheKnownNames((name): Airport[] => {
+  // The index of the reference data holds the codes as names too.
+  const airports = findAirportsByName(resolveCityAlias(name)).filter(
+    ({ iataCode, city }) => iataCode.toLowerCase() !== name || city.name.toLowerCase() === name,
+  );
+
+  return partition(airports, ({ iataCode }) => MAIN_AIRPORTS.has(iataCode)).flat();
+});
+
+export function servesSameCity(firstCode: string, secondCode: string): boolean {
+  if (firstCode === secondCode) return true;
+  const [first, second] = [lookUpAirport(firstCode), lookUpAirport(secondCode)];
+  if (!first || !second) return false;
+  return first.city.name === second.city.name || getDistanceM(first, second) < MAX_SAME_CITY_DISTANCE_M;
+}

@@ -1,0 +1,27 @@
+import { LOCALES } from '@business-travel/domain/locales';
+import { getCountryName, listCountryCodes } from '@business-travel/reference-data/countries';
+import { once } from 'es-toolkit';
+import countryAliases from '../../data/country-aliases.json' with { type: 'json' };
+import { createPhraseIndex, findPhrasesInText } from '../text/phrases';
+
+const getCountryIndex = once(() =>
+  createPhraseIndex([
+    ...listCountryCodes().map(
+      (code) => [code, LOCALES.map((locale) => getCountryName(code, locale)).join('|')] as const,
+    ),
+    ...Object.entries(countryAliases),
+  ]),
+);
+
+/** Only the last part of an address names its country: "Avenida Brasil" can be anywhere. */
+export function findCountryCodes(address: string): string[] {
+  const lastPart =
+    address
+      .replace(/[\d\s.,-]{1,20}$/, '')
+      .split(/[,\d]| - /)
+      .at(-1)
+      ?.replaceAll('.', '')
+      .trim() ?? '';
+  const [country] = findPhrasesInText(lastPart, getCountryIndex());
+  return country?.start === 0 && country.end === lastPart.length ? country.values : [];
+}

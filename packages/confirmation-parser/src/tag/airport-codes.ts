@@ -1,0 +1,108 @@
+import { findAirportsNamed, isMajorAirport, lookUpAirport } from '../places/airports';
+import { getTextAfter, getTextBetween } from '../text/source-text';
+import { findSpanAfter, findSpanBefore, type Span } from '../text/spans';
+import { CJK_CHARACTER } from '../text/words';
+import { hasKind } from './keywords';
+import type { TaggedText } from './tag-text';
+import type { TaggedWord } from './word-classes';
+
+export interface AirportCodeMention extends Span {
+  code: string;
+  /** How clearly the three letters are a code and no word. */
+  certainty: 'parenthesized' | 'clear' | 'likely' | 'possible' | 'unlikely';
+}
+
+/** Time zones, currencies and ticketing terms that are also airport codes. */
+const ABBREVIATIONS = new Set(
+  `AIR NON MRS NVA NVB ADT CHD INF PDF USA GMT UTC CET EST EDT CST CDT MST MDT PST PDT BST MSK
+  EUR USD GBP CHF RUB CAD AUD SEK NOK DKK PLN BRL JPY CNY`.split(/\s+/),
+);
+const CODE_LENGTH = 3;
+const SEPARATOR = /[^ .,;'’!?]/;
+
+function isCodeShaped({ key, wordClass }: TaggedWord): boolean {
+  return (
+    key.length === CODE_LENGTH && (wordClass === 'name' || wordClass === 'common') && /^[a-z]+$/.test(key)
+  );
+}
+
+/** True if `neighbour` cannot form a phrase with a word, from which `gap` separates it. */
+function isSeparated(neighbour: TaggedWord | undefined, gap: string): boolean {
+  return (
+    !neighbour ||
+    SEPARATOR.test(gap) ||
+    neighbour.wordClass === 'dateOrTime' ||
+    CJK_CHARACTER.test(neighbour.key)
+  );
+}
+
+/** True for what an itinerary puts beside a code: "from", a label, a number, a terminal or another code. */
+function isItineraryTerm(neighbour: TaggedWord | undefined, gap: string): boolean {
+  if (!neighbour || isSeparated(neighbour, gap) || gap.includes(',')) return true;
+  const { key, keyword, wordClass } = neighbour;
+  if (keyword) return wordClass !== 'namePart' || hasKind(keyword, 'airport');
+  return (
+    wordClass === 'number' || key.length === 1 || (wordClass === 'name' && isMajorAirport(key.toUpperCase()))
+  );
+}
+
+function isRoutePartner(neighbour: TaggedWord | undefined, gap: string): boolean {
+  return neighbour !== undefined && /^ ?[-–/→>] ?$/.test(gap) && isMajorAirport(neighbour.key.toUpperCase());
+}
+
+/** Letter case is unknown, so the neighbours tell the code in "MAN – SEA" from the words in "man at sea". */
+function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): AirportCodeMention['certainty'] {
+  const isMajor = isMajorAirport(code);
+  const isWord = word.wordClass === 'common' || ABBREVIATIONS.has(code);
+  const surroundings = tagged.text.charAt(word.start - 1) + tagged.text.charAt(word.end);
+  if ((surroundings === '()' || surroundings === '[]') && (isMajor || !isWord)) return 'parenthesized';
+  if (/\d/.test(surroundings) || ABBREVIATIONS.has(code)) return 'unlikely';
+
+  const [before, after] = [findSpanBefore(tagged.words, word.start), findSpanAfter(tagged.words, word.end)];
+  const gapBefore = before ? getTextBetween(tagged, before, word) : '';
+  const gapAfter = after ? getTextBetween(tagged, word, after) : '';
+  if (isWord) {
+    const standsApart = isSeparated(before, gapBefore) && isSeparated(after, gapAfter);
+    const isInRoute = isRoutePartner(before, gapBefore) || isRoutePartner(after, gapAfter);
+    return isMajor && (standsApart || isInRoute) ? 'likely' : 'unlikely';
+  }
+  const evidence = [isMajor, isItineraryTerm(before, gapBefore), isItineraryTerm(after, gapAfter)].filter(
+    Boolean,
+  );
+  if (evidence.length === 3) return 'clear';
+  return evidence.length === 2 ? 'possible' : 'unlikely';
+}
+
+/** Agents write a route as one word before its times: "ZRHLHR 0945 1030". */
+function findCodePairs(tagged: TaggedText, words: TaggedWord[]): AirportCodeMention[] {
+  return words
+    .filter(({ key, wordClass }) => key.length === 2 * CODE_LENGTH && wordClass === 'name')
+    .filter((word) => /^\s(?:[a-z]{2}\d\s)?\d\d:?\d\d/.test(getTextAfter(tagged, word, 10)))
+    .flatMap(({ start, line, key }) => {
+      const mentions = [0, CODE_LENGTH].map((offset): AirportCodeMention => ({
+        start: start + offset,
+        end: start + offset + CODE_LENGTH,
+        line,
+        code: key.slice(offset, offset + CODE_LENGTH).toUpperCase(),
+        certainty: 'clear',
+      }));
+      return mentions.every(({ code }) => isMajorAirport(code)) && findAirportsNamed(key).length === 0
+        ? mentions
+        : [];
+    });
+}
+
+export function findAirportCodes(tagged: TaggedText, words: TaggedWord[]): AirportCodeMention[] {
+  const mentions = words
+    .filter(isCodeShaped)
+    .map((word) => ({ word, code: tagged.text.slice(word.start, word.end).toUpperCase() }))
+    .filter(({ code }) => lookUpAirport(code))
+    .map(({ word, code }) => ({
+      start: word.start,
+      end: word.end,
+      line: word.line,
+      code,
+      certainty: getCertainty(tagged, word, code),
+    }));
+  return [...mentions, ...findCodePairs(tagged, words)];
+}

@@ -1,0 +1,50 @@
+import { LETTER } from '../text/words';
+
+const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|:[ae]|\.)?`;
+const DAY = String.raw`(?<day>\d\d?)${ORDINAL}`;
+const MONTH = String.raw`(?<monthName>[${LETTER}]{3,12})(?![${LETTER}])\.?`;
+const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
+const NOT_A_TIME = String.raw`(?![\d:]|[.h]\d\d| ?[ap]m\b)`;
+/** In "11JUL 2015 0600", as tickets print it, 2015 is a time. */
+const NOT_A_TICKET_TIME = String.raw`(?!(?<=\d[a-z]{3})(?:\t| \d{4}\s\d{4}\b))`;
+const LONG_YEAR = String.raw`${NOT_A_TICKET_TIME}(?:[,،]?[ \t/-]?|,\n| del? )${YEAR}(?!\d|:\d)`;
+const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]| at )))(?<shortYear>\d\d)${NOT_A_TIME}`;
+/** A calendar tile has its day, month and year on separate lines. */
+const STACKED_DATE_END = String.raw`(?:\s${YEAR})?(?=\n|$)`;
+const UNTIL =
+  '(?: ?[-–—~〜&] ?| (?:to|bis|bis zum|au|al|a|tot|t/m|till|do|по|إلى|and|und|et|y|e|en|och|i|и) )';
+const LAST_DAY = String.raw`(?:${UNTIL}(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
+
+/**
+ * Each pattern is tried where a number starts. With `separator`, day and month can be in either order. A match
+ * with `needsWeekday` is a date only beside the name of a weekday.
+ */
+export const NUMBER_FIRST_PATTERNS = [
+  String.raw`${YEAR}(?:[-/]|\. ?)(?<month>\d\d?)(?:[-/]|\. ?)(?<day>\d\d?)(?!\d)\.?`,
+  String.raw`${YEAR}[-/]${MONTH}[-/](?<day>\d\d?)(?!\d)`,
+  String.raw`(?:${YEAR} ?[年년] ?)?(?<month>\d\d?) ?[月월] ?(?<day>\d\d?) ?[日일号](?:${UNTIL}(?<lastDay>\d\d?)[日일])?`,
+  String.raw`(?:(?<shortYear>\d\d)[./])?(?<month>\d\d?)[./](?<day>\d\d?)\.?(?= ?\([月火水木金土日월화수목금토일]\))`,
+  String.raw`(?<day>\d\d?)(?<separator>[-/]|\. ?| / )(?<month>\d\d?)\k<separator>(?:${YEAR}|(?<! )(?<shortYear>\d\d))(?![\d:]|\k<separator>\d\d(?![./-]))`,
+  String.raw`(?<!\d,)(?<day>\d\d?)\.(?<month>\d\d?)(?:\.(?!\d)|(?<=\d\d\.\d\d)(?=\s\d\d:\d\d))`,
+  String.raw`(?<day>\d\d)(?<separator>/)(?<month>\d\d)(?![\d/])`,
+  String.raw`(?<needsWeekday>(?<=[${LETTER}][.,]{0,2} )(?<day>\d\d?)(?<separator>[/-])(?<month>\d\d?))(?![\d/:-])`,
+  String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)[./]${YEAR}(?!\d)`,
+  String.raw`(?<=\n)${DAY}\n${MONTH}${STACKED_DATE_END}`,
+  String.raw`${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?:${LONG_YEAR}|${SHORT_YEAR})?`,
+].map((pattern) => new RegExp(String.raw`(?<!(?<![\d/]{5})\d/)${pattern}`, 'y'));
+
+/** What all of `NUMBER_FIRST_PATTERNS` start with. It spares most numbers from being tried against each. */
+export const NUMBER_FIRST_START =
+  /(?:\d\d?|19\d\d|20\d\d)(?:\.|[^\d:,]{1,3}\d|[\s/-]?[^\s\d:,]{2}|\s?[年月년월]| \S )/y;
+
+/** Tried where a number starts, it captures the word before it and the gap after that word. */
+export const WORD_BEFORE_NUMBER = new RegExp(
+  String.raw`(?<=(?<![${LETTER}])([${LETTER}]{3,12})(\.?[\s/-]?))`,
+  'y',
+);
+
+/** Each pattern is tried where the name of a month starts. */
+export const MONTH_FIRST_PATTERNS = [
+  String.raw`${MONTH}[ \t/-]?(?<day>\d\d?)${NOT_A_TIME}(?:st|nd|rd|th)?${LAST_DAY}(?:${LONG_YEAR})?`,
+  String.raw`(?<=\n)${MONTH}\n${DAY}${STACKED_DATE_END}`,
+].map((pattern) => new RegExp(pattern, 'y'));

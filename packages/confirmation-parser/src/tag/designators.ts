@@ -1,0 +1,93 @@
+import { parseFlightDesignator, type FlightDesignator } from '@business-travel/domain/trips';
+import { findCellInColumn, getCell } from '../text/cells';
+import { createSpan, getText, getTextAfter, getTextBefore, listMatchesAt } from '../text/source-text';
+import { findSpanAfter, findSpanBefore, listSpansIn, listSpansNear, type Span } from '../text/spans';
+import { LETTER } from '../text/words';
+import { findIataCode, type AirlineTag } from './airlines';
+import { listKeywords } from './keywords';
+import { containsDateOrTime, type TaggedText } from './tag-text';
+import { isSentence, listOffsetsBeforeNumbers } from './word-classes';
+
+export interface DesignatorMention extends Span, FlightDesignator {
+  /** True if a "flight" label precedes it or the text names its airline. */
+  isCorroborated: boolean;
+}
+
+export const FLIGHT_NUMBER = String.raw`(\d{1,4})(?![\d${LETTER}%]|[:.]\d|,\d{2,3}\b(?![月:./-]))`;
+const DESIGNATOR = new RegExp(
+  String.raw`(?<![\d${LETTER}])([a-z]{2,3}|[a-z]\d|\d[a-z])(?:\)? #|\) |\s|-| - )?0?${FLIGHT_NUMBER}`,
+  'y',
+);
+const AIRCRAFT_TYPE =
+  /^(?:a ?(?:220|3[0-8]\d)|b ?7[0-8]\d|e ?[12][79]\d|q400|(?:atr|crj|erj|md)[ -]?\d+|co2)$/;
+const DURATION = /^\d[hu] ?\d\d$/;
+/** The rest of a phone, tax or account number. */
+const FURTHER_DIGIT_GROUPS = /^[ -]\d{3,4}[ -]\d{2,3}\b(?![:-]\d\d\b)/;
+const MAX_SENTENCE_RADIUS = 60;
+const MAX_LABEL_GAP = 4;
+
+function hasFlightLabel(tagged: TaggedText, span: Span): boolean {
+  const label = findSpanBefore(listKeywords(tagged, 'flight'), span.start);
+  if (!label || label.line < span.line - 1) return false;
+  const heading = findCellInColumn(tagged, span, -1);
+  return (
+    span.start - label.end <= MAX_LABEL_GAP ||
+    (heading?.start === label.start && heading.end - label.end <= MAX_LABEL_GAP)
+  );
+}
+
+/** "at 800" is a designator given two of: its airline's name, the position of a field's value, three digits. */
+function isOrdinaryPhrase(tagged: TaggedText, span: Span, number: string, isNamed: boolean): boolean {
+  const word = findSpanAfter(tagged.words, span.start);
+  if (!word || word.wordClass === 'name' || !/^[a-z]+\s|^no\d/.test(getText(tagged, span))) return false;
+  const isNumberSign = word.key === 'no' && !isNamed;
+  if (word.key.length > 2 || isNumberSign || (word.keyword && word.keyword.start < word.start)) return true;
+  const followsDateOrLabel =
+    findSpanBefore(tagged.words, span.start)?.wordClass === 'dateOrTime' || hasFlightLabel(tagged, span);
+  const isValue =
+    /(?:^|[\t\n]|: )$/.test(getTextBefore(tagged, span, 2)) || (!word.keyword && followsDateOrLabel);
+  return [isNamed, isValue, number.length > 2].filter(Boolean).length < 2;
+}
+
+/** A gate ("D43"), a price ("kr430"), a status ("HK1"), a state or part of a long number can look the same. */
+function isAmbiguous(tagged: TaggedText, span: Span, number: string, isKnownCarrier: boolean): boolean {
+  const text = getText(tagged, span);
+  const cell = getCell(tagged, span);
+  const nearbyWords = listSpansIn(listSpansNear(tagged.words, span, MAX_SENTENCE_RADIUS), cell);
+  return (
+    (number.length < 3 && (!isKnownCarrier || /^.\d\d/.test(text))) ||
+    /^(?:kr|rs|rm) ?\d|^..\d$/.test(text) ||
+    (text.includes('\t') && cell.start < span.start) ||
+    FURTHER_DIGIT_GROUPS.test(getTextAfter(tagged, span, 12)) ||
+    (!containsDateOrTime(tagged, cell) && isSentence(nearbyWords))
+  );
+}
+
+function readDesignator(
+  tagged: TaggedText,
+  match: RegExpExecArray,
+  namedCarriers: Set<string>,
+): DesignatorMention[] {
+  const [text, code = '', number = ''] = match;
+  const span = createSpan(tagged, match.index, text.length);
+  if (containsDateOrTime(tagged, span) || AIRCRAFT_TYPE.test(text) || DURATION.test(text)) return [];
+  const knownCode = findIataCode(code);
+  const isNamed = namedCarriers.has(knownCode ?? '');
+  if (isOrdinaryPhrase(tagged, span, number, isNamed)) return [];
+
+  const isCorroborated = isNamed || hasFlightLabel(tagged, span);
+  const isIataSpelling = code.length === 2 && !text.includes('\n');
+  const isIcaoSpelling = /^[a-z]{3}\d{3,4}$/.test(text) && namedCarriers.size > 0;
+  if (!isIataSpelling && !(knownCode && (isCorroborated || isIcaoSpelling) && number.length > 1)) return [];
+  if (!isCorroborated && isAmbiguous(tagged, span, number, knownCode !== undefined)) return [];
+  const designator = parseFlightDesignator(`${knownCode ?? code}${number}`);
+  return designator ? [{ ...span, ...designator, isCorroborated }] : [];
+}
+
+/** "LH 400", "LH0400" or, with the ICAO code, "EZY8123". The less usual a spelling, the more support it needs. */
+export function findDesignators(tagged: TaggedText, airlines: AirlineTag[]): DesignatorMention[] {
+  const namedCarriers = new Set(airlines.flatMap(({ values }) => values));
+  return listMatchesAt(tagged, [DESIGNATOR], listOffsetsBeforeNumbers(tagged.words)).flatMap((match) =>
+    readDesignator(tagged, match, namedCarriers),
+  );
+}

@@ -1,0 +1,71 @@
+import { compact, uniq } from 'es-toolkit';
+import { findCellInColumn, getCell } from '../text/cells';
+import { getLine, getText, type Line, type SourceText } from '../text/source-text';
+import { listSpansIn, overlapsAny, type Span } from '../text/spans';
+import type { Role } from './keyword-kinds';
+import { getRole, type Keyword } from './keywords';
+
+const MAX_HEADING_LENGTH = 40;
+const MAX_HEADING_ROW_LENGTH = 200;
+const MAX_TABLE_ROW_COUNT = 8;
+
+/** The different roles that `heading` names, or none if it has a value of its own. */
+function listRoles(source: SourceText, keywords: Keyword[], heading: Span | undefined): Role[] {
+  if (!heading || heading.end - heading.start > MAX_HEADING_ROW_LENGTH) return [];
+  if (/(?<!\()\d|:.|\p{L}{4}[.!]$/u.test(getText(source, heading))) return [];
+  return uniq(compact(listSpansIn(keywords, heading).map(getRole)));
+}
+
+/** Where the text has lost the columns of a table, the values take the roles of its headings in their order. */
+function matchByOrder(roles: Role[], values: Span[], value: Span): Role | undefined {
+  return roles.length > 1 && roles.length === values.length ? roles[values.indexOf(value)] : undefined;
+}
+
+function readHeading(
+  source: SourceText,
+  keywords: Keyword[],
+  heading: Span,
+  value: Span,
+  siblings: Span[],
+): Role | undefined {
+  const roles = listRoles(source, keywords, heading);
+  const [role] = roles;
+  if (!role) return undefined;
+  const values = listSpansIn(siblings, getCell(source, value));
+  if (roles.length > 1) return matchByOrder(roles, values, value);
+  const isLastOfSeveral =
+    listRoles(source, keywords, findCellInColumn(source, heading, -1)).includes('departure') &&
+    role === 'arrival';
+  return values[0] === value && heading.end - heading.start <= MAX_HEADING_LENGTH && !isLastOfSeveral
+    ? role
+    : undefined;
+}
+
+/** The nearest row of labels in the table above `row`. */
+function findHeadingRow(source: SourceText, keywords: Keyword[], row: Line): Line | undefined {
+  for (let rowCount = 1; rowCount <= Math.min(MAX_TABLE_ROW_COUNT, row.line); rowCount += 1) {
+    const line = source.lines[row.line - rowCount];
+    if (!line || line.cells.length < 2) return undefined;
+    if (/\d/.test(getText(source, line))) continue;
+    if (2 * line.cells.filter((cell) => overlapsAny(keywords, cell)).length > line.cells.length) return line;
+  }
+  return undefined;
+}
+
+/** The role that the cell above `value`, or the heading of its column, gives to it. */
+export function findHeadingRole(
+  source: SourceText,
+  keywords: Keyword[],
+  value: Span,
+  siblings: Span[],
+): Role | undefined {
+  const cellAbove = findCellInColumn(source, value, -1);
+  const role = cellAbove && readHeading(source, keywords, cellAbove, value, siblings);
+  const row = getLine(source, value);
+  const headingRow = !role && row.cells.length > 1 && findHeadingRow(source, keywords, row);
+  if (!headingRow) return role;
+  const heading = findCellInColumn(source, value, headingRow.line - row.line);
+  if (heading) return readHeading(source, keywords, heading, value, siblings);
+  const roles = compact(headingRow.cells.map((cell) => listRoles(source, keywords, cell).at(-1)));
+  return matchByOrder(roles, listSpansIn(siblings, row), value);
+}

@@ -1,0 +1,25 @@
+import { getText, type SourceText } from '../text/source-text';
+import { overlapsAny, type Span } from '../text/spans';
+
+/** A mail names its vendor and states its purpose in the subject or first sentences. */
+export const OPENING_LENGTH = 600;
+const MIN_SENTENCE_LENGTH = 60;
+const TEN_WORDS = /^(?:\S+ ){9}/;
+/** A code, a time, an airport in parentheses, or the colon before a value. */
+const POSSIBLE_VALUE = /[a-z]\d|\d[a-z]|(?<![\d/+-] ?)\d{3,}(?![\d/]| \d)|\d:\d|\([a-z]{3}\)|: ?\S*$/;
+
+function isSmallPrint(source: SourceText, cell: Span, dates: Span[]): boolean {
+  if (cell.start < OPENING_LENGTH || cell.end - cell.start < MIN_SENTENCE_LENGTH) return false;
+  const text = getText(source, cell);
+  return TEN_WORDS.test(text) && !POSSIBLE_VALUE.test(text) && !overlapsAny(dates, cell);
+}
+
+/** The parts of `source` between its long sentences that hold no value. Those make up most of a mail. */
+export function listPartsWithoutSmallPrint(source: SourceText, dates: Span[]): Span[] {
+  const smallPrint = source.cells.filter((cell) => isSmallPrint(source, cell, dates));
+  return [{ end: 0, line: 0 }, ...smallPrint].map(({ end, line }, index) => ({
+    start: end,
+    end: smallPrint[index]?.start ?? source.text.length,
+    line,
+  }));
+}

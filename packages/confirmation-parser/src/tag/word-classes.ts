@@ -1,0 +1,95 @@
+import type { Span } from '../text/spans';
+import { isNumber, type Word } from '../text/words';
+import { FUNCTION_WORD_KINDS, NAME_PART_KINDS } from './keyword-kinds';
+import { hasKind, type Keyword, type KeywordTags } from './keywords';
+import { isCommonWord, UNIVERSAL_LANGUAGES } from './vocabulary';
+
+/** `name` is any word that fits no other class. These classes do the job that capitals have for a reader. */
+export type WordClass = 'dateOrTime' | 'number' | 'label' | 'common' | 'namePart' | 'name';
+
+export interface TaggedWord extends Word {
+  wordClass: WordClass;
+  keyword: Keyword | undefined;
+}
+
+/** Common words that also occur inside names, as in "Frankfurt am Main". */
+const PARTICLES = new Set(
+  `a aan al am an and at by d da das de dei del della den der des di do dos du e el en et het i il im l la las le les los na
+  of on s sur the und upon van y zum zur`.split(/\s+/),
+);
+/** The particles that can start a name, as in "Le Mans". */
+const ARTICLES = new Set('al das den el het il l la las le les los the zum zur'.split(' '));
+
+const MIN_SENTENCE_WORD_COUNT = 7;
+const MIN_SENTENCE_COMMON_WORD_COUNT = 3;
+const MAX_NUMBER_PREFIX_LENGTH = 17;
+
+function classifyKeyword(keyword: Keyword): WordClass {
+  if (hasKind(keyword, ...NAME_PART_KINDS)) return 'namePart';
+  return hasKind(keyword, ...FUNCTION_WORD_KINDS) ? 'common' : 'label';
+}
+
+function classifyWord(word: Word, keyword: Keyword | undefined, languages: ReadonlySet<string>): WordClass {
+  if (keyword) return classifyKeyword(keyword);
+  if (isNumber(word)) return 'number';
+  return isCommonWord(word.key, languages) ? 'common' : 'name';
+}
+
+/** For each of `words`, the one of the sorted `spans` that covers it. */
+function alignSpans<TSpan extends Span>(words: Word[], spans: TSpan[]): (TSpan | undefined)[] {
+  let index = 0;
+  return words.map((word) => {
+    while ((spans[index]?.end ?? Infinity) <= word.start) index += 1;
+    const span = spans[index];
+    return span && span.start < word.end ? span : undefined;
+  });
+}
+
+export function tagWords(
+  words: Word[],
+  { keywords, languages }: Pick<KeywordTags, 'keywords' | 'languages'>,
+  datesAndTimes: Span[],
+): TaggedWord[] {
+  const wordKeywords = alignSpans(words, keywords);
+  const wordDates = alignSpans(words, datesAndTimes);
+  return words.map((word, index) => {
+    const keyword = wordKeywords[index];
+    const wordClass = wordDates[index] ? 'dateOrTime' : classifyWord(word, keyword, languages);
+    return { start: word.start, end: word.end, line: word.line, key: word.key, wordClass, keyword };
+  });
+}
+
+/** For a text that is known to be a name or an address, and so has no labels. */
+export function tagNameWords(words: Word[]): TaggedWord[] {
+  return tagWords(words, { keywords: [], languages: UNIVERSAL_LANGUAGES }, []);
+}
+
+/** The offsets of the words shortly before a number, where the name of a flight or train can start. */
+export function listOffsetsBeforeNumbers(words: TaggedWord[]): number[] {
+  const offsets: number[] = [];
+  let numberStart = Infinity;
+  for (const { start, wordClass } of words.toReversed()) {
+    if (numberStart - start <= MAX_NUMBER_PREFIX_LENGTH && wordClass !== 'dateOrTime') offsets.push(start);
+    if (wordClass === 'number') numberStart = start;
+  }
+  return offsets.reverse();
+}
+
+export function isSentence(words: TaggedWord[]): boolean {
+  return (
+    words.length >= MIN_SENTENCE_WORD_COUNT &&
+    words.filter(({ wordClass }) => wordClass === 'common').length >= MIN_SENTENCE_COMMON_WORD_COUNT
+  );
+}
+
+export function isNameWord({ wordClass }: TaggedWord): boolean {
+  return wordClass === 'name' || wordClass === 'namePart';
+}
+
+export function isParticle({ wordClass, key }: TaggedWord): boolean {
+  return wordClass !== 'dateOrTime' && wordClass !== 'label' && PARTICLES.has(key);
+}
+
+export function isArticle({ wordClass, key }: TaggedWord): boolean {
+  return wordClass !== 'dateOrTime' && wordClass !== 'label' && ARTICLES.has(key);
+}
