@@ -12,7 +12,7 @@ import { findPhoneNumber } from './details';
 import { readValue } from './labelled-values';
 import { findLabelledPeriods, type Period } from './periods';
 import { findCompany, findCompanyBySuffix } from './rental-companies';
-import { findDesk } from './rental-desks';
+import { findDesks } from './rental-desks';
 
 const MIN_EVIDENCE_COUNT = 2;
 
@@ -50,9 +50,7 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
     if ([name, hasCode, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
     if (!name && (isFirstProduct(tagged, 'airportService') || isAirportService(tagged))) return [];
-    const pickUpDesk =
-      findDesk(tagged, period, startRole, 'dropOff') ?? findDesk(tagged, period, 'address', 'dropOff');
-    const dropOffDesk = findDesk(tagged, period, 'dropOff', startRole);
+    const [pickUpDesk, dropOffDesk] = findDesks(tagged, period, startRole);
     return createBooking(
       period,
       period.anchor,

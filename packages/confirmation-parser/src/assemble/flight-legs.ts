@@ -14,7 +14,7 @@ export interface FlightLeg extends DatedLeg<AirportTag> {
   number: FlightNumberTag;
 }
 
-const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -0.5 };
+const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -1.5 };
 const MAX_TIME_COUNT_PER_SIDE = 4;
 export const MAX_NUMBER_DISTANCE = 600;
 

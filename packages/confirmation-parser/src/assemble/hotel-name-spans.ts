@@ -46,7 +46,11 @@ function isTitle(tagged: TaggedText, start: number, end: number): boolean {
 /** `cell` without a label, and without a title as in "Booking confirmation - Hotel Adler" or the reverse. */
 function findCellName(tagged: TaggedText, cell: Span): Span {
   const { end, line } = cell;
-  const start = cell.start + (LABEL_PREFIX.exec(getText(tagged, cell))?.[0].length ?? 0);
+  const labelEnd = cell.start + (LABEL_PREFIX.exec(getText(tagged, cell))?.[0].length ?? 0);
+  // "Room type:" stays, since it counts against its value.
+  const start = overlapsAny(listKeywords(tagged, 'hotel'), { ...cell, end: labelEnd })
+    ? cell.start
+    : labelEnd;
   const separator = TITLE_SEPARATOR.exec(tagged.text.slice(start, end));
   if (!separator || !isTitle(tagged, start, end)) return trimToName(tagged, { start, end, line });
   const middle = start + separator.index;

@@ -91,7 +91,8 @@ export function findDepartureDates<TLeg extends DatedLeg>(
   let previousNearest: DateTag | undefined;
   for (const [index, leg] of legs.entries()) {
     const [previous, previousDate] = [legs[index - 1], departureDates.at(-1)];
-    const nearest = findDateInColumn(tagged, dates, leg) ?? findNearestDate(dates, leg, isTrailing);
+    const dateAbove = isTrailing ? undefined : findDateInColumn(tagged, dates, leg);
+    const nearest = dateAbove ?? findNearestDate(dates, leg, isTrailing);
     if (nearest && previous && previousDate && nearest === previousNearest && isConnection(previous, leg)) {
       departureDates.push(getConnectionDate(previousDate, previous, leg));
     } else {

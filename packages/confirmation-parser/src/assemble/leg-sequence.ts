@@ -1,14 +1,34 @@
+import type { Span } from '../text/spans';
 import { insertRanked, type Leg } from './legs';
+
+interface NumberedLeg extends Leg {
+  number?: Span;
+}
 
 /** A linked list that ends with `leg`. */
 interface Sequence<TLeg> {
   leg: TLeg;
+  layout: string;
   previous: Sequence<TLeg> | undefined;
   score: number;
 }
 
+const SAME_LAYOUT_SCORE = 2.5;
 const MAX_EXTENSION_COUNT = 8;
 const MAX_SEQUENCE_COUNT = 48;
+
+/** For each other part of `leg`, the number of its times that precede that part. */
+function getLayout({
+  departure,
+  arrival = departure,
+  origin,
+  destination,
+  number = departure,
+}: NumberedLeg): string {
+  return [origin, destination, number]
+    .map(({ start }) => Number(departure.start < start) + Number(arrival.start < start))
+    .join();
+}
 
 function canFollow(previous: Leg, leg: Leg): boolean {
   return (
@@ -17,22 +37,27 @@ function canFollow(previous: Leg, leg: Leg): boolean {
   );
 }
 
+/** The bonus for repeating a layout is at most the leg's own score, so that it does not promote weak legs. */
+function findBestExtension<TLeg extends NumberedLeg>(sequences: Sequence<TLeg>[], leg: TLeg): Sequence<TLeg> {
+  const layout = getLayout(leg);
+  const bonus = Math.min(SAME_LAYOUT_SCORE, leg.score);
+  let best: Sequence<TLeg> = { leg, layout, previous: undefined, score: leg.score };
+  for (const previous of sequences) {
+    const score = previous.score + leg.score + (previous.layout === layout ? bonus : 0);
+    if (score > best.score && canFollow(previous.leg, leg)) best = { leg, layout, previous, score };
+  }
+  return best;
+}
+
 /**
- * Takes at most one leg of each group, so that the legs follow each other in the text and have the highest total
- * score. A value between two legs thus goes to the one that needs it, which makes templates unnecessary.
+ * Takes at most one leg of each group, so that the legs follow each other in the text, preferably in one layout, and
+ * have the highest total score. A value between two legs thus goes to the one that needs it, without any template.
  */
-export function selectLegSequence<TLeg extends Leg>(groups: TLeg[][]): TLeg[] {
+export function selectLegSequence<TLeg extends NumberedLeg>(groups: TLeg[][]): TLeg[] {
   const sequences: Sequence<TLeg>[] = [];
   for (const group of groups) {
     const extensions: Sequence<TLeg>[] = [];
-    for (const leg of group.filter(({ score }) => score > 0)) {
-      const previous = sequences.find((sequence) => canFollow(sequence.leg, leg));
-      insertRanked(
-        extensions,
-        { leg, previous, score: (previous?.score ?? 0) + leg.score },
-        MAX_EXTENSION_COUNT,
-      );
-    }
+    for (const leg of group) insertRanked(extensions, findBestExtension(sequences, leg), MAX_EXTENSION_COUNT);
     for (const extension of extensions) insertRanked(sequences, extension, MAX_SEQUENCE_COUNT);
   }
   const legs: TLeg[] = [];

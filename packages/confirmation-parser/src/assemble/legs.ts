@@ -20,7 +20,7 @@ const MAX_CONNECTOR_LENGTH = 8;
 const OTHER_ROW_SCORE = -2.5;
 export const MAX_PLACE_DISTANCE = 400;
 const MAX_PLACE_COUNT = 6;
-const MAX_ROUTE_COUNT = 4;
+const MAX_ROUTE_COUNT = 6;
 /** A pair of places that scores this much less than the best route, or than nothing, is not worth scoring further. */
 const MAX_SCORE_DEFICIT = 7;
 

@@ -4,20 +4,20 @@ import type { KeywordKind } from '../tag/keyword-kinds';
 import { hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
-import { findCellInColumn, getCell } from '../text/cells';
-import { getLine, getText } from '../text/source-text';
+import { getCell } from '../text/cells';
+import { getText, getTextBetween } from '../text/source-text';
 import {
   findSpanAfter,
   listSpansBetween,
   listSpansIn,
   listSpansNear,
-  overlapsAny,
+  sortSpans,
   type Span,
 } from '../text/spans';
 import { MAX_DETAIL_DISTANCE } from './details';
 import { findLabelledValue, isLabel } from './labelled-values';
 
-const SECTION_LINE_OFFSETS = [1, 2, 3];
+const MAX_SECTION_LINE_COUNT = 3;
 const MAX_DESK_NAME_LENGTH = 120;
 
 function splitAt({ start, end, line }: Span, boundaries: Span[]): Span[] {
@@ -63,23 +63,18 @@ function listNames(tagged: TaggedText, cell: Span): Span[] {
     end: cell.start + index + 1,
   }));
   const boundaries = [...listSpansIn(tagged.dates, cell), ...listSpansIn(tagged.times, cell), ...semicolons];
-  return splitAt(
-    cell,
-    boundaries.sort((first, second) => first.start - second.start),
-  ).flatMap((part) => findDeskName(tagged, part));
+  return splitAt(cell, sortSpans(boundaries)).flatMap((part) => findDeskName(tagged, part));
 }
 
-/** The cells below a column heading, or else those that follow `label` up to the next of `otherLabels`. */
+/** The cells in the first lines after `label`, up to the next of `otherLabels`. */
 function listSectionCells(tagged: TaggedText, label: Span, otherLabels: Span[]): Span[] {
-  const [line, cell] = [getLine(tagged, label), getCell(tagged, label)];
-  if (line.cells.length > 1 && overlapsAny(otherLabels, line) && isLabel(tagged, line))
-    return SECTION_LINE_OFFSETS.flatMap((offset) => findCellInColumn(tagged, label, offset) ?? []);
+  const cell = getCell(tagged, label);
   // "Pick-up and return" introduces one desk for both.
   const sectionEnd =
     findSpanAfter(otherLabels, isLabel(tagged, cell) ? cell.end : label.end)?.start ?? Infinity;
   const end = Math.min(sectionEnd, label.end + MAX_DETAIL_DISTANCE);
   return [{ ...cell, start: label.end }, ...listSpansBetween(tagged.cells, label.end, end)]
-    .filter((candidate) => candidate.line <= label.line + SECTION_LINE_OFFSETS.length)
+    .filter((candidate) => candidate.line <= label.line + MAX_SECTION_LINE_COUNT)
     .map((candidate) => ({ ...candidate, end: Math.min(candidate.end, end) }));
 }
 
@@ -91,7 +86,7 @@ function isKnownPlace(tagged: TaggedText, span: Span): boolean {
 }
 
 /** The first name after a label of `kind` that is a known place, or else the value of such a label. */
-export function findDesk(
+function findDesk(
   tagged: TaggedText,
   period: Span,
   kind: KeywordKind,
@@ -109,4 +104,24 @@ export function findDesk(
       .find((name) => isKnownPlace(tagged, name)) ??
     labelledNames[0]
   );
+}
+
+/** Two labels side by side are column headings, and the next two places are theirs. */
+function findDesksBelowHeadings(tagged: TaggedText, period: Span, startKind: KeywordKind): Span[] {
+  const [startLabel] = listSpansIn(listKeywords(tagged, startKind), period);
+  const [endLabel] = listSpansIn(listKeywords(tagged, 'dropOff'), period);
+  if (!startLabel || !endLabel || !/^:?\s$/.test(getTextBetween(tagged, startLabel, endLabel))) return [];
+  return listSpansBetween(tagged.cells, endLabel.end, period.end + MAX_DESK_NAME_LENGTH)
+    .flatMap((cell) => listNames(tagged, cell))
+    .filter((name) => isKnownPlace(tagged, name));
+}
+
+/** The desks at which the rental of `period` starts and ends. */
+export function findDesks(tagged: TaggedText, period: Span, startKind: KeywordKind): (Span | undefined)[] {
+  const desks = findDesksBelowHeadings(tagged, period, startKind);
+  if (desks.length > 0) return desks;
+  return [
+    findDesk(tagged, period, startKind, 'dropOff') ?? findDesk(tagged, period, 'address', 'dropOff'),
+    findDesk(tagged, period, 'dropOff', startKind),
+  ];
 }

@@ -23,7 +23,7 @@ export interface AirportTag extends Span {
 }
 
 const CODE_SCORES = { parenthesized: 3, clear: 2, likely: 1, possible: -1, unlikely: -Infinity };
-const NAME_SCORES = { airport: 2.5, majorCity: 1.5, minorCity: -1 };
+const NAME_SCORES = { airport: 2.5, cityOfStatedAirport: 1.9, majorCity: 1.5, minorCity: -1 };
 const REPETITION_SCORE = 1;
 const MAX_REPETITION_DISTANCE = 50;
 
@@ -46,12 +46,12 @@ function findCityTags(tagged: TaggedText, words: TaggedWord[], explicitTags: Air
     const candidates = codes.filter((code) => statedCodes.has(code));
     const code = candidates[0] ?? codes[0] ?? '';
     const precision = codes.length === 1 || candidates.length === 1 ? 'airport' : 'city';
-    const isConvincing = isMajorAirport(code) || candidates.length > 0;
+    const cityScore = isMajorAirport(code) ? NAME_SCORES.majorCity : NAME_SCORES.minorCity;
     return createAirportTag(
       name,
       code,
       precision,
-      isConvincing ? NAME_SCORES.majorCity : NAME_SCORES.minorCity,
+      candidates.length > 0 ? NAME_SCORES.cityOfStatedAirport : cityScore,
     );
   });
 }

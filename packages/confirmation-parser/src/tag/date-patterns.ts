@@ -8,11 +8,11 @@ const NOT_A_TIME = String.raw`(?![\d:]|[.h]\d\d| ?[ap]m\b)`;
 /** In "11JUL 2015 0600", as tickets print it, 2015 is a time. */
 const NOT_A_TICKET_TIME = String.raw`(?!(?<=\d[a-z]{3})(?:\t| \d{4}\s\d{4}\b))`;
 const LONG_YEAR = String.raw`${NOT_A_TICKET_TIME}(?:[,،]?[ \t/-]?|,\n| del? )${YEAR}(?!\d|:\d)`;
-const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]| at )))(?<shortYear>\d\d)${NOT_A_TIME}`;
-/** A calendar tile has its day, month and year on separate lines. */
-const STACKED_DATE_END = String.raw`(?:\s${YEAR})?(?=\n|$)`;
 const UNTIL =
   '(?: ?[-–—~〜&] ?| (?:to|bis|bis zum|au|al|a|tot|t/m|till|do|по|إلى|and|und|et|y|e|en|och|i|и) )';
+const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]| (?:at|à|um) |${UNTIL})))(?<shortYear>\d\d)${NOT_A_TIME}`;
+/** A calendar tile has its day, month and year on separate lines. */
+const STACKED_DATE_END = String.raw`(?:\s${YEAR})?(?=\n|$)`;
 const LAST_DAY = String.raw`(?:${UNTIL}(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
 
 /**
