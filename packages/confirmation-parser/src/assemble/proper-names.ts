@@ -78,8 +78,9 @@ export function findNameBefore(tagged: TaggedText, outro: Span): Span | undefine
 
 /** The name words on both sides of `keyword`, as in "a room in the Harbour Lodge for you". */
 export function findNameAround(tagged: TaggedText, keyword: Span): Span | undefined {
-  return joinWords(tagged, [
+  const words = [
     ...listNameWordsBefore(tagged, keyword, false),
     ...listNameWordsFrom(tagged, keyword, keyword.start),
-  ]);
+  ];
+  return words.some(({ wordClass }) => wordClass === 'name') ? joinWords(tagged, words) : undefined;
 }
