@@ -13,6 +13,12 @@ describe.each(listBundledGuides())('the guide to $city', ({ city, places }) => {
     expect(new Set(places.map(({ id }) => id)).size).toBeGreaterThanOrEqual(15);
   });
 
+  it('has a place in each section', () => {
+    expect(new Set(places.map(({ section }) => section))).toEqual(
+      new Set(['see', 'eat', 'sleep', 'get_around']),
+    );
+  });
+
   it('has no place further than 15 km from the bundled city', () => {
     const [center] = findCitiesByName(city);
 

@@ -16,7 +16,9 @@ Trams follow Hämeenkatu, the main street, which runs {{km|1}} west from the sta
 * {{see|name=Public saunas|content=The city has dozens, many of them on a lake shore.}}
 ==Eat==
 * {{eat|name=Tampere Market Hall|address=Hämeenkatu 19|lat=61.4970|long=23.7585|content=Lunch counters, bakers and fishmongers.}}
-* {{eat|name=Tammela Square|lat=61.5020|long=23.7785|content=Stalls that serve black sausage with lingonberry jam.}}`,
+* {{eat|name=Tammela Square|lat=61.5020|long=23.7785|content=Stalls that serve black sausage with lingonberry jam.}}
+==Sleep==
+* {{sleep|name=Tulli|lat=61.4975|long=23.7775|content=Hotels behind the station, close to the congress hall.}}`,
 };
 
 export class FakeGuideSource implements GuideSource {

@@ -9,7 +9,7 @@ import {
 } from '../places';
 import { createTextSchema, matchesSearchQuery, normalizeSearchText } from '../text';
 
-export const GUIDE_SECTIONS = ['see', 'eat', 'get_around'] as const;
+export const GUIDE_SECTIONS = ['see', 'eat', 'sleep', 'get_around'] as const;
 export type GuideSection = (typeof GUIDE_SECTIONS)[number];
 
 /** The Wikivoyage editions that the backend can parse. */

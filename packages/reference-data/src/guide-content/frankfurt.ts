@@ -86,6 +86,20 @@ export const FRANKFURT: GuideContent = {
       8.6465,
     ],
   ],
+  sleep: [
+    [
+      'Westend',
+      'Quiet streets of villas between the banks and the trade fair. Book early during a fair.',
+      50.118,
+      8.664,
+    ],
+    [
+      'Sachsenhausen',
+      'The south bank, among museums and cider taverns. Bridges lead straight to the centre.',
+      50.103,
+      8.687,
+    ],
+  ],
   get_around: [
     ['Hauptbahnhof', 'Main station, with S-Bahn trains to the airport. Take the S8 or S9.', 50.1071, 8.6638],
     ['U-Bahn and trams', 'One ticket covers both. There are no barriers, so buy it before you board.'],

@@ -71,6 +71,10 @@ export const HELSINKI: GuideContent = {
       24.9393,
     ],
   ],
+  sleep: [
+    ['Kamppi', 'Hotels around the bus and metro hub. Central Station is a short walk away.', 60.1685, 24.932],
+    ['Katajanokka', 'Art Nouveau streets beside the harbour. Trams run to the centre.', 60.1665, 24.968],
+  ],
   get_around: [
     [
       'Suomenlinna ferry',

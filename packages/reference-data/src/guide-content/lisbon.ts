@@ -91,6 +91,20 @@ export const LISBON: GuideContent = {
       -9.14,
     ],
   ],
+  sleep: [
+    [
+      'Avenida da Liberdade',
+      'A shaded boulevard of business hotels. The blue metro line runs beneath it.',
+      38.72,
+      -9.1455,
+    ],
+    [
+      'Parque das Nações',
+      'Modern riverside hotels by the exhibition centre. The airport is three metro stops away.',
+      38.768,
+      -9.095,
+    ],
+  ],
   get_around: [
     [
       'Tram 28',

@@ -81,6 +81,20 @@ export const LONDON: GuideContent = {
       -0.1072,
     ],
   ],
+  sleep: [
+    [
+      'Bloomsbury',
+      'Hotels on Georgian garden squares. Euston and St Pancras are within walking distance.',
+      51.5218,
+      -0.1258,
+    ],
+    [
+      'Canary Wharf',
+      'Tower hotels in the docklands business district. The Elizabeth line runs to Heathrow.',
+      51.505,
+      -0.02,
+    ],
+  ],
   get_around: [
     ['Underground', 'The fastest way across the centre. Use the same card to tap in and out.'],
     [

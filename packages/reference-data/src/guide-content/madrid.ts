@@ -81,6 +81,20 @@ export const MADRID: GuideContent = {
     ],
     ['La Bola', "Madrid's chickpea stew, cooked in clay pots. The broth is served first.", 40.4206, -3.7103],
   ],
+  sleep: [
+    [
+      'Salamanca',
+      'An orderly district of shops and smart hotels. It borders the offices of the Castellana.',
+      40.427,
+      -3.685,
+    ],
+    [
+      'Gran Vía',
+      'Large hotels on the main avenue. Ask for a room at the back, because it is busy all night.',
+      40.42,
+      -3.704,
+    ],
+  ],
   get_around: [
     ['Metro', 'A dense network that reaches the airport. Line 8 also stops at the trade fair.'],
     ['Atocha Station', 'High-speed and suburban trains. Allow time for the luggage check.', 40.4066, -3.6894],

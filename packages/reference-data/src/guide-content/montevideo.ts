@@ -91,6 +91,15 @@ export const MONTEVIDEO: GuideContent = {
       -56.1835,
     ],
   ],
+  sleep: [
+    [
+      'Pocitos',
+      'A residential beach district on the Rambla. The World Trade Center is close by.',
+      -34.91,
+      -56.148,
+    ],
+    ['Centro', 'Hotels along the main avenue. The old city is within walking distance.', -34.907, -56.194],
+  ],
   get_around: [
     [
       'Tres Cruces',

@@ -91,6 +91,20 @@ export const NEW_YORK: GuideContent = {
       -74.0113,
     ],
   ],
+  sleep: [
+    [
+      'Midtown East',
+      "Business hotels along Lexington Avenue. Park Avenue's offices are one block away.",
+      40.757,
+      -73.972,
+    ],
+    [
+      'Battery Park City',
+      'Riverside hotels beside the Financial District. Its streets are quiet at night.',
+      40.714,
+      -74.016,
+    ],
+  ],
   get_around: [
     ['Subway', 'Usually faster than a taxi. Check uptown or downtown, and local or express.'],
     [

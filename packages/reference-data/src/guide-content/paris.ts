@@ -86,6 +86,15 @@ export const PARIS: GuideContent = {
     ],
     ['Rue Cler', 'Market street near the Eiffel Tower. Choose a bistro or gather a picnic.', 48.8567, 2.3063],
   ],
+  sleep: [
+    ['Opéra', 'Hotels on the grand boulevards. RER A runs from Auber to La Défense.', 48.871, 2.332],
+    [
+      'Montparnasse',
+      'Hotels and brasseries on the Left Bank. Line 12 serves the exhibition centre.',
+      48.843,
+      2.324,
+    ],
+  ],
   get_around: [
     [
       'Métro',

@@ -86,6 +86,20 @@ export const SINGAPORE: GuideContent = {
       103.8506,
     ],
   ],
+  sleep: [
+    [
+      'Marina Centre',
+      'Large hotels beside the convention centre. Covered walkways link them with the MRT.',
+      1.2915,
+      103.858,
+    ],
+    [
+      'Orchard Road',
+      'Hotels along the main shopping street. The MRT runs straight to Raffles Place.',
+      1.304,
+      103.832,
+    ],
+  ],
   get_around: [
     ['MRT', 'Air-conditioned trains that reach the airport. Eating and drinking are not allowed.'],
     [

@@ -81,6 +81,20 @@ export const TOKYO: GuideContent = {
     ],
     ['Daikokuya', 'Tempura in Asakusa since 1887. It comes dark with sauce, over rice.', 35.7129, 139.7955],
   ],
+  sleep: [
+    [
+      'Marunouchi',
+      'Hotels in the office district by the Imperial Palace. Tokyo Station is next door.',
+      35.68,
+      139.7635,
+    ],
+    [
+      'Shinagawa',
+      'Large hotels at a bullet train stop. Direct trains run to both airports.',
+      35.6285,
+      139.7388,
+    ],
+  ],
   get_around: [
     [
       'Yamanote Line',

@@ -22,6 +22,16 @@ describe('parseGuide', () => {
     ]);
   });
 
+  it.each([
+    ['en', '{{sleep|name=Inn}}'],
+    ['de', '==Unterkunft==\n{{vCard|type=hostel|name=Inn}}'],
+    ['fr', '{{Se loger|nom=Inn}}'],
+    ['es', '{{dormir|nombre=Inn}}'],
+    ['it', '{{sleep|nome=Inn}}'],
+  ])('reads the %s accommodation %j', (language, wikitext) => {
+    expect(parsePlaces(wikitext, language)).toMatchObject([{ name: 'Inn', section: 'sleep' }]);
+  });
+
   it('converts markup to plain text', () => {
     const [place] = parsePlaces(
       "{{see|name=Fort|content=A '''fort''' {{km|3}} from [[Old Town|town]], with [https://example.com tours].}}",
