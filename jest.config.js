@@ -10,7 +10,7 @@ const ES_MODULE_PACKAGES = [
   'ky',
   '@formatjs',
   'lucide',
-  '@shopify',
+
   '@maplibre',
   'd3-',
   'internmap',

@@ -1,5 +1,5 @@
 import { ApiError, UnreachableError } from './api';
-import { FileTooLargeError, StorageFullError } from './files';
+import { FileTooLargeError, PhotoAccessDeniedError, StorageFullError } from './files';
 import { reportError } from './report-error';
 
 /** A failure whose `message` is already translated for the user. */
@@ -9,6 +9,7 @@ const EXPECTED_ERROR_CLASSES = [
   ApiError,
   UnreachableError,
   FileTooLargeError,
+  PhotoAccessDeniedError,
   StorageFullError,
   UserFacingError,
 ];

@@ -37,7 +37,7 @@ export interface Formatter {
   formatMonth: (date: IsoDate) => string;
   /** "tomorrow", "in 3 weeks" */
   formatRelativeDate: (date: IsoDate) => string;
-  /** "6 minutes ago" */
+  /** "6 min. ago" */
   formatAge: (instant: Instant) => string;
   /** "today at 08:12", in the device's zone. */
   formatTimestamp: (instant: Instant) => string;
@@ -135,7 +135,7 @@ export function createFormatter(
   function formatAge(instant: Instant): string {
     const ageMs = clock.now() - instant;
     if (ageMs < MINUTE_MS) return t('time.justNow');
-    if (ageMs < HOUR_MS) return formats.relativeTime.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
+    if (ageMs < HOUR_MS) return formats.shortRelativeTime.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
     if (ageMs < DAY_MS) return formats.relativeTime.format(-Math.floor(ageMs / HOUR_MS), 'hour');
     return formatRelativeDate(getDeviceDate(instant));
   }

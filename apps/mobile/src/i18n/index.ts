@@ -1,3 +1,3 @@
 export { createFormatter, type Formatter, joinDetails } from './formatter';
 export { LANGUAGE_NAMES } from './language-names';
-export { useFormatter, useLocale } from './use-formatter';
+export { useDistanceFormatter, useFormatter, useLocale } from './use-formatter';

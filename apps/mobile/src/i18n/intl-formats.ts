@@ -14,6 +14,7 @@ export interface IntlFormats {
   weekdayDayMonthYear: Intl.DateTimeFormat;
   number: Intl.NumberFormat;
   relativeTime: Intl.RelativeTimeFormat;
+  shortRelativeTime: Intl.RelativeTimeFormat;
   getCurrencyFormat: (currencyCode: string) => Intl.NumberFormat;
 }
 
@@ -53,6 +54,7 @@ export const getIntlFormats = memoize((locale: Locale): IntlFormats => {
     }),
     number: new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 }),
     relativeTime: new Intl.RelativeTimeFormat(getLanguageCode(locale), { numeric: 'auto' }),
+    shortRelativeTime: new Intl.RelativeTimeFormat(getLanguageCode(locale), { style: 'short' }),
     getCurrencyFormat: memoize((currency: string) => {
       const digits = getMinorUnitDigits(currency);
       return new Intl.NumberFormat(languageTag, {

@@ -1,6 +1,7 @@
 import { matchLocale, type Locale } from '@business-travel/domain/locales';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../services';
 import { useAdapters } from '../services/contexts';
 import { createFormatter, type Formatter } from './formatter';
 
@@ -13,4 +14,11 @@ export function useFormatter(): Formatter {
   const { clock } = useAdapters();
   const locale = useLocale();
   return useMemo(() => createFormatter(i18n, clock, locale), [i18n, clock, locale]);
+}
+
+/** Returns a function that formats metres in the signed-in user's units. */
+export function useDistanceFormatter(): (distanceM: number) => string {
+  const { formatDistance } = useFormatter();
+  const { units } = useCurrentUser().profile;
+  return (distanceM) => formatDistance(distanceM, units);
 }

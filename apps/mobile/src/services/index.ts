@@ -9,7 +9,7 @@ export {
 } from './contexts';
 export type { AppFeature } from './feature';
 export { type Appearance } from './preferences';
-export { Override, Slot, type SlotProps } from './slots';
+export { Override, Slot, type SlotProps, useSlotElements } from './slots';
 export { useCurrentTime } from './use-current-time';
 export { defineLocalQuery, type QueryResult, useLocalQuery } from './use-local-query';
 export { useDisplayUri, useFileList } from './use-files';

@@ -6,7 +6,7 @@ import type {
   TimelineEvent,
   TripPlan,
 } from '@business-travel/domain/trips';
-import { createElement, type ComponentType, type ReactNode } from 'react';
+import { createElement, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useAppServices } from './contexts';
 
 interface PlanProps {
@@ -27,6 +27,8 @@ export interface SlotProps {
   tripListNotice: object;
   /** The lower half of the next-event card. The last feature that provides it wins. */
   nextEventSummary: PlanProps;
+  /** On Trips, above the other trips. */
+  nextEventDetails: PlanProps;
   /** A chip at the end of a row on Trips. */
   tripRowBadge: PlanProps;
   /** A chip in the header of trip detail. */
@@ -51,11 +53,17 @@ export interface SlotProps {
   segmentFormAssistant: { draft: SegmentDraft; onChangeDraft: (draft: SegmentDraft) => void };
   /** In the footer of a flight, beside "Check in". */
   flightFooterButton: PlanProps & { segment: Segment; departureGate: string | null };
+  /** Covers the globe of segment detail. */
+  segmentPicture: { segment: Segment };
+  /** The main button of every segment type except a flight. */
+  segmentFooter: { segment: Segment };
   /** On segment detail, under the times. */
   segmentSection: PlanProps & { segment: Segment };
   /** Describes a rejected record and offers to fix it. Renders nothing for another feature's table. */
   rejectedRecord: { rejection: Rejection };
   settingsSection: object;
+  /** A `ListRow` under "Data" in Settings. */
+  settingsDataRow: object;
 }
 
 /** In the order of the feature list. */
@@ -80,9 +88,17 @@ export function Override<TName extends keyof SlotProps>({
   return createElement(useSlotComponents(name).at(-1) ?? defaultComponent, props);
 }
 
-/** Renders every component that features provide for `name`. */
-export function Slot<TName extends keyof SlotProps>({ name, props }: SlotReference<TName>): ReactNode {
+/** One element for each component that features provide for `name`, for a parent that counts its children. */
+export function useSlotElements<TName extends keyof SlotProps>({
+  name,
+  props,
+}: SlotReference<TName>): ReactElement[] {
   return useSlotComponents(name).map((component, index) =>
     createElement(component, { ...props, key: index }),
   );
+}
+
+/** Renders every component that features provide for `name`. */
+export function Slot<TName extends keyof SlotProps>(reference: SlotReference<TName>): ReactNode {
+  return useSlotElements(reference);
 }

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { OnboardingScreen } from '../features/settings';
 import { FirstSyncScreen } from '../features/sync-status';
@@ -29,15 +30,16 @@ function useProfileLocale(): void {
 /** Routes in the `(forms)` group slide up; the others slide in from the side. */
 function AccountNavigator(): ReactElement {
   useProfileLocale();
+  const isMotionReduced = useReducedMotion();
   if (!useCurrentUser().profile.isOnboarded) return <OnboardingScreen />;
+  function getAnimation(routeName: string): 'fade' | 'slide_from_bottom' | 'default' {
+    if (isMotionReduced) return 'fade';
+    return routeName.startsWith('(forms)') ? 'slide_from_bottom' : 'default';
+  }
+
   return (
     <>
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          animation: route.name.startsWith('(forms)') ? 'slide_from_bottom' : 'default',
-        })}
-      />
+      <Stack screenOptions={({ route }) => ({ headerShown: false, animation: getAnimation(route.name) })} />
       <Slot name="accountEffect" props={{}} />
     </>
   );

@@ -1,7 +1,7 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
-import { Text } from './text';
+import { MAX_FONT_SCALES, Text } from './text';
 import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, radius, spacing, type ColorName } from './tokens';
 import { Touchable } from './touchable';
@@ -56,9 +56,14 @@ export function Button({
         background && { backgroundColor: colors[background] },
       ]}
     >
-      {state === 'busy' && <ActivityIndicator color={colors[foreground]} />}
+      {state === 'busy' && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {state !== 'busy' && icon && <Icon icon={icon} color={foreground} size={isCompact ? 18 : 20} />}
-      <Text variant={isCompact ? 'bodyStrong' : 'headline'} color={foreground} isCentered>
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'headline'}
+        color={foreground}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+        isCentered
+      >
         {label}
       </Text>
     </Touchable>

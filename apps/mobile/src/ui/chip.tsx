@@ -1,10 +1,11 @@
+import { selectionAsync } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { getTint, MIN_TARGET_SIZE, radius, type Tone } from './tokens';
+import { getTint, MIN_TARGET_SIZE, radius, spacing, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -41,8 +42,13 @@ interface ChoiceChipProps {
 }
 
 export function ChoiceChip({ label, icon, isSelected, onPress }: ChoiceChipProps): ReactElement {
+  function selectChip(): void {
+    void selectionAsync();
+    onPress();
+  }
+
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={selectChip} style={styles.target}>
       <Chip label={label} tone={isSelected ? 'accent' : 'textSecondary'} icon={isSelected ? Check : icon} />
     </Touchable>
   );
@@ -54,6 +60,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
@@ -61,6 +68,12 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: radius.pill,
   },
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    paddingVertical: spacing.xxs,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useFormatter } from '../i18n';
 import { useAdapters } from '../services';
-import { PickerField, type PickerFieldProps } from './field';
+import { PickerField, type PickerFieldProps } from './picker-field';
 
 interface DateTimeFieldProps extends Pick<PickerFieldProps, 'label' | 'error' | 'onClear'> {
   mode: 'date' | 'time';
@@ -25,11 +24,6 @@ export function DateTimeField({
   const [isOpen, setIsOpen] = useState(false);
   const formatValue = mode === 'date' ? formatDate : formatTime;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function confirmValue(selectedValue: string): void {
     setIsOpen(false);
     onChange(selectedValue);
@@ -37,7 +31,7 @@ export function DateTimeField({
 
   return (
     <>
-      <PickerField {...fieldProps} value={value && formatValue(value)} onPress={openPicker} />
+      <PickerField {...fieldProps} value={value && formatValue(value)} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <DateTimePicker
           mode={mode}

@@ -1,16 +1,14 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import X from 'lucide-react-native/icons/x';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { isValidationCode } from '../i18n/validation-codes';
-import { Icon, IconTile, type IconComponent } from './icon';
-import { IconButton } from './icon-button';
+import { ListCard } from './card';
+import { Icon } from './icon';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { radius, spacing } from './tokens';
-import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 /** Schemas in `domain` use codes such as `required` as their messages. This translates them. */
 export function useValidationMessage(): (code: string | undefined) => string | undefined {
@@ -19,11 +17,29 @@ export function useValidationMessage(): (code: string | undefined) => string | u
     code === undefined ? undefined : t(`validation.${isValidationCode(code) ? code : 'invalid'}`);
 }
 
+const IsInGroupContext = createContext(false);
+
+/** Related fields in one card. */
+export function FieldGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <IsInGroupContext value>
+      <ListCard>{children}</ListCard>
+    </IsInGroupContext>
+  );
+}
+
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const styles = useFieldStyles();
+  const isInGroup = use(IsInGroupContext);
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" aria-live="polite" style={[styles.error, isInGroup && styles.groupedError]}>
       <Icon icon={CircleAlert} color="danger" size={17} />
       <Text variant="caption" color="danger">
         {message}
@@ -32,65 +48,53 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   );
 }
 
-/** Fields side by side, with one error line under the row. */
+/** Fields side by side, with one error line under the row. Large text stacks them. */
 export function FieldRow({ error, children }: { error?: string; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
+
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
-      </View>
+      {useIsLargeText() ? (
+        children
+      ) : (
+        <View style={styles.row}>
+          {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+        </View>
+      )}
       <FieldError message={error} />
     </View>
   );
 }
 
-export interface PickerFieldProps {
-  label: string;
-  value: string | null;
-  icon?: IconComponent;
+interface FieldFrameProps {
   /** A message to show under the field, or `true` when a `FieldRow` shows it. */
   error?: string | boolean;
-  onPress: () => void;
-  /** Shows a button that empties an optional field. */
-  onClear?: () => void;
+  isFocused?: boolean;
+  children: ReactNode;
 }
 
-/** A field whose value is chosen on another surface. */
-export function PickerField({ label, value, icon, error, onPress, onClear }: PickerFieldProps): ReactElement {
-  const { t } = useTranslation();
+export function FieldFrame({ error, isFocused, children }: FieldFrameProps): ReactElement {
   const styles = useFieldStyles();
-  const isClearable = onClear !== undefined && value !== null;
+  const isInGroup = use(IsInGroupContext);
+
   return (
     <View style={styles.container}>
-      <View style={[styles.frame, Boolean(error) && styles.invalidFrame]}>
-        <Touchable onPress={onPress} style={[styles.pickerContent, isClearable && styles.clearableContent]}>
-          {icon && <IconTile icon={icon} tone="accent" />}
-          <View style={styles.cell}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="value" color={value === null ? 'accent' : 'text'}>
-              {value ?? t('actions.choose')}
-            </Text>
-          </View>
-          {icon && !isClearable && <Icon icon={ChevronRight} color="textSecondary" isDirectional />}
-        </Touchable>
-        {isClearable && (
-          <IconButton
-            icon={X}
-            variant="plain"
-            accessibilityLabel={t('actions.clearField', { label })}
-            onPress={onClear}
-          />
-        )}
+      <View
+        style={[
+          styles.frame,
+          isInGroup && styles.groupedFrame,
+          isFocused && styles.focusedFrame,
+          Boolean(error) && styles.invalidFrame,
+        ]}
+      >
+        {children}
       </View>
       {typeof error === 'string' && <FieldError message={error} />}
     </View>
   );
 }
 
-export const useFieldStyles = createThemedStyles((colors) => ({
+const useFieldStyles = createThemedStyles((colors) => ({
   container: { gap: spacing.sm },
   frame: {
     flexDirection: 'row',
@@ -100,19 +104,12 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  groupedFrame: { borderRadius: radius.card },
   focusedFrame: { borderColor: colors.accent },
   invalidFrame: { borderColor: colors.danger },
-  pickerContent: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingStart: 15,
-    paddingEnd: 15,
-    paddingVertical: 10,
-  },
-  clearableContent: { paddingEnd: 0 },
   row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
+  // The background makes a field look as tall as a neighbour whose value wraps.
+  cell: { flex: 1, borderRadius: radius.card, backgroundColor: colors.surface },
   error: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.xs },
+  groupedError: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

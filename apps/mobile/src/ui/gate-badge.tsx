@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Text } from './text';
+import { MAX_FONT_SCALES, Text } from './text';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
 
@@ -19,7 +19,12 @@ export function GateBadge({ gate, direction = 'departure' }: GateBadgeProps): Re
   return (
     <View accessible role="img" aria-label={t('gate', { gate })} style={styles.badge}>
       <Icon icon={direction === 'departure' ? ArrowUpRight : ArrowDownRight} color="onGate" size={18} />
-      <Text variant="title" color="onGate" style={styles.gate}>
+      <Text
+        variant="title"
+        color="onGate"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+        style={styles.gate}
+      >
         {gate}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { MAX_FONT_SCALES, Text } from './text';
 import { MIN_TARGET_SIZE, spacing } from './tokens';
 
 /** A screen opened from a link has no history, so it returns to Trips. */
@@ -45,7 +45,13 @@ export function Header({
       </View>
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="headline" numberOfLines={2} isCentered>
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+            isCentered
+          >
             {title}
           </Text>
         )}

@@ -1,10 +1,11 @@
 import { isRightToLeft } from '@business-travel/domain/locales';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../i18n';
 import { useTheme } from './theme';
 import { getTint, radius, type ColorName, type Tone } from './tokens';
+import { useIsLargeText } from './use-is-large-text';
 
 export type IconComponent = LucideIcon;
 
@@ -26,8 +27,11 @@ export function Icon({ icon: Glyph, color = 'text', size = 20, isDirectional }: 
   );
 }
 
-export function IconTile({ icon, tone }: { icon: IconComponent; tone: Tone }): ReactElement {
+/** It only repeats what its row says, so it gives its width to large text. */
+export function IconTile({ icon, tone }: { icon: IconComponent; tone: Tone }): ReactNode {
   const { colors } = useTheme();
+  if (useIsLargeText()) return null;
+
   return (
     <View style={[styles.tile, { backgroundColor: getTint(colors[tone]) }]}>
       <Icon icon={icon} color={tone} />

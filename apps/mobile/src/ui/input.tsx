@@ -2,20 +2,26 @@ import { isRightToLeft } from '@business-travel/domain/locales';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '../i18n';
-import { useFontStyle } from './text';
+import { MAX_FONT_SCALES, useFontStyle } from './text';
 import { useTheme } from './theme';
 
+interface InputProps extends TextInputProps {
+  variant?: 'value' | 'title';
+  ref?: Ref<TextInput>;
+}
+
 /** A text input without a frame. The frame around it shows the focus. */
-export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
+export function Input({ variant = 'value', style, ...props }: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
   // On iOS a line height moves the text of a single-line input off its baseline.
-  const { lineHeight, ...fontStyle } = useFontStyle('value');
+  const { lineHeight, ...fontStyle } = useFontStyle(variant);
   // Unlike `Text`, a `TextInput` does not mirror its alignment.
   const textAlign = isRightToLeft(useLocale()) ? 'right' : 'left';
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant === 'title' ? 'title' : 'body']}
       {...props}
       style={[styles.input, fontStyle, { minHeight: lineHeight, color: colors.text, textAlign }, style]}
     />

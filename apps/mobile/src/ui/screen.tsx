@@ -22,6 +22,7 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

@@ -17,9 +17,10 @@ export function SectionHeader({ title, accessory }: { title: string; accessory?:
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xs,
     marginTop: spacing.xs,
     marginBottom: -spacing.xs,

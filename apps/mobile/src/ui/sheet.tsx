@@ -1,14 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { createThemedStyles, ThemeScope } from './theme';
+import { ToastView } from './toast';
 import { radius, spacing } from './tokens';
 import { useAppColorScheme } from './use-app-color-scheme';
+import { useSheetDrag } from './use-sheet-drag';
 
 interface SheetProps {
   title: string;
@@ -20,6 +22,7 @@ function SheetContent({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { offset, dragProps } = useSheetDrag(onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <Pressable
@@ -28,8 +31,12 @@ function SheetContent({ title, onClose, children }: SheetProps): ReactElement {
         onPress={onClose}
         style={[styles.backdrop, { minHeight: top + spacing.xl }]}
       />
-      <View style={styles.sheet}>
-        <View style={styles.header}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { transform: [{ translateY: offset }] }]}
+      >
+        <View style={styles.handle} />
+        <View {...dragProps} style={styles.header}>
           <Text role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
@@ -42,7 +49,7 @@ function SheetContent({ title, onClose, children }: SheetProps): ReactElement {
         >
           {children}
         </ScrollView>
-      </View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
@@ -58,6 +65,7 @@ export function Sheet({ isVisible = true, onDismiss, ...props }: SheetProps & Di
   const scheme = useAppColorScheme();
   return (
     <Modal
+      aria-label={props.title}
       visible={isVisible}
       onDismiss={isVisible ? undefined : onDismiss}
       transparent
@@ -68,6 +76,7 @@ export function Sheet({ isVisible = true, onDismiss, ...props }: SheetProps & Di
     >
       <ThemeScope scheme={scheme}>
         <SheetContent {...props} />
+        <ToastView />
       </ThemeScope>
     </Modal>
   );
@@ -83,6 +92,16 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
+  },
+  handle: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    opacity: 0.4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.textSecondary,
   },
   header: {
     flexDirection: 'row',

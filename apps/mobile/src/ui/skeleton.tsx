@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { ActivityIndicator, View, type DimensionValue } from 'react-native';
 import { ListCard } from './card';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useTheme } from './theme';
 import { radius, spacing } from './tokens';
 
 interface SkeletonProps {
@@ -20,13 +20,18 @@ export function Skeleton({
   return <View style={[useStyles().block, { height, width, borderRadius }]} />;
 }
 
-/** The loading state of a list, with a card of `cardHeight` above the rows. */
-export function ListSkeleton({ cardHeight }: { cardHeight?: number }): ReactElement {
+export function Spinner(): ReactElement {
+  const { t } = useTranslation();
+  return <ActivityIndicator aria-label={t('loading')} color={useTheme().colors.accent} />;
+}
+
+/** The loading state of a card of rows. */
+export function RowsSkeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
-      {cardHeight !== undefined && <Skeleton height={cardHeight} borderRadius={radius.card} />}
+    <View accessible role="progressbar" aria-label={t('loading')}>
       <ListCard>
         {range(3).map((index) => (
           <View key={index} style={styles.row}>
@@ -38,6 +43,16 @@ export function ListSkeleton({ cardHeight }: { cardHeight?: number }): ReactElem
           </View>
         ))}
       </ListCard>
+    </View>
+  );
+}
+
+/** The loading state of a screen, with a card of `cardHeight` above the rows. */
+export function ListSkeleton({ cardHeight }: { cardHeight?: number }): ReactElement {
+  return (
+    <View style={useStyles().list}>
+      {cardHeight !== undefined && <Skeleton height={cardHeight} borderRadius={radius.card} />}
+      <RowsSkeleton />
     </View>
   );
 }

@@ -5,18 +5,22 @@ import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { radius, spacing, type ColorName } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface StatTileProps {
   icon: IconComponent;
   label: string;
   value: string;
   valueColor?: ColorName;
-  detail?: string;
+  /** A string, or nested `Text` elements. */
+  detail?: ReactNode;
   onPress?: () => void;
 }
 
 export function StatTile({ icon, label, value, valueColor, detail, onPress }: StatTileProps): ReactElement {
   const styles = useStyles();
+  const style = [styles.tile, useIsLargeText() && styles.wideTile];
+
   const content = (
     <>
       <View style={styles.label}>
@@ -35,15 +39,15 @@ export function StatTile({ icon, label, value, valueColor, detail, onPress }: St
       )}
     </>
   );
-  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   );
 }
 
-/** Tiles in two columns. */
+/** Tiles in two columns, or in one with large text. */
 export function StatGrid({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().grid}>{children}</View>;
 }
@@ -58,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '100%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -32,7 +32,9 @@ const INTER_FAMILIES: Record<FontWeight, string> = {
   '700': 'Inter_700Bold',
 };
 const SYSTEM_FONT_LOCALES: Locale[] = ['ja', 'ko', 'zh-Hans', 'ar'];
-const MAX_DISPLAY_FONT_SCALE = 1.4;
+
+/** Body text grows to 200%. Headings grow less, as in the systems' own text styles. */
+export const MAX_FONT_SCALES = { body: 2, title: 1.6, display: 1.3, bar: 1.3 };
 
 export function useFontStyle(variant: TextVariant): TextStyle {
   const locale = useLocale();
@@ -71,7 +73,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant === 'display' || variant === 'title' ? variant : 'body']}
       {...props}
       style={[
         fontStyle,

@@ -20,15 +20,33 @@ const APPEARANCES = {
   error: { icon: CircleAlert, feedback: NotificationFeedbackType.Error, durationMs: 6 * SECOND_MS },
 };
 
+const ToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<(toast: Toast) => void>(() => undefined);
 
 export function useToast(): (toast: Toast) => void {
   return use(ShowToastContext);
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+/** A modal is a native window above the app's own, so each modal renders one of these too. */
+export function ToastView(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const toast = use(ToastContext);
+  if (!toast) return null;
+
+  return (
+    <View style={[styles.container, { top: top + spacing.sm }]}>
+      <View role="alert" style={styles.toast}>
+        <Icon icon={APPEARANCES[toast.kind].icon} color="background" />
+        <Text variant="bodyStrong" color="background">
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -41,17 +59,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View style={[styles.container, { top: top + spacing.sm }]}>
-          <View role="alert" style={styles.toast}>
-            <Icon icon={APPEARANCES[toast.kind].icon} color="background" />
-            <Text variant="bodyStrong" color="background">
-              {toast.message}
-            </Text>
-          </View>
-        </View>
-      )}
+      <ToastContext value={toast}>
+        {children}
+        <ToastView />
+      </ToastContext>
     </ShowToastContext>
   );
 }

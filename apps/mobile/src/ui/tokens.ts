@@ -60,7 +60,7 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const radius = { tile: 12, control: 15, card: 20, sheet: 28, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 
-/** `color` (#RRGGBB) at 12% opacity. */
+/** `color` (#RRGGBB) at 10% opacity. */
 export function getTint(color: string): string {
-  return `${color}1F`;
+  return `${color}1A`;
 }

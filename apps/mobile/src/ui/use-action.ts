@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, UnreachableError } from '../api';
 import { reportUnexpectedError, UserFacingError } from '../expected-errors';
-import { FileTooLargeError, StorageFullError } from '../files';
+import { FileTooLargeError, PhotoAccessDeniedError, StorageFullError } from '../files';
 import { useFormatter } from '../i18n';
 import { useToast } from './toast';
 
@@ -18,6 +18,7 @@ export function useErrorMessage(): (error: unknown) => string {
   const { formatFileSize } = useFormatter();
   return (error) => {
     if (error instanceof UserFacingError) return error.message;
+    if (error instanceof PhotoAccessDeniedError) return t('files.photoAccessDenied');
     if (error instanceof StorageFullError) return t('files.storageFull');
     if (error instanceof FileTooLargeError)
       return t('files.tooLarge', { limit: formatFileSize(error.maxBytes) });

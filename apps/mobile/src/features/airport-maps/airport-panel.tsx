@@ -6,10 +6,10 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, useFormatter } from '../../i18n';
-import { useCurrentTime, useCurrentUser } from '../../services';
-import { Banner, Button, GateBadge, IconButton, ListCard } from '../../ui';
-import { OriginRow, PanelHeading, useTravelTime } from '../base-map';
+import { joinDetails, useDistanceFormatter, useFormatter } from '../../i18n';
+import { useCurrentTime } from '../../services';
+import { Banner, Button, CardHeading, GateBadge, IconButton, ListCard } from '../../ui';
+import { OriginRow, useTravelTime } from '../base-map';
 import type { AirportItem } from './airport-items';
 import type { AirportVisit } from './airport-visits';
 
@@ -25,7 +25,7 @@ export function AirportOverview({
   const hint = departsAt === null ? t('airport.searchHint') : t('airport.noGate');
   return (
     <>
-      <PanelHeading
+      <CardHeading
         title={visit.name}
         subtitle={departureGate ? t('airport.gateNotMapped', { gate: departureGate }) : hint}
         trailing={departureGate !== null && <GateBadge gate={departureGate} />}
@@ -55,9 +55,9 @@ export function AirportDirections({
   onClose,
 }: AirportDirectionsProps): ReactElement {
   const { t } = useTranslation('maps');
-  const { formatDistance, formatDuration } = useFormatter();
+  const { formatDuration } = useFormatter();
   const formatTravelTime = useTravelTime();
-  const { units } = useCurrentUser().profile;
+  const formatDistance = useDistanceFormatter();
   const remainingMs = (visit.departsAt ?? 0) - useCurrentTime().now;
   const showsCountdown = remainingMs > 0 && remainingMs < DAY_MS;
 
@@ -71,10 +71,10 @@ export function AirportDirections({
 
   return (
     <>
-      <PanelHeading
+      <CardHeading
         title={getTitle()}
         subtitle={joinDetails(
-          route && formatDistance(route.distanceM, units),
+          route && formatDistance(route.distanceM),
           showsCountdown ? t('airport.departsIn', { duration: formatDuration(remainingMs) }) : visit.name,
         )}
         trailing={

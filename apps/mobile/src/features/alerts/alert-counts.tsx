@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime, useLocalQuery, type SlotProps } from '../../services';
 import { ChipButton, MainTabButton } from '../../ui';
-import { alertsQuery, unreadCountQuery } from './queries';
+import { tripAlertsQuery, unreadCountQuery } from './queries';
 
 export function AlertsTabButton(props: SlotProps['mainTab']): ReactElement {
   const { t } = useTranslation('alerts');
@@ -24,8 +24,8 @@ export function AlertsTabButton(props: SlotProps['mainTab']): ReactElement {
 export function TripAlertsBadge({ plan }: SlotProps['tripBadge']): ReactNode {
   const { t } = useTranslation('alerts');
   const { now } = useCurrentTime();
-  const alerts = (useLocalQuery(alertsQuery).data ?? []).filter(
-    (alert) => alert.tripId === plan.trip.id && isAlertActive(alert, now),
+  const alerts = (useLocalQuery(tripAlertsQuery, plan.trip.id).data ?? []).filter((alert) =>
+    isAlertActive(alert, now),
   );
   if (alerts.length === 0) return null;
   const tone = alerts.some(({ severity }) => severity === 'critical') ? 'danger' : 'warning';

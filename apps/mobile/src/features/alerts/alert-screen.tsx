@@ -5,9 +5,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-import { joinDetails, useFormatter } from '../../i18n';
-import { useCurrentTime, useCurrentUser, useLocalQuery } from '../../services';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails, useDistanceFormatter, useFormatter } from '../../i18n';
+import { useCurrentTime, useLocalQuery } from '../../services';
 import {
   Card,
   Chip,
@@ -22,7 +22,7 @@ import {
   Screen,
   ScrollContent,
   Text,
-  useAction,
+  useOpenUrl,
 } from '../../ui';
 import { HelpContacts, ReplyControls } from '../safety';
 import { KIND_ICONS, SEVERITY_TONES } from './alert-row';
@@ -32,9 +32,9 @@ import { alertQuery } from './queries';
 function AlertFacts({ alert }: { alert: Alert }): ReactElement {
   const { area, areaName, sourceName, sourceUrl, issuedAt, expiresAt } = alert;
   const { t } = useTranslation('alerts');
-  const { formatTimestamp, formatDistance } = useFormatter();
-  const { units } = useCurrentUser().profile;
-  const openSource = useAction((url: string) => Linking.openURL(url));
+  const { formatTimestamp } = useFormatter();
+  const formatDistance = useDistanceFormatter();
+  const openUrl = useOpenUrl();
   return (
     <ListCard>
       {area && (
@@ -46,7 +46,7 @@ function AlertFacts({ alert }: { alert: Alert }): ReactElement {
         <ListRow
           leading={<IconTile icon={MapPin} tone="textSecondary" />}
           title={areaName}
-          subtitle={area && t('within', { distance: formatDistance(area.radiusM, units) })}
+          subtitle={area && t('within', { distance: formatDistance(area.radiusM) })}
         />
       )}
       {expiresAt !== null && (
@@ -61,7 +61,7 @@ function AlertFacts({ alert }: { alert: Alert }): ReactElement {
           title={sourceName}
           subtitle={joinDetails(t('source'), formatTimestamp(issuedAt))}
           trailing={sourceUrl && <Icon icon={ExternalLink} color="accent" isDirectional />}
-          onPress={sourceUrl ? () => openSource.runAction(sourceUrl) : undefined}
+          onPress={sourceUrl ? () => openUrl(sourceUrl) : undefined}
         />
       )}
     </ListCard>

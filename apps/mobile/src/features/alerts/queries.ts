@@ -18,11 +18,11 @@ export async function refreshFeedStatuses({ api, database }: AccountServices): P
 export const feedStatusesQuery = defineLocalQuery([localValuesTable], (database) =>
   feedStatuses.readValue(database),
 );
-export const alertsQuery = defineLocalQuery([alertsTable], (database) =>
-  listRecords(database, alertsTable, Q.sortBy('deliveredAt', Q.desc)),
+export const tripAlertsQuery = defineLocalQuery([alertsTable], (database, tripId: string) =>
+  listRecords(database, alertsTable, Q.where('tripId', tripId)),
 );
 export const alertFeedQuery = defineLocalQuery([alertsTable, localValuesTable], async (database) => ({
-  alerts: await alertsQuery.fetchData(database),
+  alerts: await listRecords(database, alertsTable, Q.sortBy('deliveredAt', Q.desc)),
   readAt: await lastReadAt.readValue(database),
 }));
 export const alertQuery = defineLocalQuery([alertsTable], (database, alertId: string) =>

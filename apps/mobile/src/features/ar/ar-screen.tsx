@@ -1,6 +1,7 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import {
   EmptyState,
   Halo,
   Header,
+  IconButton,
   LightStatusBar,
   Screen,
   ScrollContent,
@@ -72,7 +74,7 @@ function PermissionScreen({
 }
 
 function ArContent(props: CityGuideProps): ReactElement {
-  const { t } = useTranslation(['guides', 'common', 'journal']);
+  const { t } = useTranslation(['guides', 'common', 'journal', 'maps']);
   const location = usePermission('location');
   const camera = usePermission('camera');
   const isVisible = useIsVisible();
@@ -98,7 +100,16 @@ function ArContent(props: CityGuideProps): ReactElement {
       <Screen>
         <LightStatusBar />
         {isVisible && <LiveView {...props} onCameraError={() => setHasCameraFailed(true)} />}
-        <Header navigation="close" />
+        <Header
+          navigation="close"
+          actions={
+            <IconButton
+              icon={MapIcon}
+              accessibilityLabel={t('maps:map')}
+              onPress={() => router.replace(`/map?tripId=${props.plan.trip.id}`)}
+            />
+          }
+        />
       </Screen>
     </ThemeScope>
   );

@@ -3,9 +3,9 @@ import type { LocatedPlace } from '@business-travel/domain/guides';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { joinDetails } from '../../i18n';
+import { joinDetails, useDistanceFormatter } from '../../i18n';
 import { Icon, radius, spacing, Text, THEMES, Touchable } from '../../ui';
-import { SECTION_STYLES, useDistanceText } from '../guides';
+import { SECTION_STYLES } from '../guides';
 import { DirectionArrows } from './direction-arrows';
 import { StatusCard } from './status-card';
 import { useOrientation } from './use-orientation';
@@ -21,7 +21,7 @@ interface LabelOverlayProps {
 const MAX_FONT_SCALE = 1.25;
 
 export function LabelOverlay({ targets, viewport, onOpenPlace }: LabelOverlayProps): ReactElement {
-  const getDistanceText = useDistanceText();
+  const formatDistance = useDistanceFormatter();
   const { bottom } = useSafeAreaInsets();
   const orientation = useOrientation();
   const frame = targets && orientation && layOutLabels(targets, orientation, viewport);
@@ -37,7 +37,7 @@ export function LabelOverlay({ targets, viewport, onOpenPlace }: LabelOverlayPro
           ]}
         >
           <Touchable
-            aria-label={joinDetails(place.name, getDistanceText(distanceM))}
+            aria-label={joinDetails(place.name, formatDistance(distanceM))}
             onPress={() => onOpenPlace(place)}
             style={styles.label}
           >
@@ -56,7 +56,7 @@ export function LabelOverlay({ targets, viewport, onOpenPlace }: LabelOverlayPro
                 size={14}
               />
               <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {getDistanceText(distanceM)}
+                {formatDistance(distanceM)}
               </Text>
             </View>
           </Touchable>

@@ -7,8 +7,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDistanceFormatter } from '../../i18n';
 import { IconTile, ListCard, ListRow, type IconComponent, type Tone } from '../../ui';
-import { useDistanceText } from '../guides';
 
 interface StatusCardProps {
   /** Undefined until the first position arrives. */
@@ -40,7 +40,7 @@ function getStatus(
 
 export const StatusCard = memo(function StatusCard(props: StatusCardProps): ReactElement {
   const { t } = useTranslation('guides');
-  const distance = useDistanceText()(MAX_LABEL_DISTANCE_M);
+  const distance = useDistanceFormatter()(MAX_LABEL_DISTANCE_M);
   const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setHasTimedOut(true), SENSOR_TIMEOUT_MS);

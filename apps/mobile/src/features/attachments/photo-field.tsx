@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   Card,
   createThemedStyles,
@@ -12,6 +12,7 @@ import {
   MIN_TARGET_SIZE,
   radius,
   spacing,
+  Spinner,
   Touchable,
 } from '../../ui';
 import { AttachmentImage } from './attachment-image';
@@ -81,7 +82,7 @@ export function PhotoField({
           leading={<IconTile icon={Camera} tone="accent" />}
           title={addLabel}
           titleColor="accent"
-          trailing={isStoring ? <ActivityIndicator /> : null}
+          trailing={isStoring ? <Spinner /> : null}
           onPress={isStoring ? undefined : picker.openSourceSheet}
         />
       )}

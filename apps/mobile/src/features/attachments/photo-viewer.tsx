@@ -6,13 +6,13 @@ import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { useLocale } from '../../i18n';
 import { useAccountServices } from '../../services';
-import { Footer, IconButton, MIN_TARGET_SIZE, spacing, Text, useAction } from '../../ui';
+import { Footer, IconButton, MIN_TARGET_SIZE, ModalScreen, spacing, Text, useAction } from '../../ui';
 import { shareAttachment } from './attachment-files';
 import { AttachmentImage, useAttachmentUri } from './attachment-image';
-import { PhotoModal } from './photo-modal';
 
 interface PhotoViewerProps {
   title: string;
@@ -45,12 +45,14 @@ export function PhotoViewer({ title, files, initialIndex, onClose }: PhotoViewer
   }
 
   return (
-    <PhotoModal
+    <ModalScreen
+      scheme="dark"
       title={title}
       headerActions={currentFile && <ShareButton file={currentFile} title={title} />}
       onClose={onClose}
     >
-      <View
+      {/* A modal is a separate native window, so it needs its own gesture root. */}
+      <GestureHandlerRootView
         style={styles.gallery}
         onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
       >
@@ -73,7 +75,7 @@ export function PhotoViewer({ title, files, initialIndex, onClose }: PhotoViewer
             />
           )}
         />
-      </View>
+      </GestureHandlerRootView>
       <Footer>
         <View style={styles.pager}>
           {files.length > 1 && (
@@ -97,7 +99,7 @@ export function PhotoViewer({ title, files, initialIndex, onClose }: PhotoViewer
           )}
         </View>
       </Footer>
-    </PhotoModal>
+    </ModalScreen>
   );
 }
 

@@ -1,25 +1,11 @@
 import { CodeSignInRequestSchema, type AuthCodePurpose } from '@business-travel/domain/auth';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useForm, type UseFormHandleSubmit } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useForm, useWatch, type UseFormHandleSubmit } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
-import {
-  Button,
-  FieldError,
-  FormTextField,
-  Header,
-  IconTile,
-  Screen,
-  ScrollContent,
-  spacing,
-  Text,
-  useAction,
-  useToast,
-  type IconComponent,
-} from '../../ui';
+import { Button, createFormResolver, FieldError, FormTextField, useAction, useToast } from '../../ui';
+import { AuthStep, type AuthStepProps } from './auth-step';
 import { useAuthRequests } from './use-auth-requests';
 
 interface Details {
@@ -34,32 +20,6 @@ const SESSION_PATHS: Record<AuthCodePurpose, string> = {
   password_reset: 'auth/reset-password',
 };
 
-interface StepProps {
-  icon: IconComponent;
-  title: string;
-  message: string;
-  onBack?: () => void;
-  children: ReactNode;
-}
-
-function Step({ icon, title, message, onBack, children }: StepProps): ReactElement {
-  return (
-    <Screen>
-      <Header onNavigate={onBack} />
-      <ScrollContent>
-        <View style={styles.introduction}>
-          <IconTile icon={icon} tone="accent" />
-          <Text role="heading" variant="display">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
-        </View>
-        {children}
-      </ScrollContent>
-    </Screen>
-  );
-}
-
 function CodeStep({
   purpose,
   details,
@@ -73,17 +33,24 @@ function CodeStep({
   const showToast = useToast();
   const { requestCode, requestSession, errorMessage } = useAuthRequests();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(CodeFormSchema),
+    resolver: createFormResolver(CodeFormSchema),
     defaultValues: { code: '' },
   });
   const submitCode = useAction(() =>
     handleSubmit(({ code }) => requestSession(SESSION_PATHS[purpose], { ...details, code }))(),
   );
+  // A number pad has no return key, and autofill enters the whole code at once.
+  const code = useWatch({ control, name: 'code' });
+  const submitCompleteCode = useEffectEvent(submitCode.runAction);
+  useEffect(() => {
+    if (v.is(CodeFormSchema, { code })) submitCompleteCode();
+  }, [code]);
+
   const resendCode = useAction(async () => {
     if (await requestCode(details.email, purpose)) showToast({ kind: 'success', message: t('code.resent') });
   });
   return (
-    <Step
+    <AuthStep
       icon={MailCheck}
       title={t('code.title')}
       message={t(purpose === 'sign_up' ? 'code.sent' : 'code.sentIfRegistered', { email: details.email })}
@@ -106,11 +73,11 @@ function CodeStep({
         state={resendCode.state}
         onPress={resendCode.runAction}
       />
-    </Step>
+    </AuthStep>
   );
 }
 
-interface CodeFlowProps<TDetails extends Details> extends StepProps {
+interface CodeFlowProps<TDetails extends Details> extends AuthStepProps {
   purpose: AuthCodePurpose;
   /** Validates the fields in `children`. */
   handleSubmit: UseFormHandleSubmit<TDetails>;
@@ -134,14 +101,10 @@ export function CodeFlow<TDetails extends Details>({
 
   if (details) return <CodeStep purpose={purpose} details={details} onBack={() => setDetails(null)} />;
   return (
-    <Step {...stepProps}>
+    <AuthStep {...stepProps}>
       {children}
       <FieldError message={errorMessage} />
       <Button label={t('code.send')} state={sendCode.state} onPress={sendCode.runAction} />
-    </Step>
+    </AuthStep>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-});

@@ -1,11 +1,10 @@
 import { CodeSignInRequestSchema } from '@business-travel/domain/auth';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { FormTextField } from '../../ui';
+import { createFormResolver, FormTextField } from '../../ui';
 import { CodeFlow } from './code-flow';
 import { EMAIL_INPUT_PROPS } from './input-props';
 
@@ -14,7 +13,7 @@ const EmailFormSchema = v.omit(CodeSignInRequestSchema, ['code']);
 export function CodeSignInScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation('auth');
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(EmailFormSchema),
+    resolver: createFormResolver(EmailFormSchema),
     defaultValues: { email: initialEmail },
   });
   return (

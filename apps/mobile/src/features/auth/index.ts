@@ -1,4 +1,5 @@
 export { AuthLayout } from './auth-layout';
+export { AuthStep } from './auth-step';
 export { CodeSignInScreen } from './code-sign-in-screen';
 export { EMAIL_INPUT_PROPS } from './input-props';
 export { ResetPasswordScreen } from './reset-password-screen';

@@ -1,5 +1,4 @@
 import { PasswordSignInRequestSchema } from '@business-travel/domain/auth';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -14,6 +13,7 @@ import {
   Banner,
   Button,
   ButtonRow,
+  createFormResolver,
   createThemedStyles,
   DECORATIVE_ROUTE,
   FormTextField,
@@ -21,6 +21,7 @@ import {
   spacing,
   Text,
   useAction,
+  useIsLargeText,
   useTheme,
 } from '../../ui';
 import { EMAIL_INPUT_PROPS } from './input-props';
@@ -36,7 +37,7 @@ function SignInHero(): ReactElement {
     <View style={styles.hero}>
       <Globe
         routes={[DECORATIVE_ROUTE]}
-        insets={{ top: 50, bottom: 140, horizontal: 56 }}
+        insets={{ top: 50, bottom: useIsLargeText() ? 280 : 140, horizontal: 56 }}
         fadeColor={colors.background}
       />
       <Text role="heading" variant="display" style={styles.tagline}>
@@ -54,7 +55,7 @@ export function SignInScreen(): ReactElement {
   const { expiredEmail } = useStore(useAppServices().sessionManager.store);
   const { requestSession, errorMessage } = useAuthRequests();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(PasswordSignInRequestSchema),
+    resolver: createFormResolver(PasswordSignInRequestSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
   const email = useWatch({ control, name: 'email' });
@@ -111,7 +112,14 @@ export function SignInScreen(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 280, justifyContent: 'flex-end', gap: spacing.sm, padding: 20 },
+  hero: {
+    flexGrow: 1,
+    minHeight: 280,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: 20,
+    paddingTop: 120,
+  },
   tagline: { fontSize: 30 },
   form: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

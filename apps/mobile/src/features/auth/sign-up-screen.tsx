@@ -1,11 +1,10 @@
 import { MIN_PASSWORD_LENGTH, SignUpRequestSchema } from '@business-travel/domain/auth';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { FormTextField } from '../../ui';
+import { createFormResolver, FormTextField } from '../../ui';
 import { CodeFlow } from './code-flow';
 import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './input-props';
 
@@ -14,7 +13,7 @@ const SignUpFormSchema = v.omit(SignUpRequestSchema, ['code', 'locale']);
 export function SignUpScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation('auth');
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(SignUpFormSchema),
+    resolver: createFormResolver(SignUpFormSchema),
     defaultValues: { displayName: '', email: initialEmail, password: '' },
   });
   return (

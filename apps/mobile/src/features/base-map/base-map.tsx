@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../ports/map-view';
 import { useAccountServices, type AccountServices } from '../../services';
-import { spacing, Text, useTheme } from '../../ui';
+import { MAX_FONT_SCALES, spacing, Text, useTheme } from '../../ui';
 import { addCountryOutlines } from './country-outlines';
 import { getAssetsDirectory } from './map-assets';
 
@@ -73,6 +73,7 @@ export function BaseMap({
       <Text
         variant="caption"
         color="textSecondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
         style={[
           styles.attribution,
           { bottom: bottomInset + spacing.xs, backgroundColor: `${colors.background}CC` },

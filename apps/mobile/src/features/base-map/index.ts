@@ -1,7 +1,7 @@
 export { BaseMap, type BaseMapProps, type MapOverlay } from './base-map';
 export { downloadMapAssets, hasMapAssets } from './map-assets';
 export { MapFrame, type MapFrameProps } from './map-frame';
-export { MAP_SHADOW, PanelHeading } from './map-panel';
+export { MAP_SHADOW } from './map-panel';
 export { type MapSearchItem, MapSearchModal } from './map-search-modal';
 export { PlaceMarker, PositionMarker } from './markers';
 export { useRouteLine } from './use-route-line';

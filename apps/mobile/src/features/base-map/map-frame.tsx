@@ -6,6 +6,7 @@ import {
   BackButton,
   createThemedStyles,
   Icon,
+  MAX_FONT_SCALES,
   MIN_TARGET_SIZE,
   radius,
   spacing,
@@ -60,7 +61,7 @@ export function MapFrame({
           </View>
           <Touchable onPress={onOpenSearch} style={[styles.floating, styles.search]}>
             <Icon icon={Search} color="textSecondary" />
-            <Text color="textSecondary" numberOfLines={1}>
+            <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
               {searchLabel}
             </Text>
           </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radius, spacing, Text } from '../../ui';
+import { createThemedStyles, radius, spacing } from '../../ui';
 
 export const MAP_SHADOW = '0 0 0 1px #9AA6BE29, 0 1px 6px #070B1424';
 
@@ -25,31 +25,6 @@ export function MapPanel({ onChangeHeight, children }: MapPanelProps): ReactElem
   );
 }
 
-interface PanelHeadingProps {
-  title: string;
-  subtitle?: ReactNode;
-  trailing?: ReactNode;
-}
-
-export function PanelHeading({ title, subtitle, trailing }: PanelHeadingProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.heading}>
-      <View style={styles.headingText}>
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {trailing}
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     maxHeight: '46%',
@@ -60,6 +35,4 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: '0 0 0 1px #9AA6BE29, 0 -4px 20px #070B1424',
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingStart: spacing.xs },
-  headingText: { flex: 1 },
 }));

@@ -17,7 +17,7 @@ const LABEL_HEIGHT = 22;
 interface PlaceMarkerProps {
   icon: IconComponent;
   tone: Tone;
-  title: string;
+  title?: string;
 }
 
 /** Padding above the disc balances the label, so that the disc is at the marker's centre. */
@@ -25,21 +25,23 @@ export function PlaceMarker({ icon, tone, title }: PlaceMarkerProps): ReactEleme
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.place}>
+    <View aria-hidden style={title !== undefined && styles.place}>
       <View style={[styles.disc, { backgroundColor: colors[tone] }]}>
         <Icon icon={icon} color="onAccent" size={17} />
       </View>
-      <View style={styles.label}>
-        <Text
-          variant="micro"
-          color={tone}
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.labelText}
-        >
-          {title}
-        </Text>
-      </View>
+      {title !== undefined && (
+        <View style={styles.label}>
+          <Text
+            variant="micro"
+            color={tone}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.labelText}
+          >
+            {title}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

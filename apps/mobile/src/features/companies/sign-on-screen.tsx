@@ -1,27 +1,15 @@
 import { SsoStartRequestSchema } from '@business-travel/domain/companies';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { reportUnexpectedError } from '../../expected-errors';
 import { useLocale } from '../../i18n';
 import { useAppServices, type SlotProps } from '../../services';
-import {
-  Button,
-  FormTextField,
-  Header,
-  IconTile,
-  Screen,
-  ScrollContent,
-  spacing,
-  Text,
-  useAction,
-} from '../../ui';
-import { EMAIL_INPUT_PROPS } from '../auth';
+import { Button, createFormResolver, FormTextField, useAction } from '../../ui';
+import { AuthStep, EMAIL_INPUT_PROPS } from '../auth';
 import { signOnWithCompany } from './sign-on';
 import { useRefusalMessage } from './use-refusal-message';
 
@@ -45,7 +33,7 @@ export function SignOnScreen({ initialEmail }: { initialEmail: string }): ReactE
   const locale = useLocale();
   const getRefusalMessage = useRefusalMessage();
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: valibotResolver(SignOnFormSchema),
+    resolver: createFormResolver(SignOnFormSchema),
     defaultValues: { email: initialEmail },
   });
   const signOn = useAction(() =>
@@ -56,31 +44,17 @@ export function SignOnScreen({ initialEmail }: { initialEmail: string }): ReactE
   );
 
   return (
-    <Screen>
-      <Header />
-      <ScrollContent>
-        <View style={styles.introduction}>
-          <IconTile icon={Building} tone="accent" />
-          <Text role="heading" variant="display">
-            {t('signOn.title')}
-          </Text>
-          <Text color="textSecondary">{t('signOn.message')}</Text>
-        </View>
-        <FormTextField
-          control={control}
-          name="email"
-          label={t('auth:fields.email')}
-          error={formState.errors.root?.message}
-          returnKeyType="go"
-          onSubmitEditing={signOn.runAction}
-          {...EMAIL_INPUT_PROPS}
-        />
-        <Button label={t('common:actions.continue')} state={signOn.state} onPress={signOn.runAction} />
-      </ScrollContent>
-    </Screen>
+    <AuthStep icon={Building} title={t('signOn.title')} message={t('signOn.message')}>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('auth:fields.email')}
+        error={formState.errors.root?.message}
+        returnKeyType="go"
+        onSubmitEditing={signOn.runAction}
+        {...EMAIL_INPUT_PROPS}
+      />
+      <Button label={t('common:actions.continue')} state={signOn.state} onPress={signOn.runAction} />
+    </AuthStep>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-});

@@ -5,13 +5,13 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { joinDetails, useFormatter } from '../../i18n';
 import { useAccountServices, useCurrentUser } from '../../services';
 import {
   Button,
   Card,
+  CardHeading,
   EmptyState,
   Halo,
   Icon,
@@ -19,10 +19,8 @@ import {
   ListRow,
   ListSkeleton,
   SectionList,
-  spacing,
-  Text,
+  Spinner,
   useAction,
-  useTheme,
   type ListSection,
 } from '../../ui';
 import { OfflineBanner } from '../sync-status';
@@ -32,7 +30,7 @@ import { useDownloadSummary, type DownloadSummary } from './queries';
 function DocumentRow({ document, isStored }: { document: TravelDocument; isStored: boolean }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const { formatFileSize } = useFormatter();
-  const { colors } = useTheme();
+
   const transferredBytes = useStore(activeDownloadStore, (download) =>
     download.documentId === document.id ? download.transferredBytes : null,
   );
@@ -64,7 +62,7 @@ function DocumentRow({ document, isStored }: { document: TravelDocument; isStore
     <ListRow
       {...rowProps}
       subtitle={t('progress', { done: formatFileSize(transferredBytes), total: size })}
-      trailing={<ActivityIndicator color={colors.accent} />}
+      trailing={<Spinner />}
     />
   );
 }
@@ -83,22 +81,20 @@ function SummaryCard({
   const isComplete = summary.storedIds.length === documents.length;
   return (
     <Card>
-      <View style={styles.summary}>
-        {isComplete ? (
-          <IconTile icon={CircleCheck} tone="success" />
-        ) : (
-          <IconTile icon={CloudDownload} tone="warning" />
+      <CardHeading
+        leading={
+          isComplete ? (
+            <IconTile icon={CircleCheck} tone="success" />
+          ) : (
+            <IconTile icon={CloudDownload} tone="warning" />
+          )
+        }
+        title={t(isComplete ? 'summary.complete' : 'summary.incomplete')}
+        subtitle={joinDetails(
+          t('summary.count', { done: summary.storedIds.length, total: documents.length }),
+          formatFileSize(summary.totalBytes),
         )}
-        <View style={styles.summaryText}>
-          <Text variant="title">{t(isComplete ? 'summary.complete' : 'summary.incomplete')}</Text>
-          <Text color="textSecondary">
-            {joinDetails(
-              t('summary.count', { done: summary.storedIds.length, total: documents.length }),
-              formatFileSize(summary.totalBytes),
-            )}
-          </Text>
-        </View>
-      </View>
+      />
       {!isComplete && (
         <Button
           variant="tonal"
@@ -145,8 +141,3 @@ export function DocumentList({ sections }: { sections: ListSection<TravelDocumen
     />
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summaryText: { flex: 1 },
-});

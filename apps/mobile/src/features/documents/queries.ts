@@ -1,7 +1,7 @@
 import { documentsTable, type TravelDocument } from '@business-travel/domain/documents';
 import { tripsTable } from '@business-travel/domain/trips';
 import { Q } from '@nozbe/watermelondb';
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy, uniq } from 'es-toolkit';
 import { useStore } from 'zustand';
 import { findRecord, listRecords, type LocalDatabase } from '../../database';
 import { defineLocalQuery, useAccountServices, useFileList } from '../../services';
@@ -15,10 +15,14 @@ export interface DownloadSummary {
   isDownloading: boolean;
 }
 
-export const documentLibraryQuery = defineLocalQuery([documentsTable, tripsTable], async (database) => ({
-  documents: await listRecords(database, documentsTable, Q.sortBy('title')),
-  trips: await listRecords(database, tripsTable, Q.sortBy('startDate')),
-}));
+export const documentLibraryQuery = defineLocalQuery([documentsTable, tripsTable], async (database) => {
+  const documents = await listRecords(database, documentsTable, Q.sortBy('title'));
+  const tripIds = uniq(compact(documents.map(({ tripId }) => tripId)));
+  return {
+    documents,
+    trips: await listRecords(database, tripsTable, Q.where('id', Q.oneOf(tripIds)), Q.sortBy('startDate')),
+  };
+});
 
 /** The trip's own documents, and those that belong to no trip. */
 export function listTripDocuments(database: LocalDatabase, tripId: string): Promise<TravelDocument[]> {

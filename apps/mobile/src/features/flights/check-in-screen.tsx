@@ -5,7 +5,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Plane from 'lucide-react-native/icons/plane';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useAdapters, useLocalQuery } from '../../services';
 import {
   Button,
@@ -18,8 +17,8 @@ import {
   RecordLoader,
   Screen,
   ScrollContent,
-  useAction,
   useCopyText,
+  useOpenUrl,
 } from '../../ui';
 import { flightQuery } from './queries';
 
@@ -46,7 +45,7 @@ function CheckInContent({ flight }: { flight: Flight }): ReactElement {
   const copyText = useCopyText();
   const site = findCheckInSite(flight);
   const [currentUrl, setCurrentUrl] = useState(site?.url ?? '');
-  const openInBrowser = useAction(() => Linking.openURL(currentUrl));
+  const openUrl = useOpenUrl();
   const { id, confirmationCode } = flight.segment;
   return (
     <Screen>
@@ -58,7 +57,7 @@ function CheckInContent({ flight }: { flight: Flight }): ReactElement {
             <IconButton
               icon={ExternalLink}
               accessibilityLabel={t('checkIn.openInBrowser')}
-              onPress={openInBrowser.runAction}
+              onPress={() => openUrl(currentUrl)}
             />
           )
         }

@@ -15,10 +15,9 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { joinDetails, useFormatter } from '../../i18n';
 import { Slot, useAdapters, useCurrentTime, useLocalQuery } from '../../services';
-import { Button, ButtonRow, Text, useAction } from '../../ui';
+import { Button, ButtonRow, MAX_FONT_SCALES, Text, useAction, useOpenUrl } from '../../ui';
 import { attachmentsQuery } from '../attachments';
 
 function CheckInNote({ flight }: { flight: Flight }): ReactElement {
@@ -28,7 +27,7 @@ function CheckInNote({ flight }: { flight: Flight }): ReactElement {
   const { opensAt, closesAt } = getCheckInWindow(flight);
   const time = getZonedTime(state === 'pending' ? opensAt : closesAt, flight.segment.startTimeZone);
   return (
-    <Text variant="caption" color="textSecondary" isCentered>
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.bar} isCentered>
       {t(`checkIn.${state}`, { date: formatDate(getLocalDate(time)), time: formatTime(time) })}
     </Text>
   );
@@ -53,8 +52,8 @@ function ShareArrivalButton({ flight: { segment, arrival, status } }: { flight: 
 
 function AirlineSiteButton({ url }: { url: string }): ReactElement {
   const { t } = useTranslation('flights');
-  const openSite = useAction(() => Linking.openURL(url));
-  return <Button icon={ExternalLink} label={t('rebook')} onPress={openSite.runAction} />;
+  const openUrl = useOpenUrl();
+  return <Button icon={ExternalLink} label={t('rebook')} onPress={() => openUrl(url)} />;
 }
 
 function PrimaryButton({ flight }: { flight: Flight }): ReactElement {

@@ -16,7 +16,7 @@ import { joinDetails, useFormatter } from '../../i18n';
 import { Slot, useCurrentTime, useLocalQuery } from '../../services';
 import { RecordLoader, StatGrid, StatTile, Text } from '../../ui';
 import { BookingTiles, SegmentFrame, useSegmentText } from '../trips';
-import { BoardingPassRow } from './boarding-pass/boarding-pass-row';
+import { SeatTile } from './boarding-pass/seat-tile';
 import { findDiversionAirport } from './diversion';
 import { FlightFooter } from './flight-footer';
 import { FlightNotices, NotificationPermissionNotice } from './flight-notices';
@@ -112,9 +112,9 @@ function FlightDetails({
           </>
         )}
         {info?.baggageBelt && <StatTile icon={Luggage} label={t('baggageBelt')} value={info.baggageBelt} />}
-        <BookingTiles segment={segment} />
+        <SeatTile segment={segment} />
+        <BookingTiles segment={{ ...segment, seat: null }} />
       </StatGrid>
-      <BoardingPassRow segmentId={segment.id} />
       <Slot name="segmentSection" props={{ plan, segment }} />
       {stage !== 'arrived' && <NotificationPermissionNotice />}
       <FlightCredits flight={flight} callsign={position?.callsign} />

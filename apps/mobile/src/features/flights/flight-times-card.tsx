@@ -5,8 +5,8 @@ import { toSegmentDraft, type DraftEndpoint } from '@business-travel/domain/trip
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinDetails, useFormatter } from '../../i18n';
-import { useCurrentTime, useCurrentUser } from '../../services';
+import { joinDetails, useDistanceFormatter, useFormatter } from '../../i18n';
+import { useCurrentTime } from '../../services';
 import { Card, Chip, createThemedStyles, GateBadge, radius, spacing, Text } from '../../ui';
 import { findDiversionAirport } from './diversion';
 import { FlightTime } from './flight-text';
@@ -72,8 +72,8 @@ function DiversionRow({ flight }: { flight: Flight }): ReactNode {
 
 export function FlightTimesCard({ flight }: { flight: Flight }): ReactElement {
   const styles = useStyles();
-  const { formatDuration, formatDistance } = useFormatter();
-  const { units } = useCurrentUser().profile;
+  const { formatDuration } = useFormatter();
+  const formatDistance = useDistanceFormatter();
   const { now } = useCurrentTime();
   const { startLocation, endLocation } = flight.segment;
   const distanceM =
@@ -87,7 +87,7 @@ export function FlightTimesCard({ flight }: { flight: Flight }): ReactElement {
         <Text variant="caption" color="textSecondary">
           {joinDetails(
             flight.arrival.expectedTime && formatDuration(flight.arrivesAt - flight.departsAt),
-            distanceM ? formatDistance(distanceM, units) : null,
+            distanceM ? formatDistance(distanceM) : null,
           )}
         </Text>
         <View style={styles.track}>

@@ -132,13 +132,14 @@ describe('BoardingPassScreen', () => {
   const directory = mkdtempSync(`${tmpdir()}/boarding-pass-`);
   afterAll(() => rmSync(directory, { recursive: true }));
 
-  async function pickFile(bytes, handleRequest) {
+  async function pickFile(bytes, { mimeType = 'application/octet-stream', handleRequest } = {}) {
     writeFileSync(`${directory}/pass`, bytes);
     const mediaPicker = {
+      downscalePhoto: async (uri) => uri,
       pickFile: async () => ({
         uri: `file://${directory}/pass`,
         name: 'pass',
-        mimeType: 'application/octet-stream',
+        mimeType,
       }),
     };
     await renderScreen(`/segments/${flight.id}`, { adapters: { mediaPicker }, handleRequest });
@@ -148,11 +149,12 @@ describe('BoardingPassScreen', () => {
 
   it('shows the barcode of an imported pass offline', async () => {
     let isOnline = true;
-    await pickFile(buildPkpass(), ({ url }) =>
-      isOnline && url.endsWith('barcodes')
-        ? createBackendResponse({ dataUri: 'data:image/png;base64,AA==' })
-        : undefined,
-    );
+    await pickFile(buildPkpass(), {
+      handleRequest: ({ url }) =>
+        isOnline && url.endsWith('barcodes')
+          ? createBackendResponse({ dataUri: 'data:image/png;base64,AA==' })
+          : undefined,
+    });
     await screen.findByLabelText('Barcode');
     isOnline = false;
 
@@ -160,6 +162,18 @@ describe('BoardingPassScreen', () => {
     await pressButton('Boarding pass');
 
     expect(await screen.findByLabelText('Barcode')).toBeVisible();
+  });
+
+  it('shows a PDF pass in the viewer', async () => {
+    await pickFile('%PDF-1.7', { mimeType: 'application/pdf' });
+
+    expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  });
+
+  it('shows a screenshot as an image', async () => {
+    await pickFile('PNG', { mimeType: 'image/png' });
+
+    expect(await screen.findByRole('img', { name: 'Boarding pass' })).toBeOnTheScreen();
   });
 
   it('explains why it refuses another kind of file', async () => {

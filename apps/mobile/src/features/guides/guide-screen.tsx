@@ -1,5 +1,5 @@
 import { listTripCities } from '@business-travel/domain/guides';
-import Compass from 'lucide-react-native/icons/compass';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -57,7 +57,7 @@ export function GuideScreen({ tripId }: { tripId: string }): ReactElement {
       tab="guide"
       renderHeaderActions={(plan) => (
         <IconButton
-          icon={Compass}
+          icon={ScanEye}
           accessibilityLabel={t('ar.title')}
           onPress={() => openArView({ plan, city: resolveCity(plan, cityKey, now) })}
         />

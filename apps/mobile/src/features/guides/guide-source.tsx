@@ -2,9 +2,8 @@ import type { Guide } from '@business-travel/domain/guides';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { LANGUAGE_NAMES, useLocale } from '../../i18n';
-import { Button, ButtonRow, Chip, ChipRow, Text, useAction } from '../../ui';
+import { Button, ButtonRow, Chip, ChipRow, Text, useOpenUrl } from '../../ui';
 
 const SOURCE_NAME = 'Wikivoyage';
 const LICENSE = { name: 'CC BY-SA 4.0', url: 'https://creativecommons.org/licenses/by-sa/4.0/' };
@@ -22,7 +21,7 @@ export function LanguageLabel({ guide }: { guide: Guide }): ReactNode {
 
 export function Attribution({ guide: { sourceUrl } }: { guide: Guide }): ReactElement {
   const { t } = useTranslation('guides');
-  const openLink = useAction((url: string) => Linking.openURL(url));
+  const openUrl = useOpenUrl();
   return (
     <>
       <Text variant="caption" color="textSecondary" isCentered>
@@ -30,18 +29,8 @@ export function Attribution({ guide: { sourceUrl } }: { guide: Guide }): ReactEl
       </Text>
       {sourceUrl !== null && (
         <ButtonRow>
-          <Button
-            variant="link"
-            size="compact"
-            label={SOURCE_NAME}
-            onPress={() => openLink.runAction(sourceUrl)}
-          />
-          <Button
-            variant="link"
-            size="compact"
-            label={LICENSE.name}
-            onPress={() => openLink.runAction(LICENSE.url)}
-          />
+          <Button variant="link" size="compact" label={SOURCE_NAME} onPress={() => openUrl(sourceUrl)} />
+          <Button variant="link" size="compact" label={LICENSE.name} onPress={() => openUrl(LICENSE.url)} />
         </ButtonRow>
       )}
     </>

@@ -5,7 +5,7 @@ export { type CityGuideProps, GuideLoader } from './guide-loader';
 export { GuideScreen } from './guide-screen';
 export { ItineraryScreen } from './itinerary/itinerary-screen';
 export { openPlace } from './navigation';
-export { SECTION_STYLES, useDistanceText } from './place-presentation';
+export { SECTION_STYLES } from './place-presentation';
 export { PlaceScreen } from './place-screen';
 export { useStoredGuides } from './use-guide';
 

@@ -1,9 +1,9 @@
 import type { GuidePlace } from '@business-travel/domain/guides';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../i18n';
-import { IconTile, spacing, Text, Touchable } from '../../ui';
-import { getSummary, SECTION_STYLES, useDistanceText } from './place-presentation';
+import { useDistanceFormatter, useFormatter } from '../../i18n';
+import { IconTile, spacing, Text, Touchable, useIsLargeText } from '../../ui';
+import { getSummary, SECTION_STYLES } from './place-presentation';
 
 interface PlaceRowProps {
   place: GuidePlace;
@@ -12,12 +12,12 @@ interface PlaceRowProps {
 }
 
 export function PlaceRow({ place, distanceM, onPress }: PlaceRowProps): ReactElement {
-  const getDistanceText = useDistanceText();
+  const formatDistance = useDistanceFormatter();
   const { formatLeftToRight } = useFormatter();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconTile {...SECTION_STYLES[place.section]} />
-      <View style={styles.text}>
+      <View style={[styles.text, useIsLargeText() && styles.largeText]}>
         <Text variant="headline" numberOfLines={2}>
           {formatLeftToRight(place.name)}
         </Text>
@@ -29,7 +29,7 @@ export function PlaceRow({ place, distanceM, onPress }: PlaceRowProps): ReactEle
       </View>
       {distanceM !== null && (
         <Text variant="caption" color="textSecondary">
-          {getDistanceText(distanceM)}
+          {formatDistance(distanceM)}
         </Text>
       )}
     </Touchable>
@@ -39,10 +39,12 @@ export function PlaceRow({ place, distanceM, onPress }: PlaceRowProps): ReactEle
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  largeText: { minWidth: '100%' },
 });

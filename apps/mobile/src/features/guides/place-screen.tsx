@@ -11,7 +11,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../../i18n';
+import { joinDetails, useDistanceFormatter } from '../../i18n';
 import { useCurrentTime } from '../../services';
 import {
   Button,
@@ -32,7 +32,7 @@ import { openDirections } from '../maps';
 import { GuideLoader, type CityGuideProps, type GuideRouteProps } from './guide-loader';
 import { GuideMap } from './guide-map';
 import { Attribution, LanguageLabel } from './guide-source';
-import { SECTION_STYLES, useDistanceText } from './place-presentation';
+import { SECTION_STYLES } from './place-presentation';
 
 function PlaceMap({ place }: { place: LocatedPlace }): ReactElement {
   const markers = useMemo(
@@ -54,12 +54,12 @@ function PlaceMap({ place }: { place: LocatedPlace }): ReactElement {
 
 function PlaceDetails({ plan, city, guide, place }: CityGuideProps & { place: GuidePlace }): ReactElement {
   const { t } = useTranslation(['guides', 'maps']);
-  const getDistanceText = useDistanceText();
+  const formatDistance = useDistanceFormatter();
   const hotelCoordinates = findCityHotel(plan, city, useCurrentTime().now)?.startLocation.coordinates;
   const hotelDistance =
     hotelCoordinates &&
     isLocated(place) &&
-    t('fromHotel', { distance: getDistanceText(getDistanceM(hotelCoordinates, place)) });
+    t('fromHotel', { distance: formatDistance(getDistanceM(hotelCoordinates, place)) });
   const details = joinDetails(place.address, hotelDistance);
   return (
     <Screen>

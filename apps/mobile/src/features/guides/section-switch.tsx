@@ -37,13 +37,14 @@ export function SectionSwitch({ selectedSection, onSelect }: SectionSwitchProps)
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: MIN_TARGET_SIZE,
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.sm,

@@ -1,16 +1,15 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices, useCurrentUser } from '../../services';
-import { IconButton, MenuItem, MenuSheet, useAction, useConfirmation, useCopyText } from '../../ui';
+import { MenuButton, MenuItem, useAction, useConfirmation, useCopyText } from '../../ui';
 
 export function AddressMenu(): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
   const { api, syncEngine, session } = useAccountServices();
   const { forwardingAddress } = useCurrentUser().account;
-  const [isOpen, setIsOpen] = useState(false);
+
   const copyText = useCopyText();
   const requestConfirmation = useConfirmation();
   const replaceAddress = useAction(async () => {
@@ -25,29 +24,20 @@ export function AddressMenu(): ReactElement {
     await syncEngine.requestSync();
   });
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        accessibilityLabel={t('common:actions.more')}
-        onPress={() => setIsOpen(true)}
+    <MenuButton title={t('address.title')}>
+      <MenuItem
+        icon={Copy}
+        label={t('address.copy')}
+        description={t('address.senderHint', { email: session.email })}
+        onPress={() => copyText(forwardingAddress)}
       />
-      {isOpen && (
-        <MenuSheet title={t('address.title')} onClose={() => setIsOpen(false)}>
-          <MenuItem
-            icon={Copy}
-            label={t('address.copy')}
-            description={t('address.senderHint', { email: session.email })}
-            onPress={() => copyText(forwardingAddress)}
-          />
-          <MenuItem
-            icon={RefreshCw}
-            tone="danger"
-            label={t('address.replace')}
-            description={t('address.replaceHint')}
-            onPress={replaceAddress.runAction}
-          />
-        </MenuSheet>
-      )}
-    </>
+      <MenuItem
+        icon={RefreshCw}
+        tone="danger"
+        label={t('address.replace')}
+        description={t('address.replaceHint')}
+        onPress={replaceAddress.runAction}
+      />
+    </MenuButton>
   );
 }

@@ -12,7 +12,7 @@ import {
   Screen,
   ScrollContent,
   useAction,
-  useConfirmation,
+  useDeleteConfirmation,
 } from '../../ui';
 import { deleteImport } from './import-files';
 import { ImportResult } from './import-result';
@@ -22,18 +22,12 @@ import { useReviewActions } from './use-review-actions';
 
 function ImportDetail({ review }: { review: Review }): ReactElement {
   const { id, source } = review.parsedImport;
-  const { t } = useTranslation(['imports', 'common']);
+  const { t } = useTranslation('imports');
   const account = useAccountServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDeletion = useDeleteConfirmation();
   const actions = useReviewActions(review, { onFinish: (tripId) => router.replace(`/trips/${tripId}`) });
   const deletion = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('history.delete'),
-      message: t('history.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDeletion(t('history.delete'), t('history.deleteMessage')))) return;
     navigateBack();
     await deleteImport(account, id);
   });

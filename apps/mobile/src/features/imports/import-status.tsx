@@ -15,7 +15,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { updateRecord } from '../../database';
 import { useFormatter } from '../../i18n';
 import { useAccountServices, useSyncStatus } from '../../services';
@@ -23,9 +22,8 @@ import {
   Button,
   ButtonRow,
   Card,
+  CardHeading,
   IconTile,
-  spacing,
-  Text,
   useAction,
   type IconComponent,
   type Tone,
@@ -47,13 +45,12 @@ interface StatusCardProps {
 function StatusCard({ icon, tone, title, message, children }: StatusCardProps): ReactElement {
   return (
     <Card role="status">
-      <View style={styles.summary}>
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.text}>
-          <Text variant="headline">{title}</Text>
-          <Text color="textSecondary">{message}</Text>
-        </View>
-      </View>
+      <CardHeading
+        variant="headline"
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        subtitle={message}
+      />
       {children}
     </Card>
   );
@@ -145,8 +142,3 @@ export function FailedImport({ parsedImport, reason, hasTrips }: FailedImportPro
     </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-});

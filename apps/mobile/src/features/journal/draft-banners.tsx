@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n';
 import { useAccountServices, useLocalQuery } from '../../services';
-import { Banner, Button, ButtonRow, useAction, useConfirmation } from '../../ui';
+import { Banner, Button, ButtonRow, useAction, useDiscardConfirmation } from '../../ui';
 import { deleteDraft, getDraftKey, tripDraftsQuery, type EntryDraft } from './drafts';
 import { getEntryFormHref } from './navigation';
 
@@ -12,17 +12,11 @@ export function DraftBanners({ tripId }: { tripId: string }): ReactNode {
   const { t } = useTranslation(['journal', 'common']);
   const account = useAccountServices();
   const { formatDate } = useFormatter();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscarding = useDiscardConfirmation();
   const drafts = useLocalQuery(tripDraftsQuery, tripId).data;
 
   const discardDraft = useAction(async (draft: EntryDraft) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('common:discardChanges.title'),
-      message: t('common:discardChanges.message'),
-      confirmLabel: t('common:actions.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteDraft(account, draft);
+    if (await confirmDiscarding()) await deleteDraft(account, draft);
   });
 
   return drafts?.map((draft) => (

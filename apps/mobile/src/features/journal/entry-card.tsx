@@ -1,12 +1,13 @@
 import { POSTCARD_ASPECT_RATIO } from '@business-travel/domain/postcards';
+import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { Card, Icon, IconButton, spacing, Text, THEMES, Touchable } from '../../ui';
+import { Card, Icon, IconButton, MIN_TARGET_SIZE, spacing, Text, THEMES, Touchable } from '../../ui';
 import { AttachmentImage } from '../attachments';
 import { getEntryFormHref } from './navigation';
 import type { EntryWithPhotos } from './queries';
@@ -55,18 +56,30 @@ function PhotoGrid({ entry, photos, onOpenPhoto }: PhotoGridProps): ReactElement
   );
 }
 
-export function EntryCard({
+export interface EntryPhoto {
+  item: EntryWithPhotos;
+  index: number;
+}
+
+interface EntryCardProps {
+  item: EntryWithPhotos;
+  onOpenMenu: (item: EntryWithPhotos) => void;
+  onOpenPhoto: (photo: EntryPhoto) => void;
+}
+
+export const EntryCard = memo(function EntryCard({
+  item,
   onOpenMenu,
-  ...gridProps
-}: PhotoGridProps & { onOpenMenu: () => void }): ReactElement {
+  onOpenPhoto,
+}: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { entry, photos } = gridProps;
+  const { entry, photos } = item;
   return (
     <Card style={styles.card}>
       {photos.length > 0 && (
         <View style={entry.postcardFrame !== null && styles.postcardInset}>
-          <PhotoGrid {...gridProps} />
+          <PhotoGrid {...item} onOpenPhoto={(index) => onOpenPhoto({ item, index })} />
         </View>
       )}
       <View style={styles.heading}>
@@ -87,7 +100,7 @@ export function EntryCard({
           icon={Ellipsis}
           variant="plain"
           accessibilityLabel={t('actions.more')}
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(item)}
         />
       </View>
       {entry.text !== null && (
@@ -101,7 +114,7 @@ export function EntryCard({
       )}
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, marginBottom: spacing.md, overflow: 'hidden' },
@@ -126,6 +139,6 @@ const styles = StyleSheet.create({
   },
   headingText: { flex: 1, paddingVertical: spacing.xs },
   place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  body: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   text: { lineHeight: 22, writingDirection: 'auto' },
 });

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteRecord } from '../../database';
 import { UserFacingError } from '../../expected-errors';
 import { useAccountServices } from '../../services';
-import { MenuItem, MenuSheet, useAction, useConfirmation } from '../../ui';
+import { MenuItem, MenuSheet, useAction, useDeleteConfirmation } from '../../ui';
 import { getAttachmentUri, shareAttachment } from '../attachments';
 import { deleteDraft, findDraft } from './drafts';
 import { getEntryFormHref } from './navigation';
@@ -25,7 +25,7 @@ interface EntryMenuProps extends EntryWithPhotos {
 export function EntryMenu({ entry, photos: [firstPhoto], title, onClose }: EntryMenuProps): ReactElement {
   const { t } = useTranslation(['journal', 'common']);
   const account = useAccountServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDeletion = useDeleteConfirmation();
   const target = { tripId: entry.tripId, entryId: entry.id };
 
   const shareText = useAction(() => account.adapters.sharing.shareText(`${title}\n${entry.text}`));
@@ -35,13 +35,7 @@ export function EntryMenu({ entry, photos: [firstPhoto], title, onClose }: Entry
     await shareAttachment(account, photo, entry.placeName ?? t('entry'));
   });
   const deleteEntry = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('deleteTitle'),
-      message: t('common:deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDeletion(t('deleteTitle')))) return;
     await deleteRecord(account.database, journalEntriesTable, entry.id);
     const draft = await findDraft(account.database, target);
     if (draft) await deleteDraft(account, draft);

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,25 +17,24 @@ import {
   QueryView,
   ScrollContent,
   spacing,
-  useAction,
+  VirtualList,
 } from '../../ui';
 import { PhotoViewer } from '../attachments';
 import { OfflineBanner } from '../sync-status';
 import { TripTabScreen } from '../trips';
 import { DraftBanners } from './draft-banners';
-import { EntryCard } from './entry-card';
+import { EntryCard, type EntryPhoto } from './entry-card';
 import { EntryMenu } from './entry-menu';
 import { getEntryFormHref } from './navigation';
 import { journalQuery, type EntryWithPhotos } from './queries';
 
-function Timeline({ tripId, items }: { tripId: string; items: EntryWithPhotos[] }): ReactElement {
+function EntryList({ tripId, items }: { tripId: string; items: EntryWithPhotos[] }): ReactElement {
   const { t } = useTranslation('journal');
   const { syncEngine } = useAccountServices();
   const { formatDate } = useFormatter();
-  // The list recycles its cards, so they hold no state.
+  // The list unmounts the cards that scroll away, so they hold no state.
   const [menuItem, setMenuItem] = useState<EntryWithPhotos | null>(null);
-  const [viewedPhoto, setViewedPhoto] = useState<{ item: EntryWithPhotos; index: number } | null>(null);
-  const refreshJournal = useAction(() => syncEngine.requestSync());
+  const [viewedPhoto, setViewedPhoto] = useState<EntryPhoto | null>(null);
   const formatTitle = ({ entry }: EntryWithPhotos): string =>
     joinDetails(entry.placeName, formatDate(entry.date));
   const banners = (
@@ -60,26 +58,12 @@ function Timeline({ tripId, items }: { tripId: string; items: EntryWithPhotos[] 
   }
   return (
     <>
-      <FlashList
-        data={items}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item }) => (
-          <EntryCard
-            {...item}
-            onOpenMenu={() => setMenuItem(item)}
-            onOpenPhoto={(index) => setViewedPhoto({ item, index })}
-          />
-        )}
-        ListHeaderComponent={
-          <View style={styles.banners}>
-            {banners}
-            <View />
-          </View>
-        }
-        contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={refreshJournal.state === 'busy'}
-        onRefresh={refreshJournal.runAction}
+      <VirtualList
+        items={items}
+        getItemKey={({ entry }) => entry.id}
+        renderItem={(item) => <EntryCard item={item} onOpenMenu={setMenuItem} onOpenPhoto={setViewedPhoto} />}
+        header={banners}
+        onRefresh={syncEngine.requestSync}
       />
       {menuItem && (
         <EntryMenu {...menuItem} title={formatTitle(menuItem)} onClose={() => setMenuItem(null)} />
@@ -105,7 +89,7 @@ export function JournalScreen({ tripId }: { tripId: string }): ReactElement {
         <>
           <View style={styles.content}>
             <QueryView query={query} skeleton={<ListSkeleton cardHeight={240} />}>
-              {(items) => <Timeline tripId={tripId} items={items} />}
+              {(items) => <EntryList tripId={tripId} items={items} />}
             </QueryView>
           </View>
           <Footer>
@@ -131,7 +115,4 @@ export function JournalScreen({ tripId }: { tripId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingTop: spacing.sm },
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  // The trailing empty view adds a gap only when there is a banner.
-  banners: { gap: spacing.md },
 });

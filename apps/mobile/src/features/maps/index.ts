@@ -4,7 +4,7 @@ import { AirportMapButton } from '../airport-maps';
 import { findOfflineRoute } from '../offline-maps';
 import { MapButton } from './slots/map-button';
 import { RouteTimeNote } from './slots/route-time-note';
-import { SegmentMapSection } from './slots/segment-map-section';
+import { DirectionsFooter, SegmentMapPicture, SegmentMapSection } from './slots/segment-map-section';
 
 export { CityMapScreen } from './city-map-screen';
 export { saveListedPlaces } from './listed-places';
@@ -17,6 +17,8 @@ export const mapsFeature: AppFeature = {
   slots: {
     tripFooterButton: MapButton,
     flightFooterButton: AirportMapButton,
+    segmentPicture: SegmentMapPicture,
+    segmentFooter: DirectionsFooter,
     segmentSection: SegmentMapSection,
     timelineEventNote: RouteTimeNote,
   },

@@ -14,8 +14,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { joinDetails, useFormatter } from '../../i18n';
-import { useAccountServices, useCurrentUser, type AccountServices } from '../../services';
+import { joinDetails, useDistanceFormatter } from '../../i18n';
+import { useAccountServices, type AccountServices } from '../../services';
 import { Banner } from '../../ui';
 import { MapSearchModal } from '../base-map';
 import { loadPlaceIndex } from '../offline-maps';
@@ -81,8 +81,7 @@ export function PlaceSearch({
   ...modalProps
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation('maps');
-  const { formatDistance } = useFormatter();
-  const { units } = useCurrentUser().profile;
+  const formatDistance = useDistanceFormatter();
   const account = useAccountServices();
   const [query, setQuery] = useState(initialQuery);
   const { data, isFetching, isError } = useQuery({
@@ -97,7 +96,7 @@ export function PlaceSearch({
 
   const results = rankPlaces(data?.places ?? [], query, reference).map((place) => ({
     ...toMapPlace(place),
-    subtitle: joinDetails(formatDistance(getDistanceM(reference, place), units), place.address),
+    subtitle: joinDetails(formatDistance(getDistanceM(reference, place)), place.address),
   }));
   const matchingSuggestions = suggestions.filter(({ title, subtitle }) =>
     matchesSearchQuery(`${title} ${subtitle ?? ''}`, query),
@@ -109,7 +108,7 @@ export function PlaceSearch({
       query={query}
       items={uniqBy([...matchingSuggestions, ...results], ({ key }) => key)}
       isSearching={isFetching}
-      notice={
+      header={
         (isError || data?.isPartial) && (
           <Banner icon={WifiOff} title={t('search.limited')} message={t('unavailable.message')} />
         )

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { updateRecord } from '../../database';
 import { joinDetails } from '../../i18n';
 import { useAccountServices, useLocalQuery } from '../../services';
-import { Button, navigateBack, RecordLoader, useAction } from '../../ui';
-import { createCenteredCamera, PanelHeading, PlaceMarker } from '../base-map';
+import { Button, CardHeading, navigateBack, RecordLoader, useAction } from '../../ui';
+import { createCenteredCamera, PlaceMarker } from '../base-map';
 import { SEGMENT_STYLES, segmentQuery } from '../trips';
 import { PlaceSearch } from './place-search';
 import { StreetMapFrame } from './street-map-frame';
@@ -65,7 +65,7 @@ function LocationEditor({
         onOpenSearch={() => setIsSearching(true)}
         onPress={setPin}
       >
-        <PanelHeading title={name} subtitle={joinDetails(location.address, t('pin.hint'))} />
+        <CardHeading title={name} subtitle={joinDetails(location.address, t('pin.hint'))} />
         <Button label={t('pin.save')} state={pin ? saving.state : 'disabled'} onPress={saving.runAction} />
       </StreetMapFrame>
       {isSearching && (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MapViewport } from '../../ports/map-view';
-import { Card, IconTile, spacing, Text } from '../../ui';
+import { Card, IconTile, MAX_FONT_SCALES, spacing, Text } from '../../ui';
 import { MapFrame, type MapFrameProps } from '../base-map';
 import { OfflineBanner } from '../sync-status';
 import { useTileSource } from './use-tile-source';
@@ -14,10 +14,10 @@ function UnavailableNotice(): ReactElement {
   return (
     <Card role="status" style={styles.notice}>
       <IconTile icon={MapPinOff} tone="textSecondary" />
-      <Text variant="headline" isCentered>
+      <Text variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALES.bar} isCentered>
         {t('unavailable.title')}
       </Text>
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALES.bar} color="textSecondary" isCentered>
         {t('unavailable.message')}
       </Text>
     </Card>

@@ -1,29 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
+import { buildSafetyRequest } from '@business-travel/test/app/alerts';
 import { createBackendResponse, renderApp, startAccount } from '@business-travel/test/app/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { registerPushToken } from './register-push-token';
 
 const trip = buildTrip();
 const flight = buildFlight(trip);
-const alert = {
-  id: randomUUID(),
-  tripId: trip.id,
-  segmentId: null,
-  kind: 'security',
-  severity: 'critical',
-  title: 'Flooding',
-  body: 'Avoid the river bank.',
-  gate: null,
-  area: null,
-  areaName: 'Montevideo',
-  sourceName: 'GDACS',
-  sourceUrl: null,
-  issuedAt: 1,
-  deliveredAt: 1,
-  expiresAt: null,
-  needsSafetyReply: true,
-};
+const alert = buildSafetyRequest(trip);
 const alertPayload = { type: 'alert', alertId: alert.id, severity: 'critical' };
 
 /** Accepts the requests to `path`, and collects their bodies. */

@@ -120,7 +120,7 @@ describe('at the 500 MB cap', () => {
   it('names the area to delete', async () => {
     await downloadTripAreas(account, plan);
 
-    expect(account.adapters.dialogs.shownConfirmations[0].message).toContain('Tokyo (500 MB)');
+    expect(account.adapters.dialogs.shownConfirmations[0].message).toContain('Tokyo (500\u00a0MB)');
   });
 
   it('replaces the old area when the user agrees', async () => {

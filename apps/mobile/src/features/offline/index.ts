@@ -7,6 +7,6 @@ import { StorageSettings } from './storage/storage-settings';
 export { StorageScreen } from './storage/storage-screen';
 
 export const offlineFeature: AppFeature = {
-  slots: { tripSection: ReadinessCard, tripRowBadge: SavedBadge, settingsSection: StorageSettings },
+  slots: { tripSection: ReadinessCard, tripRowBadge: SavedBadge, settingsDataRow: StorageSettings },
   runAfterSync: downloadDueTrips,
 };

@@ -35,20 +35,24 @@ export function ItemRow({ kind, items }: { kind: ItemKind; items: OfflineItem[] 
   return (
     <View accessible style={styles.row}>
       {renderIcon()}
-      <Text style={styles.name}>{t(`kinds.${kind}`)}</Text>
-      <Text
-        variant="caption"
-        color={pendingItems.length > 0 ? 'warning' : 'textSecondary'}
-        style={styles.state}
-      >
-        {joinDetails(describeState(), sizeBytes > 0 && formatFileSize(sizeBytes))}
-      </Text>
+      <View style={styles.text}>
+        <Text>{t(`kinds.${kind}`)}</Text>
+        <Text variant="caption" color={pendingItems.length > 0 ? 'warning' : 'textSecondary'}>
+          {joinDetails(describeState(), sizeBytes > 0 && formatFileSize(sizeBytes))}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
-  state: { maxWidth: '45%' },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

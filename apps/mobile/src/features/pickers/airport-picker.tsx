@@ -26,8 +26,8 @@ export function AirportPicker(props: AirportPickerProps): ReactElement {
           key: airport.iataCode,
           code: airport.iataCode,
           value: airport,
-          title: formatCity(airport.city),
-          subtitle: airport.name,
+          title: airport.name,
+          subtitle: formatCity(airport.city),
         }))
       }
     />

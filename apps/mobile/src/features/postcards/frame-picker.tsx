@@ -2,7 +2,7 @@ import { POSTCARD_FRAMES, type PostcardFrame } from '@business-travel/domain/pos
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, spacing, Text, Touchable } from '../../ui';
+import { createThemedStyles, MAX_FONT_SCALES, spacing, Text, Touchable } from '../../ui';
 import { PostcardCanvas, type Postcard } from './postcard-canvas';
 
 /** The selection ring and its gap, on both sides. */
@@ -39,6 +39,7 @@ export function FramePicker({ postcard, width, onSelect }: FramePickerProps): Re
             <Text
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'accent' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
               isCentered
             >
               {t(`frames.${frame}`)}

@@ -101,7 +101,16 @@ export function PostcardEditor({
         }
         footer={footer}
       >
-        {photoStatus === 'failed' && <Banner icon={ImageOff} tone="danger" title={t('photoError')} />}
+        {photoStatus === 'failed' && (
+          <Banner icon={ImageOff} tone="danger" title={t('photoError')}>
+            <Button
+              variant="surface"
+              size="compact"
+              label={t('changePhoto')}
+              onPress={picker.openSourceSheet}
+            />
+          </Banner>
+        )}
         <View accessible role="img" aria-label={t('title')} style={styles.preview}>
           <PostcardCanvas postcard={postcard} width={contentWidth - spacing.lg} />
         </View>

@@ -43,12 +43,9 @@ function HelpButtons({ note, onSent }: { note: string | null; onSent: () => void
             label={t('reply.safe')}
             onPress={() => submitReply('safe')}
           />
-          <Button
-            icon={Send}
-            label={t('help.sendNote')}
-            state={note === null ? 'disabled' : 'enabled'}
-            onPress={() => submitReply('help')}
-          />
+          {note !== null && (
+            <Button icon={Send} label={t('help.sendNote')} onPress={() => submitReply('help')} />
+          )}
         </ButtonRow>
       ) : (
         <Button

@@ -1,10 +1,11 @@
 import { NewReplySchema, safetyRepliesTable, type NewReply } from '@business-travel/domain/safety';
 import { SECOND_MS } from '@business-travel/domain/time';
+import { Q } from '@nozbe/watermelondb';
 import { withTimeout } from 'es-toolkit';
 import * as v from 'valibot';
 import { ApiError } from '../../api';
 import { coalesceCalls } from '../../coalesce-calls';
-import { defineLocalValue, listRecords } from '../../database';
+import { defineLocalValue, listIds, listRecords } from '../../database';
 import { clockOffsetMs } from '../../database/clock-offset';
 import { reportUnexpectedError } from '../../expected-errors';
 import type { AccountServices } from '../../services';
@@ -95,6 +96,7 @@ export async function sendReply(
 }
 
 export async function pruneOutbox({ database }: AccountServices): Promise<void> {
-  const syncedIds = new Set((await listRecords(database, safetyRepliesTable)).map(({ id }) => id));
+  const outboxIds = (await outbox.readValue(database)).map(({ reply }) => reply.id);
+  const syncedIds = new Set(await listIds(database, safetyRepliesTable, Q.where('id', Q.oneOf(outboxIds))));
   await outbox.updateValue(database, (entries) => entries.filter(({ reply }) => !syncedIds.has(reply.id)));
 }

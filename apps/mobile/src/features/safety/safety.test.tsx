@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { MINUTE_MS } from '@business-travel/domain/time';
+import { buildSafetyRequest } from '@business-travel/test/app/alerts';
 import {
   createBackendResponse,
   pressButton,
@@ -13,24 +14,7 @@ import { handleBackgroundPositions, saveLocationConsent } from './location-shari
 
 const trip = buildTrip({ cityName: 'Tokyo', startDate: '2027-02-27', endDate: '2027-03-03' });
 const account = { companyId: randomUUID() };
-const alert = {
-  id: randomUUID(),
-  tripId: trip.id,
-  segmentId: null,
-  kind: 'security',
-  severity: 'critical',
-  title: 'Strong earthquake',
-  body: '',
-  gate: null,
-  area: null,
-  areaName: 'Tokyo',
-  sourceName: 'GDACS',
-  sourceUrl: null,
-  issuedAt: 1,
-  deliveredAt: 1,
-  expiresAt: null,
-  needsSafetyReply: true,
-};
+const alert = buildSafetyRequest(trip);
 
 describe('a safety request on Trips', () => {
   const options = { account, records: { trips: [trip], alerts: [alert] } };

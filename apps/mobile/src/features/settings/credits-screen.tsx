@@ -1,9 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { joinDetails } from '../../i18n';
-import { Header, Icon, ListCard, ListRow, Screen, ScrollContent, SectionHeader, useAction } from '../../ui';
+import { Header, Icon, ListCard, ListRow, Screen, ScrollContent, SectionHeader, useOpenUrl } from '../../ui';
 
 const CREDITS = [
   {
@@ -40,7 +39,7 @@ const CREDITS = [
 
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const openLink = useAction((url: string) => Linking.openURL(url));
+  const openUrl = useOpenUrl();
   return (
     <Screen>
       <Header title={t('credits.title')} />
@@ -53,7 +52,7 @@ export function CreditsScreen(): ReactElement {
               title={name}
               subtitle={joinDetails(t(`credits.topics.${topic}`), licence)}
               trailing={<Icon icon={ExternalLink} color="textSecondary" />}
-              onPress={() => openLink.runAction(url)}
+              onPress={() => openUrl(url)}
             />
           ))}
         </ListCard>

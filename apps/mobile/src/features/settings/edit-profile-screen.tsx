@@ -5,7 +5,6 @@ import {
   PhoneNumberSchema,
 } from '@business-travel/domain/accounts';
 import { OptionalInputSchema } from '@business-travel/domain/text';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { union, without } from 'es-toolkit';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,6 +17,7 @@ import { useFormatter } from '../../i18n';
 import { useCurrentUser, useUpdateProfile } from '../../services';
 import {
   Button,
+  createFormResolver,
   FormScreen,
   FormTextField,
   IconButton,
@@ -90,7 +90,7 @@ export function EditProfileScreen(): ReactElement {
   const { displayName, phoneNumber, passportCountries } = useCurrentUser().profile;
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(ProfileFormSchema),
+    resolver: createFormResolver(ProfileFormSchema),
     defaultValues: { displayName, phoneNumber: phoneNumber ?? '', passportCountries },
   });
   const passports = useController({ control, name: 'passportCountries' }).field;

@@ -1,3 +1,5 @@
+import type { Profile } from '@business-travel/domain/accounts';
+import type { RecordFields } from '@business-travel/domain/records';
 import { findAirport } from '@business-travel/reference-data/airports';
 import { getCurrencyName } from '@business-travel/reference-data/currencies';
 import Coins from 'lucide-react-native/icons/coins';
@@ -9,23 +11,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { joinDetails, LANGUAGE_NAMES } from '../../i18n';
+import { APPEARANCES } from '../../ports/system-appearance';
 import { useAppServices, useCurrentUser, useUpdateProfile, type Appearance } from '../../services';
 import { ChoiceList, IconTile, ListCard, ListRow, Sheet, useAction } from '../../ui';
 import { AirportPicker, CurrencyPicker } from '../pickers';
-import { LanguageList } from './language-list';
+import { LanguageGrid } from './language-grid';
 
 const UNITS = ['metric', 'imperial'] as const;
-const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 
 export function PreferenceRows(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { preferences } = useAppServices();
   const { appearance } = useStore(preferences.store);
   const { locale, units, homeAirport, homeCurrency } = useCurrentUser().profile;
-  const saveProfile = useAction(useUpdateProfile()).runAction;
-  const saveAppearance = useAction((value: Appearance) =>
-    preferences.updatePreferences({ appearance: value }),
-  ).runAction;
+  const updateProfile = useUpdateProfile();
 
   const rows = [
     { key: 'language', icon: Languages, value: LANGUAGE_NAMES[locale] },
@@ -43,6 +42,13 @@ export function PreferenceRows(): ReactElement {
   const [openKey, setOpenKey] = useState<(typeof rows)[number]['key'] | null>(null);
   const pickerProps = { title: t(openKey ?? 'title'), onClose: () => setOpenKey(null) };
 
+  const saveProfile = useAction((changes: Partial<RecordFields<Profile>>) =>
+    updateProfile(changes).then(pickerProps.onClose),
+  ).runAction;
+  const saveAppearance = useAction((value: Appearance) =>
+    preferences.updatePreferences({ appearance: value }).then(pickerProps.onClose),
+  ).runAction;
+
   return (
     <>
       <ListCard>
@@ -58,7 +64,7 @@ export function PreferenceRows(): ReactElement {
       </ListCard>
       {openKey === 'language' && (
         <Sheet {...pickerProps}>
-          <LanguageList onSelect={(value) => saveProfile({ locale: value })} />
+          <LanguageGrid onSelect={(value) => saveProfile({ locale: value })} />
         </Sheet>
       )}
       {openKey === 'homeAirport' && (

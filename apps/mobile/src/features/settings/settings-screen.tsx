@@ -7,9 +7,15 @@ import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { joinDetails, useFormatter } from '../../i18n';
-import { Slot, useAccountServices, useCurrentUser, useSyncStatus, type SlotProps } from '../../services';
+import {
+  Slot,
+  useAccountServices,
+  useCurrentUser,
+  useSlotElements,
+  useSyncStatus,
+  type SlotProps,
+} from '../../services';
 import {
   Avatar,
   IconTile,
@@ -20,6 +26,8 @@ import {
   Screen,
   ScrollContent,
   SectionHeader,
+  Spinner,
+  useAction,
 } from '../../ui';
 import { useSignOut } from '../auth';
 import { useAccountDeletion, useDataExport } from './account-data';
@@ -36,6 +44,7 @@ function SyncRow(): ReactElement {
   const { formatTimestamp } = useFormatter();
   const { syncEngine } = useAccountServices();
   const { failure, lastSyncedAt } = useSyncStatus();
+  const syncNow = useAction(syncEngine.requestSync);
   const lastSync =
     lastSyncedAt === null ? t('neverSynced') : t('lastSynced', { time: formatTimestamp(lastSyncedAt) });
   return (
@@ -43,8 +52,8 @@ function SyncRow(): ReactElement {
       leading={<IconTile icon={RefreshCw} tone={failure ? 'warning' : 'success'} />}
       title={t('syncNow')}
       subtitle={joinDetails(failure && t(`failure.${failure}`), lastSync)}
-      trailing={null}
-      onPress={() => void syncEngine.requestSync()}
+      trailing={syncNow.state === 'busy' && <Spinner />}
+      onPress={syncNow.runAction}
     />
   );
 }
@@ -53,6 +62,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const { session } = useAccountServices();
   const { displayName } = useCurrentUser().profile;
+  const dataRows = useSlotElements({ name: 'settingsDataRow', props: {} });
   const signOut = useSignOut();
   const dataExport = useDataExport();
   const accountDeletion = useAccountDeletion();
@@ -73,14 +83,15 @@ export function SettingsScreen(): ReactElement {
         <SectionHeader title={t('sections.permissions')} />
         <PermissionRows />
         <Slot name="settingsSection" props={{}} />
-        <SectionHeader title={t('sections.account')} />
+        <SectionHeader title={t('sections.data')} />
         <ListCard>
           <SyncRow />
+          {dataRows}
           <ListRow
             leading={<IconTile icon={Download} tone="accent" />}
             title={t('export.action')}
             subtitle={t('export.hint')}
-            trailing={dataExport.state === 'busy' && <ActivityIndicator />}
+            trailing={dataExport.state === 'busy' && <Spinner />}
             onPress={dataExport.runAction}
           />
           <ListRow
@@ -88,6 +99,9 @@ export function SettingsScreen(): ReactElement {
             title={t('credits.title')}
             onPress={() => router.push('/credits')}
           />
+        </ListCard>
+        <SectionHeader title={t('sections.account')} />
+        <ListCard>
           <ListRow
             leading={<IconTile icon={LogOut} tone="danger" />}
             title={t('auth:signOut.action')}
@@ -95,13 +109,11 @@ export function SettingsScreen(): ReactElement {
             trailing={null}
             onPress={signOut}
           />
-        </ListCard>
-        <ListCard>
           <ListRow
             leading={<IconTile icon={Trash} tone="danger" />}
             title={t('deletion.action')}
             titleColor="danger"
-            trailing={accountDeletion.state === 'busy' && <ActivityIndicator />}
+            trailing={accountDeletion.state === 'busy' && <Spinner />}
             onPress={accountDeletion.runAction}
           />
         </ListCard>

@@ -24,13 +24,16 @@ describe('SettingsScreen', () => {
 });
 
 describe('OnboardingScreen', () => {
-  it('takes the currency and units from the home airport', async () => {
+  it.each([
+    ['homeCurrency', 'USD'],
+    ['units', 'imperial'],
+  ])('takes %s from the home airport', async (field, expected) => {
     const app = await renderApp('/', { profile: { isOnboarded: false, homeAirport: 'JFK' } });
 
     for (const label of ['Continue', 'Continue', 'Skip for now', 'Skip for now', 'Skip for now'])
       await pressButton(label);
 
     await screen.findByText('No trips yet');
-    expect(await app.listRecords(profilesTable)).toMatchObject([{ homeCurrency: 'USD', units: 'imperial' }]);
+    expect(await app.listRecords(profilesTable)).toMatchObject([{ [field]: expected }]);
   });
 });

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices, useSyncStatus, type QueryResult } from '../../services';
-import { Button, ErrorState, LargeHeader, ListSkeleton, QueryView, Screen, ScrollContent } from '../../ui';
+import {
+  Button,
+  ErrorState,
+  LargeHeader,
+  ListSkeleton,
+  OfflineState,
+  QueryView,
+  Screen,
+  ScrollContent,
+  useAction,
+} from '../../ui';
 import { useSignOut } from '../auth';
 
 const SKELETON = <ListSkeleton cardHeight={300} />;
@@ -11,13 +21,15 @@ function FirstSyncStatus(): ReactElement {
   const { syncEngine } = useAccountServices();
   const { failure } = useSyncStatus();
   const signOut = useSignOut();
+  const retrySync = useAction(syncEngine.requestSync).runAction;
   if (failure === null) return SKELETON;
   return (
     <ScrollContent>
-      <ErrorState
-        message={t(failure === 'offline' ? 'errors.offline' : 'errors.server')}
-        onRetry={() => void syncEngine.requestSync()}
-      />
+      {failure === 'offline' ? (
+        <OfflineState onRetry={retrySync} />
+      ) : (
+        <ErrorState message={t('errors.server')} onRetry={retrySync} />
+      )}
       <Button variant="link" label={t('auth:signOut.action')} onPress={signOut} />
     </ScrollContent>
   );

@@ -21,7 +21,7 @@ import {
   Screen,
   ScrollContent,
   useAction,
-  useConfirmation,
+  useDiscardConfirmation,
 } from '../../ui';
 
 const rejectionsQuery = defineLocalQuery([localValuesTable], rejections.readValue);
@@ -45,15 +45,9 @@ export function RejectedRecordsNotice(): ReactNode {
 function RejectedRecordCard({ rejection }: { rejection: Rejection }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { database, syncEngine } = useAccountServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscarding = useDiscardConfirmation();
   const discardRecord = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('common:discardChanges.title'),
-      message: t('common:discardChanges.message'),
-      confirmLabel: t('common:actions.discard'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscarding())) return;
     await discardRejectedRecord(database, rejection);
     await syncEngine.requestSync();
   });

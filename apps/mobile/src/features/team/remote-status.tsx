@@ -1,10 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { UnreachableError } from '../../api';
 import { useFormatter } from '../../i18n';
 import { useCurrentTime } from '../../services';
-import { Banner, ErrorState, ListSkeleton, spacing } from '../../ui';
+import { Banner, ErrorState, OfflineState, RowsSkeleton } from '../../ui';
 import { useRefusalMessage } from '../companies';
 import { useRefreshTeam, type RemoteQuery } from './team-queries';
 
@@ -18,6 +18,8 @@ export function RemoteStatus({ queries }: { queries: RemoteQuery<unknown>[] }): 
   const failedQuery = queries.find(({ error }) => error !== null);
 
   if (failedQuery && failedQuery.data === undefined) {
+    if (failedQuery.error instanceof UnreachableError)
+      return <OfflineState onRetry={() => void refreshTeam()} />;
     return <ErrorState message={getRefusalMessage(failedQuery.error)} onRetry={() => void refreshTeam()} />;
   }
   if (failedQuery) {
@@ -31,12 +33,5 @@ export function RemoteStatus({ queries }: { queries: RemoteQuery<unknown>[] }): 
       />
     );
   }
-  if (queries.every(({ data }) => data !== undefined)) return null;
-  return (
-    <View style={styles.skeleton}>
-      <ListSkeleton />
-    </View>
-  );
+  return queries.some(({ data }) => data === undefined) && <RowsSkeleton />;
 }
-
-const styles = StyleSheet.create({ skeleton: { marginHorizontal: -spacing.lg } });

@@ -1,6 +1,9 @@
 import { Redirect, router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,9 +39,9 @@ export function TeamScreen(): ReactElement {
       <LargeHeader title={t('companies:team')} actions={headerActions} />
       <TabStrip
         tabs={[
-          { key: 'alerts', label: t('team.overview') },
-          { key: 'travellers', label: t('team.travelling') },
-          { key: 'company', label: t('companies:company') },
+          { key: 'alerts', icon: ShieldAlert, label: t('team.overview') },
+          { key: 'travellers', icon: Luggage, label: t('team.travelling') },
+          { key: 'company', icon: Building, label: t('companies:company') },
         ]}
         selectedKey={selectedTab}
         onSelect={setSelectedTab}

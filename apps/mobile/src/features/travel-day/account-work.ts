@@ -1,3 +1,5 @@
+import { profilesTable } from '@business-travel/domain/accounts';
+import { expensesTable } from '@business-travel/domain/expenses';
 import { SECOND_MS } from '@business-travel/domain/time';
 import { segmentsTable, tripsTable } from '@business-travel/domain/trips';
 import { debounce } from 'es-toolkit';
@@ -8,8 +10,11 @@ import { fetchUpcomingTravelDays, TRAVEL_DAY_TABLES } from './queries';
 import { createReminderScheduler } from './reminders';
 import { updateRouteDurations } from './route-durations';
 
-/** Long enough for the server's jobs to fetch the status and weather of a new booking. */
+/** Long enough for the server's jobs to fetch a flight status, forecast, visa rule or exchange rate. */
 const FOLLOW_UP_SYNC_DELAY_MS = 4 * SECOND_MS;
+
+/** A change to one of these makes the server fetch data. */
+const FOLLOW_UP_TABLES = [tripsTable, segmentsTable, profilesTable, expensesTable];
 
 /** Keeps routes and reminders current. Returns a function that stops. */
 function startReminderUpdates(account: AccountServices): () => void {
@@ -37,11 +42,11 @@ function startReminderUpdates(account: AccountServices): () => void {
   };
 }
 
-/** Syncs again soon after a trip changes, instead of at the next periodic sync. Returns a function that stops. */
+/** Syncs again soon after a change to `FOLLOW_UP_TABLES`. Returns a function that stops. */
 function startFollowUpSyncs({ database, syncEngine }: AccountServices): () => void {
   const requestSync = debounce(() => void syncEngine.requestSync(), FOLLOW_UP_SYNC_DELAY_MS);
   const subscription = database.watermelon
-    .withChangesForTables([tripsTable.name, segmentsTable.name])
+    .withChangesForTables(FOLLOW_UP_TABLES.map(({ name }) => name))
     .subscribe((changes) => {
       if (changes) requestSync();
     });

@@ -1,3 +1,4 @@
+import { getFlightProgress } from '@business-travel/domain/flights';
 import { getZonedTime } from '@business-travel/domain/time';
 import type { LeavePlan, NextStep } from '@business-travel/domain/travel-day';
 import type { Segment } from '@business-travel/domain/trips';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatter } from '../../i18n';
 import { useCurrentTime } from '../../services';
-import { GateBadge, GLOBE_COLORS, IconTile, spacing, Text } from '../../ui';
+import { CardHeading, GateBadge, GLOBE_COLORS, IconTile, spacing, Text } from '../../ui';
 import { FlightStatusText, FlightTime, useFlightHeadline } from '../flights';
 import { FlightRouteLine, SegmentIcon, useSegmentText } from '../trips';
 
@@ -69,23 +70,25 @@ function LeavePlanLine({
 function HotelLine({ hotel }: { hotel: Segment }): ReactElement {
   const { address, city } = hotel.startLocation;
   return (
-    <View style={styles.line}>
-      <SegmentIcon type="hotel" />
-      <View style={styles.text}>
-        <Text variant="headline">{hotel.title}</Text>
-        <Text color="textSecondary">{joinDetails(address, city.name)}</Text>
-      </View>
-    </View>
+    <CardHeading
+      variant="headline"
+      leading={<SegmentIcon type="hotel" />}
+      title={hotel.title ?? city.name}
+      subtitle={joinDetails(address, city.name)}
+    />
   );
 }
 
 export function FlightStepSummary({ step, leavePlan }: FlightStepProps): ReactElement {
   const { t } = useTranslation(['travel-day', 'trips']);
   const { formatService } = useSegmentText();
+  const { now } = useCurrentTime();
   const { flight, phase } = step;
   const { segment, info } = flight;
   const end = phase === 'inAir' || phase === 'landed' ? 'arrival' : 'departure';
   const { gate, terminal } = flight[end];
+  const headline = useStepHeadline({ step, leavePlan });
+  const gateBadge = phase !== 'landed' && gate !== null && <GateBadge gate={gate} direction={end} />;
   const details = joinDetails(
     formatService(segment),
     phase !== 'disrupted' && terminal && t('trips:segment.terminal', { terminal }),
@@ -93,23 +96,21 @@ export function FlightStepSummary({ step, leavePlan }: FlightStepProps): ReactEl
   );
   return (
     <>
-      <View style={styles.line}>
-        <View style={styles.text}>
-          <Text variant="title">{useStepHeadline({ step, leavePlan })}</Text>
-          <Text variant="caption" color="textSecondary">
+      <CardHeading
+        title={headline}
+        subtitle={
+          <>
             {`${details} · `}
             <FlightStatusText flight={flight} omitsPhase />
-          </Text>
-        </View>
-        {phase === 'disrupted' && <IconTile icon={TriangleAlert} tone="danger" />}
-        {phase !== 'disrupted' && phase !== 'landed' && gate !== null && (
-          <GateBadge gate={gate} direction={end} />
-        )}
-      </View>
+          </>
+        }
+        trailing={phase === 'disrupted' ? <IconTile icon={TriangleAlert} tone="danger" /> : gateBadge}
+      />
       {step.phase === 'landed' && step.hotel ? (
         <HotelLine hotel={step.hotel} />
       ) : (
         <FlightRouteLine
+          progress={phase === 'inAir' ? getFlightProgress(flight, now) : undefined}
           segment={segment}
           departureTime={<FlightTime flight={flight} end="departure" variant="bodyStrong" />}
           arrivalTime={<FlightTime flight={flight} end="arrival" variant="bodyStrong" />}
@@ -121,10 +122,9 @@ export function FlightStepSummary({ step, leavePlan }: FlightStepProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
   parts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.md,
     paddingTop: spacing.md,

@@ -2,6 +2,7 @@ import { countDaysBetween } from '@business-travel/domain/time';
 import { listHotelGaps, type HotelGap } from '@business-travel/domain/travel-day';
 import { router } from 'expo-router';
 import BedDouble from 'lucide-react-native/icons/bed-double';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -14,7 +15,7 @@ import {
   useLocalQuery,
   type SlotProps,
 } from '../../services';
-import { Banner, Button, ButtonRow, useAction } from '../../ui';
+import { IconButton, IconTile, ListCard, ListRow, Text, useAction } from '../../ui';
 
 /** The gaps that the traveller dismissed on this device. */
 const dismissedGapKeys = defineLocalValue('dismissed-hotel-gaps', v.array(v.string()), []);
@@ -33,27 +34,27 @@ function HotelGapNotice({ tripId, gap }: { tripId: string; gap: HotelGap }): Rea
   );
   const nights = t('trips:nights', { count: countDaysBetween(gap.startDate, gap.endDate) });
   return (
-    <Banner
-      icon={BedDouble}
-      tone="warning"
+    <ListRow
+      leading={<IconTile icon={BedDouble} tone="warning" />}
       title={t('hotelGap.title', { city: gap.city.name })}
-      message={joinDetails(formatDateRange(gap), nights)}
-    >
-      <ButtonRow>
-        <Button
-          variant="surface"
-          size="compact"
-          label={t('hotelGap.dismiss')}
+      subtitle={
+        <>
+          {`${joinDetails(formatDateRange(gap), nights)} · `}
+          <Text variant="captionStrong" color="accent">
+            {t('hotelGap.add')}
+          </Text>
+        </>
+      }
+      action={
+        <IconButton
+          icon={X}
+          variant="plain"
+          accessibilityLabel={t('hotelGap.dismiss')}
           onPress={dismissGap.runAction}
         />
-        <Button
-          variant="surface"
-          size="compact"
-          label={t('hotelGap.add')}
-          onPress={() => router.push(`/add-segment?tripId=${tripId}&type=hotel`)}
-        />
-      </ButtonRow>
-    </Banner>
+      }
+      onPress={() => router.push(`/add-segment?tripId=${tripId}&type=hotel&date=${gap.startDate}`)}
+    />
   );
 }
 
@@ -62,7 +63,17 @@ export function HotelGapNotices({ plan }: SlotProps['tripNotice']): ReactNode {
   const { now } = useCurrentTime();
   const dismissedKeys = useLocalQuery(dismissedGapKeysQuery).data;
   if (!dismissedKeys || plan.segments.length === 0) return null;
-  return listHotelGaps(plan, now)
-    .filter((gap) => !dismissedKeys.includes(getGapKey(plan.trip.id, gap)))
-    .map((gap) => <HotelGapNotice key={gap.startDate} tripId={plan.trip.id} gap={gap} />);
+
+  const gaps = listHotelGaps(plan, now).filter(
+    (gap) => !dismissedKeys.includes(getGapKey(plan.trip.id, gap)),
+  );
+  return (
+    gaps.length > 0 && (
+      <ListCard>
+        {gaps.map((gap) => (
+          <HotelGapNotice key={gap.startDate} tripId={plan.trip.id} gap={gap} />
+        ))}
+      </ListCard>
+    )
+  );
 }

@@ -1,5 +1,6 @@
 import type { AppFeature } from '../../services';
 import { startTravelDayWork } from './account-work';
+import { ComingEvents } from './coming-events';
 import { ConflictNote } from './conflict-banner';
 import { HotelGapNotices } from './hotel-gap-notices';
 import { NextStepSummary } from './next-step-summary';
@@ -9,6 +10,7 @@ export const travelDayFeature: AppFeature = {
   slots: {
     flightScreen: TravelDayFlightScreen,
     nextEventSummary: NextStepSummary,
+    nextEventDetails: ComingEvents,
     timelineEventNote: ConflictNote,
     tripNotice: HotelGapNotices,
   },

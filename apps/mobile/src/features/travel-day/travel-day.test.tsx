@@ -28,7 +28,31 @@ describe('the next-event card, offline', () => {
   });
 });
 
+describe('Trips on a travel day', () => {
+  it('lists the event that follows the next one', async () => {
+    await renderApp('/', { now: '2027-03-15T10:00-04:00', records });
+
+    expect(await screen.findByText('Check-in · 2 nights')).toBeVisible();
+  });
+
+  it('opens the expense form from its shortcut', async () => {
+    await renderApp('/', { now: '2027-03-15T10:00-04:00', records });
+
+    await pressButton('Expense');
+
+    expect(await screen.findByLabelText('Amount')).toBeVisible();
+  });
+});
+
 describe('the timeline', () => {
+  it('opens the hotel form at the night that has no hotel', async () => {
+    await renderApp(`/trips/${trip.id}`, { records });
+
+    await pressButton(/No hotel in Frankfurt/);
+
+    expect((await screen.findAllByRole('button', { name: 'Date' }))[0]).toHaveTextContent(/Thu 18 Mar/);
+  });
+
   it('warns about a connection that a delay makes tight', async () => {
     const connection = buildFlight(trip, {
       designator: 'LH 848',

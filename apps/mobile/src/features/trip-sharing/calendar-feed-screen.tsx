@@ -7,6 +7,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { UnreachableError } from '../../api';
 import { UserFacingError } from '../../expected-errors';
 import { useAccountServices, useAdapters } from '../../services';
 import {
@@ -17,6 +18,7 @@ import {
   Halo,
   Header,
   ListSkeleton,
+  OfflineState,
   Screen,
   ScrollContent,
   Text,
@@ -115,7 +117,11 @@ function FeedContent(): ReactElement {
   if (!error) return <ListSkeleton cardHeight={180} />;
   return (
     <ScrollContent>
-      <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      {error instanceof UnreachableError ? (
+        <OfflineState onRetry={() => void refetch()} />
+      ) : (
+        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      )}
     </ScrollContent>
   );
 }

@@ -4,5 +4,5 @@ import { CalendarFeedSettingsRow, SharingMenuItems } from './sharing-menu-items'
 export { CalendarFeedScreen } from './calendar-feed-screen';
 
 export const tripSharingFeature: AppFeature = {
-  slots: { tripMenuItem: SharingMenuItems, settingsSection: CalendarFeedSettingsRow },
+  slots: { tripMenuItem: SharingMenuItems, settingsDataRow: CalendarFeedSettingsRow },
 };

@@ -2,6 +2,7 @@ import { buildCalendar } from '@business-travel/domain/calendar';
 import { flightStatusesTable } from '@business-travel/domain/flights';
 import { buildItinerary } from '@business-travel/domain/travel-day';
 import type { TripPlan } from '@business-travel/domain/trips';
+import { Q } from '@nozbe/watermelondb';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
@@ -11,17 +12,19 @@ import { useTranslation } from 'react-i18next';
 import { listRecords } from '../../database';
 import { shareBytes } from '../../files';
 import { useAccountServices, type AccountServices, type SlotProps } from '../../services';
-import { IconTile, ListCard, ListRow, MenuItem, useAction } from '../../ui';
+import { IconTile, ListRow, MenuItem, useAction } from '../../ui';
 import { useTripText } from './trip-text';
 
 async function applyLiveTimes(
   { database }: AccountServices,
   { trip, segments }: TripPlan,
 ): Promise<TripPlan> {
-  return {
-    trip,
-    segments: buildItinerary(segments, await listRecords(database, flightStatusesTable)).segments,
-  };
+  const statusRecords = await listRecords(
+    database,
+    flightStatusesTable,
+    Q.where('id', Q.oneOf(segments.map(({ id }) => id))),
+  );
+  return { trip, segments: buildItinerary(segments, statusRecords).segments };
 }
 
 async function shareCalendarFile(account: AccountServices, plan: TripPlan): Promise<void> {
@@ -61,12 +64,10 @@ export function SharingMenuItems({ plan }: SlotProps['tripMenuItem']): ReactElem
 export function CalendarFeedSettingsRow(): ReactElement {
   const { t } = useTranslation('travel-day');
   return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile icon={CalendarSync} tone="accent" />}
-        title={t('feed.title')}
-        onPress={openCalendarFeed}
-      />
-    </ListCard>
+    <ListRow
+      leading={<IconTile icon={CalendarSync} tone="accent" />}
+      title={t('feed.title')}
+      onPress={openCalendarFeed}
+    />
   );
 }

@@ -1,12 +1,14 @@
 import type { IsoDate } from '@business-travel/domain/time';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { createThemedStyles, radius, spacing, Text } from '../../ui';
+import { createThemedStyles, radius, spacing, Text, useIsLargeText } from '../../ui';
 
-export function DateTile({ date }: { date: IsoDate }): ReactElement {
+export function DateTile({ date }: { date: IsoDate }): ReactNode {
   const styles = useStyles();
   const { formatMonth } = useFormatter();
+  if (useIsLargeText()) return null;
+
   return (
     <View aria-hidden style={styles.tile}>
       <Text variant="micro" color="textSecondary" style={styles.month}>

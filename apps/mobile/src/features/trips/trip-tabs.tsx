@@ -1,13 +1,26 @@
 import type { TripPlan } from '@business-travel/domain/trips';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Compass from 'lucide-react-native/icons/compass';
+import FileText from 'lucide-react-native/icons/file-text';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppServices, useLocalQuery, type AppFeature } from '../../services';
-import { Header, RecordLoader, Screen, TabStrip } from '../../ui';
+import { Header, RecordLoader, Screen, TabStrip, type IconComponent } from '../../ui';
 import { tripPlanQuery } from './queries';
 
 type TripTab = 'timeline' | NonNullable<AppFeature['tripTab']>;
+
+const TAB_ICONS: Record<TripTab, IconComponent> = {
+  timeline: CalendarDays,
+  documents: FileText,
+  expenses: ReceiptText,
+  journal: BookOpen,
+  guide: Compass,
+};
 
 /** Each tab draws its own strip. Going back leaves the trip, whichever tab is open. */
 export function TripTabsLayout(): ReactElement {
@@ -28,7 +41,7 @@ export function TripTabStrip({
   ];
   return (
     <TabStrip
-      tabs={tabs.map((tab) => ({ key: tab, label: t(`tabs.${tab}`) }))}
+      tabs={tabs.map((tab) => ({ key: tab, icon: TAB_ICONS[tab], label: t(`tabs.${tab}`) }))}
       selectedKey={selectedTab}
       onSelect={(tab) => router.navigate(tab === 'timeline' ? `/trips/${tripId}` : `/trips/${tripId}/${tab}`)}
     />

@@ -1,3 +1,4 @@
+import type { TripPlan } from '@business-travel/domain/trips';
 import type { CountryEntry } from '@business-travel/domain/visas';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -5,36 +6,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { Card, Chip, IconTile, spacing, Text } from '../../ui';
+import { Card, CardHeading, Chip, IconTile, spacing, Text } from '../../ui';
+import { GlobeHero } from '../trips';
 import { getEntryPresentation } from './entry-presentation';
 
-export function CountryEntryCard({
-  entry,
-  isCacheExpired,
-}: {
+interface CountryEntryProps {
   entry: CountryEntry;
   isCacheExpired: boolean;
-}): ReactElement {
+}
+
+/** The requirement with its advice, maximum stay, passport and source date. */
+function EntryDetails({ entry, isCacheExpired }: CountryEntryProps): ReactElement {
   const { t } = useTranslation('visas');
   const { formatCountry, formatDateRange } = useFormatter();
-  const { countryCode, isTransit, rule } = entry;
+  const { isTransit, rule } = entry;
   const { outcome, icon, tone } = getEntryPresentation(entry, isCacheExpired);
+
   return (
-    <Card>
-      <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} />
-        <Text role="heading" variant="headline" style={styles.country}>
-          {formatCountry(countryCode)}
-        </Text>
-        {isTransit && <Chip label={t('transit')} />}
-      </View>
-      <View style={styles.outcome}>
-        <Text variant="title" color={tone === 'textSecondary' ? 'text' : tone}>
-          {t(`headlines.${outcome}`)}
-        </Text>
-        <Text color="textSecondary">{t(`advice.${outcome}`)}</Text>
-        {isTransit && tone !== 'success' && <Text color="textSecondary">{t('transitAdvice')}</Text>}
-      </View>
+    <View style={styles.details}>
+      <CardHeading
+        variant="headline"
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={t(`headlines.${outcome}`)}
+        titleColor={tone === 'textSecondary' ? 'text' : tone}
+        subtitle={isTransit && t('transit')}
+      />
+      <Text color="textSecondary">{t(`advice.${outcome}`)}</Text>
+      {isTransit && tone !== 'success' && <Text color="textSecondary">{t('transitAdvice')}</Text>}
       {rule && (
         <View style={styles.facts}>
           {rule.maxStayDays !== null && (
@@ -48,13 +46,31 @@ export function CountryEntryCard({
           {t('sourceDate', { date: formatDateRange({ startDate: rule.checkedAt, endDate: rule.checkedAt }) })}
         </Text>
       )}
+    </View>
+  );
+}
+
+export function CountryEntryHero({ plan, ...props }: CountryEntryProps & { plan: TripPlan }): ReactElement {
+  return (
+    <GlobeHero plan={plan} title={useFormatter().formatCountry(props.entry.countryCode)}>
+      <View style={styles.heroContent}>
+        <EntryDetails {...props} />
+      </View>
+    </GlobeHero>
+  );
+}
+
+export function CountryEntryCard(props: CountryEntryProps): ReactElement {
+  return (
+    <Card>
+      <CardHeading title={useFormatter().formatCountry(props.entry.countryCode)} />
+      <EntryDetails {...props} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  country: { flex: 1 },
-  outcome: { gap: spacing.xs },
+  heroContent: { paddingVertical: spacing.sm },
+  details: { gap: spacing.sm },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -33,4 +33,4 @@ export function VisaRowBadge({ plan }: SlotProps['tripRowBadge']): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ rowBadge: { maxWidth: '36%' } });
+const styles = StyleSheet.create({ rowBadge: { flexShrink: 1 } });

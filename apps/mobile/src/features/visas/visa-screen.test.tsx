@@ -1,6 +1,6 @@
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { DAY_MS } from '@business-travel/domain/time';
-import { renderApp } from '@business-travel/test/app/render-app';
+import { pressButton, renderApp, typeText } from '@business-travel/test/app/render-app';
 import { screen } from '@testing-library/react-native';
 
 const NOW = Date.parse('2027-03-01T12:00Z');
@@ -43,6 +43,16 @@ describe('VisaScreen', () => {
     await renderVisas({ rules: [] });
 
     expect(await screen.findByText('Check with the consulate')).toBeVisible();
+  });
+
+  it('applies the first passport without a visit to the profile', async () => {
+    await renderVisas({ passportCountries: [] });
+    await pressButton('Add a passport');
+    await typeText('Search countries', 'united k');
+
+    await pressButton('United Kingdom');
+
+    expect(await screen.findByText('Travel authorisation needed before boarding')).toBeVisible();
   });
 
   it('asks for a passport when the profile has none', async () => {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { createThemedStyles, Icon, radius, spacing, Text } from '../../ui';
+import { createThemedStyles, Icon, radius, spacing, Text, useIsLargeText } from '../../ui';
 import { getConditionStyle, useTemperatureFormatter } from './weather-presentation';
 
 interface DailyForecastProps {
@@ -19,6 +19,7 @@ export function DailyForecast({ days, stays }: DailyForecastProps): ReactNode {
   const styles = useStyles();
   const { formatDate } = useFormatter();
   const formatTemperature = useTemperatureFormatter();
+  const isLargeText = useIsLargeText();
   const lowestC = Math.min(...days.map(({ minC }) => minC));
   const highestC = Math.max(...days.map(({ maxC }) => maxC));
 
@@ -29,7 +30,7 @@ export function DailyForecast({ days, stays }: DailyForecastProps): ReactNode {
         <Text
           variant={isStayDay ? 'captionStrong' : 'caption'}
           color={isStayDay ? 'text' : 'textSecondary'}
-          style={styles.date}
+          style={isLargeText ? styles.wideDate : styles.date}
         >
           {formatDate(day.date)}
         </Text>
@@ -39,11 +40,13 @@ export function DailyForecast({ days, stays }: DailyForecastProps): ReactNode {
         <Text color="textSecondary" isTabular isCentered style={styles.temperature}>
           {formatTemperature(day.minC)}
         </Text>
-        <View style={styles.scale}>
-          <View style={{ flexGrow: day.minC - lowestC }} />
-          <View style={[styles.range, isStayDay && styles.stayRange, { flexGrow: day.maxC - day.minC }]} />
-          <View style={{ flexGrow: highestC - day.maxC }} />
-        </View>
+        {!isLargeText && (
+          <View style={styles.scale}>
+            <View style={{ flexGrow: day.minC - lowestC }} />
+            <View style={[styles.range, isStayDay && styles.stayRange, { flexGrow: day.maxC - day.minC }]} />
+            <View style={{ flexGrow: highestC - day.maxC }} />
+          </View>
+        )}
         <Text variant="bodyStrong" isTabular isCentered style={styles.temperature}>
           {formatTemperature(day.maxC)}
         </Text>
@@ -55,6 +58,7 @@ export function DailyForecast({ days, stays }: DailyForecastProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   date: { width: 90 },
+  wideDate: { flex: 1 },
   temperature: { minWidth: 36 },
   scale: {
     flex: 1,

@@ -2,12 +2,12 @@ import type { Trip } from '@business-travel/domain/trips';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useFormatter, useLocale } from '../../../i18n';
 import { useAccountServices, useCurrentUser } from '../../../services';
-import { IconButton, MenuItem, MenuSheet, MIN_TARGET_SIZE, useAction } from '../../../ui';
+import { MenuButton, MenuItem, MIN_TARGET_SIZE, useAction } from '../../../ui';
 import type { TripExpenses } from '../queries';
 import type { Report } from './report-html';
 import { shareCsv, sharePdf } from './share-report';
@@ -24,7 +24,7 @@ export function ExportButton({
   const formatter = useFormatter();
   const locale = useLocale();
   const { displayName } = useCurrentUser().profile;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
   const report: Report = { ...tripExpenses, trip, travellerName: displayName, locale, formatter, t };
   const exportCsv = useAction(() => shareCsv(account, report));
   const exportPdf = useAction(() => sharePdf(account, report));
@@ -32,26 +32,21 @@ export function ExportButton({
   if (exportPdf.state === 'busy')
     return <ActivityIndicator aria-label={t('export.pdf')} style={styles.indicator} />;
   return (
-    <>
-      <IconButton icon={Share} accessibilityLabel={t('export.title')} onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <MenuSheet title={t('export.title')} onClose={() => setIsMenuOpen(false)}>
-          <MenuItem
-            icon={FileText}
-            label={t('export.pdf')}
-            description={t('export.pdfDescription')}
-            onPress={exportPdf.runAction}
-          />
-          <MenuItem
-            icon={FileSpreadsheet}
-            tone="success"
-            label={t('export.csv')}
-            description={t('export.csvDescription')}
-            onPress={exportCsv.runAction}
-          />
-        </MenuSheet>
-      )}
-    </>
+    <MenuButton icon={Share} title={t('export.title')} accessibilityLabel={t('export.title')}>
+      <MenuItem
+        icon={FileText}
+        label={t('export.pdf')}
+        description={t('export.pdfDescription')}
+        onPress={exportPdf.runAction}
+      />
+      <MenuItem
+        icon={FileSpreadsheet}
+        tone="success"
+        label={t('export.csv')}
+        description={t('export.csvDescription')}
+        onPress={exportCsv.runAction}
+      />
+    </MenuButton>
   );
 }
 

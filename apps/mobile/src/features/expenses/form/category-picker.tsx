@@ -2,7 +2,16 @@ import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@business-travel/domai
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, IconTile, radius, spacing, Text, Touchable } from '../../../ui';
+import {
+  ChoiceChips,
+  createThemedStyles,
+  IconTile,
+  radius,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../ui';
 import { CATEGORY_STYLES } from '../categories';
 
 interface CategoryPickerProps {
@@ -13,6 +22,18 @@ interface CategoryPickerProps {
 export function CategoryPicker({ selectedCategory, onSelect }: CategoryPickerProps): ReactElement {
   const { t } = useTranslation('expenses');
   const styles = useStyles();
+  if (useIsLargeText()) {
+    return (
+      <ChoiceChips
+        title={t('columns.category')}
+        values={EXPENSE_CATEGORIES}
+        selectedValue={selectedCategory}
+        getLabel={(category) => t(`categories.${category}`)}
+        onSelect={onSelect}
+      />
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label={t('columns.category')} style={styles.group}>
       {EXPENSE_CATEGORIES.map((category) => {

@@ -1,20 +1,20 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, useAction, useConfirmation } from '../../../ui';
+import { IconButton, useAction, useDeleteConfirmation } from '../../../ui';
 
 export function DeleteButton({ onDelete }: { onDelete: () => Promise<void> }): ReactElement {
   const { t } = useTranslation(['expenses', 'common']);
-  const requestConfirmation = useConfirmation();
-  const label = t('common:actions.delete');
+  const confirmDeletion = useDeleteConfirmation();
   const deleteExpense = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('form.deleteTitle'),
-      message: t('common:deleteMessage'),
-      confirmLabel: label,
-      isDestructive: true,
-    });
-    if (isConfirmed) await onDelete();
+    if (await confirmDeletion(t('form.deleteTitle'))) await onDelete();
   });
-  return <IconButton icon={Trash} accessibilityLabel={label} onPress={deleteExpense.runAction} />;
+
+  return (
+    <IconButton
+      icon={Trash}
+      accessibilityLabel={t('common:actions.delete')}
+      onPress={deleteExpense.runAction}
+    />
+  );
 }

@@ -6,7 +6,6 @@ import {
   type Expense,
 } from '@business-travel/domain/expenses';
 import { getDecimalSeparator } from '@business-travel/domain/money';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -17,6 +16,7 @@ import { useAccountServices, useLocalQuery } from '../../../services';
 import {
   Banner,
   Button,
+  createFormResolver,
   DateTimeField,
   FormScreen,
   FormTextField,
@@ -81,7 +81,7 @@ export function ExpenseForm({
     handleSubmit,
     formState: { errors, isDirty },
   } = useForm({
-    resolver: valibotResolver(createExpenseFormSchema(separator)),
+    resolver: createFormResolver(createExpenseFormSchema(separator)),
     defaultValues: initialValues,
   });
   const { ref: amountRef, ...amount } = useController({ control, name: 'amount' }).field;

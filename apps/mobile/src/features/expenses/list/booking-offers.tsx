@@ -6,21 +6,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { defineLocalValue, listRecords, localValuesTable } from '../../../database';
 import { useFormatter } from '../../../i18n';
 import { defineLocalQuery, useAccountServices, useLocalQuery, type SlotProps } from '../../../services';
-import {
-  IconButton,
-  IconTile,
-  ListCard,
-  ListRow,
-  SectionHeader,
-  spacing,
-  Text,
-  useAction,
-} from '../../../ui';
+import { IconButton, IconTile, ListCard, ListRow, SectionHeader, Text, useAction } from '../../../ui';
 import { SegmentIcon, useSegmentText } from '../../trips';
 
 const dismissedSegmentIds = defineLocalValue('dismissed-expense-offers', v.array(v.string()), []);
@@ -65,27 +55,25 @@ export function BookingOffers({ tripId }: { tripId: string }): ReactNode {
           const title = formatTitle(toSegmentDraft(offer.segment));
           const amount = formatMoney(offer.amountMinorUnits, offer.currency);
           return (
-            <View key={offer.segment.id} style={styles.offer}>
-              <View style={styles.row}>
-                <ListRow
-                  leading={<SegmentIcon type={offer.segment.type} />}
-                  title={title}
-                  subtitle={
-                    <Text variant="captionStrong" color="accent">
-                      {t('offers.add', { amount })}
-                    </Text>
-                  }
-                  trailing={null}
-                  onPress={() => openOffer(offer)}
+            <ListRow
+              key={offer.segment.id}
+              leading={<SegmentIcon type={offer.segment.type} />}
+              title={title}
+              subtitle={
+                <Text variant="captionStrong" color="accent">
+                  {t('offers.add', { amount })}
+                </Text>
+              }
+              action={
+                <IconButton
+                  icon={X}
+                  variant="plain"
+                  accessibilityLabel={t('offers.dismiss', { title })}
+                  onPress={() => dismissOffer.runAction(offer)}
                 />
-              </View>
-              <IconButton
-                icon={X}
-                variant="plain"
-                accessibilityLabel={t('offers.dismiss', { title })}
-                onPress={() => dismissOffer.runAction(offer)}
-              />
-            </View>
+              }
+              onPress={() => openOffer(offer)}
+            />
           );
         })}
       </ListCard>
@@ -109,8 +97,3 @@ export function SegmentExpenseOffer({ segment }: SlotProps['segmentSection']): R
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
-  row: { flex: 1 },
-});

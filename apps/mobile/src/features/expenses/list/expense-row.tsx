@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
-import { IconTile, spacing, Text, Touchable } from '../../../ui';
+import { IconTile, spacing, Text, Touchable, useIsLargeText } from '../../../ui';
 import { CATEGORY_STYLES } from '../categories';
 import type { TripExpenses } from '../queries';
 
@@ -33,22 +33,23 @@ export const ExpenseRow = memo(function ExpenseRow({
   const { expense, rate, homeMinorUnits } = line;
   const category = t(`categories.${expense.category}`);
   const isWarning = status === 'duplicate' || status === 'noReceipt';
+  const isLargeText = useIsLargeText();
   const missingRateText = t(rate ? 'rate.unavailable' : 'rate.pending');
   // Each line divides its own width, so a long amount does not wrap the status under it.
   return (
     <Touchable onPress={() => router.push(`/edit-expense?expenseId=${expense.id}`)} style={styles.row}>
       <IconTile {...CATEGORY_STYLES[expense.category]} />
       <View style={styles.fill}>
-        <View style={styles.line}>
-          <Text variant="headline" numberOfLines={2} style={styles.fill}>
+        <View style={!isLargeText && styles.line}>
+          <Text variant="headline" numberOfLines={2} style={!isLargeText && styles.fill}>
             {expense.note ?? category}
           </Text>
           <Text variant="headline" isTabular>
             {formatMoney(expense.amountMinorUnits, expense.currency)}
           </Text>
         </View>
-        <View style={styles.line}>
-          <Text variant="caption" color="textSecondary" style={styles.fill}>
+        <View style={!isLargeText && styles.line}>
+          <Text variant="caption" color="textSecondary" style={!isLargeText && styles.fill}>
             {expense.note !== null && `${category} · `}
             <Text
               variant={isWarning ? 'captionStrong' : 'caption'}

@@ -4,37 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatter } from '../../../i18n';
-import { Card, Icon, radius, spacing, Text, useTheme } from '../../../ui';
+import { Card, Icon, StackedBar, Text } from '../../../ui';
 import { CATEGORY_STYLES } from '../categories';
 
 function CategoryBar({ totals }: { totals: ExpenseTotals }): ReactElement {
   const { t } = useTranslation('expenses');
-  const { colors } = useTheme();
   const percentFormat = new Intl.NumberFormat(useFormatter().languageTag, { style: 'percent' });
-  const shares = totals.byCategory.map(({ category, homeMinorUnits }) => ({
-    category,
-    fraction: homeMinorUnits / totals.homeMinorUnits,
-    backgroundColor: colors[CATEGORY_STYLES[category].tone],
+  const parts = totals.byCategory.map(({ category, homeMinorUnits }) => ({
+    label: `${t(`categories.${category}`)} ${percentFormat.format(homeMinorUnits / totals.homeMinorUnits)}`,
+    value: homeMinorUnits,
+    tone: CATEGORY_STYLES[category].tone,
   }));
-  return (
-    <>
-      <View aria-hidden style={styles.bar}>
-        {shares.map(({ category, fraction, backgroundColor }) => (
-          <View key={category} style={[styles.share, { flexGrow: fraction * 100, backgroundColor }]} />
-        ))}
-      </View>
-      <View style={styles.legend}>
-        {shares.map(({ category, fraction, backgroundColor }) => (
-          <View key={category} style={styles.labelRow}>
-            <View style={[styles.share, { backgroundColor }]} />
-            <Text variant="caption" color="textSecondary">
-              {t(`categories.${category}`)} {percentFormat.format(fraction)}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </>
-  );
+  return <StackedBar parts={parts} />;
 }
 
 export function TotalsCard({
@@ -50,7 +31,7 @@ export function TotalsCard({
   const hasConvertedLine = totals.byCategory.length > 0;
   const subtotals = byCurrency.map(({ minorUnits, currency }) => formatMoney(minorUnits, currency));
   return (
-    <Card style={styles.card}>
+    <Card>
       <View accessible>
         <Text variant="caption" color="textSecondary">
           {t('totalIn', { currency: homeCurrency })}
@@ -60,7 +41,7 @@ export function TotalsCard({
           <Text color="textSecondary">{joinDetails(...subtotals)}</Text>
         )}
       </View>
-      {hasConvertedLine && <CategoryBar totals={totals} />}
+      {homeMinorUnits > 0 && <CategoryBar totals={totals} />}
       {unconvertedCount > 0 && (
         <View style={styles.labelRow}>
           <Icon icon={Clock} color="warning" size={15} />
@@ -74,9 +55,5 @@ export function TotalsCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  bar: { flexDirection: 'row', gap: 3 },
-  share: { width: 10, height: 10, borderRadius: radius.pill },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -22,7 +22,7 @@ import {
   Screen,
   ScrollContent,
   useAction,
-  useConfirmation,
+  useDeleteConfirmation,
 } from '../../../ui';
 import { AttachmentImage, attachmentsQuery, useAttachmentUri } from '../../attachments';
 import { useSegmentText } from '../../trips';
@@ -84,15 +84,10 @@ function LiveSummary({ flight }: { flight: Flight }): ReactElement {
 export function BoardingPassScreen({ segmentId }: { segmentId: string }): ReactElement {
   const { t } = useTranslation(['flights', 'common']);
   const account = useAccountServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDeletion = useDeleteConfirmation();
   const filesQuery = useLocalQuery(attachmentsQuery, segmentId);
   const deletePass = useAction(async () => {
-    const confirmation = {
-      title: t('common:deleteTitle', { name: t('pass.title') }),
-      message: t('common:deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-    };
-    if (await requestConfirmation({ ...confirmation, isDestructive: true }))
+    if (await confirmDeletion(t('common:deleteTitle', { name: t('pass.title') })))
       await saveBoardingPass(account, segmentId, null);
   });
   const deleteButton = (

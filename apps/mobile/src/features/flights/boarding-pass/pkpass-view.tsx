@@ -14,13 +14,14 @@ import { useAccountServices, useLocalQuery } from '../../../services';
 import {
   Banner,
   Button,
-  Card,
   ErrorState,
+  GLOBE_COLORS,
   Icon,
   radius,
   Skeleton,
   spacing,
   Text,
+  THEMES,
   ThemeScope,
 } from '../../../ui';
 import type { PassField } from './parse-pkpass';
@@ -88,7 +89,7 @@ function Field({
   );
 }
 
-/** Always light, because scanners need dark bars on white. */
+/** The barcode is always on a light panel, because scanners need dark bars on white. */
 export function PkpassView({ file }: { file: AttachmentFile }): ReactElement {
   const { t } = useTranslation('flights');
   const account = useAccountServices();
@@ -101,28 +102,37 @@ export function PkpassView({ file }: { file: AttachmentFile }): ReactElement {
   if (!pass) return <ErrorState message={t('pass.unreadable')} onRetry={() => void refetch()} />;
   const [origin, destination] = pass.routeFields;
   return (
-    <ThemeScope scheme="light">
-      <Card>
-        <Text variant="bodyStrong" color="accent">
-          {pass.organizationName}
-        </Text>
-        <View style={styles.route}>
-          {origin && <Field field={origin} variant="display" />}
-          <Icon icon={Plane} color="accent" size={24} isDirectional />
-          {destination && <Field field={destination} variant="display" />}
+    <View style={styles.pass}>
+      <ThemeScope scheme="dark">
+        <View style={styles.itinerary}>
+          <Text variant="bodyStrong" color="accent">
+            {pass.organizationName}
+          </Text>
+          <View style={styles.route}>
+            {origin && <Field field={origin} variant="display" />}
+            <Icon icon={Plane} color="accent" size={24} isDirectional />
+            {destination && <Field field={destination} variant="display" />}
+          </View>
+          <View style={styles.details}>
+            {pass.detailFields.map((field, index) => (
+              <Field key={index} field={field} variant="headline" />
+            ))}
+          </View>
         </View>
-        <BarcodeImage attachmentId={file.id} barcode={pass.barcode} />
-        <View style={styles.details}>
-          {pass.detailFields.map((field, index) => (
-            <Field key={index} field={field} variant="headline" />
-          ))}
+      </ThemeScope>
+      <ThemeScope scheme="light">
+        <View style={styles.barcode}>
+          <BarcodeImage attachmentId={file.id} barcode={pass.barcode} />
         </View>
-      </Card>
-    </ThemeScope>
+      </ThemeScope>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  pass: { overflow: 'hidden', borderRadius: radius.card },
+  itinerary: { gap: spacing.lg, padding: 20, backgroundColor: GLOBE_COLORS.sea },
+  barcode: { padding: 20, backgroundColor: THEMES.light.colors.surface },
   route: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, rowGap: spacing.md },
   field: { flexShrink: 1 },

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@business-travel/domain/time';
 import type { Segment } from '@business-travel/domain/trips';
 import { canReportWait, isWaitStale, type AirportWaitsRecord } from '@business-travel/domain/waits';
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -14,14 +13,13 @@ import {
   Button,
   ChipRow,
   ChoiceChip,
-  FieldError,
   IconTile,
   ListCard,
   ListRow,
   SectionHeader,
   Sheet,
   Text,
-  useErrorMessage,
+  useAction,
 } from '../../../ui';
 import { useWaitDescription } from './use-wait-description';
 
@@ -33,20 +31,20 @@ interface WaitsSheetProps {
   onClose: () => void;
 }
 
-/** Shows its outcome in place, because the sheet covers toasts. */
 function WaitReportForm({ segmentId }: { segmentId: string }): ReactElement {
   const { t } = useTranslation('flights');
   const { formatDuration } = useFormatter();
   const { api, syncEngine } = useAccountServices();
-  const getErrorMessage = useErrorMessage();
   const [minutes, setMinutes] = useState<number | null>(null);
-  const report = useMutation({
-    mutationFn: () => api.sendRequest('wait-report', { method: 'put', json: { segmentId, minutes } }),
-    onSuccess: () => syncEngine.requestSync(),
-    gcTime: 0,
+  const [isReported, setIsReported] = useState(false);
+
+  const reportWait = useAction(async () => {
+    await api.sendRequest('wait-report', { method: 'put', json: { segmentId, minutes } });
+    setIsReported(true);
+    await syncEngine.requestSync();
   });
-  if (report.isSuccess) return <Banner icon={Check} tone="success" title={t('waits.thanks')} />;
-  const idleState = minutes === null ? 'disabled' : 'enabled';
+
+  if (isReported) return <Banner icon={Check} tone="success" title={t('waits.thanks')} />;
   return (
     <>
       <SectionHeader title={t('waits.question')} />
@@ -60,12 +58,9 @@ function WaitReportForm({ segmentId }: { segmentId: string }): ReactElement {
           />
         ))}
       </ChipRow>
-      {report.isError && <FieldError message={getErrorMessage(report.error)} />}
-      <Button
-        label={t('waits.report')}
-        state={report.isPending ? 'busy' : idleState}
-        onPress={() => report.mutate()}
-      />
+      {minutes !== null && (
+        <Button label={t('waits.report')} state={reportWait.state} onPress={reportWait.runAction} />
+      )}
     </>
   );
 }

@@ -6,8 +6,7 @@ import {
 } from '@business-travel/domain/guides';
 import { getZonedTime } from '@business-travel/domain/time';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, useFormatter } from '../../../i18n';
-import { useDistanceText } from '../place-presentation';
+import { joinDetails, useDistanceFormatter, useFormatter } from '../../../i18n';
 
 interface ItineraryText {
   /** "13:00–18:00" */
@@ -21,7 +20,7 @@ interface ItineraryText {
 export function useItineraryText(): ItineraryText {
   const { t } = useTranslation('guides');
   const { formatDate, formatTime } = useFormatter();
-  const getDistanceText = useDistanceText();
+  const formatDistance = useDistanceFormatter();
 
   function formatInterval({ startAt, endAt }: Interval, timeZone: string): string {
     return [startAt, endAt].map((instant) => formatTime(getZonedTime(instant, timeZone))).join('–');
@@ -40,7 +39,7 @@ export function useItineraryText(): ItineraryText {
       const distanceM = getWalkingDistanceM(stops);
       return joinDetails(
         t('plan.stopCount', { count: stops.length }),
-        distanceM > 0 && t('plan.walk', { amount: getDistanceText(distanceM) }),
+        distanceM > 0 && t('plan.walk', { amount: formatDistance(distanceM) }),
       );
     },
   };

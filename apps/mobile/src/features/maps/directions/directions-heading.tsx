@@ -2,10 +2,10 @@ import { getZonedTime, SECOND_MS } from '@business-travel/domain/time';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, useFormatter } from '../../../i18n';
-import { useCurrentTime, useCurrentUser } from '../../../services';
-import { IconButton, Text, useErrorMessage } from '../../../ui';
-import { PanelHeading, useTravelTime } from '../../base-map';
+import { joinDetails, useDistanceFormatter, useFormatter } from '../../../i18n';
+import { useCurrentTime } from '../../../services';
+import { CardHeading, IconButton, Text, useErrorMessage } from '../../../ui';
+import { useTravelTime } from '../../base-map';
 import type { MapPlace } from '../map-places';
 import type { Region } from '../use-region';
 import type { Directions } from './use-directions';
@@ -29,10 +29,10 @@ export function DirectionsHeading({
   onClose,
 }: DirectionsHeadingProps): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
-  const { formatDistance, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
   const formatTravelTime = useTravelTime();
   const getErrorMessage = useErrorMessage();
-  const { units } = useCurrentUser().profile;
+  const formatDistance = useDistanceFormatter();
   const { now } = useCurrentTime();
   const progress = directions.progressByProfile?.[directions.profile];
   const closeButton = <IconButton icon={X} accessibilityLabel={t('directions.close')} onPress={onClose} />;
@@ -47,19 +47,17 @@ export function DirectionsHeading({
   }
 
   if (!progress)
-    return (
-      <PanelHeading title={destination.title} subtitle={describeMissingRoute()} trailing={closeButton} />
-    );
+    return <CardHeading title={destination.title} subtitle={describeMissingRoute()} trailing={closeButton} />;
 
   const duration = formatTravelTime(progress.remainingDurationS);
   const arrivalTime = getZonedTime(Math.round(now + progress.remainingDurationS * SECOND_MS), timeZone);
   const summary = joinDetails(
-    formatDistance(progress.remainingDistanceM, units),
+    formatDistance(progress.remainingDistanceM),
     t('directions.arrive', { time: formatTime(arrivalTime) }),
     directions.profile === 'car' && t('directions.noTraffic'),
   );
   return (
-    <PanelHeading
+    <CardHeading
       title={
         destination.segment?.type === 'hotel'
           ? t('directions.toHotel', { duration })

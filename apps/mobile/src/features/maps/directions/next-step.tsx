@@ -2,23 +2,21 @@ import type { RouteStep } from '@business-travel/routing/router';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, useFormatter } from '../../../i18n';
-import { useCurrentUser } from '../../../services';
+import { joinDetails, useDistanceFormatter } from '../../../i18n';
 import { ListCard, Sheet } from '../../../ui';
 import { StepRow } from './step-row';
 
 /** The next turn. Pressing it lists all remaining steps. */
 export function NextStep({ steps }: { steps: RouteStep[] }): ReactNode {
   const { t } = useTranslation('maps');
-  const { formatDistance } = useFormatter();
-  const { units } = useCurrentUser().profile;
+  const formatDistance = useDistanceFormatter();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [isListOpen, setIsListOpen] = useState(false);
   const [nextStep, ...laterSteps] = steps.filter(({ maneuver }) => maneuver !== 'depart');
   if (!nextStep) return null;
 
   const subtitle = joinDetails(
-    t('directions.inDistance', { distance: formatDistance(nextStep.offsetM, units) }),
+    t('directions.inDistance', { distance: formatDistance(nextStep.offsetM) }),
     laterSteps.length > 0 && t('directions.moreSteps', { count: laterSteps.length }),
   );
   return (
@@ -33,7 +31,7 @@ export function NextStep({ steps }: { steps: RouteStep[] }): ReactNode {
                 <StepRow
                   key={index}
                   step={step}
-                  subtitle={following && formatDistance(following.offsetM - step.offsetM, units)}
+                  subtitle={following && formatDistance(following.offsetM - step.offsetM)}
                 />
               );
             })}

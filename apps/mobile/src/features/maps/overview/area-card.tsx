@@ -17,11 +17,12 @@ import {
   IconButton,
   IconTile,
   ListRow,
+  ProgressBar,
   radius,
   Skeleton,
   spacing,
   useAction,
-  useConfirmation,
+  useDeleteConfirmation,
 } from '../../../ui';
 import { cancelAreaDownload, deleteAreas, downloadArea, useDownloadedFraction } from '../../offline-maps';
 import type { Region } from '../use-region';
@@ -38,17 +39,12 @@ function AreaRow({ area }: { area: OfflineArea }): ReactElement {
   const { formatFileSize } = useFormatter();
   const styles = useStyles();
   const account = useAccountServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDeletion = useDeleteConfirmation();
   const fraction = useDownloadedFraction(area);
   const sizeBytes = getPackSizeBytes(area.pack);
   const isDownloading = area.state === 'downloading';
   const deletion = useAction(async () => {
-    const confirmation = {
-      title: t('common:deleteTitle', { name: area.name }),
-      message: t('area.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-    };
-    if (await requestConfirmation({ ...confirmation, isDestructive: true }))
+    if (await confirmDeletion(t('common:deleteTitle', { name: area.name }), t('area.deleteMessage')))
       await deleteAreas(account, [area.id]);
   });
 
@@ -86,13 +82,8 @@ function AreaRow({ area }: { area: OfflineArea }): ReactElement {
         }
       />
       {isDownloading && (
-        <View
-          role="progressbar"
-          aria-label={t('area.downloading')}
-          aria-valuenow={Math.round(100 * fraction)}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${100 * fraction}%` }]} />
+        <View style={styles.progress}>
+          <ProgressBar fraction={fraction} label={t('area.downloading')} />
         </View>
       )}
     </View>
@@ -154,11 +145,5 @@ export function AreaCard({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radius.card, backgroundColor: colors.surface },
-  track: {
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surfaceMuted,
-  },
-  bar: { height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
+  progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -3,8 +3,7 @@ import { isScheduledTransport, listConfirmedSegments, type TripPlan } from '@bus
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, ChoiceChip, Icon, IconTile, ListCard, ListRow, Text } from '../../../ui';
-import { PanelHeading } from '../../base-map';
+import { CardHeading, ChipRow, ChoiceChip, Icon, IconTile, ListCard, ListRow, Text } from '../../../ui';
 import { SegmentIcon } from '../../trips';
 import { getPlaceKey, isNearby, type MapPlace } from '../map-places';
 import { openSetLocation } from '../navigation';
@@ -39,7 +38,7 @@ export function OverviewPanel({
   );
   return (
     <>
-      <PanelHeading
+      <CardHeading
         title={anchor.name}
         subtitle={t(isLocationBlocked ? 'location.blocked' : 'overview.hint')}
       />

@@ -47,7 +47,7 @@ export function RouteTimeNote({ plan, event }: SlotProps['timelineEventNote']): 
       <View style={styles.icon}>
         <Icon icon={PROFILE_ICONS[travelTime.profile]} color="accent" size={16} />
       </View>
-      <Text variant="caption" color="accent" numberOfLines={1}>
+      <Text variant="caption" color="accent" numberOfLines={2}>
         {t(`travelTime.${travelTime.profile}`, {
           duration: formatTravelTime(travelTime.durationS),
           name: journey.from.name,

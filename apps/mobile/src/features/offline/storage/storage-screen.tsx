@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Luggage from 'lucide-react-native/icons/luggage';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -17,26 +18,22 @@ import {
   Screen,
   ScrollContent,
   SectionList,
+  StackedBar,
   Text,
   useAction,
-  useConfirmation,
+  useDeleteConfirmation,
 } from '../../../ui';
 import { useStorageEntries, useTotalStoredBytes, type StorageEntry } from './use-storage-entries';
 
 function StorageRow({ trip, sizeBytes, freeStorage }: StorageEntry): ReactElement {
-  const { t } = useTranslation(['offline', 'common']);
+  const { t } = useTranslation('offline');
   const { formatDateRange, formatFileSize } = useFormatter();
-  const requestConfirmation = useConfirmation();
+  const confirmDeletion = useDeleteConfirmation();
   const title = trip?.title ?? t('storage.unused');
 
   const freeEntry = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('storage.free', { name: title }),
-      message: t('storage.freeMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await freeStorage();
+    if (await confirmDeletion(t('storage.free', { name: title }), t('storage.freeMessage')))
+      await freeStorage();
   });
 
   return (
@@ -44,7 +41,7 @@ function StorageRow({ trip, sizeBytes, freeStorage }: StorageEntry): ReactElemen
       leading={<IconTile icon={trip ? Luggage : MapIcon} tone={trip ? 'accent' : 'textSecondary'} />}
       title={title}
       subtitle={joinDetails(formatFileSize(sizeBytes), trip && formatDateRange(trip))}
-      trailing={
+      action={
         <IconButton
           icon={Trash}
           variant="plain"
@@ -56,10 +53,34 @@ function StorageRow({ trip, sizeBytes, freeStorage }: StorageEntry): ReactElemen
   );
 }
 
+function UsageCard({ entries }: { entries: StorageEntry[] }): ReactElement {
+  const { t } = useTranslation(['offline', 'trips']);
+  const { formatFileSize } = useFormatter();
+  const downloadedBytes = sumBy(entries, ({ sizeBytes }) => sizeBytes);
+  const totalBytes = useTotalStoredBytes() ?? downloadedBytes;
+  // A file that several trips use counts in each of their entries.
+  const tripBytes = Math.min(downloadedBytes, totalBytes);
+  const parts = [
+    { name: t('trips:title'), value: tripBytes, tone: 'accent' },
+    { name: t('storage.otherFiles'), value: totalBytes - tripBytes, tone: 'ground' },
+  ] as const;
+
+  return (
+    <Card>
+      <Text role="heading" variant="title">
+        {t('storedSize', { size: formatFileSize(totalBytes) })}
+      </Text>
+      <StackedBar
+        parts={parts
+          .filter(({ value }) => value > 0)
+          .map(({ name, value, tone }) => ({ label: joinDetails(name, formatFileSize(value)), value, tone }))}
+      />
+    </Card>
+  );
+}
+
 function StorageList({ entries }: { entries: StorageEntry[] }): ReactElement {
   const { t } = useTranslation('offline');
-  const { formatFileSize } = useFormatter();
-  const totalBytes = useTotalStoredBytes();
   if (entries.length === 0) {
     return (
       <ScrollContent>
@@ -71,15 +92,9 @@ function StorageList({ entries }: { entries: StorageEntry[] }): ReactElement {
       </ScrollContent>
     );
   }
-  const header = (
-    <Card>
-      <Text variant="display">{totalBytes === undefined ? ' ' : formatFileSize(totalBytes)}</Text>
-      <Text color="textSecondary">{t('storage.totalMessage')}</Text>
-    </Card>
-  );
   return (
     <SectionList
-      header={header}
+      header={<UsageCard entries={entries} />}
       sections={[{ key: 'trips', items: entries }]}
       getItemKey={({ trip }) => trip?.id ?? 'unused'}
       renderItem={(entry) => <StorageRow {...entry} />}

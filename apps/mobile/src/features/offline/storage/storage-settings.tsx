@@ -3,7 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
-import { IconTile, ListCard, ListRow } from '../../../ui';
+import { IconTile, ListRow } from '../../../ui';
 import { useTotalStoredBytes } from './use-storage-entries';
 
 export function StorageSettings(): ReactElement {
@@ -11,13 +11,11 @@ export function StorageSettings(): ReactElement {
   const { formatFileSize } = useFormatter();
   const totalBytes = useTotalStoredBytes();
   return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile icon={HardDrive} tone="accent" />}
-        title={t('storage.title')}
-        subtitle={totalBytes ? t('storedSize', { size: formatFileSize(totalBytes) }) : undefined}
-        onPress={() => router.push('/offline-storage')}
-      />
-    </ListCard>
+    <ListRow
+      leading={<IconTile icon={HardDrive} tone="accent" />}
+      title={t('storage.title')}
+      subtitle={totalBytes ? t('storedSize', { size: formatFileSize(totalBytes) }) : undefined}
+      onPress={() => router.push('/offline-storage')}
+    />
   );
 }

@@ -6,12 +6,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormatter } from '../../../i18n';
-import { useCurrentUser } from '../../../services';
-import { createThemedStyles, MenuItem, MenuSheet, PickerField, radius } from '../../../ui';
+import { useDistanceFormatter, useFormatter } from '../../../i18n';
+import { ChoiceChips, createThemedStyles, MenuItem, MenuSheet, PickerField, radius } from '../../../ui';
 import { AreaMap, SEVERITY_TONES } from '../../alerts';
 import { CityPicker, CountryPicker } from '../../pickers';
-import { ChoiceChips } from './choice-chips';
 
 type NamedArea = Pick<IncidentRequest, 'area' | 'areaName'>;
 
@@ -27,9 +25,9 @@ const DEFAULT_RADIUS_M = 50_000;
 
 export function AreaFields({ value, severity, error, onChange }: AreaFieldsProps): ReactElement {
   const { t } = useTranslation('safety');
-  const { formatCountry, formatDistance } = useFormatter();
+  const { formatCountry } = useFormatter();
   const styles = useStyles();
-  const { units } = useCurrentUser().profile;
+  const formatDistance = useDistanceFormatter();
   const [openPicker, setOpenPicker] = useState<'type' | 'city' | 'country' | null>(null);
   const circle = value?.area.type === 'circle' ? value.area : null;
   const pickerProps = { title: t('form.area'), onClose: () => setOpenPicker(null) };
@@ -66,7 +64,7 @@ export function AreaFields({ value, severity, error, onChange }: AreaFieldsProps
             title={t('form.radius')}
             values={RADIUS_CHOICES_M}
             selectedValue={circle.radiusM}
-            getLabel={(radiusM) => formatDistance(radiusM, units)}
+            getLabel={(radiusM) => formatDistance(radiusM)}
             onSelect={(radiusM) => onChange({ ...value, area: { ...circle, radiusM } })}
           />
         </>

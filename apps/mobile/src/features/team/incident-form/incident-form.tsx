@@ -5,7 +5,6 @@ import {
   MAX_INCIDENT_BODY_LENGTH,
   MAX_INCIDENT_TITLE_LENGTH,
 } from '@business-travel/domain/safety';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -13,6 +12,8 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import {
   Button,
+  ChoiceChips,
+  createFormResolver,
   FormScreen,
   FormTextField,
   useAction,
@@ -22,7 +23,6 @@ import {
 import { useTeamRequest } from '../team-queries';
 import { AreaFields } from './area-fields';
 import { AudienceBanner } from './audience-banner';
-import { ChoiceChips } from './choice-chips';
 
 const NamedAreaSchema = v.nullable(v.pick(IncidentRequestSchema, ['area', 'areaName']));
 const IncidentFormSchema = v.object({
@@ -52,7 +52,7 @@ export function IncidentForm({
   const sendRequest = useTeamRequest();
   const getValidationMessage = useValidationMessage();
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(IncidentFormSchema),
+    resolver: createFormResolver(IncidentFormSchema),
     defaultValues: initialValues,
   });
   const namedArea = useController({ control, name: 'namedArea' }).field;

@@ -31,7 +31,7 @@ export function IncidentHeading({ incident }: { incident: IncidentSummary }): Re
 
 /** The text that the travellers received, with its source and end. */
 export function IncidentMessage({
-  incident: { body, areaName, sourceName, expiresAt },
+  incident: { body, areaName, sourceName, expiresAt, isOpen },
 }: {
   incident: IncidentSummary;
 }): ReactElement {
@@ -44,7 +44,7 @@ export function IncidentMessage({
         {joinDetails(
           areaName,
           sourceName,
-          expiresAt !== null && t('until', { time: formatTimestamp(expiresAt) }),
+          isOpen && expiresAt !== null && t('until', { time: formatTimestamp(expiresAt) }),
         )}
       </Text>
     </View>

@@ -1,23 +1,21 @@
 import type { IncidentSummary } from '@business-travel/domain/safety';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareBytes } from '../../../files';
 import { useAccountServices } from '../../../services';
-import { IconButton, MenuItem, MenuSheet, useAction, useConfirmation } from '../../../ui';
+import { MenuButton, MenuItem, useAction, useConfirmation } from '../../../ui';
 import { useTeamRequest } from '../team-queries';
 
 export function IncidentMenu({ incident }: { incident: IncidentSummary }): ReactElement {
   const { id, title, isOpen, isFromFeed, counts } = incident;
-  const { t } = useTranslation(['safety', 'common']);
+  const { t } = useTranslation('safety');
   const account = useAccountServices();
   const sendRequest = useTeamRequest();
   const requestConfirmation = useConfirmation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const exportLog = useAction(async () => {
     const response = await account.api.sendRequest(`incidents/${id}/log`);
@@ -40,32 +38,23 @@ export function IncidentMenu({ incident }: { incident: IncidentSummary }): React
   });
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        accessibilityLabel={t('common:actions.more')}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      {isMenuOpen && (
-        <MenuSheet title={title} onClose={() => setIsMenuOpen(false)}>
-          {isOpen && !isFromFeed && (
-            <MenuItem
-              icon={Pencil}
-              label={t('incident.update')}
-              onPress={() => router.push(`/edit-alert?incidentId=${id}`)}
-            />
-          )}
-          <MenuItem icon={FileSpreadsheet} label={t('incident.exportLog')} onPress={exportLog.runAction} />
-          {isOpen && (
-            <MenuItem
-              icon={CircleCheck}
-              tone="danger"
-              label={t('incident.close')}
-              onPress={closeIncident.runAction}
-            />
-          )}
-        </MenuSheet>
+    <MenuButton title={title}>
+      {isOpen && !isFromFeed && (
+        <MenuItem
+          icon={Pencil}
+          label={t('incident.update')}
+          onPress={() => router.push(`/edit-alert?incidentId=${id}`)}
+        />
       )}
-    </>
+      <MenuItem icon={FileSpreadsheet} label={t('incident.exportLog')} onPress={exportLog.runAction} />
+      {isOpen && (
+        <MenuItem
+          icon={CircleCheck}
+          tone="danger"
+          label={t('incident.close')}
+          onPress={closeIncident.runAction}
+        />
+      )}
+    </MenuButton>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../../i18n';
-import { createThemedStyles, radius, spacing, Text, Touchable } from '../../../ui';
+import { createThemedStyles, radius, spacing, Text, Touchable, useIsLargeText } from '../../../ui';
 import { STATUS_TONES } from '../travellers/status-presentation';
 
 interface StatusTilesProps {
@@ -31,6 +31,8 @@ export function StatusTiles({
       status === selectedStatus ||
       (needsSafetyReply && PERMANENT_STATUSES.includes(status)),
   );
+  const hasTwoColumns = useIsLargeText() || statuses.length > MAX_TILES_PER_ROW;
+
   return (
     <View style={styles.tiles}>
       {statuses.map((status) => (
@@ -41,7 +43,7 @@ export function StatusTiles({
           onPress={() => onSelect(status === selectedStatus ? undefined : status)}
           style={[
             styles.tile,
-            statuses.length > MAX_TILES_PER_ROW && styles.wideTile,
+            hasTwoColumns && styles.wideTile,
             status === selectedStatus && styles.selectedTile,
           ]}
         >

@@ -10,12 +10,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { SearchField, SectionList } from '../../../ui';
+import { ListRow, SearchField, SectionList } from '../../../ui';
 import { NoMatches } from '../no-matches';
 import { RemoteStatus } from '../remote-status';
 import { useRefreshTeam, useTeamList, useTeamQuery } from '../team-queries';
 import { CompanyActions, InvitationRow } from './company-actions';
-import { MemberRow } from './member-row';
+import { getMemberRowProps } from './member-row';
 
 export function CompanyTab(): ReactElement {
   const { t } = useTranslation(['companies', 'safety']);
@@ -45,7 +45,7 @@ export function CompanyTab(): ReactElement {
         'id' in item ? (
           <InvitationRow invitation={item} />
         ) : (
-          <MemberRow member={item} onPress={() => router.push(`/members/${item.userId}`)} />
+          <ListRow {...getMemberRowProps(item)} onPress={() => router.push(`/members/${item.userId}`)} />
         )
       }
       onRefresh={refreshTeam}

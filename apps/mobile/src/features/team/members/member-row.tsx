@@ -1,14 +1,6 @@
 import type { Member } from '@business-travel/domain/companies';
-import type { ReactElement } from 'react';
-import { Avatar, ListRow } from '../../../ui';
+import { Avatar, type ListRowProps } from '../../../ui';
 
-export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }): ReactElement {
-  return (
-    <ListRow
-      leading={<Avatar name={member.displayName} />}
-      title={member.displayName}
-      subtitle={member.email}
-      onPress={onPress}
-    />
-  );
+export function getMemberRowProps({ displayName, email }: Member): ListRowProps {
+  return { leading: <Avatar name={displayName} />, title: displayName, subtitle: email };
 }

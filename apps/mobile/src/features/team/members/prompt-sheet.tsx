@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import * as v from 'valibot';
 import { UserFacingError } from '../../../expected-errors';
-import { Button, Sheet, Text, TextField, useValidationMessage } from '../../../ui';
-import { useInlineAction } from '../use-inline-action';
+import { Button, Sheet, Text, TextField, useInlineAction, useValidationMessage } from '../../../ui';
 
 interface PromptSheetProps<TValue> {
   title: string;

@@ -11,9 +11,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../../services';
-import { Button, ButtonRow, FieldError, TextField, useToast } from '../../../ui';
+import { Button, ButtonRow, FieldError, TextField, useInlineAction, useToast } from '../../../ui';
 import { useTeamRequest } from '../team-queries';
-import { useInlineAction } from '../use-inline-action';
 import { isUnanswered } from './status-presentation';
 
 export interface TravellerActionsProps {

@@ -3,8 +3,8 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormatter } from '../../../i18n';
-import { ChoiceList, ListCard, PickerField, SearchField, Sheet } from '../../../ui';
-import { MemberRow } from '../members/member-row';
+import { ChoiceList, PickerField, SearchModal } from '../../../ui';
+import { getMemberRowProps } from '../members/member-row';
 import { NoMatches } from '../no-matches';
 import { RemoteStatus } from '../remote-status';
 import { useTeamList, useTeamQuery } from '../team-queries';
@@ -26,16 +26,20 @@ function MemberPicker({
   const [search, setSearch] = useState('');
   const members = useTeamList('company/members', MemberSchema, { search });
   return (
-    <Sheet title={t('roles.traveller')} onClose={onClose}>
-      <SearchField label={t('safety:team.search')} query={search} onChangeQuery={setSearch} />
-      <RemoteStatus queries={[members]} />
-      {members.data?.length === 0 && <NoMatches />}
-      <ListCard>
-        {members.data?.map((member) => (
-          <MemberRow key={member.userId} member={member} onPress={() => onSelect(member.userId)} />
-        ))}
-      </ListCard>
-    </Sheet>
+    <SearchModal
+      title={t('roles.traveller')}
+      searchLabel={t('safety:team.search')}
+      query={search}
+      items={members.data ?? []}
+      getItemKey={({ userId }) => userId}
+      getRowProps={getMemberRowProps}
+      header={<RemoteStatus queries={[members]} />}
+      emptyState={members.data && <NoMatches />}
+      onChangeQuery={setSearch}
+      onEndReached={members.loadNextPage}
+      onSelect={({ userId }) => onSelect(userId)}
+      onClose={onClose}
+    />
   );
 }
 
@@ -64,11 +68,6 @@ export function RecipientFields({
     return trip ? joinDetails(trip.destinationCity, formatDateRange(trip)) : t('allTrips');
   }
 
-  function selectMember(selectedUserId: string): void {
-    setIsPickerOpen(false);
-    onChange({ userId: selectedUserId, tripId: '' });
-  }
-
   return (
     <>
       <PickerField
@@ -87,7 +86,12 @@ export function RecipientFields({
           onSelect={(id) => onChange({ userId, tripId: id })}
         />
       )}
-      {isPickerOpen && <MemberPicker onSelect={selectMember} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <MemberPicker
+          onSelect={(id) => onChange({ userId: id, tripId: '' })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </>
   );
 }

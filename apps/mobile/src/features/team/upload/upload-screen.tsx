@@ -3,7 +3,6 @@ import {
   MAX_DOCUMENT_BYTES,
   MAX_DOCUMENT_TITLE_LENGTH,
 } from '@business-travel/domain/documents';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
@@ -13,17 +12,18 @@ import * as v from 'valibot';
 import { joinDetails, useFormatter } from '../../../i18n';
 import {
   Button,
+  createFormResolver,
   FormScreen,
   FormTextField,
   navigateBack,
   PickerField,
   useAction,
   useDiscardGuard,
+  useInlineAction,
   useToast,
   useValidationMessage,
 } from '../../../ui';
 import { useThrowRefusal } from '../../companies';
-import { useInlineAction } from '../use-inline-action';
 import { RecipientFields } from './recipient-fields';
 import { UploadProgress } from './upload-progress';
 import { usePdfUpload } from './use-pdf-upload';
@@ -52,7 +52,7 @@ export function UploadDocumentScreen({
   const showToast = useToast();
   const { pickPdf, uploadPdf, transferredBytes } = usePdfUpload();
   const { control, handleSubmit, formState, getValues, setValue } = useForm({
-    resolver: valibotResolver(UploadFormSchema),
+    resolver: createFormResolver(UploadFormSchema),
     defaultValues: { file: null, title, recipient: { userId, tripId } },
   });
   const { errors, isDirty } = formState;

@@ -2,24 +2,32 @@ import type { Segment } from '@business-travel/domain/trips';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, Icon, spacing, Text } from '../../../ui';
+import { createThemedStyles, Icon, radius, spacing, Text } from '../../../ui';
 
 interface FlightRouteLineProps {
   segment: Segment;
   departureTime: ReactNode;
   arrivalTime: ReactNode;
+  /** The flown share of the route, from 0 to 1, while the flight is in the air. */
+  progress?: number;
 }
 
 /** Both airport codes in large type, each above its time. */
-export function FlightRouteLine({ segment, departureTime, arrivalTime }: FlightRouteLineProps): ReactElement {
+export function FlightRouteLine({
+  segment,
+  departureTime,
+  arrivalTime,
+  progress,
+}: FlightRouteLineProps): ReactElement {
   const styles = useStyles();
+  const isInAir = progress !== undefined;
   return (
     <View>
       <View style={styles.line}>
         <Text variant="display">{segment.depAirport}</Text>
-        <View style={styles.rule} />
-        <Icon icon={Plane} color="textSecondary" size={18} isDirectional />
-        <View style={styles.rule} />
+        <View style={[styles.rule, isInAir && [styles.flownRule, { flexGrow: progress }]]} />
+        <Icon icon={Plane} color={isInAir ? 'accent' : 'textSecondary'} size={18} isDirectional />
+        <View style={[styles.rule, isInAir && { flexGrow: 1 - progress }]} />
         <Text variant="display">{segment.arrAirport}</Text>
       </View>
       <View style={styles.line}>
@@ -32,5 +40,6 @@ export function FlightRouteLine({ segment, departureTime, arrivalTime }: FlightR
 
 const useStyles = createThemedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
-  rule: { flex: 1, height: 1, opacity: 0.3, backgroundColor: colors.textSecondary },
+  rule: { flexGrow: 1, height: 1, opacity: 0.3, backgroundColor: colors.textSecondary },
+  flownRule: { height: 3, opacity: 1, borderRadius: radius.pill, backgroundColor: colors.accent },
 }));

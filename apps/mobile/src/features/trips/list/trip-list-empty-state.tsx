@@ -22,7 +22,10 @@ export function TripListEmptyState(): ReactElement {
         picture={
           <Halo>
             <View style={{ width: globeSize, height: globeSize }}>
-              <Globe routes={[DECORATIVE_ROUTE]} insets={{ top: 0, bottom: 0, horizontal: globeSize / 6 }} />
+              <Globe
+                routes={[DECORATIVE_ROUTE]}
+                insets={{ top: globeSize / 3, bottom: globeSize / 3, horizontal: globeSize / 5 }}
+              />
             </View>
           </Halo>
         }

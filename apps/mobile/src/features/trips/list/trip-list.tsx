@@ -7,6 +7,7 @@ import { SectionList } from '../../../ui';
 import { OfflineBanner } from '../../sync-status';
 import { NextEventCard } from './next-event-card';
 import { TripRow } from './trip-row';
+import { TripShortcuts } from './trip-shortcuts';
 
 /** The first current or upcoming trip gets the large card; the others get rows. */
 export function TripList({
@@ -45,7 +46,9 @@ export function TripList({
           <Slot name="tripListAlert" props={{}} />
           <OfflineBanner />
           {featuredPlan && <NextEventCard plan={featuredPlan} />}
+          {active[0] && <TripShortcuts tripId={active[0].trip.id} />}
           <Slot name="tripListNotice" props={{}} />
+          {featuredPlan && <Slot name="nextEventDetails" props={{ plan: featuredPlan }} />}
         </>
       }
     />

@@ -1,23 +1,26 @@
-import { segmentsTable, toSegmentDraft, type SegmentType } from '@business-travel/domain/trips';
+import { segmentsTable, toSegmentDraft } from '@business-travel/domain/trips';
 import type { ReactElement } from 'react';
 import { createRecord, updateRecord } from '../../../database';
 import { useAccountServices, useCurrentTime, useCurrentUser, useLocalQuery } from '../../../services';
 import { RecordLoader } from '../../../ui';
 import { segmentQuery, tripPlanQuery } from '../queries';
 import { useTripExtensionOffer } from '../trip-extension';
-import { createInitialDraft } from './form-values';
+import { createInitialDraft, type NewSegmentRequest } from './form-values';
 import { SegmentForm } from './segment-form';
 
-export function AddSegmentScreen({ tripId, type }: { tripId: string; type: SegmentType }): ReactElement {
+export function AddSegmentScreen({
+  tripId,
+  ...request
+}: NewSegmentRequest & { tripId: string }): ReactElement {
   const { database } = useAccountServices();
   const { homeAirport } = useCurrentUser().profile;
-  const { today } = useCurrentTime();
+  const currentTime = useCurrentTime();
   const offerTripExtension = useTripExtensionOffer();
   return (
     <RecordLoader query={useLocalQuery(tripPlanQuery, tripId)}>
       {(plan) => (
         <SegmentForm
-          initialDraft={createInitialDraft(type, plan, homeAirport, today)}
+          initialDraft={createInitialDraft(request, plan, homeAirport, currentTime)}
           onSave={async (content) => {
             await createRecord(database, segmentsTable, {
               ...content,
@@ -25,7 +28,7 @@ export function AddSegmentScreen({ tripId, type }: { tripId: string; type: Segme
               source: 'manual',
               confirmationIssuedAt: null,
             });
-            await offerTripExtension(plan.trip, content);
+            await offerTripExtension(plan.trip, [content]);
           }}
         />
       )}
@@ -43,7 +46,7 @@ export function EditSegmentScreen({ segmentId }: { segmentId: string }): ReactEl
           initialDraft={toSegmentDraft(segment)}
           onSave={async (content) => {
             await updateRecord(database, segmentsTable, segmentId, content);
-            await offerTripExtension(plan.trip, content);
+            await offerTripExtension(plan.trip, [content]);
           }}
         />
       )}

@@ -36,6 +36,29 @@ describe('SegmentForm', () => {
     expect(await app.listRecords(tripsTable)).toMatchObject([{ endDate: '2027-03-22' }]);
   });
 
+  it('stores a typed price in the currency of the city', async () => {
+    const app = await renderForm('hotel');
+    await typeText('Hotel name', 'Hotel am Mainufer');
+    await typeText('Price', '412,50');
+
+    await pressButton('Save');
+
+    await screen.findByText(trip.title);
+    expect(await app.listRecords(segmentsTable)).toMatchObject([
+      { priceMinorUnits: 41_250, priceCurrency: 'EUR' },
+    ]);
+  });
+
+  it('names the cause of an invalid price', async () => {
+    await renderForm('hotel');
+    await typeText('Hotel name', 'Hotel am Mainufer');
+    await typeText('Price', '18.405');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText("That's too many decimals for EUR.")).toBeVisible();
+  });
+
   it('explains the format of a flight number that it cannot read', async () => {
     await renderForm('flight');
     await typeText('Flight number', 'Lufthansa');

@@ -12,7 +12,9 @@ import {
   useValidationMessage,
 } from '../../../ui';
 import { trimDraftText } from './form-values';
+import { PriceFields } from './price-fields';
 import { SegmentFields } from './segment-fields';
+import { usePriceInput } from './use-price-input';
 
 interface SegmentFormProps {
   initialDraft: SegmentDraft;
@@ -31,15 +33,18 @@ export function SegmentForm({
   const getValidationMessage = useValidationMessage();
   const [draft, setDraft] = useState(initialDraft);
   const [showsErrors, setShowsErrors] = useState(showsInitialErrors);
-  const allowLeaving = useDiscardGuard(!isEqual(draft, initialDraft));
-  const { content, issues } = resolveSegmentDraft(trimDraftText(draft));
+  const price = usePriceInput(initialDraft);
+  const allowLeaving = useDiscardGuard(!isEqual(draft, initialDraft) || price.hasChanges);
+
+  const { content, issues } = resolveSegmentDraft({ ...trimDraftText(draft), ...price.fields });
+  const isValid = content && price.issue === undefined;
   const errors = showsErrors
     ? Object.fromEntries(issues.map(({ field, code }) => [field, getValidationMessage(code)]))
     : {};
 
   const saveSegment = useAction(async () => {
     setShowsErrors(true);
-    if (!content) return;
+    if (!isValid) return;
     await onSave(content);
     allowLeaving();
     navigateBack();
@@ -47,13 +52,20 @@ export function SegmentForm({
 
   const footer = (
     <>
-      {showsErrors && !content && <FieldError message={t('common:validation.checkFields')} />}
+      {showsErrors && !isValid && <FieldError message={t('common:validation.checkFields')} />}
       <Button label={t('common:actions.save')} state={saveSegment.state} onPress={saveSegment.runAction} />
     </>
   );
   return (
     <FormScreen title={t(`types.${draft.type}`)} footer={footer}>
       <SegmentFields
+        priceFields={
+          <PriceFields
+            value={price.input}
+            issue={showsErrors ? price.issue : undefined}
+            onChange={price.setInput}
+          />
+        }
         draft={draft}
         errors={errors}
         onChange={(changes) => setDraft((current) => ({ ...current, ...changes }))}

@@ -3,11 +3,13 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Slot } from '../../../services';
 import {
   Card,
   createThemedStyles,
   Globe,
   HeroScreen,
+  MAX_FONT_SCALES,
   radius,
   SectionHeader,
   spacing,
@@ -51,8 +53,9 @@ export function SegmentFrame({
         flight={flight}
         insets={{ top: top + 72, bottom: radius.sheet + 36, horizontal: 56 }}
       />
+      <Slot name="segmentPicture" props={{ segment }} />
       <View style={[styles.caption, { marginTop: top }]}>
-        <Text variant="bodyStrong" numberOfLines={2} isCentered>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.bar} isCentered>
           {caption}
         </Text>
       </View>

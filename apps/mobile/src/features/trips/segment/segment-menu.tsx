@@ -1,24 +1,22 @@
-import { segmentsTable, toSegmentDraft, type Segment, type Trip } from '@business-travel/domain/trips';
+import { proposeTrip } from '@business-travel/domain/imports';
+import {
+  segmentsTable,
+  toSegmentDraft,
+  tripsTable,
+  type Segment,
+  type Trip,
+} from '@business-travel/domain/trips';
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteRecord, updateRecord } from '../../../database';
+import { applyWrites, deleteRecord, prepareCreate, prepareUpdate, updateRecord } from '../../../database';
 import { useAccountServices } from '../../../services';
-import {
-  IconButton,
-  MenuItem,
-  MenuSheet,
-  navigateBack,
-  useAction,
-  useConfirmation,
-  useToast,
-} from '../../../ui';
+import { MenuButton, MenuItem, navigateBack, useAction, useDeleteConfirmation, useToast } from '../../../ui';
 import { useSegmentText } from '../segment-presentation';
 import { useTripExtensionOffer } from '../trip-extension';
 import { TripPicker } from '../trip-picker';
@@ -26,11 +24,11 @@ import { TripPicker } from '../trip-picker';
 export function SegmentMenu({ segment }: { segment: Segment }): ReactElement {
   const { t } = useTranslation(['trips', 'common']);
   const { database } = useAccountServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDeletion = useDeleteConfirmation();
   const offerTripExtension = useTripExtensionOffer();
   const showToast = useToast();
   const title = useSegmentText().formatTitle(toSegmentDraft(segment));
-  const [openSheet, setOpenSheet] = useState<'menu' | 'trips' | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const toggleCancellation = useAction(() =>
     updateRecord(database, segmentsTable, segment.id, { isCancelled: !segment.isCancelled }),
@@ -38,56 +36,53 @@ export function SegmentMenu({ segment }: { segment: Segment }): ReactElement {
   const moveSegment = useAction(async (trip: Trip) => {
     await updateRecord(database, segmentsTable, segment.id, { tripId: trip.id });
     showToast({ kind: 'success', message: t('segment.moved', { trip: trip.title }) });
-    await offerTripExtension(trip, segment);
+    await offerTripExtension(trip, [segment]);
+  });
+
+  const moveToNewTrip = useAction(async () => {
+    const tripId = database.generateId();
+    const trip = proposeTrip([segment]);
+    await applyWrites(database, [
+      prepareCreate(tripsTable, tripId, trip),
+      prepareUpdate(segmentsTable, segment.id, { tripId }),
+    ]);
+    showToast({ kind: 'success', message: t('segment.moved', { trip: trip.title }) });
   });
   const deleteSegment = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('common:deleteTitle', { name: title }),
-      message: t('common:deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDeletion(t('common:deleteTitle', { name: title })))) return;
     navigateBack();
     await deleteRecord(database, segmentsTable, segment.id);
   });
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        accessibilityLabel={t('common:actions.more')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <MenuSheet title={title} onClose={() => setOpenSheet(null)}>
-          <MenuItem
-            icon={Pencil}
-            label={t('common:actions.edit')}
-            onPress={() => router.push(`/edit-segment?segmentId=${segment.id}`)}
-          />
-          <MenuItem icon={ArrowRightLeft} label={t('segment.move')} onPress={() => setOpenSheet('trips')} />
-          <MenuItem
-            icon={segment.isCancelled ? Undo2 : Ban}
-            tone="warning"
-            label={t(segment.isCancelled ? 'segment.restore' : 'segment.markCancelled')}
-            onPress={toggleCancellation.runAction}
-          />
-          <MenuItem
-            icon={Trash}
-            tone="danger"
-            label={t('common:actions.delete')}
-            onPress={deleteSegment.runAction}
-          />
-        </MenuSheet>
-      )}
-      {openSheet === 'trips' && (
+      <MenuButton title={title}>
+        <MenuItem
+          icon={Pencil}
+          label={t('common:actions.edit')}
+          onPress={() => router.push(`/edit-segment?segmentId=${segment.id}`)}
+        />
+        <MenuItem icon={ArrowRightLeft} label={t('segment.move')} onPress={() => setIsPickerOpen(true)} />
+        <MenuItem
+          icon={segment.isCancelled ? Undo2 : Ban}
+          tone="warning"
+          label={t(segment.isCancelled ? 'segment.restore' : 'segment.markCancelled')}
+          onPress={toggleCancellation.runAction}
+        />
+        <MenuItem
+          icon={Trash}
+          tone="danger"
+          label={t('common:actions.delete')}
+          onPress={deleteSegment.runAction}
+        />
+      </MenuButton>
+      {isPickerOpen && (
         <TripPicker
           title={t('segment.move')}
           excludedTripId={segment.tripId}
           onSelect={moveSegment.runAction}
-          onSelectNewTrip={() => router.push('/add-trip')}
-          onClose={() => setOpenSheet(null)}
+          onSelectNewTrip={moveToNewTrip.runAction}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -23,6 +23,15 @@ describe('SegmentScreen', () => {
     expect(await app.listRecords(segmentsTable)).toMatchObject([{ tripId: trips[1].id }]);
   });
 
+  it('moves a segment to a new trip in its city', async () => {
+    await openMenu();
+    await selectMenuItem('Move to another trip');
+
+    await pressButton('New trip');
+
+    expect(await screen.findByText('Moved to Frankfurt')).toBeVisible();
+  });
+
   it('marks a segment as cancelled', async () => {
     await openMenu();
 

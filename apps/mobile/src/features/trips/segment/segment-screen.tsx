@@ -40,7 +40,7 @@ function SegmentHeadline({ plan, segment }: PlannedSegment): ReactElement {
 
 function SegmentDetails({ plan, segment }: PlannedSegment): ReactElement {
   return (
-    <SegmentFrame segment={segment}>
+    <SegmentFrame segment={segment} footer={<Slot name="segmentFooter" props={{ segment }} />}>
       <SegmentHeadline plan={plan} segment={segment} />
       <SegmentTimesCard segment={segment} />
       <SegmentAddressCard segment={segment} />

@@ -8,8 +8,8 @@ import { segmentsTable } from '@business-travel/domain/trips';
 import { pressButton, renderApp, selectMenuItem } from '@business-travel/test/app/render-app';
 import { screen } from '@testing-library/react-native';
 
-function renderTimeline(trip, segments) {
-  return renderApp(`/trips/${trip.id}`, { records: { trips: [trip], segments } });
+function renderTimeline(trip, segments, now = undefined) {
+  return renderApp(`/trips/${trip.id}`, { now, records: { trips: [trip], segments } });
 }
 
 async function deleteTrip() {
@@ -44,6 +44,37 @@ describe('TimelineScreen', () => {
     await pressButton('Extend trip');
 
     expect(await screen.findByText(/^15–21 Mar/)).toBeVisible();
+  });
+
+  describe('during the trip', () => {
+    const meetings = [
+      buildMeeting(trip, { title: 'Kick-off', from: '2027-03-15 10:00' }),
+      buildMeeting(trip, { title: 'Debrief', from: '2027-03-18 10:00' }),
+    ];
+
+    it('hides the days that are over', async () => {
+      await renderTimeline(trip, meetings, '2027-03-17T12:00Z');
+
+      await screen.findByText('Debrief');
+
+      expect(screen.queryByText('Kick-off')).toBeNull();
+    });
+
+    it('shows the earlier days on request', async () => {
+      await renderTimeline(trip, meetings, '2027-03-17T12:00Z');
+
+      await pressButton('Show earlier days');
+
+      expect(screen.getByText('Kick-off')).toBeVisible();
+    });
+
+    it("keeps yesterday's flight while it can still be in the air", async () => {
+      const flight = buildFlight(trip, { from: 'JFK 2027-03-15 15:50', to: 'FRA 2027-03-16 05:20' });
+
+      await renderTimeline(trip, [flight, meetings[1]], '2027-03-16T07:00+01:00');
+
+      expect(await screen.findByText('JFK → FRA')).toBeVisible();
+    });
   });
 
   it('states how many segments a deletion removes', async () => {

@@ -1,4 +1,4 @@
-import { CitySchema } from '@business-travel/domain/places';
+import { CitySchema, type City } from '@business-travel/domain/places';
 import type { RecordFields } from '@business-travel/domain/records';
 import { OptionalInputSchema } from '@business-travel/domain/text';
 import {
@@ -9,17 +9,16 @@ import {
   TripSchema,
   type Trip,
 } from '@business-travel/domain/trips';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { joinDetails } from '../../../i18n';
 import { useCurrentTime } from '../../../services';
 import {
   Button,
   ChipRow,
   ChoiceChip,
+  createFormResolver,
   DateTimeField,
   FieldRow,
   FormScreen,
@@ -28,8 +27,7 @@ import {
   useDiscardGuard,
   useValidationMessage,
 } from '../../../ui';
-import { CityField } from '../../pickers';
-import { useTimeDifference } from '../use-time-difference';
+import { DestinationCard } from './destination-card';
 
 const TripFormSchema = v.pipe(
   v.object({
@@ -64,7 +62,7 @@ export function TripForm({ title, initialValues, onSave, onSaved }: TripFormProp
   const { today } = useCurrentTime();
   const getValidationMessage = useValidationMessage();
   const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(TripFormSchema),
+    resolver: createFormResolver(TripFormSchema),
     defaultValues: initialValues,
   });
   const { errors, isDirty } = formState;
@@ -72,8 +70,14 @@ export function TripForm({ title, initialValues, onSave, onSaved }: TripFormProp
   const startDate = useController({ control, name: 'startDate', rules: { deps: 'endDate' } }).field;
   const endDate = useController({ control, name: 'endDate' }).field;
   const purpose = useController({ control, name: 'purpose' }).field;
-  const timeDifference = useTimeDifference(destination.value);
+  const tripTitle = useController({ control, name: 'title' }).field;
   const allowLeaving = useDiscardGuard(isDirty);
+
+  /** The city's name is the title until the traveller writes their own. */
+  function changeDestination(city: City): void {
+    if (tripTitle.value === '' || tripTitle.value === destination.value?.name) tripTitle.onChange(city.name);
+    destination.onChange(city);
+  }
 
   const saveTrip = useAction(
     handleSubmit(async ({ destination: city, ...fields }) => {
@@ -88,17 +92,16 @@ export function TripForm({ title, initialValues, onSave, onSaved }: TripFormProp
       title={title}
       footer={<Button label={t('form.save')} state={saveTrip.state} onPress={saveTrip.runAction} />}
     >
+      <DestinationCard
+        city={destination.value}
+        error={getValidationMessage(errors.destination?.message)}
+        onChange={changeDestination}
+      />
       <FormTextField
         control={control}
         name="title"
         label={t('form.title')}
         maxLength={MAX_TRIP_TITLE_LENGTH}
-      />
-      <CityField
-        label={joinDetails(t('form.destination'), timeDifference?.difference)}
-        city={destination.value}
-        error={getValidationMessage(errors.destination?.message)}
-        onChange={destination.onChange}
       />
       <FieldRow error={getValidationMessage((errors.startDate ?? errors.endDate)?.message)}>
         <DateTimeField

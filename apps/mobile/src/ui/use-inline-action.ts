@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { reportUnexpectedError } from '../../expected-errors';
-import { useAction, useErrorMessage } from '../../ui';
+import { reportUnexpectedError } from '../expected-errors';
+import { useAction, useErrorMessage } from './use-action';
 
 interface InlineAction {
   runAction: (operation: () => Promise<unknown>) => void;
@@ -8,7 +8,7 @@ interface InlineAction {
   errorMessage: string | undefined;
 }
 
-/** Like `useAction`, but it returns a failure as a message: for a field, or for a sheet, which covers the toast. */
+/** Like `useAction`, but it returns a failure as a message to show beside a field. */
 export function useInlineAction(): InlineAction {
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChipRow, ChoiceChip, SectionHeader, spacing } from '../../../ui';
+import { ChipRow, ChoiceChip } from './chip';
+import { SectionHeader } from './section-header';
+import { spacing } from './tokens';
 
 interface ChoiceChipsProps<TValue> {
   title: string;
