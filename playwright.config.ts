@@ -8,6 +8,7 @@ const NARROW_VIEWPORT = { width: 320, height: 640 };
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
+  large: { fontScale: 2 },
   de: { appLocale: 'de', locale: 'de-DE', viewport: NARROW_VIEWPORT },
   ja: { appLocale: 'ja', locale: 'ja-JP', viewport: NARROW_VIEWPORT },
   ar: { appLocale: 'ar', locale: 'ar-AE', viewport: NARROW_VIEWPORT },

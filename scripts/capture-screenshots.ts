@@ -4,7 +4,7 @@ import path from 'node:path';
 const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
 if (!outputDirectory) {
   console.error(
-    'Usage: npm run capture-screenshots -- OUTPUT_DIRECTORY [--grep TITLE] [--project light|dark|de|ja|ar]',
+    'Usage: npm run capture-screenshots -- OUTPUT_DIRECTORY [--grep TITLE] [--project light|dark|large|de|ja|ar]',
   );
   process.exit(1);
 }

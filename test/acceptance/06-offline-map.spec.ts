@@ -52,7 +52,7 @@ test('airplane mode routes to the hotel under the offline banner', async ({ phon
   await phone.getButton(/Hotel Plaza Matriz/).click();
 
   await expect(phone.page.locator('body')).toContainText(
-    /Offline · Last synced .*10 min to your hotel.*Turn left onto Rincón/,
+    /Offline · Last synced .*10\smin to your hotel.*Turn left onto Rincón/,
   );
 });
 

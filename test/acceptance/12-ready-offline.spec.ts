@@ -71,7 +71,7 @@ test('a prepared trip gives directions to a guide place offline', async ({ phone
 
   await phone.getButton('Directions').click();
 
-  await expect(phone.getText(/\d min to Teatro Solís/)).toBeVisible();
+  await expect(phone.getText(/\d\smin to Teatro Solís/)).toBeVisible();
 });
 
 test('a guide that is not bundled downloads before departure without a tap', async ({

@@ -1,28 +1,22 @@
-import axe from 'axe-core';
 import { expect, test } from '../support/browser/fixtures';
 import { inspectMainScreens } from '../support/browser/main-screens';
+import { listOverflowingText, listSeriousViolations } from '../support/browser/screen-checks';
 
-async function listSeriousViolations(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(
-        ({ html, failureSummary }) => `${id} ${failureSummary} ${html.replace(/ (class|style)=".*?"/g, '')}`,
-      ),
-    );
-}
+test.slow();
 
 for (const colorScheme of ['light', 'dark']) {
   test(`no main screen has a serious accessibility violation in ${colorScheme} mode`, async ({
     server,
     openPhone,
   }) => {
-    test.slow();
-
     expect(await inspectMainScreens({ server, openPhone }, { colorScheme }, listSeriousViolations)).toEqual(
       [],
     );
   });
 }
+
+test('no main screen overflows at 200% text size', async ({ server, openPhone }) => {
+  const storage = { 'font-scale': '2' };
+
+  expect(await inspectMainScreens({ server, openPhone }, { storage }, listOverflowingText)).toEqual([]);
+});

@@ -36,7 +36,6 @@ test('signing up with the e-mailed code opens onboarding', async ({ server, open
   await phone.page
     .getByLabel('Code', { exact: true })
     .fill(server.adapters.mailer.listMails(email)[0].text.match(/\d{8}/)[0]);
-  await phone.getButton('Continue').click();
 
   await expect(phone.getText('Choose your language')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { kebabCase } from 'es-toolkit';
 import { test } from '../support/browser/screenshot-fixtures';
 
 test('sign-in', async ({ openPhone, appLocale, t, captureScreen }) => {
@@ -27,7 +28,13 @@ test('onboarding', async ({ openPhone, server, appLocale, t, captureScreen }) =>
   await phone.getText('LHR').click();
   await captureScreen('onboarding-airport', phone.getButton(t('common:actions.continue')));
   await phone.getButton(t('common:actions.continue')).click();
-  await captureScreen('onboarding-permission', phone.getButton(t('settings:onboarding.skip')));
+  for (const permission of ['location', 'notifications', 'camera']) {
+    await captureScreen(
+      `onboarding-${permission}`,
+      phone.getText(t(`settings:permissions.${permission}.title`)),
+    );
+    await phone.getButton(t('settings:onboarding.skip')).click();
+  }
 });
 
 test('settings', async ({ openPhone, demo, t, captureScreen }) => {
@@ -40,6 +47,22 @@ test('settings', async ({ openPhone, demo, t, captureScreen }) => {
   await captureScreen('settings-end', phone.getButton(t('auth:signOut.action')));
   await phone.getText('Alex Morgan').click();
   await captureScreen('profile', phone.getButton(t('settings:profile.addPassport')));
+});
+
+test('preferences', async ({ openPhone, server, appLocale, t, captureScreen }) => {
+  const phone = await openPhone(await server.createUser({ locale: appLocale }), { path: '/settings' });
+  for (const key of ['language', 'homeCurrency', 'appearance']) {
+    await phone.getButton(t(`settings:${key}`)).click();
+    await captureScreen(`settings-${kebabCase(key)}`, phone.page.getByRole('dialog'));
+    await phone.getButton(t('common:actions.close')).click();
+  }
+});
+
+test('refused token', async ({ openPhone, server, t, captureScreen }) => {
+  const phone = await openPhone({ ...(await server.createUser()), token: 'revoked' });
+  await captureScreen('sign-in-expired', phone.getText(t('auth:sessionExpired.title')));
+  await phone.getButton(t('auth:codeSignIn.title')).click();
+  await captureScreen('sign-in-with-code', phone.getButton(t('auth:code.send')));
 });
 
 test('data credits', async ({ openPhone, demo, captureScreen }) => {

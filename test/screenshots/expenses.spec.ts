@@ -1,18 +1,9 @@
-import path from 'node:path';
-import { choosePictures, downloadSharedFile } from '../support/browser/files';
-import { test } from '../support/browser/screenshot-fixtures';
+import { buildExpense } from '@business-travel/dev-server/src/builders/expenses';
+import { expensesTable } from '@business-travel/domain/expenses';
+import { downloadSharedFile } from '../support/browser/files';
+import { getOutputPath, test } from '../support/browser/screenshot-fixtures';
 
-const MESSAGES = {
-  en: 'Deal signed. Sunset on the Rambla, home Friday!',
-  de: 'Vertrag unterschrieben! Grüße von der Rambla, wo die Sonne über dem Río de la Plata untergeht. Morgen noch der Workshop im Hafen, danach ein großes Asado. Am Freitag bin ich wieder zu Hause.',
-  ja: '契約がまとまりました。ランブラの夕日がきれいです。金曜日に帰ります！',
-  ar: 'وقّعنا الاتفاق. الغروب رائع على الكورنيش، أعود يوم الجمعة!',
-};
 const NOTES = { en: '=Lunch, "quick"', de: 'Mittagessen', ja: '取引先と昼食', ar: 'غداء مع العميل' };
-
-function getOutputPath(name, extension) {
-  return path.join(process.env.SCREENSHOT_DIRECTORY, `${name}.${test.info().project.name}.${extension}`);
-}
 
 test('expense list', async ({ openPhone, demo, t, captureScreen }) => {
   const phone = await openPhone(demo.traveller, { path: `/trips/${demo.plans.montevideo.trip.id}/expenses` });
@@ -25,6 +16,16 @@ test('expense list', async ({ openPhone, demo, t, captureScreen }) => {
   await captureScreen('receipt-zoomed', phone.getButton(t('common:actions.share')));
   await phone.restartApp(`/trips/${demo.plans.tokyo.trip.id}/expenses`);
   await captureScreen('expenses-empty', phone.getText(t('expenses:empty.title')));
+});
+
+test('expense without a rate', async ({ openPhone, server, demo, t, captureScreen }) => {
+  const { trip } = demo.plans.lisbon;
+  const expense = buildExpense(trip, { date: trip.startDate, currency: 'NGN', amountMinorUnits: 4_500_000 });
+  await server
+    .createApi(demo.traveller.token)
+    .post('sync', { json: { changes: { [expensesTable.name]: { updated: [expense], deleted: [] } } } });
+  const phone = await openPhone(demo.traveller, { path: `/trips/${trip.id}/expenses` });
+  await captureScreen('expenses-no-rate', phone.getText(t('expenses:rate.unavailable')));
 });
 
 test('expense form', async ({ openPhone, demo, t, captureScreen }) => {
@@ -102,54 +103,4 @@ test('expense export', async ({ openPhone, demo, appLocale, t, captureScreen }) 
   const printPage = await phone.page.context().newPage();
   await printPage.setContent(await phone.page.evaluate(() => window.reportHtml));
   await printPage.pdf({ path: getOutputPath('expense-report', 'pdf'), preferCSSPageSize: true });
-});
-
-test('journal timeline', async ({ openPhone, demo, t, captureScreen }) => {
-  const phone = await openPhone(demo.traveller, { path: `/trips/${demo.plans.montevideo.trip.id}/journal` });
-  await captureScreen('journal', phone.page.locator('img').nth(2));
-  await phone.getButton(t('journal:photos.position')).nth(1).click();
-  await phone.getButton(t('journal:photos.next')).click();
-  await captureScreen('journal-viewer', phone.getButton(t('journal:photos.next')));
-  await phone.getButton(t('common:actions.close')).click();
-  await phone.getButton(t('common:actions.more')).first().click();
-  await captureScreen('journal-menu', phone.getButton(t('journal:share.text')));
-  await phone.getButton(t('journal:share.postcard')).click();
-  await captureScreen('postcard-from-entry', phone.getButton(t('postcards:save')));
-});
-
-test('journal form', async ({ openPhone, demo, appLocale, t, captureScreen }) => {
-  const journalPath = `/trips/${demo.plans.tokyo.trip.id}/journal`;
-  const phone = await openPhone(demo.traveller, { path: journalPath });
-  await captureScreen('journal-empty', phone.getText(t('journal:empty.title')));
-  await phone.getButton(t('journal:newEntry')).click();
-  await phone.getButton(t('journal:form.save')).click();
-  await captureScreen('journal-form-error', phone.page.getByRole('alert'));
-  await phone.page.getByRole('textbox').fill(MESSAGES[appLocale]);
-  await phone.getButton(t('journal:form.addPhotos')).click();
-  await choosePictures(phone.getButton(t('journal:photos.gallery')), 'night', 'morning');
-  await captureScreen('journal-form', phone.page.locator('img').nth(1));
-  await phone.goOffline();
-  await phone.restartApp(journalPath);
-  await captureScreen('journal-draft', phone.getButton(t('common:actions.continue')));
-});
-
-test('postcard', async ({ openPhone, demo, appLocale, t, captureScreen }) => {
-  const phone = await openPhone(demo.traveller, {
-    path: `/trips/${demo.plans.montevideo.trip.id}/journal`,
-    storage: { 'permission:camera': 'blocked' },
-  });
-  await phone.getButton(t('postcards:title')).click();
-  await captureScreen('postcard-camera-denied', phone.getText(t('journal:photos.cameraDenied')));
-  await choosePictures(phone.getButton(t('journal:photos.gallery')), 'sunset');
-  await captureScreen('postcard-blank', phone.getButton(t('postcards:save')));
-  await phone.getButton(t('postcards:crop')).click();
-  await phone.page.getByRole('textbox').fill(MESSAGES[appLocale]);
-  await captureScreen('postcard', phone.getButton(t('postcards:save')));
-  for (const frame of ['classic', 'film', 'vintage', 'airmail']) {
-    await phone.page.getByRole('radio', { name: t(`postcards:frames.${frame}`) }).click();
-    const image = await downloadSharedFile(phone.getButton(t('common:actions.share')));
-    await image.saveAs(getOutputPath(`postcard-${frame}`, 'jpg'));
-  }
-  await phone.getButton(t('postcards:save')).click();
-  await captureScreen('journal-postcard', phone.getButton(t('journal:newEntry')));
 });

@@ -1,8 +1,6 @@
 import { buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { test } from '../support/browser/screenshot-fixtures';
 
-/** The map reports no completion of its first frame. */
-const MAP_RENDER_TIME_MS = 2000;
 const GRANTED = { 'permission:location': 'granted', 'permission:camera': 'granted' };
 
 /** Runs in the page. It replaces Chromium's green test pattern with a drawn skyline. */
@@ -31,10 +29,12 @@ test('offline trip with its guide', async ({ demo, openPhone, t, captureScreen }
   test.slow();
   const tripPath = `/trips/${demo.plans.montevideo.trip.id}`;
   const phone = await openPhone(demo.traveller, { path: tripPath });
-  await centerElement(phone.getText(t('offline:kinds.visas')));
+  await centerElement(phone.getText(t('offline:incomplete')));
   await captureScreen('offline-incomplete', phone.getText(t('offline:incomplete')));
   await phone.getButton(t('offline:download')).click();
   await phone.getText(t('offline:ready')).waitFor({ timeout: 120_000 });
+  await phone.getText(t('offline:ready')).click();
+  await centerElement(phone.getText(t('offline:kinds.visas')));
   await captureScreen('offline-ready', phone.getText(t('offline:ready')));
   await phone.restartApp(`/trips/${demo.plans.tokyo.trip.id}`);
   await phone.getButton(t('offline:download')).click();
@@ -48,14 +48,14 @@ test('offline trip with its guide', async ({ demo, openPhone, t, captureScreen }
   await phone.restartApp(`${tripPath}/guide`);
   await phone.getButton(t('guides:plan.addToTrip')).click();
   await phone.page.getByRole('checkbox').nth(1).click();
-  await phone.page.waitForTimeout(MAP_RENDER_TIME_MS);
+  await phone.waitForMap();
   await captureScreen('guide-itinerary', phone.getText(t('guides:plan.title')));
   await phone.page.goBack();
   await captureScreen('guide', phone.getButton(t('guides:plan.addToTrip')));
   await phone.page.getByRole('searchbox').fill('mercado');
   await captureScreen('guide-search', phone.getButton(/Mercado del Puerto/));
   await phone.getButton(/Mercado del Puerto/).click();
-  await phone.page.waitForTimeout(MAP_RENDER_TIME_MS);
+  await phone.waitForMap();
   await captureScreen('guide-place', phone.getButton(t('maps:directions.title')));
 });
 

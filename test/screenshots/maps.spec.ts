@@ -3,18 +3,13 @@ import { test } from '../support/browser/screenshot-fixtures';
 const LOCATION_GRANTED = { 'permission:location': 'granted' };
 const BUILD_TIMEOUT_MS = 60_000;
 
-/** Tiles load and draw after the panel has appeared. */
-async function waitForTiles(phone) {
-  await phone.page.waitForTimeout(1500);
-}
-
 async function openMontevideo(openPhone, demo, t, storage = LOCATION_GRANTED) {
   const phone = await openPhone(demo.traveller, {
     path: `/map?tripId=${demo.plans.montevideo.trip.id}`,
     storage,
   });
   await phone.getButton(t('maps:area.download')).waitFor({ timeout: BUILD_TIMEOUT_MS });
-  await waitForTiles(phone);
+  await phone.waitForMap();
   return phone;
 }
 
@@ -31,7 +26,7 @@ test('city map online', async ({ openPhone, demo, t, captureScreen }) => {
     .first()
     .click();
   await phone.getText(t('maps:directions.inDistance')).first().waitFor();
-  await waitForTiles(phone);
+  await phone.waitForMap();
   await captureScreen('map-drive', phone.getText(t('maps:directions.noTraffic')));
 });
 
@@ -57,17 +52,17 @@ test('city map offline', async ({ openPhone, demo, t, captureScreen }) => {
   await captureScreen('map-timeline', phone.getText(t('maps:travelTime.foot')));
   await phone.restartApp(`/map?tripId=${tripId}`);
   await phone.getText(t('maps:area.ready')).waitFor();
-  await waitForTiles(phone);
+  await phone.waitForMap();
   await captureScreen('map-downloaded', phone.getText(t('maps:area.ready')));
   await phone.getButton(/Hotel Plaza Matriz/).click();
-  await waitForTiles(phone);
+  await phone.waitForMap();
   await captureScreen('map-walk-offline', phone.getText(t('maps:directions.toHotel')));
   await phone.getButton(t('maps:directions.inDistance')).last().click();
   await captureScreen('map-steps', phone.getText(t('maps:steps.arrive')));
   await phone.page.evaluate(() => localStorage.setItem('position', '{"lat":-34.8382,"lng":-56.0158}'));
   await phone.restartApp(`/map?tripId=${tripId}`);
   await phone.getText(t('maps:area.ready')).waitFor();
-  await waitForTiles(phone);
+  await phone.waitForMap();
   await captureScreen('map-outskirts', phone.getText(t('maps:area.ready')));
   await phone.restartApp(`/map?tripId=${demo.plans.helsinki.trip.id}`);
   await captureScreen('map-unavailable', phone.getButton(t('common:actions.retry')));
@@ -89,6 +84,6 @@ test('hotel on the map', async ({ openPhone, demo, t, captureScreen }) => {
   await captureScreen('map-taxi-card', phone.getText(/Por favor/));
   await phone.page.goBack();
   await phone.getButton(t('maps:pin.move')).click();
-  await waitForTiles(phone);
+  await phone.waitForMap();
   await captureScreen('map-set-location', phone.getButton(t('maps:pin.save')));
 });

@@ -20,6 +20,16 @@ test('first sync', async ({ openPhone, demo, server, t, captureScreen }) => {
     beforeLoad: ({ page }) => page.context().route(`${server.url}/sync*`, () => undefined),
   });
   await captureScreen('trips-loading', phone.page.getByRole('progressbar'));
+  await phone.page.route(`${server.url}/sync*`, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 400,
+      json: { error: { code: 'invalid_request', message: 'Refused by the test' } },
+    }),
+  );
+  await phone.restartApp();
+  await captureScreen('trips-server-error', phone.getText(t('common:errors.title')));
+  await phone.page.unrouteAll({ behavior: 'wait' });
   await phone.goOffline();
   await phone.restartApp();
   await captureScreen('trips-error', phone.getButton(t('common:actions.retry')));
@@ -67,6 +77,7 @@ test('segment detail', async ({ openPhone, demo, t, captureScreen }) => {
   const phone = await openPhone(demo.traveller, { path: `/segments/${segments.at(-1).id}` });
   await captureScreen('segment-flight', phone.getText('X7Q2LM'));
   await phone.restartApp(`/segments/${segments[1].id}`);
+  await phone.waitForMap();
   await captureScreen('segment-hotel', phone.getText('84KQ21'));
   await phone.getButton(t('common:actions.more')).click();
   await captureScreen('segment-menu', phone.getButton(t('trips:segment.move')));

@@ -8,6 +8,8 @@ export { expect };
 
 /** LokiJS copies its memory to IndexedDB on a timer and reports no completion. */
 const AUTOSAVE_WAIT_MS = 600;
+/** The map reports no event to the page when it has drawn its tiles. */
+const MAP_RENDER_WAIT_MS = 2000;
 
 /** Chromium also logs each failed request, and LokiJS a wait for its own connection while it creates a database. */
 function isAppError(message) {
@@ -36,12 +38,16 @@ function createPhone(page, server) {
     /** Screens under the current one stay in the page, so locators select visible elements. */
     getText: (text) => page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true }),
     getButton: (name) => page.getByRole('button', { name }).filter({ visible: true }),
+    getTab: (name) => page.getByRole('tab', { name }).filter({ visible: true }),
+    getField: (label) =>
+      page.getByLabel(label, { exact: typeof label === 'string' }).filter({ visible: true }),
     async pickDateOrTime(fieldButton, value) {
       await fieldButton.click();
       const sheet = page.getByRole('dialog');
       await sheet.locator('input').fill(value);
       await sheet.getByRole('button').last().click();
     },
+    waitForMap: () => page.waitForTimeout(MAP_RENDER_WAIT_MS),
     acceptNextDialog: () => page.once('dialog', (dialog) => dialog.accept()),
   };
 }

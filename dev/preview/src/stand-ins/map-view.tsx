@@ -26,6 +26,8 @@ function BrowserMarker({ map, marker }: { map: MapLibreMap; marker: MapMarker })
   const [element] = useState(() => document.createElement('div'));
   useEffect(() => {
     const placedMarker = new Marker({ element }).setLngLat([lng, lat]).addTo(map);
+    // MapLibre GL JS names every marker "Map marker". On the phone, a marker is only its view.
+    Object.assign(element, { role: null, ariaLabel: null });
     return () => void placedMarker.remove();
   }, [map, element, lat, lng]);
   return createPortal(<div onClick={marker.onPress}>{marker.view}</div>, element);
