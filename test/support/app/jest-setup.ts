@@ -10,7 +10,9 @@ for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'Rela
 delete Intl.DateTimeFormat.prototype.formatRange;
 delete Intl.NumberFormat.prototype.formatToParts;
 delete Array.prototype.toSorted;
-jest.requireActual('@business-travel/mobile/src/polyfills');
+// The entry point must load the polyfills itself. The other test files do not run it.
+if (!expect.getState().testPath.endsWith('production-entry.test.tsx'))
+  jest.requireActual('@business-travel/mobile/src/polyfills');
 
 // Third-party native modules, with the mocks that their authors provide.
 jest.mock('react-native-keyboard-controller', () =>

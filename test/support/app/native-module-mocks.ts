@@ -1,7 +1,12 @@
 // Mocks for the third-party native modules behind the production adapters.
 
 /** The state that the operating system keeps. A test sets it, or calls its tasks. */
-export const mockSystem = { lastNotificationResponse: null, tasksByName: new Map() };
+export const mockSystem = {
+  lastNotificationResponse: null,
+  tasksByName: new Map(),
+  grantedPermissions: [],
+  coordinates: { latitude: 0, longitude: 0, accuracy: 5 },
+};
 
 jest.mock('expo-task-manager', () => ({
   defineTask: (name, runTask) => mockSystem.tasksByName.set(name, runTask),
@@ -27,14 +32,22 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove: () => undefined }),
   getNetworkStateAsync: async () => ({ type: 'CELLULAR' }),
 }));
-jest.mock('expo-location', () => {
-  const getRefusal = async () => ({ granted: false, canAskAgain: false });
-  return {
-    ...jest.requireActual('expo-location'),
-    getForegroundPermissionsAsync: getRefusal,
-    getBackgroundPermissionsAsync: getRefusal,
-  };
-});
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: async () => ({
+    granted: mockSystem.grantedPermissions.includes('location'),
+    canAskAgain: false,
+  }),
+  getBackgroundPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  async watchPositionAsync(_options, listener) {
+    listener({ coords: mockSystem.coordinates });
+    return { remove: jest.fn() };
+  },
+  async watchHeadingAsync(listener) {
+    listener({ trueHeading: 0, magHeading: 0, accuracy: 3 });
+    return { remove: jest.fn() };
+  },
+}));
 jest.mock('expo-notifications', () => ({
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   AndroidImportance: {},
@@ -63,8 +76,13 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 }));
 jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
-  Camera: 'Camera',
-  VisionCamera: { cameraPermissionStatus: 'denied' },
+  Camera: 'VisionCameraView',
+  usePhotoOutput: () => ({}),
+  VisionCamera: {
+    get cameraPermissionStatus() {
+      return mockSystem.grantedPermissions.includes('camera') ? 'authorized' : 'denied';
+    },
+  },
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
@@ -72,5 +90,14 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `businesstravel://${path}`,
 }));
-jest.mock('expo-sensors', () => ({ DeviceMotion: { isAvailableAsync: async () => false } }));
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: {
+    setUpdateInterval: jest.fn(),
+    /** Reports a phone that is held upright. */
+    addListener(listener) {
+      listener({ rotation: { alpha: 0, beta: Math.PI / 2, gamma: 0 } });
+      return { remove: jest.fn() };
+    },
+  },
+}));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -90,6 +90,10 @@ async function expectRouteToRender(fileName) {
 }
 
 describe('the production entry point, without a React tree', () => {
+  it.each(['Locale', 'PluralRules', 'RelativeTimeFormat'])('installs the polyfill for Intl.%s', (name) => {
+    expect(Intl[name]).toBeDefined();
+  });
+
   it('syncs in the background task', async () => {
     await mockSystem.tasksByName.get('background-refresh')();
 
@@ -107,6 +111,30 @@ describe('the production entry point, signed in', () => {
     await act(() => services.preferences.updatePreferences({ appearance: 'dark' }));
 
     expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+});
+
+describe('the production entry point, with the camera and location permissions', () => {
+  beforeAll(() => {
+    mockSystem.grantedPermissions = ['camera', 'location'];
+    // 50 m south of the Römerberg, which is in the bundled guide to Frankfurt.
+    mockSystem.coordinates = { latitude: 50.10995, longitude: 8.6821, accuracy: 5 };
+  });
+
+  afterAll(() => {
+    mockSystem.grantedPermissions = [];
+  });
+
+  it('starts the camera in the AR view', async () => {
+    await openRoute('/ar');
+
+    await waitFor(() => expect(screen.UNSAFE_getByType('VisionCameraView')).toHaveProp('isActive', true));
+  });
+
+  it('names the nearest place in the AR view', async () => {
+    await openRoute('/ar');
+
+    expect(await screen.findByText('Römerberg')).toBeOnTheScreen();
   });
 });
 
