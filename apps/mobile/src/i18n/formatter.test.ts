@@ -12,6 +12,7 @@ describe('formatDateRange', () => {
     ['en', '2027-04-07', '2027-04-10', '7–10 Apr'],
     ['en', '2027-04-29', '2027-05-02', '29 Apr – 2 May'],
     ['en', '2026-12-09', '2026-12-20', '9–20 Dec 2026'],
+    ['de', '2027-04-07', '2027-04-10', '7.–10. Apr.'],
     ['ja', '2027-10-07', '2027-10-10', '10月7–10日'],
   ])('formats %s %s to %s as "%s"', async (locale, startDate, endDate, expected) => {
     const { formatter } = await loadLocale(locale);

@@ -16,7 +16,6 @@ import {
 } from '@business-travel/domain/time';
 import { getCountryName } from '@business-travel/reference-data/countries';
 import { getMinorUnitDigits } from '@business-travel/reference-data/currencies';
-import { compact } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
 import { getDeviceDate, getDeviceTime } from '../device-time';
 import type { Clock } from '../ports/clock';
@@ -56,23 +55,14 @@ export interface Formatter {
   formatLeftToRight: (text: string) => string;
 }
 
-/** In every supported locale, the day is the last number of one or two digits in a date with a short month. */
-const DAY_NUMBER = /\b\d{1,2}\b(?!.*\b\d{1,2}\b)/;
+/** In every supported locale, the day is the last number of one or two digits in a date with a short month. German adds a dot. */
+const DAY_NUMBER = /\b\d{1,2}\b(\.?)(?!.*\b\d{1,2}\b)/;
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
 
-const ARABIC_LETTER = /[\u0600-\u06ff]/;
-
-/** Joins the parts of a subtitle and skips the missing ones. Beside Arabic text, each part keeps its own direction. */
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
-  const parts = compact(details);
-  const hasArabicPart = parts.some((part) => ARABIC_LETTER.test(part));
-  return (hasArabicPart ? parts.map(isolateDirection) : parts).join(' · ');
-}
-
-function isolateDirection(text: string): string {
-  return ARABIC_LETTER.test(text) ? `\u2067${text}\u2069` : `\u2068${text}\u2069`;
-}
+const NO_BREAK_SPACE = '\u00a0';
+/** Right-to-left text would show "US$" as "$US". */
+const PREFIXED_CURRENCY_SIGN = /[A-Z]+[$¥£]/;
 
 function roundToTens(value: number): number {
   return Math.round(value / 10) * 10;
@@ -91,9 +81,15 @@ export function createFormatter(
   }
 
   function formatTime(time: IsoTime | ZonedTime): string {
-    return formats.time.format(
-      Date.parse(`2000-01-01T${typeof time === 'string' ? time : getLocalTime(time)}:00Z`),
-    );
+    const wallClock = Date.parse(`2000-01-01T${typeof time === 'string' ? time : getLocalTime(time)}:00Z`);
+    return formats.time.format(wallClock).replace(' ', NO_BREAK_SPACE);
+  }
+
+  function formatMoney(minorUnits: number, currencyCode: string): string {
+    const text = formats
+      .getCurrencyFormat(currencyCode)
+      .format(minorUnits / 10 ** getMinorUnitDigits(currencyCode));
+    return text.replace(PREFIXED_CURRENCY_SIGN, formatLeftToRight);
   }
 
   function formatLeftToRight(text: string): string {
@@ -102,7 +98,7 @@ export function createFormatter(
 
   function formatDayOffset(dayOffset: number): string {
     if (dayOffset === 0) return '';
-    return `\u00a0${formatLeftToRight(dayOffset > 0 ? `+${dayOffset}` : `−${-dayOffset}`)}`;
+    return NO_BREAK_SPACE + formatLeftToRight(dayOffset > 0 ? `+${dayOffset}` : `−${-dayOffset}`);
   }
 
   function formatDate(date: IsoDate): string {
@@ -118,7 +114,10 @@ export function createFormatter(
     );
     if (startDate === endDate) return endText;
     if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
-      return endText.replace(DAY_NUMBER, (endDay) => `${Number(startDate.slice(8))}–${endDay}`);
+      return endText.replace(
+        DAY_NUMBER,
+        (endDay, dot: string) => `${Number(startDate.slice(8))}${dot}–${endDay}`,
+      );
     }
     const startFormat = isInCurrentYear(startDate) ? formats.dayMonth : formats.dayMonthYear;
     return `${startFormat.format(Date.parse(startDate))} – ${endText}`;
@@ -186,8 +185,7 @@ export function createFormatter(
     formatFileSize,
     formatMonth: (date) => formats.month.format(Date.parse(date)),
     formatNumber: (value) => formats.number.format(value),
-    formatMoney: (minorUnits, currencyCode) =>
-      formats.getCurrencyFormat(currencyCode).format(minorUnits / 10 ** getMinorUnitDigits(currencyCode)),
+    formatMoney,
     formatCountry: (countryCode) => getCountryName(countryCode, locale),
     formatCity: ({ name, countryCode }) =>
       t('cityAndCountry', { city: name, country: getCountryName(countryCode, locale) }),

@@ -1,3 +1,4 @@
-export { createFormatter, type Formatter, joinDetails } from './formatter';
+export { createFormatter, type Formatter } from './formatter';
+export { joinDetails } from './join-details';
 export { LANGUAGE_NAMES } from './language-names';
 export { useDistanceFormatter, useFormatter, useLocale } from './use-formatter';

@@ -17,9 +17,14 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
+const MAX_NARROW_VALUE_LENGTH = 10;
+
 export function StatTile({ icon, label, value, valueColor, detail, onPress }: StatTileProps): ReactElement {
   const styles = useStyles();
-  const style = [styles.tile, useIsLargeText() && styles.wideTile];
+  const style = [
+    styles.tile,
+    (useIsLargeText() || value.length > MAX_NARROW_VALUE_LENGTH) && styles.wideTile,
+  ];
 
   const content = (
     <>

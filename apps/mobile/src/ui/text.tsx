@@ -58,6 +58,8 @@ interface TextProps extends NativeTextProps {
   isStruckThrough?: boolean;
   /** For numbers in a column. */
   isTabular?: boolean;
+  /** For text that a person or a provider wrote, whose language can differ from the app's. */
+  hasOwnDirection?: boolean;
 }
 
 export function Text({
@@ -66,6 +68,7 @@ export function Text({
   isCentered,
   isStruckThrough,
   isTabular,
+  hasOwnDirection,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -82,6 +85,7 @@ export function Text({
         isCentered && styles.centered,
         isStruckThrough && styles.struckThrough,
         isTabular && styles.tabular,
+        hasOwnDirection && styles.ownDirection,
         style,
       ]}
     />
@@ -92,5 +96,6 @@ const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   struckThrough: { textDecorationLine: 'line-through' },
+  ownDirection: { writingDirection: 'auto' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

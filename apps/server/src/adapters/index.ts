@@ -4,9 +4,9 @@ import type { ServerAdapters } from '../ports';
 import type { BlobStore } from '../ports/blob-store';
 import { createAlertFeeds } from './alert-feeds';
 import { createDirectoryBlobStore } from './directory-blob-store';
+import { createDnsResolver } from './dns-resolver';
 import { createExpoPushGateway } from './expo-push-gateway';
 import { createFrankfurterSource } from './frankfurter-source';
-import { createImportProviders } from './import-providers';
 import { createOidcClient } from './oidc-client';
 import { createOverpassOsmSource } from './overpass-osm-source';
 import { createPmtilesTileStore } from './pmtiles-tile-store';
@@ -25,7 +25,7 @@ export function createProductionAdapters(config: Config): ServerAdapters {
   const { EXPO_ACCESS_TOKEN, FRANKFURTER_URL, OVERPASS_URL, TILE_ARCHIVE, WIKIVOYAGE_URL } = config;
   const operatorContact = config.OPERATOR_CONTACT;
   return {
-    ...createImportProviders(config),
+    dnsResolver: createDnsResolver(config),
     alertFeeds: createAlertFeeds(config),
     blobStore: createBlobStore(config),
     clock: Date,

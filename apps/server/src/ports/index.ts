@@ -2,10 +2,10 @@ import type { FeedName } from '@business-travel/domain/alerts';
 import type { AlertFeed } from './alert-feed';
 import type { BlobStore } from './blob-store';
 import type { Clock } from './clock';
+import type { DnsResolver } from './dns-resolver';
 import type { ExchangeRateSource } from './exchange-rate-source';
 import type { FlightStatusSource } from './flight-status-source';
 import type { GuideSource } from './guide-source';
-import type { ImportProviders } from './import-providers';
 import type { Mailer } from './mailer';
 import type { OidcClient } from './oidc-client';
 import type { OsmSource } from './osm-source';
@@ -15,7 +15,8 @@ import type { WaitTimeSource } from './wait-time-source';
 import type { WeatherSource } from './weather-source';
 
 /** A provider is null when the operator has not configured it. */
-export interface ServerAdapters extends ImportProviders {
+export interface ServerAdapters {
+  dnsResolver: DnsResolver;
   alertFeeds: Record<FeedName, AlertFeed | null>;
   blobStore: BlobStore;
   clock: Clock;

@@ -87,7 +87,11 @@ function AlertDetails({ alert }: { alert: Alert }): ReactElement {
           <Text role="heading" variant="title">
             {alert.title}
           </Text>
-          {alert.body !== '' && <Text selectable>{alert.body}</Text>}
+          {alert.body !== '' && (
+            <Text selectable hasOwnDirection>
+              {alert.body}
+            </Text>
+          )}
           {isActive && alert.needsSafetyReply && <ReplyControls alertId={alert.id} />}
         </Card>
         {isActive && (alert.needsSafetyReply || alert.severity === 'critical') && (

@@ -24,7 +24,7 @@ export function SectionSwitch({ selectedSection, onSelect }: SectionSwitchProps)
             onPress={() => onSelect(section)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'accent' : 'text'} isCentered>
+            <Text variant="captionStrong" color={isSelected ? 'accent' : 'text'} isCentered>
               {t(`sections.${section}`)}
             </Text>
           </Touchable>
@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: MIN_TARGET_SIZE,
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.tile,
   },
   selectedTab: { backgroundColor: colors.surface },

@@ -27,7 +27,7 @@ export function OriginalCard({ parsedImport }: { parsedImport: ParsedImport }): 
           </Text>
         </View>
         {text !== '' && (
-          <Text variant="caption" selectable>
+          <Text variant="caption" selectable hasOwnDirection>
             {isTruncated ? `${text.slice(0, PREVIEW_LENGTH).trimEnd()}…` : text}
           </Text>
         )}

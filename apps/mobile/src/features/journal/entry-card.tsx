@@ -109,7 +109,9 @@ export const EntryCard = memo(function EntryCard({
           onPress={() => router.push(getEntryFormHref({ tripId: entry.tripId, entryId: entry.id }))}
           style={styles.body}
         >
-          <Text style={styles.text}>{entry.text}</Text>
+          <Text hasOwnDirection style={styles.text}>
+            {entry.text}
+          </Text>
         </Touchable>
       )}
     </Card>
@@ -140,5 +142,5 @@ const styles = StyleSheet.create({
   headingText: { flex: 1, paddingVertical: spacing.xs },
   place: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   body: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  text: { lineHeight: 22, writingDirection: 'auto' },
+  text: { lineHeight: 22 },
 });

@@ -30,7 +30,7 @@ export function SafetyRequestCard({ alert }: { alert: Alert }): ReactElement {
         <Touchable onPress={() => router.push(`/alerts/${alert.id}`)} style={styles.content}>
           <Text variant="title">{alert.title}</Text>
           {alert.body !== '' && (
-            <Text color="textSecondary" numberOfLines={3}>
+            <Text color="textSecondary" numberOfLines={3} hasOwnDirection>
               {alert.body}
             </Text>
           )}

@@ -5,7 +5,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Compass from 'lucide-react-native/icons/compass';
 import FileText from 'lucide-react-native/icons/file-text';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppServices, useLocalQuery, type AppFeature } from '../../services';
@@ -17,7 +17,7 @@ type TripTab = 'timeline' | NonNullable<AppFeature['tripTab']>;
 const TAB_ICONS: Record<TripTab, IconComponent> = {
   timeline: CalendarDays,
   documents: FileText,
-  expenses: ReceiptText,
+  expenses: Wallet,
   journal: BookOpen,
   guide: Compass,
 };

@@ -2,15 +2,15 @@ import { getZonedTime } from '@business-travel/domain/time';
 import { findCurrentWeather, type CityWeather, type WeatherCondition } from '@business-travel/domain/weather';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { joinDetails, useFormatter } from '../../i18n';
 import { useCurrentTime } from '../../services';
-import { Card, getTint, Icon, spacing, Text, THEMES, ThemeScope, useIsLargeText } from '../../ui';
+import { Card, getTint, Icon, MAX_FONT_SCALES, spacing, Text, THEMES, ThemeScope } from '../../ui';
 import { getConditionStyle, useTemperatureFormatter } from './weather-presentation';
 
-const HOURLY_COLUMN_COUNT = 5;
-const LARGE_TEXT_HOURLY_COLUMN_COUNT = 3;
+/** Enough for "11:00 PM" at the default text size, with a share of the margins. */
+const HOURLY_COLUMN_WIDTH = 75;
 const HOURLY_STEP = 3;
 
 /** From the top to the bottom. The dark theme's text has a contrast of at least 4.5 on each. */
@@ -36,10 +36,11 @@ function HourlyForecast({ weather }: { weather: CityWeather }): ReactElement {
   const { formatTime } = useFormatter();
   const formatTemperature = useTemperatureFormatter();
   const { now } = useCurrentTime();
+  const { width, fontScale } = useWindowDimensions();
   const hours = weather.hours
     .filter(({ startAt }) => startAt > now)
     .filter((_hour, index) => index % HOURLY_STEP === 0)
-    .slice(0, useIsLargeText() ? LARGE_TEXT_HOURLY_COLUMN_COUNT : HOURLY_COLUMN_COUNT);
+    .slice(0, Math.floor(width / (HOURLY_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.title))));
 
   return (
     <View style={[styles.row, styles.hours]}>
@@ -54,7 +55,7 @@ function HourlyForecast({ weather }: { weather: CityWeather }): ReactElement {
             aria-label={joinDetails(time, t(`conditions.${hour.condition}`), temperature)}
             style={styles.hour}
           >
-            <Text variant="caption" isCentered>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALES.title} isCentered>
               {time}
             </Text>
             <Icon icon={getConditionStyle(hour).icon} size={22} />

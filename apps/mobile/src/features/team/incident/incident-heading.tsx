@@ -39,7 +39,11 @@ export function IncidentMessage({
   const { formatTimestamp } = useFormatter();
   return (
     <View style={styles.text}>
-      {body !== '' && <Text selectable>{body}</Text>}
+      {body !== '' && (
+        <Text selectable hasOwnDirection>
+          {body}
+        </Text>
+      )}
       <Text variant="caption" color="textSecondary">
         {joinDetails(
           areaName,

@@ -103,7 +103,7 @@ export function TravellerSheet(props: TravellerActionsProps): ReactElement {
       </ChipRow>
       {helpRequest?.note && (
         <Card>
-          <Text variant="value" selectable>
+          <Text variant="value" selectable hasOwnDirection>
             {helpRequest.note}
           </Text>
         </Card>

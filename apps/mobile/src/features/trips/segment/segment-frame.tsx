@@ -74,7 +74,9 @@ export function SegmentFrame({
           <>
             <SectionHeader title={t('fields.notes')} />
             <Card>
-              <Text selectable>{segment.notes}</Text>
+              <Text selectable hasOwnDirection>
+                {segment.notes}
+              </Text>
             </Card>
           </>
         )}

@@ -1,6 +1,6 @@
 import type { DNSResolver } from 'mailauth';
 
-export interface ImportProviders {
+export interface DnsResolver {
   /** Looks up the SPF and DKIM records of a sender. A missing record rejects with the code `ENOTFOUND`. */
-  dnsResolver: { resolveRecords: DNSResolver };
+  resolveRecords: DNSResolver;
 }
