@@ -1,7 +1,10 @@
 import { configure } from '@testing-library/react-native';
 import registerRequireContext from 'babel-plugin-require-context-hook/register';
+import { Dimensions } from 'react-native';
 
 registerRequireContext();
+// The preset's window has 200% text.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 15_000 });
 
 // Hermes lacks these, so the tests must pass without them.

@@ -19,6 +19,17 @@ describe('formatDateRange', () => {
 
     expect(formatter.formatDateRange({ startDate, endDate })).toBe(expected);
   });
+
+  it('keeps both days when Intl ignores the numbering system', async () => {
+    const { DateTimeFormat } = Intl;
+    const constructorSpy = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((_languageTag, options) => new DateTimeFormat('ar-EG', options));
+    const { formatter } = await loadLocale('ar');
+    constructorSpy.mockRestore();
+
+    expect(formatter.formatDateRange({ startDate: '2027-04-07', endDate: '2027-04-10' })).toBe('7–10 أبريل');
+  });
 });
 
 describe('plurals', () => {

@@ -44,6 +44,8 @@ export interface Formatter {
   formatDuration: (durationMs: number) => string;
   formatDistance: (distanceM: number, units: Units) => string;
   formatNumber: (value: number) => string;
+  /** "25%" for 0.25. */
+  formatPercent: (fraction: number) => string;
   /** "38 MB" */
   formatFileSize: (sizeBytes: number) => string;
   /** Shows as many decimals as the currency has by ISO 4217. */
@@ -184,7 +186,8 @@ export function createFormatter(
     formatDistance,
     formatFileSize,
     formatMonth: (date) => formats.month.format(Date.parse(date)),
-    formatNumber: (value) => formats.number.format(value),
+    formatNumber: formats.number.format,
+    formatPercent: formats.percent.format,
     formatMoney,
     formatCountry: (countryCode) => getCountryName(countryCode, locale),
     formatCity: ({ name, countryCode }) =>

@@ -3,19 +3,38 @@ import { getMinorUnitDigits } from '@business-travel/reference-data/currencies';
 import { memoize } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 
+interface ValueFormat {
+  format: (value: number) => string;
+}
+
 export interface IntlFormats {
   languageTag: string;
   uses12HourClock: boolean;
-  time: Intl.DateTimeFormat;
-  month: Intl.DateTimeFormat;
-  dayMonth: Intl.DateTimeFormat;
-  dayMonthYear: Intl.DateTimeFormat;
-  weekdayDayMonth: Intl.DateTimeFormat;
-  weekdayDayMonthYear: Intl.DateTimeFormat;
-  number: Intl.NumberFormat;
+  time: ValueFormat;
+  month: ValueFormat;
+  dayMonth: ValueFormat;
+  dayMonthYear: ValueFormat;
+  weekdayDayMonth: ValueFormat;
+  weekdayDayMonthYear: ValueFormat;
+  number: ValueFormat;
+  percent: ValueFormat;
   relativeTime: Intl.RelativeTimeFormat;
   shortRelativeTime: Intl.RelativeTimeFormat;
-  getCurrencyFormat: (currencyCode: string) => Intl.NumberFormat;
+  getCurrencyFormat: (currencyCode: string) => ValueFormat;
+}
+
+const ARABIC_INDIC_ZERO = 0x0660;
+
+/** Hermes on iOS ignores `-nu-latn`, so the Arabic digits and separators in its output are replaced. */
+function enforceWesternDigits(intlFormat: ValueFormat): ValueFormat {
+  return {
+    format: (value) =>
+      intlFormat
+        .format(value)
+        .replace(/[\u0660-\u0669]/g, (digit) => String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO))
+        .replaceAll('\u066b', '.')
+        .replaceAll('\u066c', ','),
+  };
 }
 
 /** Adds the device's region when the device uses the same language, as in en-US or de-CH. */
@@ -31,8 +50,12 @@ function getRegionalLanguageTag(locale: Locale): string {
 export const getIntlFormats = memoize((locale: Locale): IntlFormats => {
   const languageTag = `${getRegionalLanguageTag(locale)}${locale === 'ar' ? '-u-ca-gregory-nu-latn' : ''}`;
 
-  function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-    return new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+  function createDateFormat(options: Intl.DateTimeFormatOptions): ValueFormat {
+    return enforceWesternDigits(new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' }));
+  }
+
+  function createNumberFormat(options: Intl.NumberFormatOptions): ValueFormat {
+    return enforceWesternDigits(new Intl.NumberFormat(languageTag, options));
   }
 
   const uses12HourClock = !createDateFormat({ hour: 'numeric' })
@@ -52,12 +75,13 @@ export const getIntlFormats = memoize((locale: Locale): IntlFormats => {
       month: 'short',
       year: 'numeric',
     }),
-    number: new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 }),
+    number: createNumberFormat({ maximumFractionDigits: 1 }),
+    percent: createNumberFormat({ style: 'percent' }),
     relativeTime: new Intl.RelativeTimeFormat(getLanguageCode(locale), { numeric: 'auto' }),
     shortRelativeTime: new Intl.RelativeTimeFormat(getLanguageCode(locale), { style: 'short' }),
     getCurrencyFormat: memoize((currency: string) => {
       const digits = getMinorUnitDigits(currency);
-      return new Intl.NumberFormat(languageTag, {
+      return createNumberFormat({
         style: 'currency',
         currency,
         minimumFractionDigits: digits,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './header';
@@ -23,12 +23,16 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       <Header title={title} navigation="close" onNavigate={onClose} actions={headerActions} />
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent footerHeight={footerHeight}>{children}</ScrollContent>
       {footer && (
-        <KeyboardStickyView offset={{ opened: Math.max(bottom - spacing.sm, 0) }}>
+        <KeyboardStickyView
+          offset={{ opened: Math.max(bottom - spacing.sm, 0) }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
           <Footer>{footer}</Footer>
         </KeyboardStickyView>
       )}

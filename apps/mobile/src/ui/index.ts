@@ -55,6 +55,7 @@ export {
 } from './tokens';
 export { Touchable } from './touchable';
 export { useAction, useErrorMessage, type Action } from './use-action';
+export { useAndroidBackButton } from './use-android-back-button';
 export { useAppColorScheme } from './use-app-color-scheme';
 export { useConfirmation, useDeleteConfirmation, useDiscardConfirmation } from './use-confirmation';
 export { useCopyText } from './use-copy-text';

@@ -2,7 +2,7 @@ import { isRightToLeft } from '@business-travel/domain/locales';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '../i18n';
-import { MAX_FONT_SCALES, useFontStyle } from './text';
+import { getMaxFontScale, useFontStyle } from './text';
 import { useTheme } from './theme';
 
 interface InputProps extends TextInputProps {
@@ -21,7 +21,7 @@ export function Input({ variant = 'value', style, ...props }: InputProps): React
     <TextInput
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant === 'title' ? 'title' : 'body']}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[styles.input, fontStyle, { minHeight: lineHeight, color: colors.text, textAlign }, style]}
     />

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
@@ -18,7 +19,7 @@ interface ModalScreenProps {
   children: ReactNode;
 }
 
-/** A full-screen modal. It is open for as long as it is mounted. */
+/** A full-screen modal. It is open for as long as it is mounted and its screen has the focus. */
 export function ModalScreen({
   title,
   headerActions,
@@ -31,6 +32,7 @@ export function ModalScreen({
 
   return (
     <Modal
+      visible={useIsFocused()}
       aria-label={title}
       animationType={useReducedMotion() ? 'fade' : 'slide'}
       statusBarTranslucent

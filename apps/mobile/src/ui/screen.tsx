@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
 
-/** The room that a footer takes above the keyboard. */
-const FOOTER_CLEARANCE = 110;
+/** Room for a button under the focused field. */
+const MIN_KEYBOARD_CLEARANCE = 110;
 
 /** The root of a screen. Its content starts under the status bar. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -16,14 +16,20 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   return <View style={[useStyles().screen, { paddingTop: top }]}>{children}</View>;
 }
 
+interface ScrollContentProps {
+  /** The height of a footer that moves up with the keyboard. */
+  footerHeight?: number;
+  children: ReactNode;
+}
+
 /** Scrolls, and keeps the focused field above the keyboard. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({ footerHeight = 0, children }: ScrollContentProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
-      bottomOffset={FOOTER_CLEARANCE}
+      bottomOffset={Math.max(MIN_KEYBOARD_CLEARANCE, footerHeight + spacing.lg)}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}

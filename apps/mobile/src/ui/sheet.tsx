@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,10 +64,12 @@ interface DismissalProps {
 /** A bottom sheet in the app's theme. By default it is open for as long as it is mounted. */
 export function Sheet({ isVisible = true, onDismiss, ...props }: SheetProps & DismissalProps): ReactElement {
   const scheme = useAppColorScheme();
+  // A tapped notification can open another screen, which the sheet would cover.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       aria-label={props.title}
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       onDismiss={isVisible ? undefined : onDismiss}
       transparent
       animationType="fade"

@@ -22,7 +22,7 @@ export function Skeleton({
 
 export function Spinner(): ReactElement {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} color={useTheme().colors.accent} />;
+  return <ActivityIndicator accessible accessibilityLabel={t('loading')} color={useTheme().colors.accent} />;
 }
 
 /** The loading state of a card of rows. */

@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
-  text: { gap: spacing.sm, maxWidth: '100%', paddingHorizontal: spacing.lg },
+  text: { gap: spacing.sm, maxWidth: 326 },
   actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.md },
 });

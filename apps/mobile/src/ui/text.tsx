@@ -14,6 +14,7 @@ type FontWeight = '400' | '500' | '600' | '700';
 
 const VARIANTS = {
   display: { fontSize: 32, lineHeight: 38, weight: '700', letterSpacing: -0.9 },
+  heading: { fontSize: 28, lineHeight: 34, weight: '700', letterSpacing: -0.8 },
   title: { fontSize: 22, lineHeight: 28, weight: '700', letterSpacing: -0.5 },
   headline: { fontSize: 16, lineHeight: 22, weight: '600', letterSpacing: -0.2 },
   value: { fontSize: 16, lineHeight: 22, weight: '500', letterSpacing: -0.1 },
@@ -35,6 +36,11 @@ const SYSTEM_FONT_LOCALES: Locale[] = ['ja', 'ko', 'zh-Hans', 'ar'];
 
 /** Body text grows to 200%. Headings grow less, as in the systems' own text styles. */
 export const MAX_FONT_SCALES = { body: 2, title: 1.6, display: 1.3, bar: 1.3 };
+
+export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'display' || variant === 'heading') return MAX_FONT_SCALES.display;
+  return variant === 'title' ? MAX_FONT_SCALES.title : MAX_FONT_SCALES.body;
+}
 
 export function useFontStyle(variant: TextVariant): TextStyle {
   const locale = useLocale();
@@ -76,7 +82,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant === 'display' || variant === 'title' ? variant : 'body']}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         fontStyle,

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -7,10 +14,11 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** A button that dims while it is pressed. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...props}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from './tokens';
 import { useAction } from './use-action';
@@ -33,6 +34,7 @@ export function VirtualList<TItem>({
   onEndReached,
 }: VirtualListProps<TItem>): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const refreshList = useAction(async () => onRefresh?.());
 
   return (
@@ -49,10 +51,13 @@ export function VirtualList<TItem>({
       }
       ListFooterComponent={<>{footer}</>}
       ListFooterComponentStyle={[styles.group, styles.footer]}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: Math.max(bottom, keyboardHeight) + spacing.md },
+      ]}
       windowSize={WINDOW_SIZE}
       removeClippedSubviews={false}
-      automaticallyAdjustKeyboardInsets
+
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshing={refreshList.state === 'busy'}

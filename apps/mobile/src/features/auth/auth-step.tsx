@@ -19,7 +19,7 @@ export function AuthStep({ icon, title, message, onBack, children }: AuthStepPro
       <ScrollContent>
         <View style={styles.introduction}>
           <IconTile icon={icon} tone="accent" />
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="heading">
             {title}
           </Text>
           <Text color="textSecondary">{message}</Text>

@@ -4,7 +4,15 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormHandleSubmit } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Button, createFormResolver, FieldError, FormTextField, useAction, useToast } from '../../ui';
+import {
+  Button,
+  createFormResolver,
+  FieldError,
+  FormTextField,
+  useAction,
+  useAndroidBackButton,
+  useToast,
+} from '../../ui';
 import { AuthStep, type AuthStepProps } from './auth-step';
 import { useAuthRequests } from './use-auth-requests';
 
@@ -31,6 +39,7 @@ function CodeStep({
 }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const showToast = useToast();
+  useAndroidBackButton(true, onBack);
   const { requestCode, requestSession, errorMessage } = useAuthRequests();
   const { control, handleSubmit } = useForm({
     resolver: createFormResolver(CodeFormSchema),

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  largeText: { minWidth: '100%' },
+  largeText: { flexBasis: '100%' },
 });

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { buildSafetyRequest } from '@business-travel/test/app/alerts';
-import { createBackendResponse, renderApp, startAccount } from '@business-travel/test/app/render-app';
+import {
+  createBackendResponse,
+  pressButton,
+  renderApp,
+  startAccount,
+} from '@business-travel/test/app/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { registerPushToken } from './register-push-token';
 
@@ -51,6 +56,17 @@ describe('a tap on a notification', () => {
     await respondToNotification({ actionId: null, data: { type: 'route', path: '/documents' } });
 
     expect(await screen.findByRole('heading', { name: 'Documents' })).toBeOnTheScreen();
+  });
+
+  it('hides an open sheet', async () => {
+    const { adapters } = await renderApp('/settings');
+    await pressButton('Units');
+
+    await act(async () =>
+      adapters.notifications.emitResponse({ actionId: null, data: { type: 'route', path: '/credits' } }),
+    );
+
+    expect(screen.queryByText('Miles and °F', { includeHiddenElements: true })).toBeNull();
   });
 
   it('stays on the current screen for an unknown payload', async () => {

@@ -97,7 +97,7 @@ function ConsentControls(): ReactElement {
           title={t('location.share')}
           trailing={
             <Switch
-              aria-label={t('location.share')}
+              accessibilityLabel={t('location.share')}
               value={hasConsent}
               trackColor={{ true: colors.success }}
               onValueChange={changeConsent.runAction}

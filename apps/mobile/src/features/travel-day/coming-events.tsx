@@ -8,17 +8,18 @@ import { ListCard, SectionHeader } from '../../ui';
 import { EventRow, useDayTitleFormatter } from '../trips';
 import { travelDayQuery } from './queries';
 
-const LOOKAHEAD_MS = 2 * DAY_MS;
+const LOOKAHEAD_MS = 3 * DAY_MS;
 const MAX_EVENT_COUNT = 3;
 
 /** The events that follow the one on the next-event card. */
 function listComingEvents(day: TravelDay, now: Instant): TimelineEvent[] {
   const step = findNextStep(day, now);
   const featuredSegment = step?.phase === 'event' ? step.event.segment : step?.flight.segment;
+  const windowEndAt = Math.max(now, featuredSegment?.startAt ?? now) + LOOKAHEAD_MS;
   return listTimelineEvents(listConfirmedSegments(day.segments))
     .filter(
       ({ segment, occursAt }) =>
-        segment.id !== featuredSegment?.id && occursAt > now && occursAt < now + LOOKAHEAD_MS,
+        segment.id !== featuredSegment?.id && occursAt > now && occursAt < windowEndAt,
     )
     .slice(0, MAX_EVENT_COUNT);
 }

@@ -32,7 +32,7 @@ export function GlobeHero({ plan, title, titleColor, children }: GlobeHeroProps)
         />
       </View>
       <View style={styles.text}>
-        <Text role="heading" variant="display" color={titleColor} style={styles.title}>
+        <Text role="heading" variant="heading" color={titleColor}>
           {title}
         </Text>
         {children}
@@ -48,5 +48,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  title: { fontSize: 28, lineHeight: 34 },
 });

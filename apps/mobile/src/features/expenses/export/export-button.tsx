@@ -30,7 +30,7 @@ export function ExportButton({
   const exportPdf = useAction(() => sharePdf(account, report));
 
   if (exportPdf.state === 'busy')
-    return <ActivityIndicator aria-label={t('export.pdf')} style={styles.indicator} />;
+    return <ActivityIndicator accessible accessibilityLabel={t('export.pdf')} style={styles.indicator} />;
   return (
     <MenuButton icon={Share} title={t('export.title')} accessibilityLabel={t('export.title')}>
       <MenuItem

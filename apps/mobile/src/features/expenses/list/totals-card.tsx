@@ -9,9 +9,9 @@ import { CATEGORY_STYLES } from '../categories';
 
 function CategoryBar({ totals }: { totals: ExpenseTotals }): ReactElement {
   const { t } = useTranslation('expenses');
-  const percentFormat = new Intl.NumberFormat(useFormatter().languageTag, { style: 'percent' });
+  const { formatPercent } = useFormatter();
   const parts = totals.byCategory.map(({ category, homeMinorUnits }) => ({
-    label: `${t(`categories.${category}`)} ${percentFormat.format(homeMinorUnits / totals.homeMinorUnits)}`,
+    label: `${t(`categories.${category}`)} ${formatPercent(homeMinorUnits / totals.homeMinorUnits)}`,
     value: homeMinorUnits,
     tone: CATEGORY_STYLES[category].tone,
   }));

@@ -2,9 +2,9 @@ import type { Profile } from '@business-travel/domain/accounts';
 import { findAirport } from '@business-travel/reference-data/airports';
 import { findCountryCurrency } from '@business-travel/reference-data/countries';
 import { getLocales } from 'expo-localization';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useCurrentUser, useUpdateProfile } from '../../../services';
 import {
   BackButton,
@@ -14,6 +14,7 @@ import {
   Screen,
   spacing,
   useAction,
+  useAndroidBackButton,
 } from '../../../ui';
 import { PERMISSION_NAMES } from '../permission-rows';
 import { HomeAirportStep, LanguageStep, PermissionStep } from './steps';
@@ -39,16 +40,7 @@ export function OnboardingScreen(): ReactElement {
   const saveProfile = useAction(useUpdateProfile()).runAction;
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? 'language';
-
-  // The steps are not routes, so Android's back button would otherwise leave the app.
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useAndroidBackButton(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   function advanceStep(): void {
     if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);

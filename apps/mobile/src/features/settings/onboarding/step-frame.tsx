@@ -30,7 +30,7 @@ export function StepFrame({ picture, title, message, footer, children }: StepFra
           </View>
         )}
         <View style={styles.text}>
-          <Text role="heading" variant="display" style={styles.title}>
+          <Text role="heading" variant="heading">
             {title}
           </Text>
           {message !== undefined && <Text color="textSecondary">{message}</Text>}
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
     backgroundColor: GLOBE_COLORS.sea,
   },
   text: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  title: { fontSize: 28, lineHeight: 34 },
 });

@@ -8,7 +8,16 @@ import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Halo, Header, IconButton, Screen, SearchField, SectionList } from '../../../ui';
+import {
+  EmptyState,
+  Halo,
+  Header,
+  IconButton,
+  Screen,
+  SearchField,
+  SectionList,
+  useAndroidBackButton,
+} from '../../../ui';
 import { NoMatches } from '../no-matches';
 import { RemoteScreen } from '../remote-screen';
 import { RemoteStatus } from '../remote-status';
@@ -43,6 +52,7 @@ function IncidentConsole({
   const refreshTeam = useRefreshTeam();
   /** Null while the search field is hidden. The map makes way for it and the keyboard. */
   const [search, setSearch] = useState<string | null>(null);
+  useAndroidBackButton(search !== null, () => setSearch(null));
   const [status, setStatus] = useState<SafetyStatus>();
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
   const recipients = useTeamList(

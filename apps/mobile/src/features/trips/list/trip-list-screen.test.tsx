@@ -1,6 +1,7 @@
 import { buildFlight, buildTrip } from '@business-travel/dev-server/src/builders/trips';
 import { pressButton, renderApp } from '@business-travel/test/app/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 describe('TripListScreen', () => {
   it('shows the empty state for an account without trips', async () => {
@@ -44,4 +45,17 @@ describe('TripListScreen', () => {
 
     expect(screen.getByText(/client week/)).toHaveTextContent('Frankfurt client week');
   });
+
+  if (Platform.OS === 'android') {
+    it('closes the search on the back button', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderApp('/', { records: { trips: [buildTrip()] } });
+      await pressButton('Search trips');
+      const [, handleBackPress] = addListener.mock.lastCall;
+
+      act(() => void handleBackPress());
+
+      expect(screen.queryByRole('searchbox')).toBeNull();
+    });
+  }
 });

@@ -7,7 +7,16 @@ import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../../services';
-import { IconButton, LargeHeader, ListSkeleton, MenuItem, MenuSheet, QueryView, Screen } from '../../../ui';
+import {
+  IconButton,
+  LargeHeader,
+  ListSkeleton,
+  MenuItem,
+  MenuSheet,
+  QueryView,
+  Screen,
+  useAndroidBackButton,
+} from '../../../ui';
 import { createRecentTripPlansQuery, RECENT_PAST_TRIP_COUNT, tripPlansQuery } from '../queries';
 import { TripList } from './trip-list';
 import { TripListEmptyState } from './trip-list-empty-state';
@@ -22,6 +31,7 @@ export function TripListScreen(): ReactElement {
   const pageQuery = useMemo(() => createRecentTripPlansQuery(pastTripCount), [pastTripCount]);
   const plansQuery = useLocalQuery(isSearching ? tripPlansQuery : pageQuery);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useAndroidBackButton(isSearching, () => setIsSearching(false));
 
   const headerActions = (
     <>
