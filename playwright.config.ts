@@ -49,6 +49,7 @@ export default defineConfig({
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
       name,
       testDir: 'test/screenshots',
+      testIgnore: name === 'light' ? [] : ['journeys.spec.ts'],
       use: { timezoneId: 'America/Montevideo', deviceScaleFactor: 2, ...options },
     })),
   ],

@@ -5,9 +5,6 @@ import { expect, getOutputPath, test } from '../support/browser/screenshot-fixtu
 import { createTestCompany } from '../support/companies';
 
 // These runs use only what a user can tap and type, so a dead end between two screens fails them.
-test.beforeEach(({}, { project }) =>
-  test.skip(project.name !== 'light', 'The other files cover each variant'),
-);
 test.slow();
 
 function buildItineraryText(startDate) {
