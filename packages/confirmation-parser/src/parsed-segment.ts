@@ -31,14 +31,16 @@ export interface ParsedSegment {
   priceCurrency?: string;
 }
 
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
 export function joinLocal(date: string | undefined, time: string | undefined): string | undefined {
   return date && time ? `${date}T${time}` : date;
 }
 
 export function getDatePart(local: string | undefined): string | undefined {
-  return local?.split('T')[0];
+  return local?.slice(0, DATE_LENGTH);
 }
 
 export function getTimePart(local: string | undefined): string | undefined {
-  return local?.split('T')[1];
+  return local?.slice(DATE_LENGTH + 1) || undefined;
 }

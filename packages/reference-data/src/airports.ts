@@ -34,7 +34,8 @@ export function findAirport(iataCode: string): Airport | undefined {
 
 /** The airports whose own name or city name equals `name`, largest first. */
 export function findAirportsByName(name: string): Airport[] {
-  return getIndex().findRows(removeGenericAirportWords(name)).map(parseAirport);
+  const shortName = removeGenericAirportWords(name);
+  return getIndex().hasName(shortName) ? getIndex().findRows(shortName).map(parseAirport) : [];
 }
 
 /** Matches codes, city names and airport names. An exact code comes first, then larger airports. */

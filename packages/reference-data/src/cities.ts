@@ -20,6 +20,7 @@ function parseCityEntry([location = '', name = '']: string[]): CityEntry {
 
 /** The cities with `name` as their name or alias, most populous first. */
 export function findCitiesByName(name: string): City[] {
+  if (!getIndex().hasName(name)) return [];
   return getIndex()
     .findRows(name)
     .map((row) => parseCityEntry(row).city);

@@ -60,18 +60,18 @@ function findStartBlockIndex(firstKeys: string[], prefix: string): number {
   return low;
 }
 
-/** The row indexes of the keys that start with `prefix`. */
-export function findRowIndexes({ blocks, firstKeys }: KeyBlocks, prefix: string): Set<number> {
-  const rowIndexes = new Set<number>();
+/** The entries whose keys start with `prefix`. */
+export function findKeyEntries({ blocks, firstKeys }: KeyBlocks, prefix: string): KeyEntry[] {
+  const entries: KeyEntry[] = [];
   let key = '';
   for (let blockIndex = findStartBlockIndex(firstKeys, prefix); blockIndex < blocks.length; blockIndex += 1) {
     for (const entry of blocks[blockIndex]?.split('|') ?? []) {
       const header = decodeBase93(entry.slice(0, HEADER_LENGTH));
       key = key.slice(0, Math.floor(header / MAX_ROW_COUNT)) + entry.slice(HEADER_LENGTH);
       if (key < prefix) continue;
-      if (!key.startsWith(prefix)) return rowIndexes;
-      rowIndexes.add(header % MAX_ROW_COUNT);
+      if (!key.startsWith(prefix)) return entries;
+      entries.push({ key, rowIndex: header % MAX_ROW_COUNT });
     }
   }
-  return rowIndexes;
+  return entries;
 }

@@ -17,6 +17,15 @@ describe('loadIndex', () => {
     expect(index.findRows('york')).toEqual([['York']]);
   });
 
+  it.each([
+    ['SAO PAULO', true],
+    ['サンパウロ', true],
+    ['paulo', false],
+    ['new', false],
+  ])('reports whether %s is a whole name', (name, expected) => {
+    expect(index.hasName(name)).toBe(expected);
+  });
+
   it('searches the start of each word, in rank order', () => {
     expect(index.searchRows('yor', 2)).toEqual([['New York'], ['York']]);
   });

@@ -1,6 +1,6 @@
 import { normalizeSearchText, splitSearchTerms } from '@business-travel/domain/text';
-import { partition, uniq } from 'es-toolkit';
-import { findRowIndexes, loadKeyBlocks, serializeKeyBlocks } from './key-blocks';
+import { once, partition, uniq } from 'es-toolkit';
+import { findKeyEntries, loadKeyBlocks, serializeKeyBlocks } from './key-blocks';
 
 /**
  * A searchable table stored as two ASCII strings, which Hermes maps from bytecode without parsing
@@ -14,6 +14,8 @@ export interface SerializedIndex {
 }
 
 export interface SearchIndex {
+  /** True if `findRows` has a result. It takes constant time, after a first call that decodes every name. */
+  hasName(name: string): boolean;
   /** The rows with a name equal to `name`, in rank order. */
   findRows(name: string): string[][];
   /** The rows with a name, or a later word of a name, that starts with `query`, in rank order. */
@@ -60,13 +62,23 @@ function parseRow(line: string): string[] {
 export function loadIndex(serializedIndex: SerializedIndex): SearchIndex {
   const rowLines = serializedIndex.rows.split('\n');
   const keyBlocks = loadKeyBlocks(serializedIndex.keys);
+  const getNames = once(
+    () =>
+      new Set(
+        findKeyEntries(keyBlocks, '')
+          .filter(({ key }) => key.endsWith(WHOLE_NAME_MARKER))
+          .map(({ key }) => decodeURIComponent(key.slice(0, -WHOLE_NAME_MARKER.length))),
+      ),
+  );
 
   function listRowsByPrefix(prefix: string, limit: number): string[][] {
-    const rankedIndexes = Uint32Array.from(findRowIndexes(keyBlocks, prefix)).sort();
+    const rowIndexes = new Set(findKeyEntries(keyBlocks, prefix).map(({ rowIndex }) => rowIndex));
+    const rankedIndexes = Uint32Array.from(rowIndexes).sort();
     return Array.from(rankedIndexes.subarray(0, limit), (rowIndex) => parseRow(rowLines[rowIndex] ?? ''));
   }
 
   return {
+    hasName: (name) => getNames().has(normalizeSearchText(name)),
     findRows: (name) => listRowsByPrefix(encodeText(normalizeSearchText(name)) + WHOLE_NAME_MARKER, Infinity),
     searchRows(query, limit) {
       const prefix = encodeText(normalizeSearchText(query));

@@ -7,7 +7,7 @@ import { findAirportTags, getCertainCode, type AirportTag } from '../tag/airport
 import { findFlightNumbers, type FlightNumberTag } from '../tag/flight-numbers';
 import { listItineraryWords } from '../tag/itinerary-words';
 import type { TaggedText } from '../tag/tag-text';
-import { joinSpans, overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import { excludeSpans, joinSpans, removeOverlaps, type Span } from '../text/spans';
 import { createBooking, type Booking } from './booking';
 import { MAX_DETAIL_DISTANCE } from './details';
 import { findFlightLegs, MAX_NUMBER_DISTANCE, type FlightLeg } from './flight-legs';
@@ -89,13 +89,11 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
   if (numbers.length === 0) return [];
   const tagged = {
     ...fullText,
-    dates: fullText.dates.filter((date) => !overlapsAny(cars, date)),
-    times: fullText.times.filter((time) => !overlapsAny(cars, time)),
+    dates: excludeSpans(fullText.dates, cars),
+    times: excludeSpans(fullText.times, cars),
   };
   const takenSpans = removeOverlaps<Span>([...numbers, ...airlines]);
-  const words = listItineraryWords(tagged, numbers, MAX_NUMBER_DISTANCE).filter(
-    (word) => !overlapsAny(takenSpans, word),
-  );
+  const words = excludeSpans(listItineraryWords(tagged, numbers, MAX_NUMBER_DISTANCE), takenSpans);
   const airports = findAirportTags(tagged, words);
   const places = createPlaces(tagged, airports);
   const marketingNumbers = numbers.filter(({ isOperating }) => !isOperating);

@@ -77,11 +77,10 @@ export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameS
   const lodgingWords = listKeywords(tagged, 'lodging');
   const cells = uniq([
     ...lodgingWords.map((keyword) => getCell(tagged, keyword)),
-    ...tagged.cells.filter(
-      (cell) =>
-        (cell.line === 0 || isNearAny(periods, cell, MAX_PERIOD_DISTANCE)) &&
-        canHoldName(listSpansIn(tagged.words, cell)),
-    ),
+    ...tagged.cellWords
+      .filter(({ words }) => canHoldName(words))
+      .map(({ cell }) => cell)
+      .filter((cell) => cell.line === 0 || isNearAny(periods, cell, MAX_PERIOD_DISTANCE)),
   ]);
   return {
     labelled: listKeywords(tagged, 'hotelName').map((label) => findLabelledName(tagged, label)),

@@ -9,7 +9,7 @@ import { findStationTags } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findTrainTags, type TrainTag } from '../tag/train-numbers';
 import { getOriginalText, getText } from '../text/source-text';
-import { getDistance, isNearAny, listSpansNear, overlapsAny } from '../text/spans';
+import { excludeSpans, getDistance, isNearAny, listSpansNear, overlapsAny, sortSpans } from '../text/spans';
 import { createBooking, type Booking } from './booking';
 import { findDepartureDates } from './leg-dates';
 import { getLegSpan, MAX_PLACE_DISTANCE, type Leg } from './legs';
@@ -85,8 +85,9 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   );
   if (departures.length === 0) return [];
 
-  const words = listItineraryWords(tagged, departures, MAX_PLACE_DISTANCE).filter(
-    (word) => !overlapsAny(otherBookings, word) && !overlapsAny(trains, word),
+  const words = excludeSpans(
+    listItineraryWords(tagged, departures, MAX_PLACE_DISTANCE),
+    sortSpans([...otherBookings, ...trains]),
   );
   const stations = createPlaces(tagged, findStationTags(tagged, words));
   const legs = findTrainLegs(tagged, departures, stations).filter(

@@ -4,7 +4,7 @@ const TABLE = /(?:^[^\t\n]+\t.+$\n?){3,}/gm;
 const FLIGHT_NUMBER_CELL = /^(?:[a-z]{2,3}|[a-z]\d|\d[a-z]) ?\d{2,4}$/i;
 const TIME = /\d[:h]\d\d/gi;
 /** Two day numbers above or below the names of their months. */
-const CALENDAR_TILES = /^\d\d?\t\d\d?\n\p{L}{3}|\p{L}{3}\n\d\d?\t\d\d?$/mu;
+const CALENDAR_TILES = /^\d\d?\t\d\d?\n\p{L}{3}|\n(?<=\p{L}{3}\n)\d\d?\t\d\d?$/mu;
 const MIN_PANEL_COUNT = 2;
 
 function getFirstWord(cell: string | undefined): string | undefined {

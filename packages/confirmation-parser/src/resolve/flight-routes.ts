@@ -1,9 +1,10 @@
 import { getDistanceM } from '@business-travel/domain/places';
-import { addDays, getZonedTime, type IsoDate, type IsoTime } from '@business-travel/domain/time';
+import { addDays, type IsoDate, type IsoTime } from '@business-travel/domain/time';
 import { memoize } from 'es-toolkit';
 import { getDatePart, getTimePart, joinLocal, type ParsedSegment } from '../parsed-segment';
 import { lookUpAirport, servesSameCity } from '../places/airports';
 import { getArrivalDayOffset } from './durations';
+import { getUtcOffsetMin } from './utc-offset';
 
 export interface Route {
   isWithinCity: boolean;
@@ -22,9 +23,8 @@ const MAX_UNKNOWN_ROUTE_DURATION_MIN = 18 * 60;
 
 /** Returns a function that describes the route between two airports on `date`, and computes each only once. */
 export function createRouteLookup(date: IsoDate): (originCode: string, destinationCode: string) => Route {
-  const getOffsetMin = memoize(
-    (timeZone: string) => getZonedTime(Date.parse(`${date}T12:00Z`), timeZone).utcOffsetMin,
-  );
+  const noon = Date.parse(`${date}T12:00Z`);
+  const getOffsetMin = memoize((timeZone: string) => getUtcOffsetMin(noon, timeZone));
   const getRoutesFrom = memoize((originCode: string) =>
     memoize((destinationCode: string): Route => {
       const [origin, destination] = [lookUpAirport(originCode), lookUpAirport(destinationCode)];

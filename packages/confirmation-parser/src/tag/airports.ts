@@ -8,7 +8,7 @@ import {
   servesSameCity,
 } from '../places/airports';
 import { findPhrases } from '../text/phrases';
-import { getDistance, overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import { excludeSpans, getDistance, removeOverlaps, type Span } from '../text/spans';
 import { findAirportCodes } from './airport-codes';
 import { findPlaceNames } from './place-names';
 import type { TaggedText } from './tag-text';
@@ -103,7 +103,7 @@ export function findAirportTags(tagged: TaggedText, words: TaggedWord[]): Airpor
     createAirportTag(name, name.values[0] ?? '', 'airport', NAME_SCORES.airport),
   );
   const explicitTags = removeOverlaps([...codeTags.filter(isExplicitAirport), ...ownNameTags]);
-  const otherWords = words.filter((word) => !overlapsAny(explicitTags, word));
+  const otherWords = excludeSpans(words, explicitTags);
   const nameTags = [...ownNameTags, ...findCityTags(tagged, otherWords, [...codeTags, ...ownNameTags])];
   // Three letters that read like a word count if the text also names their airport.
   const namedCodes = new Set([...nameTags, ...explicitTags].map(({ code }) => code));

@@ -63,6 +63,18 @@ function isAmbiguous(tagged: TaggedText, span: Span, number: string, isKnownCarr
   );
 }
 
+/** One mention, or none if `text` is no valid designator. */
+export function parseDesignatorMention(
+  { start, end, line }: Span,
+  text: string,
+  isCorroborated: boolean,
+): DesignatorMention[] {
+  const designator = parseFlightDesignator(text);
+  if (!designator) return [];
+  const { carrierCode, flightNumber } = designator;
+  return [{ start, end, line, carrierCode, flightNumber, isCorroborated }];
+}
+
 function readDesignator(
   tagged: TaggedText,
   match: RegExpExecArray,
@@ -80,8 +92,7 @@ function readDesignator(
   const isIcaoSpelling = /^[a-z]{3}\d{3,4}$/.test(text) && namedCarriers.size > 0;
   if (!isIataSpelling && !(knownCode && (isCorroborated || isIcaoSpelling) && number.length > 1)) return [];
   if (!isCorroborated && isAmbiguous(tagged, span, number, knownCode !== undefined)) return [];
-  const designator = parseFlightDesignator(`${knownCode ?? code}${number}`);
-  return designator ? [{ ...span, ...designator, isCorroborated }] : [];
+  return parseDesignatorMention(span, `${knownCode ?? code}${number}`, isCorroborated);
 }
 
 /** "LH 400", "LH0400" or, with the ICAO code, "EZY8123". The less usual a spelling, the more support it needs. */

@@ -1,10 +1,14 @@
-import { parseFlightDesignator } from '@business-travel/domain/trips';
 import { minBy } from 'es-toolkit';
 import { findCellInColumn } from '../text/cells';
 import { createSpan, getText, getTextBefore, matchAt } from '../text/source-text';
 import { findSpanBefore, getDistance, listSpansNear, removeOverlaps, type Span } from '../text/spans';
 import type { AirlineTag } from './airlines';
-import { findDesignators, FLIGHT_NUMBER, type DesignatorMention } from './designators';
+import {
+  findDesignators,
+  FLIGHT_NUMBER,
+  parseDesignatorMention,
+  type DesignatorMention,
+} from './designators';
 import { filterKeywords, hasKind, listKeywords } from './keywords';
 import { containsDateOrTime, type TaggedText } from './tag-text';
 import { startsWithTrainCategory } from './train-numbers';
@@ -37,8 +41,7 @@ function readNumberAt(
   const isPosition = number.length === 1 && !/^ ?[:#] /.test(text);
   const isYear = COPYRIGHT_NOTICE.test(getTextBefore(tagged, span, MAX_AIRLINE_NAME_LENGTH));
   if (isPosition || isYear || containsDateOrTime(tagged, span)) return [];
-  const designator = parseFlightDesignator(`${airline.values[0]}${number}`);
-  return designator ? [{ ...span, ...designator, isCorroborated: true }] : [];
+  return parseDesignatorMention(span, `${airline.values[0]}${number}`, true);
 }
 
 /** "Air Canada 837", or "Flight 837" of the airline that is named beside it or else first. */

@@ -12,7 +12,7 @@ const MAX_TABLE_ROW_COUNT = 8;
 /** The different roles that `heading` names, or none if it has a value of its own. */
 function listRoles(source: SourceText, keywords: Keyword[], heading: Span | undefined): Role[] {
   if (!heading || heading.end - heading.start > MAX_HEADING_ROW_LENGTH) return [];
-  if (/(?<!\()\d|:.|\p{L}{4}[.!]$/u.test(getText(source, heading))) return [];
+  if (/(?<!\()\d|:.|[.!]$(?<=\p{L}{4}.)/u.test(getText(source, heading))) return [];
   return uniq(compact(listSpansIn(keywords, heading).map(getRole)));
 }
 

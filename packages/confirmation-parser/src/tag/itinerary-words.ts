@@ -1,6 +1,6 @@
 import { isMajorAirport } from '../places/airports';
 import { getText } from '../text/source-text';
-import { isNearAny, listSpansIn, overlapsAny, type Span } from '../text/spans';
+import { isNearAny, overlapsAny, type Span } from '../text/spans';
 import { listKeywords } from './keywords';
 import { containsDateOrTime, type TaggedText } from './tag-text';
 import { isSentence, type TaggedWord } from './word-classes';
@@ -17,8 +17,8 @@ function mayStateRoute(tagged: TaggedText, cell: Span, anchors: Span[]): boolean
 /** The words within `radius` of one of `anchors`, without the sentences that say nothing about a route. */
 export function listItineraryWords(tagged: TaggedText, anchors: Span[], radius: number): TaggedWord[] {
   const itineraryWords: TaggedWord[] = [];
-  for (const cell of tagged.cells.filter((candidate) => isNearAny(anchors, candidate, radius))) {
-    const words = listSpansIn(tagged.words, cell);
+  for (const { cell, words } of tagged.cellWords) {
+    if (!isNearAny(anchors, cell, radius)) continue;
     if (isSentence(words) && !mayStateRoute(tagged, cell, anchors)) continue;
     const isLong = cell.end - cell.start > radius;
     for (const word of words) {

@@ -1,7 +1,7 @@
 import { memoize, uniq } from 'es-toolkit';
 import { findPhrases, type Phrase } from '../text/phrases';
 import type { SourceText } from '../text/source-text';
-import { listSpansNear, overlapsAny, type Span } from '../text/spans';
+import { excludeSpans, listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
 import { ROLES, type KeywordKind, type Role } from './keyword-kinds';
 import { detectLanguages, getKeywordIndex, type VocabularyEntry } from './vocabulary';
@@ -35,9 +35,7 @@ function groupByKind(keywords: Keyword[]): Map<KeywordKind, Keyword[]> {
 }
 
 export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): KeywordTags {
-  const phrases = findPhrases(source, words, getKeywordIndex()).filter(
-    (phrase) => !overlapsAny(dates, phrase),
-  );
+  const phrases = excludeSpans(findPhrases(source, words, getKeywordIndex()), dates);
   const languages = detectLanguages(phrases);
   const listKinds = memoize((entries: VocabularyEntry[]) =>
     uniq(entries.filter(({ language }) => languages.has(language)).map(({ kind }) => kind)),

@@ -41,7 +41,7 @@ function canStartName(source: SourceText, word: TaggedWord): boolean {
 /** The runs of name words that start with the word at `firstIndex`, longest first. */
 function listCandidates(source: SourceText, words: TaggedWord[], firstIndex: number): Span[] {
   const first = words[firstIndex];
-  if (!first || !canStartName(source, first)) return [];
+  if (!first) return [];
   const isCjk = CJK_CHARACTER.test(first.key);
   const candidates: Span[] = [];
   let previous: TaggedWord | undefined;
@@ -68,7 +68,7 @@ export function findPlaceNames<TPlace>(
 ): Phrase<TPlace>[] {
   const names: Phrase<TPlace>[] = [];
   words.forEach((word, index) => {
-    if (word.start < (names.at(-1)?.end ?? 0)) return;
+    if (!canStartName(source, word) || word.start < (names.at(-1)?.end ?? 0)) return;
     for (const candidate of listCandidates(source, words, index)) {
       const values = listSpellings(source, candidate)
         .map((spelling) => findPlaces(spelling))

@@ -9,6 +9,7 @@ const MAX_LABEL_DISTANCE = 60;
 
 /** Chinese, Japanese and Korean can put the label after the value: "09:00 출발". */
 function findTrailingRole(source: SourceText, keywords: Keyword[], value: Span): Role | undefined {
+  if (!CJK_CHARACTER.test(getTextAfter(source, value, 2))) return undefined;
   const label = findSpanAfter(keywords, value.end);
   if (!label || !CJK_CHARACTER.test(source.text.charAt(label.start))) return undefined;
   const isTrailing =

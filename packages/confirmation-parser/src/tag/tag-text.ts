@@ -11,7 +11,7 @@ import { removeOpeningHours } from './opening-hours';
 import { findRole, findTimeRole } from './roles';
 import { listPartsWithoutSmallPrint } from './small-print';
 import { findTimeMentions } from './times';
-import { tagWords, type TaggedWord } from './word-classes';
+import { groupWordsByCell, tagWords, type CellWords, type TaggedWord } from './word-classes';
 
 export interface DateTag extends Span {
   date: IsoDate;
@@ -28,6 +28,7 @@ export interface TaggedText extends SourceText, KeywordTags {
   /** The date on which the text was written. */
   referenceDate: IsoDate;
   words: TaggedWord[];
+  cellWords: CellWords[];
   dates: DateTag[];
   times: TimeTag[];
 }
@@ -52,6 +53,7 @@ export function tagText(originalText: string, referenceDate: IsoDate): TaggedTex
     findTimeMentions(source, numberOffsets, dates, timeLabels),
   );
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
+  const taggedWords = tagWords(words, keywordTags, sortSpans([...dates, ...times]));
   return {
     text: source.text,
     originalText,
@@ -61,7 +63,8 @@ export function tagText(originalText: string, referenceDate: IsoDate): TaggedTex
     languages,
     keywords,
     keywordsByKind,
-    words: tagWords(words, keywordTags, sortSpans([...dates, ...times])),
+    words: taggedWords,
+    cellWords: groupWordsByCell(taggedWords, source.cells),
     dates: dates.map((mention) => {
       const { start, end, line, date } = mention;
       return { start, end, line, date, role: findRole(source, keywords, mention, dates) };

@@ -5,10 +5,8 @@ import { hasKind } from './keywords';
 import type { TaggedText } from './tag-text';
 
 /** Letters that fill their cell, or a mix that is no flight number and no quantity such as "1x23kg". */
-const RECORD_LOCATORS = [
-  /(?<=[\t\n])[a-z]{6}/y,
-  /(?<=\s)(?=\w{0,4}\d[a-z])(?!\d+(?:[xh]r?\d|k[gm]\b|[a-z]{3,}\b))[a-z\d]{6}/y,
-];
+const RECORD_LOCATOR =
+  /(?<=[\t\n])[a-z]{6}|(?<=\s)(?=\w{0,4}\d[a-z])(?!\d+(?:[xh]r?\d|k[gm]\b|[a-z]{3,}\b))[a-z\d]{6}/y;
 /** The subject and the first line of the body. */
 const TITLE = /^.{0,200}\n?.{0,200}/;
 const NUMBER_AFTER_SIGN = /(?<=(?:#|\b(?:n[or]\.?|n°)|n[uú]m[bm]?[eé]ro?:?) ?)[a-z]{0,4}\d[a-z\d]{3,15}\b/;
@@ -16,7 +14,7 @@ const MAX_LABEL_GAP = 10;
 
 function findRecordLocators(tagged: TaggedText): Span[] {
   const offsets = tagged.cells.map(({ end }) => end - RECORD_LOCATOR_LENGTH);
-  return listMatchesAt(tagged, RECORD_LOCATORS, offsets)
+  return listMatchesAt(tagged, [RECORD_LOCATOR], offsets)
     .map(({ index }) => createSpan(tagged, index, RECORD_LOCATOR_LENGTH))
     .filter((span) => !isPronounceable(getText(tagged, span)));
 }

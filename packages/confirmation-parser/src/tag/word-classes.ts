@@ -1,4 +1,4 @@
-import type { Span } from '../text/spans';
+import { alignSpans, type Span } from '../text/spans';
 import { isNumber, type Word } from '../text/words';
 import { FUNCTION_WORD_KINDS, NAME_PART_KINDS } from './keyword-kinds';
 import { hasKind, type Keyword, type KeywordTags } from './keywords';
@@ -10,6 +10,11 @@ export type WordClass = 'dateOrTime' | 'number' | 'label' | 'common' | 'namePart
 export interface TaggedWord extends Word {
   wordClass: WordClass;
   keyword: Keyword | undefined;
+}
+
+export interface CellWords {
+  cell: Span;
+  words: TaggedWord[];
 }
 
 /** Common words that also occur inside names, as in "Frankfurt am Main". */
@@ -35,16 +40,6 @@ function classifyWord(word: Word, keyword: Keyword | undefined, languages: Reado
   return isCommonWord(word.key, languages) ? 'common' : 'name';
 }
 
-/** For each of `words`, the one of the sorted `spans` that covers it. */
-function alignSpans<TSpan extends Span>(words: Word[], spans: TSpan[]): (TSpan | undefined)[] {
-  let index = 0;
-  return words.map((word) => {
-    while ((spans[index]?.end ?? Infinity) <= word.start) index += 1;
-    const span = spans[index];
-    return span && span.start < word.end ? span : undefined;
-  });
-}
-
 export function tagWords(
   words: Word[],
   { keywords, languages }: Pick<KeywordTags, 'keywords' | 'languages'>,
@@ -57,6 +52,18 @@ export function tagWords(
     const wordClass = wordDates[index] ? 'dateOrTime' : classifyWord(word, keyword, languages);
     return { start: word.start, end: word.end, line: word.line, key: word.key, wordClass, keyword };
   });
+}
+
+/** Those of `cells` that hold any of `words`. */
+export function groupWordsByCell(words: TaggedWord[], cells: Span[]): CellWords[] {
+  const groups: CellWords[] = [];
+  let endIndex = 0;
+  for (const cell of cells) {
+    const startIndex = endIndex;
+    while ((words[endIndex]?.start ?? Infinity) < cell.end) endIndex += 1;
+    if (endIndex > startIndex) groups.push({ cell, words: words.slice(startIndex, endIndex) });
+  }
+  return groups;
 }
 
 /** For a text that is known to be a name or an address, and so has no labels. */

@@ -2,8 +2,8 @@ import { getLine, type SourceText } from './source-text';
 import { findSpanAfter, findSpanBefore, type Span } from './spans';
 
 /** The cell in which `span` starts. */
-export function getCell({ cells }: SourceText, span: Span): Span {
-  return findSpanBefore(cells, span.start + 1) ?? span;
+export function getCell(source: SourceText, span: Span): Span {
+  return findSpanBefore(getLine(source, span).cells, span.start + 1) ?? span;
 }
 
 /** The cell to the right of `span`, or else the first cell of the next line. */

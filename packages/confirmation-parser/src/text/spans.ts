@@ -64,6 +64,22 @@ export function overlapsAny(spans: Span[], span: Span): boolean {
   return isNearAny(spans, span, 0);
 }
 
+/** For each of `spans`, the first of `others` that overlaps it. One pass replaces a search for each span. */
+export function alignSpans<TOther extends Span>(spans: Span[], others: TOther[]): (TOther | undefined)[] {
+  let index = 0;
+  return spans.map(({ start, end }) => {
+    while (index < others.length - 1 && (others[index]?.end ?? Infinity) <= start) index += 1;
+    const other = others[index];
+    return other && other.start < end && other.end > start ? other : undefined;
+  });
+}
+
+/** Those of `spans` that overlap none of `excluded`. */
+export function excludeSpans<TSpan extends Span>(spans: TSpan[], excluded: Span[]): TSpan[] {
+  const overlaps = alignSpans(spans, excluded);
+  return spans.filter((_span, index) => !overlaps[index]);
+}
+
 /** Sorts `spans`. Of two that overlap, it keeps the earlier one, or the longer one if they start together. */
 export function removeOverlaps<TSpan extends Span>(spans: TSpan[]): TSpan[] {
   const disjointSpans: TSpan[] = [];

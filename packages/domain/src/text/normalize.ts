@@ -1,6 +1,7 @@
 import { deburr } from 'es-toolkit';
 
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const NORMALIZED_TEXT = /^[a-z]+(?: [a-z]+)*$/;
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
@@ -14,6 +15,7 @@ export function normalizeTypedText(text: string): string {
 
 /** Lower-case words without Latin accents or punctuation, separated by single spaces. */
 export function normalizeSearchText(text: string): string {
+  if (NORMALIZED_TEXT.test(text)) return text;
   return (NON_ASCII_CHARACTER.test(text) ? deburr(normalizeTypedText(text)) : text)
     .toLowerCase()
     .replace(/['’‘ʻ`]/g, '')
