@@ -32,7 +32,7 @@ export function findAirport(iataCode: string): Airport | undefined {
     .find((airport) => airport.iataCode === iataCode);
 }
 
-/** The airports whose own name or city name equals `name`, largest first. */
+/** The airports whose own name or city name equals `name`, largest first. The first call decodes every name. */
 export function findAirportsByName(name: string): Airport[] {
   const shortName = removeGenericAirportWords(name);
   return getIndex().hasName(shortName) ? getIndex().findRows(shortName).map(parseAirport) : [];

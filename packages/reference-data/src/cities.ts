@@ -18,7 +18,7 @@ function parseCityEntry([location = '', name = '']: string[]): CityEntry {
   return { city: { name, countryCode, timeZone, lat, lng }, stateCode };
 }
 
-/** The cities with `name` as their name or alias, most populous first. */
+/** The cities with `name` as their name or alias, most populous first. The first call decodes every name. */
 export function findCitiesByName(name: string): City[] {
   if (!getIndex().hasName(name)) return [];
   return getIndex()

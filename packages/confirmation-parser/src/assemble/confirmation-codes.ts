@@ -3,8 +3,16 @@ import type { ParsedSegment } from '../parsed-segment';
 import { isPronounceable } from '../tag/code-shapes';
 import type { CodeTag } from '../tag/codes';
 import type { CodeKind } from '../tag/keyword-kinds';
-import { findSpanAfter, findSpanBefore, getDistance, listNeighbours, overlapsAny } from '../text/spans';
+import {
+  findSpanAfter,
+  findSpanBefore,
+  getDistance,
+  listNeighbours,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
 import type { Booking } from './booking';
+import { MAX_DETAIL_DISTANCE } from './details';
 
 interface Candidate {
   tag: CodeTag;
@@ -57,6 +65,13 @@ function scoreCandidate({ tag, score, flightScore, owner, nearest }: Candidate, 
     (owner === booking ? SCORES.ownSection : 0) +
     (nearest && nearest.segment.type !== type ? SCORES.nearOtherType : 0) +
     1 / (2 + getDistance(tag, booking))
+  );
+}
+
+/** True if a labelled code other than the first of the text stands near `span`. */
+export function hasSeparateCode(codes: CodeTag[], span: Span): boolean {
+  return codes.some(
+    (tag) => tag.isDirect && tag.code !== codes[0]?.code && getDistance(tag, span) <= MAX_DETAIL_DISTANCE,
   );
 }
 

@@ -15,18 +15,21 @@ export interface FlightLeg extends DatedLeg<AirportTag> {
 }
 
 const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -1.5 };
+/** Of an explicit origin, an explicit destination and an arrival time. */
+const MIN_ROUTE_EVIDENCE_COUNT = 2;
 const MAX_TIME_COUNT_PER_SIDE = 4;
 export const MAX_NUMBER_DISTANCE = 600;
 
 /** Many strings have the form of a flight number. Without a label or an airline, the route must be convincing. */
 function hasFlightEvidence(
-  { origin, destination, departure }: Leg<AirportTag>,
+  { origin, destination, departure, arrival }: Leg<AirportTag>,
   isAboutTravel: boolean,
 ): boolean {
   if (!isTravelRole(departure.role)) return false;
-  return [origin.tag, destination.tag].every((airport) =>
-    isAboutTravel ? airport.score > 0 : isExplicitAirport(airport),
-  );
+  const airports = [origin.tag, destination.tag];
+  if (airports.some(({ score }) => score <= 0)) return false;
+  const evidence = [...airports.map(isExplicitAirport), arrival];
+  return isAboutTravel || evidence.filter(Boolean).length >= MIN_ROUTE_EVIDENCE_COUNT;
 }
 
 /** Two times with only another flight's number between them belong to different flights. */

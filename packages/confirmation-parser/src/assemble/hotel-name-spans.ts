@@ -4,7 +4,14 @@ import type { TaggedText } from '../tag/tag-text';
 import { isNameWord, isSentence, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
 import { getText } from '../text/source-text';
-import { isNearAny, listSpansBetween, listSpansIn, overlapsAny, type Span } from '../text/spans';
+import {
+  findSpanAfter,
+  isNearAny,
+  listSpansBetween,
+  listSpansIn,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
 import { findLabelledValue } from './labelled-values';
 import { findNameAfter, findNameAround, findNameBefore, MAX_NAME_LENGTH } from './proper-names';
 
@@ -64,9 +71,11 @@ function canHoldName(words: TaggedWord[]): boolean {
   return words.some(isNameWord) && !isSentence(words);
 }
 
-function isAboutBooking(tagged: TaggedText, keyword: Span): boolean {
+function isAboutBooking(tagged: TaggedText, keyword: Span, periods: Span[]): boolean {
   const cell = getCell(tagged, keyword);
+  const introducesPeriod = findSpanAfter(periods, cell.end)?.start === cell.end + 1;
   return (
+    introducesPeriod ||
     overlapsAny(tagged.dates, cell) ||
     listSpansIn(tagged.keywords, cell).some((other) => hasKind(other, 'code', 'otherCode', 'hotel', 'nights'))
   );
@@ -91,7 +100,8 @@ export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameS
     cell: cells.map((cell) => findCellName(tagged, cell)),
     embedded: lodgingWords
       .filter(
-        (keyword) => isNearAny(periods, keyword, MAX_PERIOD_DISTANCE) && isAboutBooking(tagged, keyword),
+        (keyword) =>
+          isNearAny(periods, keyword, MAX_PERIOD_DISTANCE) && isAboutBooking(tagged, keyword, periods),
       )
       .map((keyword) => findNameAround(tagged, keyword)),
   };

@@ -107,7 +107,7 @@ function scorePosition(tagged: TaggedText, name: HotelName, periods: Span[]): nu
   );
 }
 
-function isConvincing({ key, score }: HotelName): boolean {
+function isConvincingName({ key, score }: HotelName): boolean {
   return (
     score >= MIN_SCORE &&
     findCitiesNamed(key.replace(/,.*/, '')).length === 0 &&
@@ -123,9 +123,9 @@ export function findHotelNames(tagged: TaggedText, periods: Span[], transport: S
       spans[source].map((span) => span && !overlapsAny(transport, span) && readName(tagged, span, score)),
     ),
   );
-  const names = candidates.filter(isConvincing);
+  const names = candidates.filter(isConvincingName);
   if (names.length > 0) return names;
   return candidates
     .map((name) => ({ ...name, score: name.score + scorePosition(tagged, name, periods) }))
-    .filter(isConvincing);
+    .filter(isConvincingName);
 }

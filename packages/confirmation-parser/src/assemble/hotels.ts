@@ -9,6 +9,7 @@ import type { TaggedText } from '../tag/tag-text';
 import { getDistance, isNearAny, joinSpans } from '../text/spans';
 import { findLabelledAddress, findPostalLine } from './addresses';
 import { createBooking, type Booking } from './booking';
+import { hasSeparateCode } from './confirmation-codes';
 import { findPhoneNumber, MAX_DETAIL_DISTANCE } from './details';
 import { findHotelNames, type HotelName } from './hotel-names';
 import { findOnlyCity } from './only-city';
@@ -64,9 +65,7 @@ function buildHotel(
 /** Beside a flight, a stay is more than an offer if it has a code of its own, or states its room and nights. */
 function isPartOfItinerary(tagged: TaggedText, period: Period, codes: CodeTag[]): boolean {
   return (
-    codes.some(
-      (tag) => tag.isDirect && tag.code !== codes[0]?.code && getDistance(tag, period) <= MAX_DETAIL_DISTANCE,
-    ) ||
+    hasSeparateCode(codes, period) ||
     (['hotel', 'nights'] as const).every((kind) =>
       isNearAny(listKeywords(tagged, kind), period, MAX_ROOM_DISTANCE),
     )

@@ -1,8 +1,8 @@
 import type { Role } from '../tag/keyword-kinds';
-import { listKeywords } from '../tag/keywords';
+import { filterKeywords, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText, TimeTag } from '../tag/tag-text';
-import { getTextBetween } from '../text/source-text';
-import { findSpanAfter, findSpanBefore, listSpansBetween, type Span } from '../text/spans';
+import { getLine, getTextBetween } from '../text/source-text';
+import { findSpanAfter, findSpanBefore, listSpansBetween, overlapsAny, type Span } from '../text/spans';
 
 /** The start or end of a stay or rental. */
 export interface PeriodEnd {
@@ -21,9 +21,21 @@ function belongsToFlight(tagged: TaggedText, time: TimeTag): boolean {
   return label?.line === time.line && time.start - label.end <= MAX_FLIGHT_LABEL_DISTANCE;
 }
 
+/** A line without a date that is about breakfast, the room or a train, and has no check-in or check-out label. */
+function belongsToOtherTopic(tagged: TaggedText, time: TimeTag): boolean {
+  const line = getLine(tagged, time);
+  const keywords = listSpansBetween(tagged.keywords, line.start, time.start);
+  return (
+    !overlapsAny(tagged.dates, line) &&
+    filterKeywords(keywords, 'hotel', 'train').length > 0 &&
+    filterKeywords(keywords, 'checkIn', 'checkOut', 'pickUp', 'dropOff').length === 0
+  );
+}
+
 function listTimes(tagged: TaggedText, start: number, end: number): TimeTag[] {
   return listSpansBetween(tagged.times, start, end).filter(
-    (time) => time.role !== 'unrelated' && !belongsToFlight(tagged, time),
+    (time) =>
+      time.role !== 'unrelated' && !belongsToFlight(tagged, time) && !belongsToOtherTopic(tagged, time),
   );
 }
 

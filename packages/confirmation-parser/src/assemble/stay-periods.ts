@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { getDatePart, getTimePart } from '../parsed-segment';
 import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { listSpansBetween, overlapsAny, type Span } from '../text/spans';
+import { excludeSpans, listSpansBetween, overlapsAny, type Span } from '../text/spans';
 import { findDateRanges } from './date-ranges';
 import { findCountedNights, findListedNights } from './night-periods';
 import { findLabelledPeriods, type Period } from './periods';
@@ -55,7 +55,7 @@ function hasOwnCode(tagged: TaggedText, range: Period): boolean {
 }
 
 function listUnlabelledReadings(tagged: TaggedText, transport: Span[]): Period[][] {
-  const dates = tagged.dates.filter((date) => date.role !== 'unrelated' && !overlapsAny(transport, date));
+  const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
   const ranges = findDateRanges(tagged, dates);
   if (transport.length > 0) return [ranges, findCountedNights(tagged, dates)];
   const checkIn = dates.find(({ role }) => role === 'checkIn');

@@ -4,7 +4,7 @@ import { isFirstProduct } from '../classify/first-product';
 import { joinLocal } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
 import { listItineraryWords } from '../tag/itinerary-words';
-import { countKeywordsNear, hasKeyword } from '../tag/keywords';
+import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
 import { findStationTags } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findTrainTags, type TrainTag } from '../tag/train-numbers';
@@ -22,11 +22,23 @@ const OTHER_TOPICS = ['flight', 'hotel', 'nights', 'checkOut', 'car', 'pickUp', 
 const MAX_TOPIC_DISTANCE = 800;
 const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
+const MAX_SEAT_DISTANCE = 60;
+
+/** "Coach" is also a cabin class, so it counts only in a text that names no flight. */
+function hasCoachAndSeat(tagged: TaggedText, time: TimeTag): boolean {
+  return (
+    !hasKeyword(tagged, 'flight') &&
+    (['railDetail', 'seat'] as const).every((kind) =>
+      isNearAny(listKeywords(tagged, kind), time, MAX_SEAT_DISTANCE),
+    )
+  );
+}
 
 function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean): boolean {
   if (countKeywordsNear(tagged, time, MAX_OTHER_TOPIC_DISTANCE, 'otherTopic') > 0) return false;
   if (isFirstProduct(tagged, 'otherTopic') && !hasKeyword(tagged, 'railDetail')) return false;
   if (isOnlyBooking && time.role && isFirstProduct(tagged, 'train')) return true;
+  if (isOnlyBooking && hasCoachAndSeat(tagged, time)) return true;
   // "Outbound" suggests a train only where it cannot refer to a flight.
   const railTopics = isOnlyBooking ? ([...RAIL_TOPICS, 'journey'] as const) : RAIL_TOPICS;
   return (
@@ -36,7 +48,7 @@ function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean
 }
 
 /** Without a train number, a leg needs an arrival time, and a word about trains or else no airline's name. */
-function isConvincing(tagged: TaggedText, { arrival, origin, destination }: Leg): boolean {
+function hasRailEvidence(tagged: TaggedText, { arrival, origin, destination }: Leg): boolean {
   if (!arrival) return false;
   if (hasKeyword(tagged, 'train', 'railDetail')) return true;
   const hasStations = origin.score > 0 && destination.score > 0;
@@ -91,7 +103,7 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   );
   const stations = createPlaces(tagged, findStationTags(tagged, words));
   const legs = findTrainLegs(tagged, departures, stations).filter(
-    (leg) => trains.length > 0 || isConvincing(tagged, leg),
+    (leg) => trains.length > 0 || hasRailEvidence(tagged, leg),
   );
   const dates = findDepartureDates(
     tagged,

@@ -56,6 +56,15 @@ function findArrivalCity({ type, startLocal }: ParsedSegment, segments: ParsedSe
   return lookUpAirport(arrival?.arrAirport)?.city ?? arrival?.endCity;
 }
 
+/** Without an address, a city in the name can be a namesake far from where the traveller arrives. */
+function selectStartCity(
+  { startCity, address, type }: ParsedSegment,
+  arrivalCity: City | undefined,
+): City | undefined {
+  if (!startCity || !arrivalCity || address || type !== 'hotel') return startCity ?? arrivalCity;
+  return getDistanceM(startCity, arrivalCity) > MAX_OVERLAND_DISTANCE_M ? arrivalCity : startCity;
+}
+
 /** Adds the cities, and with them the time zones, of hotels, rental desks and stations. */
 export function resolveCities(segments: ParsedSegment[]): ParsedSegment[] {
   // Most stations occur twice, as the end of one leg and the start of another.
@@ -65,6 +74,6 @@ export function resolveCities(segments: ParsedSegment[]): ParsedSegment[] {
   );
   return locatedSegments.map((segment) => ({
     ...segment,
-    startCity: segment.startCity ?? findArrivalCity(segment, locatedSegments),
+    startCity: selectStartCity(segment, findArrivalCity(segment, locatedSegments)),
   }));
 }

@@ -76,7 +76,7 @@ function findCodeBeforeLabel(tagged: TaggedText, label: Keyword): CodeMatch | un
 }
 
 /** A code that reads like a word needs two of: a label that is no title, the length of a record locator, a colon. */
-function isConvincing(tagged: TaggedText, label: Keyword, { span, isDirect }: CodeMatch): boolean {
+function isConvincingCode(tagged: TaggedText, label: Keyword, { span, isDirect }: CodeMatch): boolean {
   const code = getText(tagged, span);
   if (!isPronounceable(code)) return true;
   const evidence = [
@@ -96,7 +96,7 @@ function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
   const after = findCodeAfterLabel(tagged, label);
   const match = after?.isDirect ? after : (findCodeBeforeLabel(tagged, label) ?? after);
   const kind = CODE_KINDS.find((candidate) => hasKind(label, candidate));
-  return match && kind && isConvincing(tagged, label, match) ? [createTag(tagged, kind, match)] : [];
+  return match && kind && isConvincingCode(tagged, label, match) ? [createTag(tagged, kind, match)] : [];
 }
 
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */

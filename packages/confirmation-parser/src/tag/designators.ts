@@ -4,7 +4,7 @@ import { createSpan, getText, getTextAfter, getTextBefore, listMatchesAt } from 
 import { findSpanAfter, findSpanBefore, listSpansIn, listSpansNear, type Span } from '../text/spans';
 import { LETTER } from '../text/words';
 import { findIataCode, type AirlineTag } from './airlines';
-import { listKeywords } from './keywords';
+import { hasKind, listKeywords } from './keywords';
 import { containsDateOrTime, type TaggedText } from './tag-text';
 import { isSentence, listOffsetsBeforeNumbers } from './word-classes';
 
@@ -25,6 +25,8 @@ const DURATION = /^\d[hu] ?\d\d$/;
 const FURTHER_DIGIT_GROUPS = /^[ -]\d{3,4}[ -]\d{2,3}\b(?![:-]\d\d\b)/;
 const MAX_SENTENCE_RADIUS = 60;
 const MAX_LABEL_GAP = 4;
+/** "Flight at 1030" has a time, whereas "Flight TO 4700" cannot. */
+const LATEST_TIME = 2400;
 
 function hasFlightLabel(tagged: TaggedText, span: Span): boolean {
   const label = findSpanBefore(listKeywords(tagged, 'flight'), span.start);
@@ -40,12 +42,15 @@ function hasFlightLabel(tagged: TaggedText, span: Span): boolean {
 function isOrdinaryPhrase(tagged: TaggedText, span: Span, number: string, isNamed: boolean): boolean {
   const word = findSpanAfter(tagged.words, span.start);
   if (!word || word.wordClass === 'name' || !/^[a-z]+\s|^no\d/.test(getText(tagged, span))) return false;
+  // "NH" is the code of an airline as well as a hotel brand.
+  if (word.key.length === 2 && word.keyword && hasKind(word.keyword, 'lodging')) return false;
   const isNumberSign = word.key === 'no' && !isNamed;
   if (word.key.length > 2 || isNumberSign || (word.keyword && word.keyword.start < word.start)) return true;
   const followsDateOrLabel =
     findSpanBefore(tagged.words, span.start)?.wordClass === 'dateOrTime' || hasFlightLabel(tagged, span);
+  const canBePreposition = word.keyword !== undefined && Number(number) <= LATEST_TIME;
   const isValue =
-    /(?:^|[\t\n]|: )$/.test(getTextBefore(tagged, span, 2)) || (!word.keyword && followsDateOrLabel);
+    /(?:^|[\t\n]|: )$/.test(getTextBefore(tagged, span, 2)) || (!canBePreposition && followsDateOrLabel);
   return [isNamed, isValue, number.length > 2].filter(Boolean).length < 2;
 }
 

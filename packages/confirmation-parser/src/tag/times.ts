@@ -36,6 +36,7 @@ export function formatTime(hour: number, minute: number, meridiem?: 'am' | 'pm')
   return `${String(hourOfDay).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
 }
 
+/** A match without an `hour` group is one of `NOON`. */
 function readTime(source: SourceText, match: RegExpExecArray): TimeMention | undefined {
   const { hour = 12, minute = 0, prefix = '', suffix = '' } = match.groups ?? {};
   const marker = prefix + suffix;

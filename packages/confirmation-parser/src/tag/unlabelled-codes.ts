@@ -1,4 +1,4 @@
-import { createSpan, getText, listMatchesAt } from '../text/source-text';
+import { createSpan, getText, getTitle, listMatchesAt } from '../text/source-text';
 import { findSpanBefore, type Span } from '../text/spans';
 import { isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { hasKind } from './keywords';
@@ -7,8 +7,6 @@ import type { TaggedText } from './tag-text';
 /** Letters that fill their cell, or a mix that is no flight number and no quantity such as "1x23kg". */
 const RECORD_LOCATOR =
   /(?<=[\t\n])[a-z]{6}|(?<=\s)(?=\w{0,4}\d[a-z])(?!\d+(?:[xh]r?\d|k[gm]\b|[a-z]{3,}\b))[a-z\d]{6}/y;
-/** The subject and the first line of the body. */
-const TITLE = /^.{0,200}\n?.{0,200}/;
 const NUMBER_AFTER_SIGN = /(?<=(?:#|\b(?:n[or]\.?|n°)|n[uú]m[bm]?[eé]ro?:?) ?)[a-z]{0,4}\d[a-z\d]{3,15}\b/;
 const MAX_LABEL_GAP = 10;
 
@@ -20,7 +18,7 @@ function findRecordLocators(tagged: TaggedText): Span[] {
 }
 
 function findTitleNumber(tagged: TaggedText): Span[] {
-  const match = NUMBER_AFTER_SIGN.exec(TITLE.exec(tagged.text)?.[0] ?? '');
+  const match = NUMBER_AFTER_SIGN.exec(getTitle(tagged));
   if (!match) return [];
   const label = findSpanBefore(tagged.keywords, match.index);
   const isOtherNumber =

@@ -45,6 +45,11 @@ export function getText({ text }: SourceText, { start, end }: Span): string {
   return text.slice(start, end);
 }
 
+/** The subject and the first line of the body. */
+export function getTitle({ text }: SourceText): string {
+  return /^.{0,200}\n?.{0,200}/.exec(text)?.[0] ?? '';
+}
+
 export function getOriginalText({ originalText }: SourceText, { start, end }: Span): string {
   return originalText.slice(start, end);
 }
