@@ -2,7 +2,7 @@ import { maxBy, sumBy } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { findCancelledBookings, isReplacedBy, isSuperseded } from '../classify/booking-status';
 import { isNonBooking } from '../classify/non-bookings';
-import { isInDirections, isSuggestion } from '../classify/suggestions';
+import { removeDirections, removeSuggestions } from '../classify/suggestions';
 import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags, type CodeTag } from '../tag/codes';
 import type { TaggedText } from '../tag/tag-text';
@@ -26,11 +26,11 @@ function findBookings(tagged: TaggedText, codes: CodeTag[]): Booking[] {
   const cars = assembleCars(tagged, codes);
   const flights = isAirportService(tagged) ? [] : assembleFlights(tagged, cars);
   const flightsAndCars = sortSpans([...flights, ...cars]);
-  const trains = assembleTrains(tagged, flightsAndCars).filter((train) => !isInDirections(tagged, train));
+  const trains = removeDirections(tagged, assembleTrains(tagged, flightsAndCars));
   const transport = sortSpans([...flightsAndCars, ...trains]);
   const bookings = sortSpans([...transport, ...assembleHotels(tagged, codes, transport)]);
   if (bookings.length === 0 || isNonBooking(tagged, bookings, codes)) return [];
-  return bookings.filter((booking) => !isSuggestion(tagged, booking, bookings, codes));
+  return removeSuggestions(tagged, bookings, codes);
 }
 
 /** Finds the bookings in free text, whatever its layout. */

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, once } from 'es-toolkit';
 import type { Booking } from '../assemble/booking';
 import { hasSeparateCode } from '../assemble/confirmation-codes';
 import { findStayPeriods } from '../assemble/stay-periods';
@@ -7,7 +7,14 @@ import type { CodeTag } from '../tag/codes';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
-import { getDistance, isNearAny, overlapsAny } from '../text/spans';
+import {
+  getDistance,
+  isNearAny,
+  listNeighbours,
+  listSpansBetween,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
 import { isAdvertised } from './advertisements';
 import { isFirstProduct } from './first-product';
 import { findPurposePhrases } from './purposes';
@@ -33,36 +40,40 @@ function hasSameDestinationAndDay(first: ParsedSegment, second: ParsedSegment): 
   );
 }
 
-/** A leg that could replace an earlier one, under a heading such as "Other options". */
-function isAlternative(tagged: TaggedText, { segment, start }: Booking, bookings: Booking[]): boolean {
-  const original = bookings.find(
-    (other) => other.start < start && hasSameDestinationAndDay(segment, other.segment),
-  );
-  return (
-    original !== undefined &&
-    findPurposePhrases(tagged, 'alternatives', original.end, start).some(
-      (heading) => heading.start === getCell(tagged, heading).start,
-    )
+function findAlternativeHeadings(tagged: TaggedText): Span[] {
+  return findPurposePhrases(tagged, 'alternatives', 0, Infinity).filter(
+    (phrase) => phrase.start === getCell(tagged, phrase).start,
   );
 }
 
-/** True if a confirmation only suggests `booking`, which is one of the `bookings` that it describes. */
-export function isSuggestion(
-  tagged: TaggedText,
-  booking: Booking,
-  bookings: Booking[],
-  codes: CodeTag[],
-): boolean {
-  return (
-    (isCrossSale(tagged, booking, bookings) && !hasSeparateCode(codes, booking)) ||
-    isAlternative(tagged, booking, bookings)
+/** Omits a leg that could replace an earlier one, and stands under a heading such as "Other options". */
+function removeAlternatives(tagged: TaggedText, bookings: Booking[]): Booking[] {
+  const getHeadings = once(() => findAlternativeHeadings(tagged));
+  return bookings.filter(({ segment, start }) => {
+    const original = bookings.find(
+      (other) => other.start < start && hasSameDestinationAndDay(segment, other.segment),
+    );
+    return !original || listSpansBetween(getHeadings(), original.end, start).length === 0;
+  });
+}
+
+/** Omits those of `bookings` that a confirmation only suggests. */
+export function removeSuggestions(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): Booking[] {
+  return removeAlternatives(tagged, bookings).filter(
+    (booking) => !isCrossSale(tagged, booking, bookings) || hasSeparateCode(codes, booking),
   );
 }
 
-/** A hotel's directions name trains, which have no seat and no date but those of the stay. */
-export function isInDirections(tagged: TaggedText, train: Booking): boolean {
-  if (!isFirstProduct(tagged, 'hotel', 'lodging')) return false;
-  if (isNearAny(listKeywords(tagged, 'seat'), train, MAX_SEAT_DISTANCE)) return false;
-  const date = minBy(tagged.dates, (candidate) => getDistance(candidate, train));
-  return date !== undefined && overlapsAny(findStayPeriods(tagged, []).periods, date);
+/** Omits the `trains` of a hotel's directions, which have no seat and no date but those of the stay. */
+export function removeDirections(tagged: TaggedText, trains: Booking[]): Booking[] {
+  if (trains.length === 0 || !isFirstProduct(tagged, 'hotel', 'lodging')) return trains;
+  const { periods } = findStayPeriods(tagged, []);
+  return trains.filter((train) => {
+    const date = minBy(listNeighbours(tagged.dates, train, 1), (candidate) => getDistance(candidate, train));
+    return (
+      !date ||
+      !overlapsAny(periods, date) ||
+      isNearAny(listKeywords(tagged, 'seat'), train, MAX_SEAT_DISTANCE)
+    );
+  });
 }
