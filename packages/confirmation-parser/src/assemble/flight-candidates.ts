@@ -29,14 +29,23 @@ function createUnknownAirport(time: TimeTag): Place<AirportTag> {
   };
 }
 
-function scoreRoute({ origin, destination, departure, arrival }: Leg<AirportTag>, route: Route): number {
+/** With one end unknown, nothing outweighs the label of the other: "to Denver" is not the origin. */
+function contradictsOnlyLabel({ origin, destination }: Leg<AirportTag>): boolean {
+  return (
+    (destination.tag.code === '' && origin.role === 'arrival') ||
+    (origin.tag.code === '' && destination.role === 'departure')
+  );
+}
+
+function scoreRoute(leg: Leg<AirportTag>, route: Route): number {
+  const { origin, destination, departure, arrival } = leg;
   const hasWeakAirport = origin.score < 0 || destination.score < 0;
   const hasWeakTimes =
     !arrival ||
     departure.role === 'arrival' ||
     !isTravelRole(departure.role) ||
     getDistance(departure, arrival) > MAX_WEAK_SCHEDULE_DISTANCE;
-  if (route.isWithinCity || (hasWeakAirport && hasWeakTimes)) return -Infinity;
+  if (route.isWithinCity || contradictsOnlyLabel(leg) || (hasWeakAirport && hasWeakTimes)) return -Infinity;
   if (!arrival) return 0;
   const durationMin = getDurationMin(departure.time, arrival.time, route.offsetDifferenceMin);
   return DURATION_SCORES[classifyFlightDuration(route, durationMin)];

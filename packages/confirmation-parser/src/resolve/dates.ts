@@ -1,5 +1,6 @@
 import { countDaysBetween, type IsoDate } from '@business-travel/domain/time';
 import { sumBy, uniq } from 'es-toolkit';
+import { lookUpAirport } from '../places/airports';
 import type { DateMention } from '../tag/dates';
 import type { Span } from '../text/spans';
 import { formatDate, matchesWeekday, resolveYear } from './year';
@@ -17,6 +18,7 @@ const MAX_BOOKING_LEAD_DAYS = 365;
 const MAX_USUAL_GAP_DAYS = 25;
 const MAX_STATED_DATE_COUNT = 50;
 const TWELVE_HOUR_TIME = /\d ?[ap]\.?m\b(?! \d\d?\.)|\d:\d\d[ap]\b/i;
+const PARENTHESIZED_CODE = /\(([a-z]{3})\)/gi;
 const NON_US_CURRENCY = /[£€₹]|\b(?:AED|AUD|EUR|GBP|HKD|INR|MYR|NZD|SAR|SGD|ZAR)\b/i;
 
 function swapOrder(mention: DateMention): DateMention {
@@ -60,12 +62,19 @@ function getDatePenalty(
   );
 }
 
+function hasUsConventions(text: string): boolean {
+  const countryCodes = [...text.matchAll(PARENTHESIZED_CODE)].flatMap(
+    ([, code = '']) => lookUpAirport(code.toUpperCase())?.city.countryCode ?? [],
+  );
+  const isDomestic = countryCodes.length > 1 && countryCodes.every((countryCode) => countryCode === 'US');
+  return (isDomestic || TWELVE_HOUR_TIME.test(text)) && !NON_US_CURRENCY.test(text);
+}
+
 /** One text uses one order: the one that gives valid, upcoming dates that follow each other closely. */
 function resolveOrder(dayFirst: DateMention[], text: string, referenceDate: IsoDate): DateMention[] {
   if (!dayFirst.some(isOrderAmbiguous)) return dayFirst;
   const monthFirst = dayFirst.map((mention) => (isOrderAmbiguous(mention) ? swapOrder(mention) : mention));
-  const hasUsConventions = TWELVE_HOUR_TIME.test(text) && !NON_US_CURRENCY.test(text);
-  const [usual, unusual] = hasUsConventions ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
+  const [usual, unusual] = hasUsConventions(text) ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
 
   function sumPenalties(mentions: DateMention[]): number {
     return sumBy([...mentions.entries()], ([index, mention]) =>

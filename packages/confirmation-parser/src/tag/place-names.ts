@@ -68,7 +68,9 @@ export function findPlaceNames<TPlace>(
 ): Phrase<TPlace>[] {
   const names: Phrase<TPlace>[] = [];
   words.forEach((word, index) => {
-    if (!canStartName(source, word) || word.start < (names.at(-1)?.end ?? 0)) return;
+    if (word.start < (names.at(-1)?.end ?? 0)) return;
+    // A label can start a longer name, as in "Tel Aviv".
+    if (!canStartName(source, word) && word.wordClass !== 'label') return;
     for (const candidate of listCandidates(source, words, index)) {
       const values = listSpellings(source, candidate)
         .map((spelling) => findPlaces(spelling))
