@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@business-travel/domain/time';
 import { buildActiveTrip, createTestCompany } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { matchOpenIncidents } from '../safety/match-incidents';
 import { listFeedStatuses } from './feed-statuses';
 import { pollFeed } from './poll-feed';
 
@@ -126,6 +127,41 @@ describe('a critical disaster', () => {
       await otherCompany.manager.api.post(`incidents/${alertId}/close`);
 
       expect(await company.manager.api.get(`incidents/${alertId}`).json()).toMatchObject({ isOpen: true });
+    });
+  });
+
+  describe('during which a recipient changes company', () => {
+    let newCompany, alertId;
+
+    beforeEach(async () => {
+      newCompany = await createTestCompany(server);
+      await pollAlerts(CRITICAL_FIELDS);
+      [{ id: alertId }] = await server.pullRecords(traveller, alertsTable);
+      await traveller.api.delete('membership');
+      await newCompany.manager.api.post('company/invitations', { json: { email: traveller.email } });
+      const [invitation] = await traveller.api.get('invitations').json();
+      await traveller.api.post(`invitations/${invitation.id}/accept`);
+      await matchOpenIncidents(server.context);
+    });
+
+    it('lists them to the new company', async () => {
+      expect(await newCompany.listRecipients(alertId)).toMatchObject([{ status: 'awaiting' }]);
+    });
+
+    it('asks them for a safety reply after a revision', async () => {
+      await pollAlerts({ ...CRITICAL_FIELDS, body: 'Magnitude 7.2' });
+
+      expect(await server.pullRecords(traveller, alertsTable)).toMatchObject([
+        { body: 'Magnitude 7.2', needsSafetyReply: true },
+      ]);
+    });
+
+    it('stops listing them to the former company', async () => {
+      expect(await company.listRecipients(alertId)).toEqual([]);
+    });
+
+    it("keeps them in the former company's log", async () => {
+      expect(await company.manager.api.get(`incidents/${alertId}/log`).text()).toContain('Alex Morgan');
     });
   });
 });

@@ -65,7 +65,11 @@ function selectMonitoringCompany(incidentId: string, companyIdColumn: string): R
   ) then ${companyId} end`;
 }
 
-/** Stores and returns the travellers whom the incident newly covers, and earlier recipients who have since joined a company. */
+/**
+ * Stores and returns the travellers whom the incident newly covers, and earlier recipients who have since
+ * joined a company. A traveller has one row per company, so that a former company keeps its log.
+ * The caller holds the incident's lock.
+ */
 export async function addRecipients(
   transaction: Transaction,
   incident: Incident,
@@ -86,11 +90,11 @@ export async function addRecipients(
     join accounts using (user_id)
     where (${issuerCompanyId}::uuid is null or company_id = ${issuerCompanyId})
       and (
-        select stored.company_id is null and accounts.company_id is not null from incident_recipients as stored
+        select bool_or(accounts.company_id is null or accounts.company_id = stored.company_id)
+        from incident_recipients as stored
         where (stored.incident_id, stored.user_id) = (${id}, matches.user_id)
-      ) is not false
+      ) is not true
     order by user_id, arrives_at nulls last
-    on conflict (incident_id, user_id) do update set company_id = excluded.company_id, matched_at = excluded.matched_at
     returning user_id, trip_id, matched_at,
       ${selectMonitoringCompany(id, 'incidentRecipients.companyId')} as monitoring_company_id`.execute(
     transaction,
@@ -114,13 +118,14 @@ export async function removePastRecipients(transaction: Transaction, incident: I
 /** Omits those who have left the company that issued the incident. */
 export async function listRecipients(database: Database, incidentId: string): Promise<Recipient[]> {
   const { rows } = await sql<Recipient>`
-    select recipients.user_id, trips.id as trip_id, matched_at,
+    select distinct on (recipients.user_id) recipients.user_id, trips.id as trip_id, matched_at,
       ${selectMonitoringCompany(incidentId, 'accounts.companyId')} as monitoring_company_id
     from incident_recipients as recipients
     join incidents on incidents.id = incident_id
     left join trips on (trips.user_id, trips.id) = (recipients.user_id, recipients.trip_id)
     left join accounts on (accounts.user_id, accounts.company_id) = (recipients.user_id, recipients.company_id)
     where incident_id = ${incidentId} and recipients.user_id is not null
-      and (issuer_company_id is null or accounts.company_id = issuer_company_id)`.execute(database);
+      and (issuer_company_id is null or accounts.company_id = issuer_company_id)
+    order by recipients.user_id, accounts.company_id nulls last, matched_at desc`.execute(database);
   return rows;
 }
