@@ -14,3 +14,11 @@ test('rejected record', async ({ openPhone, demo, server, t, captureScreen }) =>
   await phone.goOnline();
   await captureScreen('unsynced', phone.getText('Hotel Marunouchi'));
 });
+
+test('record that has not been pulled', async ({ openPhone, demo, server, captureScreen }) => {
+  const phone = await openPhone(demo.traveller);
+  await phone.page.getByRole('tab').first().waitFor();
+  await phone.page.route(`${server.url}/sync*`, () => undefined);
+  await phone.restartApp(`/segments/${crypto.randomUUID()}`);
+  await captureScreen('record-loading', phone.page.getByRole('progressbar'));
+});

@@ -53,6 +53,9 @@ function createPhone(page, server) {
 }
 
 export const test = baseTest.extend({
+  /** Matches the errors that the test causes. Any other error in the page fails the test. */
+  expectedErrorPattern: [null, { option: true }],
+
   server: [
     async ({}, provide) => {
       const server = await startTestServer();
@@ -74,7 +77,7 @@ export const test = baseTest.extend({
   ],
 
   /** Opens the app in a new browser profile, signed in as `user` if given. `storage` presets `localStorage`. */
-  async openPhone({ browser, server, preview }, provide) {
+  async openPhone({ browser, server, preview, expectedErrorPattern }, provide) {
     const contexts = [];
     const pageErrors = [];
     await provide(async (user, { path = '/', storage = {}, time = undefined, ...contextOptions } = {}) => {
@@ -102,6 +105,6 @@ export const test = baseTest.extend({
     });
     await Promise.all(contexts.map((context) => context.close()));
     server.adapters.clock.followSystemTime();
-    expect(pageErrors).toEqual([]);
+    expect(pageErrors.filter((error) => !expectedErrorPattern?.test(error))).toEqual([]);
   },
 });
