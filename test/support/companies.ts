@@ -44,6 +44,12 @@ export async function createTestCompany(server) {
         },
       };
     },
+    /** Invites a traveller who has no company, and accepts as them. */
+    async addMember({ api, email }) {
+      await manager.api.post('company/invitations', { json: { email } });
+      const [invitation] = await api.get('invitations').json();
+      await api.post(`invitations/${invitation.id}/accept`);
+    },
     /** Issues a critical alert for Tokyo unless `fields` says otherwise, and returns its id. */
     async issueAlert({ id: alertId = crypto.randomUUID(), ...fields } = {}) {
       await manager.api.put(`incidents/${alertId}`, {

@@ -67,7 +67,7 @@ function selectMonitoringCompany(incidentId: string, companyIdColumn: string): R
 
 /**
  * Stores and returns the travellers whom the incident newly covers, and earlier recipients who have since
- * joined a company. A traveller has one row per company, so that a former company keeps its log.
+ * joined or rejoined a company. A traveller has one row per company, so that a former company keeps its log.
  * The caller holds the incident's lock.
  */
 export async function addRecipients(
@@ -90,11 +90,12 @@ export async function addRecipients(
     join accounts using (user_id)
     where (${issuerCompanyId}::uuid is null or company_id = ${issuerCompanyId})
       and (
-        select bool_or(accounts.company_id is null or accounts.company_id = stored.company_id)
+        select bool_or(accounts.company_id is null or (accounts.company_id = stored.company_id and not has_left_company))
         from incident_recipients as stored
         where (stored.incident_id, stored.user_id) = (${id}, matches.user_id)
       ) is not true
     order by user_id, arrives_at nulls last
+    on conflict (incident_id, user_id, company_id) do update set has_left_company = false
     returning user_id, trip_id, matched_at,
       ${selectMonitoringCompany(id, 'incidentRecipients.companyId')} as monitoring_company_id`.execute(
     transaction,

@@ -3,6 +3,7 @@ import { alertsTable } from '@business-travel/domain/alerts';
 import { createTestCompany, readErrorCode } from '@business-travel/test/companies';
 import { setUpTestServer } from '@business-travel/test/server';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { matchOpenIncidents } from './match-incidents';
 
 const server = await setUpTestServer();
 const { clock, pushGateway } = server.adapters;
@@ -99,6 +100,27 @@ describe("a manager's alert", () => {
     await traveller.api.delete('membership');
 
     expect(await server.pullRecords(traveller, alertsTable)).toMatchObject([{ needsSafetyReply: false }]);
+  });
+
+  it('asks a member who rejoins for a reply', async () => {
+    await company.issueAlert();
+    await traveller.api.delete('membership');
+
+    await company.addMember(traveller);
+    await matchOpenIncidents(server.context);
+
+    expect(await server.pullRecords(traveller, alertsTable)).toMatchObject([{ needsSafetyReply: true }]);
+  });
+
+  it('pushes only once more to a member who rejoins', async () => {
+    await company.issueAlert();
+    await traveller.api.delete('membership');
+    await company.addMember(traveller);
+
+    await matchOpenIncidents(server.context);
+    await matchOpenIncidents(server.context);
+
+    expect(await listPushMessages()).toHaveLength(2);
   });
 
   it('cannot be updated once it is closed', async () => {
