@@ -15,7 +15,11 @@ const DEFAULT_GRACE_PERIOD_MS = 15 * SECOND_MS;
 
 export async function startListener(app: Hono, host: string, port: number): Promise<HttpListener> {
   const handleRequest = getRequestListener(app.fetch);
-  const server = createServer((request, response) => void handleRequest(request, response));
+  const server = createServer((request, response) => {
+    // `close` leaves a busy keep-alive connection open, and a proxy would reuse it until the grace period ends.
+    if (!server.listening) response.setHeader('Connection', 'close');
+    void handleRequest(request, response);
+  });
   await once(server.listen(port, host), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
