@@ -1,5 +1,5 @@
 export { type FileAccount, getAccountPath } from './account-path';
 export { fileRevisionStore, notifyFilesChanged } from './file-revision';
-export { downloadFile, downloadGeneratedFile, hasFreeSpace, uploadFile } from './transfers';
+export { assertFreeSpace, downloadFile, downloadGeneratedFile, uploadFile } from './transfers';
 export { FileTooLargeError, PhotoAccessDeniedError, StorageFullError } from './errors';
 export { shareBytes } from './share-bytes';

@@ -26,11 +26,12 @@ const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 const RESERVED_BYTES = 20_000_000;
 const PARTIAL_FILE_SUFFIX = '.partial';
 
-export async function hasFreeSpace(
+export async function assertFreeSpace(
   { adapters }: Pick<FileAccount, 'adapters'>,
   sizeBytes: number,
-): Promise<boolean> {
-  return (await adapters.fileStore.getFreeBytes()) >= sizeBytes + RESERVED_BYTES;
+): Promise<void> {
+  if ((await adapters.fileStore.getFreeBytes()) < sizeBytes + RESERVED_BYTES)
+    throw new StorageFullError(`No space for sizeBytes (${sizeBytes})`);
 }
 
 async function runTransfer<TResult>(
@@ -69,8 +70,7 @@ async function runTransfer<TResult>(
 export async function downloadFile(account: FileAccount, download: Download): Promise<void> {
   const { fileStore } = account.adapters;
   const { path, sizeBytes, sha256 } = download;
-  if (!(await hasFreeSpace(account, sizeBytes)))
-    throw new StorageFullError(`No space for sizeBytes (${sizeBytes})`);
+  await assertFreeSpace(account, sizeBytes);
   const partialPath = path + PARTIAL_FILE_SUFFIX;
   try {
     const receivedBytes = await runTransfer(account, download, (options) =>

@@ -9,7 +9,7 @@ import { DAY_MS } from '@business-travel/domain/time';
 import { omit } from 'es-toolkit';
 import * as v from 'valibot';
 import { defineLocalValue, listIds, observeChanges, type TableChanges } from '../../database';
-import { FileTooLargeError, getAccountPath, hasFreeSpace, shareBytes, StorageFullError } from '../../files';
+import { assertFreeSpace, FileTooLargeError, getAccountPath, shareBytes } from '../../files';
 import { reportError } from '../../report-error';
 import type { AccountServices } from '../../services';
 
@@ -68,8 +68,7 @@ export async function storeDraftFile(
     database,
     adapters: { fileStore, clock },
   } = account;
-  if (!(await hasFreeSpace(account, MAX_ATTACHMENT_BYTES)))
-    throw new StorageFullError('No space for an attachment');
+  await assertFreeSpace(account, MAX_ATTACHMENT_BYTES);
   const id = database.generateId();
   const path = getAttachmentPath(account, { id, mimeType });
   await draftFileTimes.updateValue(database, (times) => ({ ...times, [id]: clock.now() }));

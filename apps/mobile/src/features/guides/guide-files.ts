@@ -11,7 +11,7 @@ import { DAY_MS, type Instant } from '@business-travel/domain/time';
 import { findBundledGuide } from '@business-travel/reference-data/guides';
 import { orderBy } from 'es-toolkit';
 import * as v from 'valibot';
-import { getAccountPath, hasFreeSpace, notifyFilesChanged, StorageFullError } from '../../files';
+import { assertFreeSpace, getAccountPath, notifyFilesChanged } from '../../files';
 import type { FileEntry } from '../../ports/file-store';
 import type { AccountServices } from '../../services';
 import { saveListedPlaces } from '../maps';
@@ -71,8 +71,7 @@ export async function deleteGuides(account: AccountServices, guides: StoredGuide
 async function writeGuide(account: AccountServices, fileName: string, guide: Guide): Promise<void> {
   const { fileStore } = account.adapters;
   const bytes = new TextEncoder().encode(JSON.stringify(guide));
-  if (!(await hasFreeSpace(account, bytes.length)))
-    throw new StorageFullError(`No space for bytes.length (${bytes.length})`);
+  await assertFreeSpace(account, bytes.length);
   const partialPath = getGuidePath(account, `${account.database.generateId()}.partial`);
   await fileStore.writeBytes(partialPath, bytes);
   await fileStore.moveFile(partialPath, getGuidePath(account, fileName));

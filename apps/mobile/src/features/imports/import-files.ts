@@ -7,7 +7,7 @@ import {
 import { trimToNull } from '@business-travel/domain/text';
 import { applyWrites, deleteRecord, findRecord, listUnsyncedIds, prepareCreate } from '../../database';
 import { reportUnexpectedError } from '../../expected-errors';
-import { FileTooLargeError, getAccountPath, hasFreeSpace, StorageFullError, uploadFile } from '../../files';
+import { assertFreeSpace, FileTooLargeError, getAccountPath, uploadFile } from '../../files';
 import type { PickedFile } from '../../ports/media';
 import type { AccountServices } from '../../services';
 
@@ -30,8 +30,7 @@ export async function createFileImport(
 ): Promise<void> {
   const { database, adapters } = account;
   if (sizeBytes > MAX_IMPORT_BYTES) throw new FileTooLargeError(sizeBytes, MAX_IMPORT_BYTES);
-  if (!(await hasFreeSpace(account, sizeBytes)))
-    throw new StorageFullError(`No space for sizeBytes (${sizeBytes})`);
+  await assertFreeSpace(account, sizeBytes);
   const id = database.generateId();
   // The file enters the queue last, because a sync discards a queued file that has no record.
   const stagingPath = getAccountPath(account, STAGING_FILE_NAME);

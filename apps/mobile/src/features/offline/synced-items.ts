@@ -1,7 +1,6 @@
 import { profilesTable, type Profile } from '@business-travel/domain/accounts';
 import { exchangeRatesTable, expensesTable } from '@business-travel/domain/expenses';
 import { listTripCities } from '@business-travel/domain/guides';
-import { isSameMetropolitanArea } from '@business-travel/domain/places';
 import type { TripPlan } from '@business-travel/domain/trips';
 import { findBestRule, visaRuleSetsTable } from '@business-travel/domain/visas';
 import { listWeatherCities, tripWeatherTable } from '@business-travel/domain/weather';
@@ -10,6 +9,7 @@ import { Q } from '@nozbe/watermelondb';
 import { uniq, uniqBy } from 'es-toolkit';
 import { findRecord, listRecords, type LocalDatabase } from '../../database';
 import { getDeviceDate } from '../../device-time';
+import { findCityWeather } from '../weather';
 import type { ItemKind, OfflineItem } from './offline-item';
 
 export const SYNCED_ITEM_TABLES = [
@@ -46,7 +46,7 @@ async function listVisaItems(
 async function listWeatherItems(database: LocalDatabase, plan: TripPlan): Promise<OfflineItem[]> {
   const record = await findRecord(database, tripWeatherTable, plan.trip.id);
   return listWeatherCities(plan).map((city) => {
-    const weather = record?.cities.find((candidate) => isSameMetropolitanArea(candidate.city, city));
+    const weather = findCityWeather(record?.cities, city);
     return createItem('weather', {
       isStored: Boolean(weather?.fetchedAt),
       isUnavailable: weather !== undefined,

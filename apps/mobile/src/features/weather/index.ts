@@ -1,6 +1,7 @@
 import type { AppFeature } from '../../services';
 import { DayWeather, WeatherBadge } from './weather-badges';
 
+export { findCityWeather } from './queries';
 export { WeatherScreen } from './weather-screen';
 
 export const weatherFeature: AppFeature = {

@@ -1,6 +1,6 @@
 import { DAY_MS, type Instant } from '@business-travel/domain/time';
 import type { ServerContext } from '../../context';
-import { defineScheduledJob } from '../../jobs';
+import { defineRetentionJob } from '../../jobs';
 
 export type HoldReason = 'unknown_sender' | 'unverified_sender';
 
@@ -40,12 +40,12 @@ export function findImportFile(
 }
 
 /** The import keeps the readable text. */
-export const deleteExpiredImportFilesJob = defineScheduledJob(
-  { name: 'delete-expired-import-files', schedule: '20 3 * * *' },
-  async ({ database, adapters }) => {
+export const deleteExpiredImportFilesJob = defineRetentionJob(
+  'delete-expired-import-files',
+  async ({ database }, now) => {
     await database
       .deleteFrom('importFiles')
-      .where('storedAt', '<', adapters.clock.now() - RETENTION_MS)
+      .where('storedAt', '<', now - RETENTION_MS)
       .execute();
   },
 );
