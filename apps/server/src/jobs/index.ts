@@ -1,3 +1,4 @@
+export { defineBlobWriter } from './blob-writer';
 export {
   defineJob,
   defineRetentionJob,

@@ -1,6 +1,6 @@
 import { DAY_MS, type Instant } from '@business-travel/domain/time';
 import type { ServerContext } from '../../context';
-import { defineRetentionJob } from '../../jobs';
+import { defineBlobWriter, defineRetentionJob } from '../../jobs';
 
 export type HoldReason = 'unknown_sender' | 'unverified_sender';
 
@@ -38,6 +38,12 @@ export function findImportFile(
     .where('id', '=', id)
     .executeTakeFirst();
 }
+
+export const { writeBlob: writeImportBlob, orphanJob: deleteOrphanedImportFileJob } = defineBlobWriter({
+  orphanJobName: 'delete-orphaned-import-file',
+  getBlobKey,
+  findRow: findImportFile,
+});
 
 /** The import keeps the readable text. */
 export const deleteExpiredImportFilesJob = defineRetentionJob(
