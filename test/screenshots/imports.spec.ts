@@ -1,4 +1,8 @@
-import { buildConfirmationText, buildParsedImport } from '@business-travel/dev-server/src/builders/imports';
+import {
+  buildAmbiguousImport,
+  buildConfirmationText,
+  buildParsedImport,
+} from '@business-travel/dev-server/src/builders/imports';
 import { buildFlightDraft, buildLocalDraft } from '@business-travel/dev-server/src/builders/trips';
 import { parsedImportsTable } from '@business-travel/domain/imports';
 import { addDays, DAY_MS } from '@business-travel/domain/time';
@@ -40,6 +44,16 @@ test('import review', async ({ openPhone, demo, t, captureScreen }) => {
   await captureScreen('import-review', phone.getText(/LH 1801/));
   await phone.getButton(t('common:actions.more')).click();
   await captureScreen('import-address', phone.getText(t('imports:address.replace')));
+});
+
+test('import with an ambiguous date', async ({ openPhone, demo, server, t, captureScreen }) => {
+  await server.seedRecords(demo.manager, parsedImportsTable, [
+    buildAmbiguousImport({ receivedAt: Date.now() }),
+  ]);
+  const phone = await openPhone(demo.manager, { path: '/import' });
+  const question = phone.getText(t('imports:dateOrder.title'));
+  await question.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('import-date-order', question);
 });
 
 test('import of changes', async ({ openPhone, demo, server, t, captureScreen }) => {

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from '@business-travel/domain/imports';
 import { getUtcDate, type Instant, type IsoDate } from '@business-travel/domain/time';
-import { compact, sumBy, uniq } from 'es-toolkit';
+import { compact, isEqual, sumBy, uniq } from 'es-toolkit';
 import { assembleBestReading } from './assemble/assemble-segments';
 import { classifyConfirmation, type ConfirmationKind } from './classify/classify-confirmation';
 import { listStatements, type Statement } from './classify/statements';
@@ -16,11 +16,13 @@ import { readDocument } from './normalize/read-document';
 import type { ParsedSegment } from './parsed-segment';
 import { assertWithinLimit } from './rejected-input-error';
 import { resolveCities } from './resolve/segment-cities';
-import { tagText } from './tag/tag-text';
+import { tagText, type DateContext } from './tag/tag-text';
 
 export interface Confirmation {
   kind: ConfirmationKind;
   segments: ParsedSegment[];
+  /** The segments with day and month swapped, if the input allows both readings of a date such as "04/07/2027". */
+  swappedSegments?: ParsedSegment[];
   /** The readable text of the input. */
   text: string;
   /** The date of the innermost message, if the input is a mail. */
@@ -31,45 +33,67 @@ interface Evidence {
   structured: ParsedSegment[];
   inferred: ParsedSegment[];
   statements: Statement[];
+  isDateOrderAmbiguous: boolean;
 }
 
 const MAX_TEXT_LENGTH = 1_000_000;
 
-function collectEvidence(block: Block, receivedOn: IsoDate): Evidence {
+function collectEvidence(block: Block, defaults: DateContext): Evidence {
   const { text, alternativeText, html, event, barcode, issuedAt } = block;
-  const referenceDate = issuedAt === undefined ? receivedOn : getUtcDate(issuedAt);
-  if (event)
-    return { structured: [], inferred: readEventSegments(text, event, referenceDate), statements: [] };
+  const referenceDate = issuedAt === undefined ? defaults.referenceDate : getUtcDate(issuedAt);
+  if (event) {
+    const inferred = readEventSegments(text, event, referenceDate);
+    return { structured: [], inferred, statements: [], isDateOrderAmbiguous: false };
+  }
 
-  const tagged = tagText(text, referenceDate);
+  const tagged = tagText(text, { ...defaults, referenceDate });
   const otherTexts = compact(uniq([text, separatePanels(text), alternativeText]).slice(1));
-  const structured = [
-    ...(html ? readSchemaOrgSegments(html, tagged) : []),
-    ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
-    ...readGdsSegments(text, referenceDate),
-  ];
-  const inferred = assembleBestReading([tagged, ...otherTexts.map((other) => tagText(other, referenceDate))]);
-
-  return { structured, inferred, statements: listStatements(tagged) };
+  const markup = html && readSchemaOrgSegments(html, tagged);
+  return {
+    structured: [
+      ...(markup?.segments ?? []),
+      ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
+      ...readGdsSegments(text, referenceDate),
+    ],
+    inferred: assembleBestReading([tagged, ...otherTexts.map((other) => tagText(other, tagged))]),
+    statements: listStatements(tagged),
+    isDateOrderAmbiguous: markup?.segments.length ? markup.isDateOrderAmbiguous : tagged.isDateOrderAmbiguous,
+  };
 }
 
-function readConfirmation(blocks: Block[], receivedOn: IsoDate): Confirmation {
-  assertWithinLimit(
-    'too_large',
-    'textLength',
-    sumBy(blocks, ({ text }) => text.length),
-    MAX_TEXT_LENGTH,
-  );
-  const evidence = blocks.map((block) => collectEvidence(block, receivedOn));
+function classifyEvidence(evidence: Evidence[]): Pick<Confirmation, 'kind' | 'segments'> {
   const segments = mergeEvidence(
     evidence.flatMap(({ structured }) => structured),
     evidence.flatMap(({ inferred }) => inferred),
   );
+  return classifyConfirmation(
+    evidence.flatMap(({ statements }) => statements),
+    resolveCities(segments),
+  );
+}
+
+/** Undefined if the other order of day and month changes nothing, or does not give the same number of `segments`. */
+function findSwappedSegments(
+  blocks: Block[],
+  receivedOn: IsoDate,
+  segments: ParsedSegment[],
+): ParsedSegment[] | undefined {
+  const swapped = classifyEvidence(
+    blocks.map((block) => collectEvidence(block, { referenceDate: receivedOn, swapsDateOrder: true })),
+  ).segments;
+  return swapped.length === segments.length && !isEqual(swapped, segments) ? swapped : undefined;
+}
+
+function readConfirmation(blocks: Block[], receivedOn: IsoDate): Confirmation {
+  const textLength = sumBy(blocks, ({ text }) => text.length);
+  assertWithinLimit('too_large', 'textLength', textLength, MAX_TEXT_LENGTH);
+  const evidence = blocks.map((block) => collectEvidence(block, { referenceDate: receivedOn }));
+  const { kind, segments } = classifyEvidence(evidence);
+  const isAmbiguous = evidence.some(({ isDateOrderAmbiguous }) => isDateOrderAmbiguous);
   return {
-    ...classifyConfirmation(
-      evidence.flatMap(({ statements }) => statements),
-      resolveCities(segments),
-    ),
+    kind,
+    segments,
+    swappedSegments: isAmbiguous ? findSwappedSegments(blocks, receivedOn, segments) : undefined,
     text: compact(blocks.map(({ text }) => text)).join('\n\n'),
     issuedAt: blocks.findLast(({ issuedAt }) => issuedAt !== undefined)?.issuedAt ?? null,
   };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createPendingImport, type ParsedImport } from '@business-travel/domain/imports';
 import { addDays, type IsoDate } from '@business-travel/domain/time';
 import type { SegmentDraft } from '@business-travel/domain/trips';
+import { buildFlightDraft } from './trips';
 
 export function buildParsedImport(drafts: SegmentDraft[], fields: Partial<ParsedImport> = {}): ParsedImport {
   return {
@@ -12,6 +13,18 @@ export function buildParsedImport(drafts: SegmentDraft[], fields: Partial<Parsed
     segments: drafts.map((draft) => ({ id: randomUUID(), draft, decision: 'undecided' })),
     ...fields,
   };
+}
+
+/** A flight on 4 July or on 7 April. */
+export function buildAmbiguousImport(fields: Partial<ParsedImport> = {}): ParsedImport {
+  const draft = buildFlightDraft({ from: 'FRA 2027-07-04 10:50', to: 'JFK 2027-07-04 13:40' });
+  const swappedDraft = buildFlightDraft({ from: 'FRA 2027-04-07 10:50', to: 'JFK 2027-04-07 13:40' });
+  return buildParsedImport([], {
+    originalText:
+      'Flight LH 401, 04/07/2027\nDeparture: 10:50 Frankfurt (FRA)\nArrival: 13:40 New York (JFK)',
+    segments: [{ id: randomUUID(), draft, swappedDraft, decision: 'undecided' }],
+    ...fields,
+  });
 }
 
 /** An agency's confirmation of two flights and a hotel. */

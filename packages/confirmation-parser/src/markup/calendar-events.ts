@@ -15,14 +15,15 @@ function readSegments(
   { start, end, endUtc = end }: CalendarEvent,
   referenceDate: IsoDate,
 ): ParsedSegment[] {
-  const description = tagText(`${getDatePart(start)}\n${text}`, referenceDate);
+  const description = tagText(`${getDatePart(start)}\n${text}`, { referenceDate });
   const described = assembleSegments(description).segments;
   if (described.length > 1) return described;
   const segment =
-    described[0] ?? assembleSegments(tagText(`${start} - ${end ?? ''}\n${text}`, referenceDate)).segments[0];
+    described[0] ??
+    assembleSegments(tagText(`${start} - ${end ?? ''}\n${text}`, { referenceDate })).segments[0];
   if (!segment) return [];
   const endLocal = segment.arrAirport ? endUtc : end;
-  const timedSegments = localizeTimes([{ ...segment, startLocal: start, endLocal }], description);
+  const timedSegments = localizeTimes([{ ...segment, startLocal: start, endLocal }], description).segments;
   if (described.length === 0 || !hasSchedule(segment)) return timedSegments;
   // The local date can differ from the date in UTC, which the description was read with.
   const hasSameTimes = timedSegments.every(

@@ -15,6 +15,11 @@ import { findSegmentCities } from '../resolve/segment-cities';
 import { tagText, type TaggedText } from '../tag/tag-text';
 import { getDistance, listSpansIn } from '../text/spans';
 
+export interface LocalizedSegments {
+  segments: ParsedSegment[];
+  isDateOrderAmbiguous: boolean;
+}
+
 const UTC_SUFFIX = /(?:z|\+00:?00)$/i;
 
 function findTimeZone(segment: ParsedSegment, field: 'startLocal' | 'endLocal'): string | undefined {
@@ -67,14 +72,10 @@ function selectVisible(
  * Replaces the raw `startLocal` and `endLocal` of structured data with local times. Vendors omit the date and use
  * their own date format, so all values are read as one text. Offsets other than UTC are ignored.
  */
-export function localizeTimes(segments: ParsedSegment[], visible: TaggedText): ParsedSegment[] {
-  if (segments.length === 0) return [];
+export function localizeTimes(segments: ParsedSegment[], visible: TaggedText): LocalizedSegments {
   const rawValues = segments.flatMap(({ startLocal = '', endLocal = '' }) => [startLocal, endLocal]);
-  const values = tagText(
-    rawValues.map((value) => value.replace(/\s+/g, ' ')).join('\n'),
-    visible.referenceDate,
-  );
-  return segments.map((segment, index) => {
+  const values = tagText(rawValues.map((value) => value.replace(/\s+/g, ' ')).join('\n'), visible);
+  const localizedSegments = segments.map((segment, index) => {
     const [start, end] = [readLine(values, 2 * index), readLine(values, 2 * index + 1)];
     // A hotel's midnight in UTC stands for a date, which a conversion would shift.
     if (segment.type === 'hotel' && start.time === '00:00')
@@ -96,4 +97,5 @@ export function localizeTimes(segments: ParsedSegment[], visible: TaggedText): P
     );
     return { ...segment, startLocal, endLocal };
   });
+  return { segments: localizedSegments, isDateOrderAmbiguous: values.isDateOrderAmbiguous };
 }

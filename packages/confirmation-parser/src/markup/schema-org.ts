@@ -4,7 +4,7 @@ import type { ParsedSegment } from '../parsed-segment';
 import { parsePrice } from '../tag/prices';
 import type { TaggedText } from '../tag/tag-text';
 import { listMarkupItems, readItemText, type MarkupItem } from './items';
-import { localizeTimes } from './local-times';
+import { localizeTimes, type LocalizedSegments } from './local-times';
 import { readFlight } from './schema-org-flight';
 
 const ADDRESS_PARTS = ['streetAddress', 'postalCode', 'addressLocality', 'addressRegion', 'addressCountry'];
@@ -66,7 +66,7 @@ function splitLegs(item: MarkupItem): MarkupItem[] {
 }
 
 /** Reads the reservations in JSON-LD and microdata. The `visible` text corrects their times. */
-export function readSchemaOrgSegments(document: HtmlDocument, visible: TaggedText): ParsedSegment[] {
+export function readSchemaOrgSegments(document: HtmlDocument, visible: TaggedText): LocalizedSegments {
   const segments = listMarkupItems(document)
     .flatMap(splitLegs)
     .flatMap((item) => {

@@ -36,7 +36,7 @@ function listHeadersAt(lines: string[], index: number): string[] {
 /** A quoted date names no reliable zone, so it is read as UTC. */
 function parseQuotedDate(line: string, outerIssuedAt: Instant | undefined): Instant | undefined {
   if (!/\d{4}/.test(line)) return undefined;
-  const { dates, times } = tagText(line, getUtcDate(outerIssuedAt ?? 0));
+  const { dates, times } = tagText(line, { referenceDate: getUtcDate(outerIssuedAt ?? 0) });
   return dates[0] && Date.parse(`${dates[0].date}T${times[0]?.time ?? '00:00'}Z`);
 }
 

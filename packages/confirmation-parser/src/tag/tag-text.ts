@@ -1,5 +1,6 @@
 import type { IsoDate, IsoTime } from '@business-travel/domain/time';
 import { assertWithinLimit } from '../rejected-input-error';
+import { resolveOrder } from '../resolve/date-order';
 import { resolveDates } from '../resolve/dates';
 import { createSourceText, type SourceText } from '../text/source-text';
 import { overlapsAny, sortSpans, type Span } from '../text/spans';
@@ -23,10 +24,16 @@ export interface TimeTag extends Span {
   role: Role | undefined;
 }
 
-/** Each list is sorted by offset. */
-export interface TaggedText extends SourceText, KeywordTags {
+export interface DateContext {
   /** The date on which the text was written. */
   referenceDate: IsoDate;
+  /** True to read the less usual order of day and month, where the text allows both. */
+  swapsDateOrder?: boolean;
+}
+
+/** Each list is sorted by offset. */
+export interface TaggedText extends SourceText, KeywordTags, DateContext {
+  isDateOrderAmbiguous: boolean;
   words: TaggedWord[];
   cellWords: CellWords[];
   dates: DateTag[];
@@ -36,15 +43,16 @@ export interface TaggedText extends SourceText, KeywordTags {
 /** Far more than the most bookings that an import holds can have. It bounds the work of the later stages. */
 const MAX_DATE_AND_TIME_COUNT = 2000;
 
-export function tagText(originalText: string, referenceDate: IsoDate): TaggedText {
+export function tagText(originalText: string, { referenceDate, swapsDateOrder }: DateContext): TaggedText {
   const source = createSourceText(originalText);
   const numberOffsets = listNumberOffsets(source);
   const dateMentions = findDateMentions(source, numberOffsets);
   assertWithinLimit('too_many_segments', 'dateCount', dateMentions.length, MAX_DATE_AND_TIME_COUNT);
-  const dates = resolveDates(dateMentions, source.text, referenceDate);
-  const words = splitWords(source, listPartsWithoutSmallPrint(source, dates));
-  const keywordTags = tagKeywords(source, words, dates);
+  const words = splitWords(source, listPartsWithoutSmallPrint(source, dateMentions));
+  const keywordTags = tagKeywords(source, words, dateMentions);
   const { keywords, keywordsByKind, languages } = keywordTags;
+  const { mentions, swappedMentions } = resolveOrder(dateMentions, source.text, languages, referenceDate);
+  const dates = resolveDates(swapsDateOrder && swappedMentions ? swappedMentions : mentions, referenceDate);
   const timeLabels = [listKeywords(keywordTags, 'departure'), listKeywords(keywordTags, 'arrival')];
   const times = removeOpeningHours(
     source,
@@ -60,6 +68,8 @@ export function tagText(originalText: string, referenceDate: IsoDate): TaggedTex
     lines: source.lines,
     cells: source.cells,
     referenceDate,
+    swapsDateOrder,
+    isDateOrderAmbiguous: swappedMentions !== undefined,
     languages,
     keywords,
     keywordsByKind,

@@ -16,6 +16,8 @@ const ImportedSegmentSchema = v.object({
   /** Becomes the segment's id, so two devices that accept the same booking create one record. */
   id: IdSchema,
   draft: SegmentDraftSchema,
+  /** The reading with day and month swapped. It is present until the traveller chooses one of the two orders. */
+  swappedDraft: v.optional(SegmentDraftSchema),
   decision: v.picklist(['undecided', 'accepted', 'discarded']),
 });
 export type ImportedSegment = v.InferOutput<typeof ImportedSegmentSchema>;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DateOrderQuestion } from './date-order-question';
 import { FailedImport, PendingImport } from './import-status';
 import { OriginalCard } from './original-card';
 import { ProposalList } from './proposal-list';
@@ -6,7 +7,7 @@ import type { Review } from './queries';
 import type { ReviewActions } from './use-review-actions';
 
 export function ImportResult({ review, actions }: { review: Review; actions: ReviewActions }): ReactElement {
-  const { parsedImport, proposals } = review;
+  const { parsedImport, dateOrderOptions, proposals } = review;
   return (
     <>
       {parsedImport.state === 'pending' && <PendingImport parsedImport={parsedImport} />}
@@ -16,6 +17,9 @@ export function ImportResult({ review, actions }: { review: Review; actions: Rev
           reason={parsedImport.failureReason}
           hasTrips={review.trips.length > 0}
         />
+      )}
+      {dateOrderOptions.length > 0 && (
+        <DateOrderQuestion importId={parsedImport.id} options={dateOrderOptions} />
       )}
       {proposals.length > 0 && <ProposalList proposals={proposals} actions={actions} />}
       <OriginalCard parsedImport={parsedImport} />

@@ -1,4 +1,4 @@
-import { buildParsedImport } from '@business-travel/dev-server/src/builders/imports';
+import { buildAmbiguousImport, buildParsedImport } from '@business-travel/dev-server/src/builders/imports';
 import {
   buildFlight,
   buildFlightDraft,
@@ -115,6 +115,27 @@ describe('ImportScreen', () => {
     await renderApp('/import', { records: { parsedImports: [buildParsedImport([hotel])] } });
 
     expect(await screen.findByText('Hotel name')).toBeVisible();
+  });
+
+  it('offers no booking until the order of day and month is chosen', async () => {
+    await renderApp('/import', { records: { parsedImports: [buildAmbiguousImport()] } });
+
+    await screen.findByText('Which date is right?');
+
+    expect(screen.queryByText('Accept')).toBeNull();
+  });
+
+  it.each([
+    [/Apr/, '2027-04-07'],
+    [/Jul/, '2027-07-04'],
+  ])('accepts a booking with the date that matches %s as %s', async (dateLabel, expectedDate) => {
+    const app = await renderApp('/import', { records: { parsedImports: [buildAmbiguousImport()] } });
+    await pressButton(dateLabel);
+
+    await pressButton('Accept');
+
+    await screen.findByText('Add to trip');
+    expect(await app.listRecords(tripsTable)).toMatchObject([{ startDate: expectedDate }]);
   });
 
   it('explains held mail', async () => {

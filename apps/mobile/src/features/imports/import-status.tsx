@@ -13,48 +13,18 @@ import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateRecord } from '../../database';
 import { useFormatter } from '../../i18n';
 import { useAccountServices, useSyncStatus } from '../../services';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  CardHeading,
-  IconTile,
-  useAction,
-  type IconComponent,
-  type Tone,
-} from '../../ui';
+import { Button, ButtonRow, useAction } from '../../ui';
 import { TripPicker } from '../trips';
 import { deleteImport } from './import-files';
+import { StatusCard } from './status-card';
 import { allowAddressWrap } from './wrap-address';
 
 const RESULT_POLL_INTERVAL_MS = 1.5 * SECOND_MS;
-
-interface StatusCardProps {
-  icon: IconComponent;
-  tone: Tone;
-  title: string;
-  message: string;
-  children: ReactNode;
-}
-
-function StatusCard({ icon, tone, title, message, children }: StatusCardProps): ReactElement {
-  return (
-    <Card role="status">
-      <CardHeading
-        variant="headline"
-        leading={<IconTile icon={icon} tone={tone} />}
-        title={title}
-        subtitle={message}
-      />
-      {children}
-    </Card>
-  );
-}
 
 export function PendingImport({ parsedImport }: { parsedImport: ParsedImport }): ReactElement {
   const { t } = useTranslation(['imports', 'common']);

@@ -1,6 +1,8 @@
 import {
+  listDateOrderOptions,
   listProposals,
   parsedImportsTable,
+  type DateOrderOption,
   type ParsedImport,
   type Proposal,
 } from '@business-travel/domain/imports';
@@ -11,6 +13,8 @@ import { defineLocalQuery } from '../../services';
 
 export interface Review {
   parsedImport: ParsedImport;
+  dateOrderOptions: DateOrderOption[];
+  /** Empty until the traveller has chosen one of `dateOrderOptions`. */
   proposals: Proposal[];
   trips: Trip[];
 }
@@ -38,7 +42,9 @@ async function fetchReview(
     listRecords(database, tripsTable),
     listRecords(database, segmentsTable),
   ]);
-  return { parsedImport, trips, proposals: listProposals(parsedImport, segments) };
+  const dateOrderOptions = listDateOrderOptions(parsedImport);
+  const proposals = dateOrderOptions.length > 0 ? [] : listProposals(parsedImport, segments);
+  return { parsedImport, trips, dateOrderOptions, proposals };
 }
 
 export const openImportsQuery = defineLocalQuery([parsedImportsTable], fetchOpenImports);

@@ -1,10 +1,15 @@
-import { buildConfirmationText, buildParsedImport } from '@business-travel/dev-server/src/builders/imports';
+import {
+  buildAmbiguousImport,
+  buildConfirmationText,
+  buildParsedImport,
+} from '@business-travel/dev-server/src/builders/imports';
 import { parsedImportsTable } from '@business-travel/domain/imports';
 import { DAY_MS } from '@business-travel/domain/time';
 import { setUpTestServer } from '@business-travel/test/server';
 import { createDevice } from '@business-travel/test/sync-device';
 import { describe, expect, it } from 'vitest';
-import { deleteExpiredImportFilesJob, getBlobKey } from './import-files';
+import { deleteExpiredImportFilesJob, deleteOrphanedImportFileJob, getBlobKey } from './import-files';
+import { storeImportFile } from './store-import-file';
 
 const server = await setUpTestServer();
 const CONFIRMATION = buildConfirmationText('2027-04-12');
@@ -31,6 +36,12 @@ async function getResult({ user }) {
   return parsedImport;
 }
 
+/** PostgreSQL rejects the row, after the blob has been written. */
+async function failToStoreFile({ user, id }) {
+  const file = { userId: user.userId, id, storedAt: null, holdReason: null };
+  await expect(storeImportFile(server.context, file, Buffer.from(CONFIRMATION))).rejects.toThrow('stored_at');
+}
+
 async function hasStoredFile({ user, id }) {
   await server.runJobs();
   return (await server.adapters.blobStore.readBlob(getBlobKey(user.userId, id))) !== null;
@@ -44,6 +55,14 @@ describe('pasted text', () => {
 
     expect((await getResult(pushed)).segments).toMatchObject([
       { draft: { type: 'hotel', title: null, start: { date: '2027-04-15', city: null } } },
+    ]);
+  });
+
+  it('gives both readings of an ambiguous date', async () => {
+    const pushed = await pushImport({ originalText: buildAmbiguousImport().originalText });
+
+    expect((await getResult(pushed)).segments).toMatchObject([
+      { draft: { start: { date: '2027-07-04' } }, swappedDraft: { start: { date: '2027-04-07' } } },
     ]);
   });
 
@@ -98,6 +117,27 @@ describe('retention', () => {
     await deleteExpiredImportFilesJob.runJob(server.context);
 
     expect(await hasStoredFile(uploaded)).toBe(expected);
+  });
+
+  it('keeps the raw file when a second upload of it fails', async () => {
+    const uploaded = await uploadFile(CONFIRMATION);
+    await failToStoreFile(uploaded);
+
+    await deleteOrphanedImportFileJob.runJob(server.context, {
+      userId: uploaded.user.userId,
+      id: uploaded.id,
+    });
+
+    expect(await hasStoredFile(uploaded)).toBe(true);
+  });
+
+  it('erases a raw file whose only upload failed', async () => {
+    const pushed = await pushImport({ source: 'file' });
+    await failToStoreFile(pushed);
+
+    await deleteOrphanedImportFileJob.runJob(server.context, { userId: pushed.user.userId, id: pushed.id });
+
+    expect(await hasStoredFile(pushed)).toBe(false);
   });
 
   it('erases the raw file with its import', async () => {

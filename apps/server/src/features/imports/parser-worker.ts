@@ -14,14 +14,16 @@ export type ParserOutput = Pick<ParsedImport, 'failureReason'> &
 
 export default async function parseBytes({ bytes, receivedOn }: ParserInput): Promise<ParserOutput> {
   try {
-    const { kind, segments, text, issuedAt } = await parseConfirmation(bytes, receivedOn);
+    const { kind, segments, swappedSegments, text, issuedAt } = await parseConfirmation(bytes, receivedOn);
+    const swappedDrafts = swappedSegments?.map(convertToDraft);
     return {
       failureReason: kind === 'none' ? 'no_booking' : null,
       issuedAt,
       originalText: sanitizeText(text.slice(0, MAX_IMPORT_TEXT_LENGTH)),
-      segments: segments.map((segment) => ({
+      segments: segments.map((segment, index) => ({
         id: randomUUID(),
         draft: convertToDraft(segment),
+        swappedDraft: swappedDrafts?.[index],
         decision: 'undecided',
       })),
     };
