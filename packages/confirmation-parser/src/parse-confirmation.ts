@@ -13,6 +13,7 @@ import type { Block } from './normalize/block';
 import { readMailBody } from './normalize/mail-body';
 import { separatePanels } from './normalize/panels';
 import { readDocument } from './normalize/read-document';
+import { pairStackedLabels } from './normalize/stacked-labels';
 import type { ParsedSegment } from './parsed-segment';
 import { assertWithinLimit } from './rejected-input-error';
 import { resolveCities } from './resolve/segment-cities';
@@ -47,7 +48,7 @@ function collectEvidence(block: Block, defaults: DateContext): Evidence {
   }
 
   const tagged = tagText(text, { ...defaults, referenceDate });
-  const otherTexts = compact(uniq([text, separatePanels(text), alternativeText]).slice(1));
+  const readings = compact(uniq([pairStackedLabels(tagged), text, separatePanels(text), alternativeText]));
   const markup = html && readSchemaOrgSegments(html, tagged);
   return {
     structured: [
@@ -55,7 +56,9 @@ function collectEvidence(block: Block, defaults: DateContext): Evidence {
       ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
       ...readGdsSegments(text, referenceDate),
     ],
-    inferred: assembleBestReading([tagged, ...otherTexts.map((other) => tagText(other, tagged))]),
+    inferred: assembleBestReading(
+      readings.map((reading) => (reading === text ? tagged : tagText(reading, tagged))),
+    ),
     statements: listStatements(tagged),
     isDateOrderAmbiguous: markup?.segments.length ? markup.isDateOrderAmbiguous : tagged.isDateOrderAmbiguous,
   };

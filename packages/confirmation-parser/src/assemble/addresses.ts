@@ -33,7 +33,7 @@ function isAddressLine(tagged: TaggedText, cell: Span, maxLength: number): boole
   const startsWithLabel =
     first?.wordClass === 'label' &&
     first.keyword &&
-    !hasKind(first.keyword, 'seat', 'railDetail') &&
+    !hasKind(first.keyword, 'seat', 'railDetail', 'direction') &&
     first.key !== 'no';
   return first !== undefined && !startsWithLabel && !isSentence(words);
 }

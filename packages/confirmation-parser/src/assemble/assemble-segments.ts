@@ -38,7 +38,7 @@ export function assembleSegments(tagged: TaggedText): Assembly {
   if (tagged.dates.length === 0) return { segments: [], score: 0 };
   const codes = findCodeTags(tagged);
   const bookings = findBookings(tagged, codes);
-  const confirmationCodes = selectConfirmationCodes(codes, bookings);
+  const confirmationCodes = selectConfirmationCodes(tagged, codes, bookings);
   const seats = findSeats(tagged, bookings);
   const supersededBookings = bookings.filter(({ anchor }) => isSuperseded(tagged, anchor));
   const cancelledBookings = findCancelledBookings(tagged, bookings);

@@ -1,17 +1,12 @@
-import { maxBy, minBy } from 'es-toolkit';
-import type { ParsedSegment } from '../parsed-segment';
+import { maxBy } from 'es-toolkit';
+import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { isPronounceable } from '../tag/code-shapes';
 import type { CodeTag } from '../tag/codes';
 import type { CodeKind } from '../tag/keyword-kinds';
-import {
-  findSpanAfter,
-  findSpanBefore,
-  getDistance,
-  listNeighbours,
-  overlapsAny,
-  type Span,
-} from '../text/spans';
+import type { TaggedText } from '../tag/tag-text';
+import { getDistance, type Span } from '../text/spans';
 import type { Booking } from './booking';
+import { findCodeOwners } from './code-owners';
 import { MAX_DETAIL_DISTANCE } from './details';
 
 interface Candidate {
@@ -20,50 +15,53 @@ interface Candidate {
   score: number;
   /** The part that applies to flights only. */
   flightScore: number;
-  /** The booking that the code belongs to by its position. Like `nearest`, it is set only among several. */
-  owner: Booking | undefined;
-  nearest: Booking | undefined;
+  /** The one of several bookings that the code belongs to by its position. */
+  owner: ParsedSegment | undefined;
+  /** A code above the first booking or below the last one can apply to all of them. */
+  isBetweenBookings: boolean;
 }
 
 /** The supplier's own code is the one that the traveller needs at the desk. */
 const KIND_SCORES: Record<ParsedSegment['type'], Partial<Record<CodeKind, number>>> = {
   flight: { airlineCode: 10, code: 4, otherCode: 1 },
-  hotel: { hotelCode: 9, code: 4, otherCode: 1 },
-  car: { code: 4, otherCode: 1 },
+  hotel: { supplierCode: 9, code: 4, otherCode: 1 },
+  car: { supplierCode: 9, code: 4, otherCode: 1 },
   rail: { code: 4, otherCode: 1, ticketNumber: -2 },
 };
 const SCORES = {
   direct: 3.5,
   recordLocator: 4,
   orderNumber: -3,
-  ownSection: 2,
-  nearOtherType: -2.5,
   possibleWord: -4,
+  agencyHeader: -1,
 };
+/** By the relation of a booking to the owner of a code. */
+const OWNER_SCORES = { sameBooking: 2.5, sameVendor: 1, otherVendor: -3.5, otherVendorBetweenBookings: -7 };
 const RECORD_LOCATOR = /^(?!\d+$)[A-Z\d]{5,7}$/;
 const ORDER_NUMBER = /^\d{10,}$/;
 const MAX_CANDIDATE_COUNT = 1000;
 
-/** Codes follow their bookings if the last booking has one after it, and precede them otherwise. */
-function findOwner(code: CodeTag, codes: CodeTag[], bookings: Booking[]): Booking | undefined {
-  const lastCode = codes.findLast(({ kind, isDirect }) => kind === code.kind && isDirect);
-  const isRepeated = codes.some(
-    (other) => other.code === lastCode?.code && other.start < (bookings[0]?.start ?? 0),
-  );
-  const followsBooking = !isRepeated && (lastCode?.start ?? 0) > (bookings.at(-1)?.start ?? 0);
-  return followsBooking || overlapsAny(bookings, code)
-    ? findSpanBefore(bookings, code.start)
-    : findSpanAfter(bookings, code.start);
+/** A summary states a booking a second time. */
+function scoreOwner({ owner, isBetweenBookings }: Candidate, segment: ParsedSegment): number {
+  if (!owner) return 0;
+  if (segment.type !== owner.type || segment.carrierCode !== owner.carrierCode)
+    return isBetweenBookings ? OWNER_SCORES.otherVendorBetweenBookings : OWNER_SCORES.otherVendor;
+  const isSameBooking =
+    segment.type === 'rail'
+      ? segment.startLocal === owner.startLocal
+      : segment.flightNumber === owner.flightNumber &&
+        getDatePart(segment.startLocal) === getDatePart(owner.startLocal);
+  return isSameBooking ? OWNER_SCORES.sameBooking : OWNER_SCORES.sameVendor;
 }
 
-function scoreCandidate({ tag, score, flightScore, owner, nearest }: Candidate, booking: Booking): number {
-  const { type } = booking.segment;
+function scoreCandidate(candidate: Candidate, booking: Booking): number {
+  const { tag, score, flightScore } = candidate;
+  const { segment } = booking;
   return (
     score +
-    (KIND_SCORES[type][tag.kind] ?? 0) +
-    (type === 'flight' ? flightScore : 0) +
-    (owner === booking ? SCORES.ownSection : 0) +
-    (nearest && nearest.segment.type !== type ? SCORES.nearOtherType : 0) +
+    (KIND_SCORES[segment.type][tag.kind] ?? 0) +
+    (segment.type === 'flight' ? flightScore : 0) +
+    scoreOwner(candidate, segment) +
     1 / (2 + getDistance(tag, booking))
   );
 }
@@ -76,24 +74,28 @@ export function hasSeparateCode(codes: CodeTag[], span: Span): boolean {
 }
 
 /** The code of each of `bookings`. */
-export function selectConfirmationCodes(allCodes: CodeTag[], bookings: Booking[]): (string | undefined)[] {
+export function selectConfirmationCodes(
+  tagged: TaggedText,
+  allCodes: CodeTag[],
+  bookings: Booking[],
+): (string | undefined)[] {
   const designators = new Set(bookings.map(({ segment }) => `${segment.carrierCode}${segment.flightNumber}`));
   const codes = allCodes
     .filter(({ code }) => !designators.has(code.replace(/(?<=^..)0+/, '')))
     .slice(0, MAX_CANDIDATE_COUNT);
-  const candidates = codes.map((tag) => ({
+  const owners = findCodeOwners(tagged, codes, bookings);
+  const hasSeveralTypes = bookings.some(({ segment }) => segment.type !== bookings[0]?.segment.type);
+  const candidates = codes.map((tag, index) => ({
     tag,
     score:
       (tag.isDirect ? SCORES.direct : 0) +
+      (hasSeveralTypes && tag.start < (bookings[0]?.start ?? 0) ? SCORES.agencyHeader : 0) +
       (isPronounceable(tag.code.toLowerCase()) ? SCORES.possibleWord : 0),
     flightScore:
       (RECORD_LOCATOR.test(tag.code) ? SCORES.recordLocator : 0) +
       (ORDER_NUMBER.test(tag.code) ? SCORES.orderNumber : 0),
-    owner: bookings.length > 1 ? findOwner(tag, codes, bookings) : undefined,
-    nearest:
-      bookings.length > 1
-        ? minBy(listNeighbours(bookings, tag, 1), (booking) => getDistance(tag, booking))
-        : undefined,
+    owner: owners[index]?.segment,
+    isBetweenBookings: tag.start > (bookings[0]?.start ?? 0) && tag.start < (bookings.at(-1)?.end ?? 0),
   }));
   return bookings.map(
     (booking) =>

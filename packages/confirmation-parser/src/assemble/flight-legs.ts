@@ -14,7 +14,7 @@ export interface FlightLeg extends DatedLeg<AirportTag> {
   number: FlightNumberTag;
 }
 
-const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -1.5 };
+const NUMBER_SCORES = { corroborated: 3, other: -1, repeated: -1.5, skippedFlight: -2 };
 /** Of an explicit origin, an explicit destination and an arrival time. */
 const MIN_ROUTE_EVIDENCE_COUNT = 2;
 const MAX_TIME_COUNT_PER_SIDE = 4;
@@ -44,12 +44,33 @@ function enclosesOtherFlight(
   return enclosed.length > 0 && enclosed.every(({ flightNumber }) => flightNumber !== number.flightNumber);
 }
 
-function addNumber(leg: DatedLeg<AirportTag>, number: FlightNumberTag, isRepeated: boolean): FlightLeg {
+/** True if the row of another flight starts between `number` and the departure, as it does below a summary. */
+function skipsOtherFlight(
+  { departure }: Leg,
+  number: FlightNumberTag,
+  next: FlightNumberTag | undefined,
+): boolean {
+  return (
+    next !== undefined &&
+    next.isCorroborated &&
+    next.flightNumber !== number.flightNumber &&
+    next.line > number.line &&
+    next.start < departure.start
+  );
+}
+
+function addNumber(
+  leg: DatedLeg<AirportTag>,
+  number: FlightNumberTag,
+  next: FlightNumberTag | undefined,
+  isRepeated: boolean,
+): FlightLeg {
   const { departure, arrival, origin, destination, dayOffset } = leg;
   const distance = Math.min(getDistance(number, departure), getDistance(number, arrival ?? departure));
   const score =
     leg.score +
     (number.isCorroborated ? NUMBER_SCORES.corroborated : NUMBER_SCORES.other) +
+    (skipsOtherFlight(leg, number, next) ? NUMBER_SCORES.skippedFlight : 0) +
     (isRepeated ? NUMBER_SCORES.repeated : 0) -
     distance / DISTANCE_PER_POINT;
   return { departure, arrival, origin, destination, score, dayOffset, number };
@@ -64,11 +85,11 @@ export function findFlightLegs(
   const listCandidates = createFlightCandidateLookup(tagged, airports);
   const isAboutTravel = hasKeyword(tagged, 'flight', 'departure', 'terminal', 'code', 'airlineCode');
   const firstMentions = new Set(uniqBy(numbers, ({ flightNumber }) => flightNumber));
-  const groups = numbers.map((number) =>
+  const groups = numbers.map((number, index) =>
     listNeighbours(listSpansNear(tagged.times, number, MAX_NUMBER_DISTANCE), number, MAX_TIME_COUNT_PER_SIDE)
       .flatMap((departure) => listCandidates(departure))
       .filter((leg) => number.isCorroborated || hasFlightEvidence(leg, isAboutTravel))
-      .map((leg) => addNumber(leg, number, !firstMentions.has(number)))
+      .map((leg) => addNumber(leg, number, numbers[index + 1], !firstMentions.has(number)))
       .filter((leg) => leg.score > 0 && !enclosesOtherFlight(leg, number, numbers)),
   );
   return selectLegSequence(groups);

@@ -86,6 +86,7 @@ export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameS
   const lodgingWords = listKeywords(tagged, 'lodging');
   const cells = uniq([
     ...lodgingWords.map((keyword) => getCell(tagged, keyword)),
+    ...listKeywords(tagged, 'host').flatMap(({ line }) => tagged.lines[line - 1]?.cells.at(-1) ?? []),
     ...tagged.cellWords
       .filter(({ words }) => canHoldName(words))
       .map(({ cell }) => cell)

@@ -9,20 +9,23 @@ import { isLabel } from './labelled-values';
 import { MAX_NAME_LENGTH } from './proper-names';
 
 const SCORES = {
-  lodgingWord: 3,
+  lodgingWord: 3.6,
   roomWord: -4,
   label: -2.5,
   commonWord: -1,
   houseNumber: -2,
   street: -0.5,
+  company: -1.5,
   sentence: -1.5,
 };
-/** Punctuation, a web address, a single letter, or a phrase such as "Inside the hotel". */
+/** Punctuation, a web address, a code, a single letter, or a phrase such as "Inside the hotel". */
 const NOT_A_NAME =
-  /[:@?。]|\.com\b|www\.|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|an?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel$/u;
+  /[:@?。]|\.com\b|www\.|\d{6}| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|an?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel$/u;
 /** "2 apartments". */
 const COUNTED_NOUN = /^\d\d? (?:x )?\S+$/;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
+/** The chain or the company in the footer has an address too. */
+const COMPANY = / hotels\b| (?:a[/-]s|s\.a\.?|sas|a[bg]|oy)$/;
 const SENTENCE_END = /!$|\p{L}{4}\.$/u;
 
 function scoreWord(word: TaggedWord): number {
@@ -45,7 +48,8 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
     sumBy(words, scoreWord) +
     (hasLodgingWord && !COUNTED_NOUN.test(text) ? SCORES.lodgingWord : 0) +
     (!hasLodgingWord && HOUSE_NUMBER.test(text) ? SCORES.houseNumber : 0) +
-    (isStreet(text) ? SCORES.street : 0) +
+    (isStreet(text.replace(/^\d+,? /, '')) ? SCORES.street : 0) +
+    (COMPANY.test(text) ? SCORES.company : 0) +
     (SENTENCE_END.test(text) ? SCORES.sentence : 0)
   );
 }

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { findCitiesNamed } from '../places/cities';
 import { findCountryCodes } from '../places/countries';
 import type { KeywordKind } from '../tag/keyword-kinds';
-import { hasKind, listKeywords } from '../tag/keywords';
+import { hasKeyword, hasKind, listKeywords } from '../tag/keywords';
 import { findPlaceNames } from '../tag/place-names';
 import type { TaggedText } from '../tag/tag-text';
 import { findNextCell, getCell } from '../text/cells';
@@ -74,7 +74,11 @@ function precedesCellWith(tagged: TaggedText, span: Span, ...kinds: KeywordKind[
 }
 
 function readName(tagged: TaggedText, span: Span, sourceScore: number): HotelName | undefined {
-  const ownScore = sourceScore + scoreWording(tagged, span);
+  const wordingScore = sourceScore + scoreWording(tagged, span);
+  // A private home has a description as its name.
+  const isBeforeHost =
+    wordingScore > -Infinity && hasKeyword(tagged, 'host') && precedesCellWith(tagged, span, 'host');
+  const ownScore = isBeforeHost ? Math.max(wordingScore, MIN_OWN_SCORE) : wordingScore;
   if (ownScore < MIN_OWN_SCORE) return undefined;
   const name = readValue(tagged, span);
   const key = name.toLowerCase();
@@ -87,7 +91,7 @@ function readName(tagged: TaggedText, span: Span, sourceScore: number): HotelNam
   const score =
     ownScore +
     (isBeforeAddress ? CONTEXT_SCORES.beforeAddress : 0) +
-    (precedesCellWith(tagged, span, 'host') ? CONTEXT_SCORES.beforeHost : 0) +
+    (isBeforeHost ? CONTEXT_SCORES.beforeHost : 0) +
     repetitionCount * CONTEXT_SCORES.repetition;
   return { start: span.start, end: span.end, line: span.line, name, key, address, isBeforeAddress, score };
 }

@@ -1,10 +1,12 @@
 import { maxBy } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
+import { findPurposePhrases } from '../classify/purposes';
 import type { ParsedSegment } from '../parsed-segment';
 import { findCitiesInText } from '../resolve/cities';
 import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
+import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
 import { getDistance, isNearAny, joinSpans } from '../text/spans';
 import { findLabelledAddress, findPostalLine } from './addresses';
@@ -80,21 +82,25 @@ function booksOtherProduct(tagged: TaggedText, hasStayLabels: boolean): boolean 
 }
 
 export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: Booking[]): Booking[] {
-  const { periods, isExplicit } = findStayPeriods(tagged, transport);
+  const periods = findStayPeriods(tagged, transport);
+  const hasStayLabels = periods.some(({ isLabelled }) => isLabelled);
   const isAdvertisement = codes.length === 0 && hasKeyword(tagged, 'advertisement');
-  if (periods.length === 0 || isAdvertisement || booksOtherProduct(tagged, isExplicit)) return [];
+  if (periods.length === 0 || isAdvertisement || booksOtherProduct(tagged, hasStayLabels)) return [];
   const names = findHotelNames(tagged, periods, transport);
   const mentionsRoom = hasKeyword(tagged, 'hotel', 'nights');
+  const isConfirmed =
+    codes.length > 0 ||
+    (mentionsRoom && findPurposePhrases(tagged, 'confirmation', 0, OPENING_LENGTH).length > 0);
   const isSingleBooking = periods.length + transport.length === 1;
 
   return periods.flatMap((period) => {
     const name = selectName(names, period, isSingleBooking);
     const isNameNearby = name !== undefined && getDistance(name, period) <= MAX_DETAIL_DISTANCE;
-    const isBooked = transport.length > 0 ? isPartOfItinerary(tagged, period, codes) : codes.length > 0;
+    const isBooked = transport.length > 0 ? isPartOfItinerary(tagged, period, codes) : isConfirmed;
     // An offer has dates and a name too, but neither check-in labels nor a code.
     const evidence = [
-      isExplicit,
-      isExplicit && mentionsRoom,
+      period.isLabelled,
+      period.isLabelled && mentionsRoom,
       isSingleBooking ? name : isNameNearby,
       isBooked,
     ].filter(Boolean);

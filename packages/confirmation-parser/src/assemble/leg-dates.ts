@@ -44,6 +44,7 @@ function findNearestDate(
 ): DateTag | undefined {
   const before = findSpanBefore(dates, departure.start);
   const after = findSpanAfter(dates, departure.end);
+  if (before?.line === departure.line && after?.line !== departure.line) return before;
   const isAfterOnOwnLine =
     after?.line === departure.line && before?.line !== departure.line && arrival?.line !== departure.line;
   return isTrailing || isAfterOnOwnLine ? (after ?? before) : (before ?? after);

@@ -15,7 +15,7 @@ export interface DatedLeg<TTag = unknown> extends Leg<TTag> {
   dayOffset: number;
 }
 
-const ROUTE_CONNECTOR = /^\)?\s?(?:[-–—→➔➝>›▸►/~〜⇒·]|->|=>|to|nach|naar|till|à)\s?\(?$/;
+const ROUTE_CONNECTOR = /^\)?\s?(?:[-–—→⟶➔➝»>›▸►/~〜⇒·]|->|=>|to|nach|naar|till|à)\s?\(?$/;
 const MAX_CONNECTOR_LENGTH = 8;
 const OTHER_ROW_SCORE = -2.5;
 export const MAX_PLACE_DISTANCE = 400;

@@ -1,10 +1,33 @@
 import { addDays, countDaysBetween } from '@business-travel/domain/time';
 import { minBy, takeWhile } from 'es-toolkit';
-import { listKeywords } from '../tag/keywords';
+import { filterKeywords, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
+import { getCell } from '../text/cells';
 import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
-import { getDistance, joinSpans, listSpansBetween, listSpansNear, type Span } from '../text/spans';
-import type { Period } from './periods';
+import {
+  getDistance,
+  joinSpans,
+  listSpansBetween,
+  listSpansIn,
+  listSpansNear,
+  type Span,
+} from '../text/spans';
+import { PERIOD_SCORES, type Period } from './periods';
+
+export interface NightCount {
+  label: Span;
+  count: number;
+}
+
+const COUNT_BEFORE_LABEL = /(?<![\d.,:])(\d\d?)[ -]?$/;
+const COUNT_AFTER_LABEL = /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/;
+const COUNT_WORDS = [
+  'two|zwei|deux|dos|due|duas|twee|två',
+  'three|drei|trois|tres|tre|três|drie',
+  'four|vier|quatre|cuatro|quattro|quatro|fyra',
+  'five|fünf|cinq|cinco|cinque|vijf|fem',
+].map((words) => new RegExp(` (?:${words}) $`));
+const FIRST_WORD_COUNT = 2;
 
 const MAX_COUNT_DISTANCE = 250;
 const MAX_LIST_LENGTH = 100;
@@ -12,27 +35,60 @@ const MAX_LIST_GAP = 6;
 /** "The night of 7 to 8 June" is one night, whereas "7 and 8 June" are two. */
 const LIST_SEPARATOR = /[,&]|\b(?:and|und|et|y|e|en|och|i)\b| и /;
 
-function createPeriod(span: Span, anchor: DateTag, nightCount: number): Period {
-  return { ...span, anchor, startLocal: anchor.date, endLocal: addDays(anchor.date, nightCount) };
+function createPeriod(
+  span: Span,
+  anchor: DateTag,
+  nightCount: number,
+  kind: 'countedNights' | 'listedNights',
+): Period {
+  return {
+    ...span,
+    anchor,
+    startLocal: anchor.date,
+    endLocal: addDays(anchor.date, nightCount),
+    isLabelled: kind === 'listedNights',
+    score: PERIOD_SCORES[kind],
+  };
 }
 
-/** A date and "3 nights" or "Nights: 3". */
+function readCount(tagged: TaggedText, label: Span): number {
+  const before = getTextBefore(tagged, label, 10);
+  const wordIndex = COUNT_WORDS.findIndex((pattern) => pattern.test(before));
+  if (wordIndex >= 0) return FIRST_WORD_COUNT + wordIndex;
+  return Number(
+    (COUNT_BEFORE_LABEL.exec(before) ?? COUNT_AFTER_LABEL.exec(getTextAfter(tagged, label, 7)))?.[1] ?? 0,
+  );
+}
+
+/** "3 nights", "three nights" or "Nights: 3". */
+export function listNightCounts(tagged: TaggedText): NightCount[] {
+  return (
+    listKeywords(tagged, 'nights')
+      .map((label) => ({ label, count: readCount(tagged, label) }))
+      // "A charge of 1 night" is a usual cancellation term.
+      .filter(({ label, count }) => count > 1 || (count === 1 && !isPenalty(tagged, label)))
+  );
+}
+
+function isPenalty(tagged: TaggedText, label: Span): boolean {
+  return (
+    filterKeywords(listSpansIn(tagged.keywords, getCell(tagged, label)), 'unrelated', 'terms').length > 0
+  );
+}
+
+/** A date and a count of nights. */
 export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[] {
-  return listKeywords(tagged, 'nights').flatMap((label) => {
-    const [, count] =
-      /(?<![\d.,:])(\d\d?)[ -]?$/.exec(getTextBefore(tagged, label, 5)) ??
-      /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/.exec(getTextAfter(tagged, label, 7)) ??
-      [];
+  return listNightCounts(tagged).flatMap(({ label, count }) => {
     const nearbyDates = listSpansNear(dates, label, MAX_COUNT_DISTANCE);
     const start =
       nearbyDates.find(({ role }) => role === 'checkIn' || role === 'arrival') ??
       nearbyDates.find(({ line }) => line === label.line) ??
       nearbyDates.findLast((date) => date.start < label.start) ??
       minBy(nearbyDates, (date) => getDistance(date, label));
-    if (!count || !start) return [];
+    if (!start) return [];
     const isEnd = start.role === 'checkOut' || /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
-    const anchor = isEnd ? { ...start, date: addDays(start.date, -Number(count)) } : start;
-    return createPeriod(joinSpans(start, label), anchor, Number(count));
+    const anchor = isEnd ? { ...start, date: addDays(start.date, -count) } : start;
+    return createPeriod(joinSpans(start, label), anchor, count, 'countedNights');
   });
 }
 
@@ -49,6 +105,6 @@ export function findListedNights(tagged: TaggedText): Period[] {
       },
     );
     const [first] = nights;
-    return first ? createPeriod(joinSpans(label, ...nights), first, nights.length) : [];
+    return first ? createPeriod(joinSpans(label, ...nights), first, nights.length, 'listedNights') : [];
   });
 }

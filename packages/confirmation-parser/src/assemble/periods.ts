@@ -1,9 +1,10 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import { inRange, sortBy, uniqBy } from 'es-toolkit';
+import { inRange } from 'es-toolkit';
 import { joinLocal } from '../parsed-segment';
 import type { Role } from '../tag/keyword-kinds';
 import { listKeywords } from '../tag/keywords';
-import type { DateTag, TaggedText } from '../tag/tag-text';
+import type { DateTag, TaggedText, TimeTag } from '../tag/tag-text';
+import { getCell } from '../text/cells';
 import {
   findSpanAfter,
   findSpanBefore,
@@ -11,7 +12,6 @@ import {
   isNearAny,
   joinSpans,
   listSpansBetween,
-  sortSpans,
   type Span,
 } from '../text/spans';
 import { findPeriodTimes, type PeriodEnd } from './period-times';
@@ -21,8 +21,16 @@ export interface Period extends Span {
   anchor: DateTag;
   startLocal: string | undefined;
   endLocal: string | undefined;
+  isLabelled: boolean;
+  /** How clearly the text states it. */
+  score: number;
 }
 
+/** By the way in which the text states a period. */
+export const PERIOD_SCORES = { labels: 4, listedNights: 3, range: 1.5, countedNights: 1, datePair: 1 };
+/** Of several mentions of one period, the one with times is the best. */
+const TIME_SCORE = 0.1;
+const DISTANCE_PER_POINT = 40;
 const MAX_LABEL_DISTANCE = 200;
 const MAX_CAPTION_GAP = 30;
 const MAX_SECTION_LENGTH = 700;
@@ -58,6 +66,14 @@ function findDates(tagged: TaggedText, startLabel: Span, endLabel: Span): (DateT
   ];
 }
 
+/** A label can occur in a sentence or a menu, and have nothing to do with the next date. */
+function scoreEnd(tagged: TaggedText, { role, label, date }: PeriodEnd, time: TimeTag | undefined): number {
+  const distanceScore = -getDistance(label, date) / DISTANCE_PER_POINT;
+  const isValue =
+    date.role === role && (date.line === label.line || getCell(tagged, date).start === date.start);
+  return (isValue ? 0 : distanceScore) + (time ? TIME_SCORE : 0);
+}
+
 function readPeriod(tagged: TaggedText, start: PeriodEnd, end: PeriodEnd): Period | undefined {
   const hasOtherLabel =
     (start.date.role ?? start.role) !== start.role &&
@@ -69,16 +85,18 @@ function readPeriod(tagged: TaggedText, start: PeriodEnd, end: PeriodEnd): Perio
     anchor: start.date,
     startLocal: joinLocal(start.date.date, startTime?.time),
     endLocal: joinLocal(end.date.date, endTime?.time),
+    isLabelled: true,
+    score: PERIOD_SCORES.labels + scoreEnd(tagged, start, startTime) + scoreEnd(tagged, end, endTime),
   };
 }
 
-/** The periods that a label of `startRole` and the next label of `endRole` introduce, each once. */
+/** The periods that a label of `startRole` and the next label of `endRole` introduce. */
 export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole: Role): Period[] {
   const endLabels = listKeywords(tagged, endRole).filter(
     (label) =>
       listDatesAfter(tagged, label).length > 0 || isNearAny(tagged.dates, label, MAX_CAPTION_GAP + 1),
   );
-  const candidates = listKeywords(tagged, startRole).flatMap((startLabel) => {
+  return listKeywords(tagged, startRole).flatMap((startLabel) => {
     const endLabel = findSpanAfter(endLabels, startLabel.end);
     if (!endLabel || endLabel.start - startLabel.end > MAX_SECTION_LENGTH) return [];
     const [startDate, endDate] = findDates(tagged, startLabel, endLabel);
@@ -88,12 +106,6 @@ export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole
       { role: startRole, label: startLabel, date: startDate },
       { role: endRole, label: endLabel, date: endDate },
     );
-    return period ? { period, distance: getDistance(startLabel, startDate) } : [];
+    return period ?? [];
   });
-  // Of several mentions of one period, the one with times comes first.
-  const periods = sortBy(candidates, [
-    ({ period }) => -`${period.startLocal}${period.endLocal}`.length,
-    'distance',
-  ]).map(({ period }) => period);
-  return sortSpans(uniqBy(periods, ({ anchor }) => anchor.date));
 }

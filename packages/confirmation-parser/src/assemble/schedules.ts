@@ -25,7 +25,7 @@ const SCORES = {
 export const DISTANCE_PER_POINT = 120;
 const MAX_SCHEDULE_DISTANCE = 700;
 const MAX_SKIPPED_TIME_COUNT = 1;
-const MAX_CHECK_IN_DISTANCE = 50;
+const MAX_CHECK_IN_DISTANCE = 70;
 const MIN_CHECK_IN_LEAD_MIN = 20;
 const MAX_CHECK_IN_LEAD_MIN = 240;
 
@@ -40,14 +40,17 @@ export function scoreRole(role: Role | undefined, expectedRole: Role): number {
   return isTravelRole(role) ? 0 : SCORES.otherRole;
 }
 
-/** Tables put an unlabelled check-in time, which is a little earlier, directly after the departure time. */
+/** Tables put an unlabelled check-in time, which is a little earlier, after the departure time or its flight number. */
 function isCheckInTime({ words }: TaggedText, time: TimeTag, previous: TimeTag | undefined): boolean {
   return (
     previous !== undefined &&
     time.role === undefined &&
     getDistance(previous, time) <= MAX_CHECK_IN_DISTANCE &&
     inRange(getDurationMin(time.time, previous.time), MIN_CHECK_IN_LEAD_MIN, MAX_CHECK_IN_LEAD_MIN + 1) &&
-    listSpansBetween(words, previous.end, time.start).every(({ wordClass }) => wordClass === 'dateOrTime')
+    listSpansBetween(words, previous.end, time.start).every(
+      ({ key, wordClass }) =>
+        wordClass === 'dateOrTime' || wordClass === 'number' || /^[a-z]{1,2}$/.test(key),
+    )
   );
 }
 

@@ -1,10 +1,11 @@
-import { uniqBy } from 'es-toolkit';
+import { countDaysBetween } from '@business-travel/domain/time';
 import { getDatePart, getTimePart } from '../parsed-segment';
 import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
-import type { TaggedText } from '../tag/tag-text';
-import { excludeSpans, listSpansBetween, overlapsAny, type Span } from '../text/spans';
+import type { DateTag, TaggedText } from '../tag/tag-text';
+import { excludeSpans, isNearAny, listSpansBetween, overlapsAny, type Span } from '../text/spans';
 import { findDateRanges } from './date-ranges';
-import { findCountedNights, findListedNights } from './night-periods';
+import { findCountedNights, findListedNights, listNightCounts, type NightCount } from './night-periods';
+import { selectPeriods } from './period-selection';
 import { findLabelledPeriods, type Period } from './periods';
 
 /** Journeys use these labels too, in the opposite order. */
@@ -14,33 +15,24 @@ const AMBIGUOUS_LABEL_PAIRS = [
   ['arrival', 'checkOut'],
 ] as const;
 const LODGING_TOPICS = ['hotel', 'lodging', 'hotelName', 'nameIntro', 'nights', 'nightsOf'] as const;
+const NIGHT_COUNT_SCORES = { adjacent: 2.5, elsewhere: 2 };
+const MAX_NIGHT_COUNT_DISTANCE = 60;
 const MAX_TOPIC_DISTANCE = 500;
-const MAX_CODE_DISTANCE = 40;
+const MAX_CODE_DISTANCES = { range: 40, withNights: 250 };
 
-function isStay({ anchor, endLocal }: Period, transport: Span[]): boolean {
-  return (
-    !overlapsAny(transport, anchor) && (endLocal === undefined || anchor.date < (getDatePart(endLocal) ?? ''))
-  );
+function countNights({ anchor, endLocal }: Period): number | undefined {
+  const endDate = getDatePart(endLocal);
+  return endDate === undefined ? undefined : countDaysBetween(anchor.date, endDate);
 }
 
-function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): boolean {
-  const topicCount =
-    countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, ...LODGING_TOPICS) -
-    countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, 'otherTopic');
-  const minTopicCount = transport.length > 0 && !hasOwnCode(tagged, period) ? 2 : 1;
-  return topicCount >= minTopicCount && !overlapsAny(transport, period);
-}
-
-/** The stays of the first of `readings` that has any. */
-function selectStays(tagged: TaggedText, readings: Period[][], transport: Span[]): Period[] | undefined {
-  return readings
-    .map((periods) =>
-      periods.filter(
-        (period) =>
-          isStay(period, transport) && !hasEventHours(period) && isAboutLodging(tagged, period, transport),
-      ),
-    )
-    .find((periods) => periods.length > 0);
+/** The number of nights that the text states confirms a period of that length. */
+function scoreNightCount(period: Period, nightCounts: NightCount[]): number {
+  const nightCount = countNights(period);
+  const labels = nightCounts.filter(({ count }) => count === nightCount).map(({ label }) => label);
+  if (labels.length === 0) return 0;
+  return isNearAny(labels, period, MAX_NIGHT_COUNT_DISTANCE)
+    ? NIGHT_COUNT_SCORES.adjacent
+    : NIGHT_COUNT_SCORES.elsewhere;
 }
 
 /** A conference in a hotel starts in the morning and ends later in the day. A stay does the opposite. */
@@ -49,41 +41,61 @@ function hasEventHours({ startLocal, endLocal }: Period): boolean {
   return startTime !== undefined && endTime !== undefined && startTime < endTime;
 }
 
-/** A further range of dates is a rate period or a notice, unless a code of its own follows it. */
-function hasOwnCode(tagged: TaggedText, range: Period): boolean {
-  return listSpansBetween(listKeywords(tagged, 'code'), range.end, range.end + MAX_CODE_DISTANCE).length > 0;
+function precedesCode(tagged: TaggedText, period: Period, maxDistance: number): boolean {
+  return listSpansBetween(listKeywords(tagged, 'code'), period.end, period.end + maxDistance).length > 0;
 }
 
-function listUnlabelledReadings(tagged: TaggedText, transport: Span[]): Period[][] {
-  const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
-  const ranges = findDateRanges(tagged, dates);
-  if (transport.length > 0) return [ranges, findCountedNights(tagged, dates)];
-  const checkIn = dates.find(({ role }) => role === 'checkIn');
-  const openEnded = checkIn
-    ? [{ ...checkIn, anchor: checkIn, startLocal: checkIn.date, endLocal: undefined }]
-    : [];
+function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): boolean {
+  const topicCount =
+    countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, ...LODGING_TOPICS) -
+    countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, 'otherTopic');
+  const minTopicCount =
+    transport.length > 0 && !precedesCode(tagged, period, MAX_CODE_DISTANCES.range) ? 2 : 1;
+  return topicCount >= minTopicCount;
+}
+
+function findOpenEndedPeriods(dates: DateTag[]): Period[] {
+  const anchor = dates.find(({ role }) => role === 'checkIn');
+  if (!anchor) return [];
   return [
-    ranges.filter((range, index) => index === 0 || hasOwnCode(tagged, range)),
-    findCountedNights(tagged, dates),
-    openEnded,
+    { ...anchor, anchor, startLocal: anchor.date, endLocal: undefined, isLabelled: false, score: -Infinity },
   ];
 }
 
-/** Tries the ways to state a stay from the most explicit to the least. `transport` holds dates that are taken. */
-export function findStayPeriods(
-  tagged: TaggedText,
-  transport: Span[],
-): { periods: Period[]; isExplicit: boolean } {
-  const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut').filter((period) =>
-    isStay(period, transport),
+/** The ways to state a stay that other products use too. */
+function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
+  const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
+  return [
+    ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) => findLabelledPeriods(tagged, start, end)),
+    ...findListedNights(tagged),
+    ...findDateRanges(tagged, dates),
+    ...findCountedNights(tagged, dates),
+    ...(transport.length === 0 && !hasKeyword(tagged, 'otherTopic') ? findOpenEndedPeriods(dates) : []),
+  ].filter(
+    (period) =>
+      !overlapsAny(transport, period) && !hasEventHours(period) && isAboutLodging(tagged, period, transport),
   );
-  if (checkIns.length > 0 || !hasKeyword(tagged, ...LODGING_TOPICS))
-    return { periods: checkIns, isExplicit: true };
-  const labelledReadings = AMBIGUOUS_LABEL_PAIRS.map(([start, end]) =>
-    findLabelledPeriods(tagged, start, end),
-  );
-  const labelled = selectStays(tagged, [...labelledReadings, findListedNights(tagged)], transport);
-  if (labelled) return { periods: labelled, isExplicit: true };
-  const unlabelled = selectStays(tagged, listUnlabelledReadings(tagged, transport), transport) ?? [];
-  return { periods: uniqBy(unlabelled, ({ anchor }) => anchor.date), isExplicit: false };
+}
+
+/** `transport` holds dates that are taken. */
+export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[] {
+  const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut');
+  const hasOtherDates =
+    checkIns.length === 0 ||
+    excludeSpans(tagged.dates, transport).some(({ role }) => role !== 'checkIn' && role !== 'checkOut');
+  const others =
+    hasOtherDates && hasKeyword(tagged, ...LODGING_TOPICS) ? listAmbiguousPeriods(tagged, transport) : [];
+  const nightCounts = listNightCounts(tagged);
+  const candidates = [...checkIns, ...others]
+    .filter((period) => !overlapsAny(transport, period.anchor) && countNights(period) !== 0)
+    .map((period) => ({ ...period, score: period.score + scoreNightCount(period, nightCounts) }));
+  // A further range of dates is a rate period or a notice, unless a code follows it.
+  return selectPeriods(tagged, candidates, (period) => {
+    const statesNights = scoreNightCount(period, nightCounts) === NIGHT_COUNT_SCORES.adjacent;
+    return precedesCode(
+      tagged,
+      period,
+      statesNights ? MAX_CODE_DISTANCES.withNights : MAX_CODE_DISTANCES.range,
+    );
+  });
 }

@@ -3,7 +3,9 @@ import { clamp, inRange } from 'es-toolkit';
 import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import type { StationTag } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
-import { findSpanBefore } from '../text/spans';
+import { isSentence } from '../tag/word-classes';
+import { getCell } from '../text/cells';
+import { findSpanBefore, getDistance, listSpansIn } from '../text/spans';
 import { selectLegSequence } from './leg-sequence';
 import { hasParallelOrder, hasRouteConnector, listLegs, type DatedLeg, type Leg } from './legs';
 import type { Place } from './place-roles';
@@ -11,8 +13,17 @@ import { listSchedules, type Schedule } from './schedules';
 
 type TrainLeg = DatedLeg<StationTag>;
 
-const SCORES = { base: -0.5, parallelLayout: 1.5, timetableRows: 2, routeConnector: 2, longRide: -10 };
+const SCORES = {
+  base: -0.5,
+  parallelLayout: 1.5,
+  timetableRows: 2,
+  routeConnector: 2,
+  longRide: -10,
+  sentence: -2,
+  onlyDeparture: 1,
+};
 const MAX_DISCOUNT = 3;
+const MAX_ADJACENT_DISTANCE = 2;
 const MAX_USUAL_DURATION_MIN = 16 * 60;
 const MAX_DAY_OFFSET = 3;
 
@@ -29,7 +40,15 @@ function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
   const { departure, arrival } = schedule;
   const isValidityPeriod =
     departure.time === arrival?.time || (departure.time === '00:00' && arrival?.time === '23:59');
-  return !isValidityPeriod && inRange(getDayOffset(tagged, schedule), MAX_DAY_OFFSET + 1);
+  const hasTwoDepartures = departure.role === 'departure' && arrival?.role === 'departure';
+  return (
+    !isValidityPeriod && !hasTwoDepartures && inRange(getDayOffset(tagged, schedule), MAX_DAY_OFFSET + 1)
+  );
+}
+
+/** The notes below a timetable have times too. */
+function isInSentence(tagged: TaggedText, { departure }: Schedule): boolean {
+  return departure.role === undefined && isSentence(listSpansIn(tagged.words, getCell(tagged, departure)));
 }
 
 function scoreDuration({ departure, arrival }: Schedule): number {
@@ -43,7 +62,12 @@ function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>): number {
   if (origin.tag.key.endsWith(destination.tag.key)) return -Infinity;
   const isParallel =
     hasParallelOrder(leg) && origin.line - departure.line === destination.line - arrival.line;
-  const isTimetable = isParallel && origin.line === departure.line && origin.line !== destination.line;
+  const isTimetable =
+    isParallel &&
+    (origin.line === destination.line
+      ? getDistance(origin, departure) <= MAX_ADJACENT_DISTANCE &&
+        getDistance(destination, arrival) <= MAX_ADJACENT_DISTANCE
+      : Math.abs(origin.line - departure.line) <= 1);
   return (
     SCORES.base +
     (isParallel ? SCORES.parallelLayout : 0) +
@@ -71,7 +95,11 @@ function findLegs(
   const groups = scheduleGroups.map((schedules) =>
     schedules
       .filter((schedule) => isValidSchedule(tagged, schedule))
-      .map((schedule) => ({ ...schedule, score: schedule.score + scoreDuration(schedule) }))
+      .map((schedule) => ({
+        ...schedule,
+        score:
+          schedule.score + scoreDuration(schedule) + (isInSentence(tagged, schedule) ? SCORES.sentence : 0),
+      }))
       .flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreLayout(tagged, leg))),
   );
   return selectConvincingLegs(groups).map((leg) => ({ ...leg, dayOffset: getDayOffset(tagged, leg) }));
@@ -89,5 +117,12 @@ export function findTrainLegs(
     groups.map((group) => group.filter(({ arrival }) => arrival)),
     stations,
   );
-  return completeLegs.length > 0 ? completeLegs : findLegs(tagged, groups, stations);
+  if (completeLegs.length > 0) return completeLegs;
+  const departureGroups = groups.map((group) =>
+    group.map((schedule) => ({
+      ...schedule,
+      score: schedule.score + (schedule.departure.role === 'departure' ? SCORES.onlyDeparture : 0),
+    })),
+  );
+  return findLegs(tagged, departureGroups, stations);
 }

@@ -23,6 +23,8 @@ const MAX_TOPIC_DISTANCE = 800;
 const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
 const MAX_SEAT_DISTANCE = 60;
+const LATER_MENTION_SCORE = 4;
+const MIN_SCORE_DIFFERENCE = 1;
 
 /** "Coach" is also a cabin class, so it counts only in a text that names no flight. */
 function hasCoachAndSeat(tagged: TaggedText, time: TimeTag): boolean {
@@ -49,7 +51,7 @@ function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean
 
 /** Without a train number, a leg needs an arrival time, and a word about trains or else no airline's name. */
 function hasRailEvidence(tagged: TaggedText, { arrival, origin, destination }: Leg): boolean {
-  if (!arrival) return false;
+  if (!arrival || isFirstProduct(tagged, 'car', 'rentalBrand')) return false;
   if (hasKeyword(tagged, 'train', 'railDetail')) return true;
   const hasStations = origin.score > 0 && destination.score > 0;
   return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;
@@ -71,17 +73,15 @@ function assignTrains(tagged: TaggedText, trains: TrainTag[], legs: Leg[]): (Tra
   });
 }
 
-/** A heading that repeats a journey's first departure, with its last arrival or with none. */
-function isSummary({ segment }: Booking, bookings: Booking[]): boolean {
-  const { startLocal, endLocal } = segment;
-  const others = bookings
-    .map((booking) => booking.segment)
-    .filter((other) => other !== segment && other.endLocal);
-  if (!endLocal) return others.length > 0;
-  return (
-    others.some((other) => other.startLocal === startLocal && other.endLocal !== endLocal) &&
-    others.some((other) => other.endLocal === endLocal && other.startLocal !== startLocal)
-  );
+/** A heading or overview repeats a departure, often with the last arrival of the journey, with none, or with cities. */
+function isSummary({ segment, start, score }: Booking, bookings: Booking[]): boolean {
+  const others = bookings.filter((other) => other.segment !== segment && other.segment.endLocal);
+  if (!segment.endLocal) return others.length > 0;
+  return others.some((other) => {
+    if (other.segment.startLocal !== segment.startLocal) return false;
+    if (other.segment.endLocal === segment.endLocal) return other.score > score + MIN_SCORE_DIFFERENCE;
+    return other.score + (other.start > start ? LATER_MENTION_SCORE : -LATER_MENTION_SCORE) > score;
+  });
 }
 
 /** Pairs the times that no other booking uses, where the text around them is about trains. */

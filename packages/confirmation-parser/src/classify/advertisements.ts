@@ -2,7 +2,7 @@ import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { listSpansBetween, type Span } from '../text/spans';
 
-const CURRENCY = String.raw`(?:[€£¥₽₩]|r?\$|(?:eur|usd|gbp|chf|sek|pln|kr)\b|zł|руб)`;
+const CURRENCY = String.raw`(?:[€£¥₽₩]|r?\$|(?:eur|usd|gbp|chf|sek|pln|kr)\b|zł|kč|руб)`;
 const AMOUNT = String.raw`\d[\d., ]{0,9}`;
 /** A booking has a price, and an offer a lowest price: "from £89", "ab 49,90 €" or "680元起". */
 const LOWEST_PRICE = new RegExp(

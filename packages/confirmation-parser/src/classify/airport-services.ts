@@ -23,7 +23,10 @@ export function isAirportService(tagged: TaggedText): boolean {
     !hasKeyword(tagged, 'rentalBrand', 'ambiguousRentalBrand') &&
     [...tagged.dates, ...tagged.times].some(({ role }) => role === 'pickUp');
   const detailCount = countDistinctKeywords(tagged, 'airportServiceDetail') + Number(hasPickUpTime);
-  const isNamedFirst = isFirstProduct(tagged, 'airportService');
+  // A service that is first named below a schedule is an extra of that journey.
+  const isNamedFirst =
+    isFirstProduct(tagged, 'airportService') &&
+    (listKeywords(tagged, 'airportService')[0]?.start ?? 0) < (tagged.times[1]?.start ?? Infinity);
   const opensWithDetail = listKeywords(tagged, 'airportServiceDetail').some(
     ({ start }) => start < OPENING_LENGTH,
   );

@@ -61,7 +61,7 @@ function isFollowUp(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): 
 
 /** Confirmations advertise too, so the wording below the title counts only if nothing refers to a booking. */
 function hasOfferWording(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boolean {
-  if (codes.length > 0 || hasKeyword(tagged, 'code', 'airlineCode', 'hotelCode', 'cancellation', 'change'))
+  if (codes.length > 0 || hasKeyword(tagged, 'code', 'airlineCode', 'supplierCode', 'cancellation', 'change'))
     return hasPurposeInTitle(tagged, 'offer');
   const [subject = ''] = getTitle(tagged).split('\n');
   return (

@@ -67,7 +67,7 @@ export function removeSuggestions(tagged: TaggedText, bookings: Booking[], codes
 /** Omits the `trains` of a hotel's directions, which have no seat and no date but those of the stay. */
 export function removeDirections(tagged: TaggedText, trains: Booking[]): Booking[] {
   if (trains.length === 0 || !isFirstProduct(tagged, 'hotel', 'lodging')) return trains;
-  const { periods } = findStayPeriods(tagged, []);
+  const periods = findStayPeriods(tagged, []);
   return trains.filter((train) => {
     const date = minBy(listNeighbours(tagged.dates, train, 1), (candidate) => getDistance(candidate, train));
     return (

@@ -10,6 +10,7 @@ const GRAMMARS = [SABRE, AMADEUS, TRAVELPORT];
 const GDS_LINE =
   /\d\d[a-z]{3}\b.{1,20}[ \t*][a-z]{2} ?\d\d?\s|[ \t][a-z]{2} ?\d\d?[ \t].{1,10}\d\d[a-z]{3}\b/i;
 const ELEMENT_NUMBER = /^\d{1,2}(?: ?\. ?| )(?=[A-Z\d]{2})/m;
+const VENDOR_LOCATOR = /\b([A-Z\d]{2})\*([A-Z\d]{5,7})\/\d\d[A-Z]{3}/g;
 const MAX_ELEMENT_LENGTH = 600;
 const CAR_VENDORS = new Map([
   ['AL', 'Alamo'],
@@ -42,6 +43,11 @@ function readElement(grammar: Grammar, element: string, referenceDate: IsoDate):
   );
 }
 
+/** Galileo lists the airlines' own locators below the itinerary: "VLOC-BA*X7Q2LM/01MAR". */
+function findVendorLocator(display: string, { carrierCode }: ParsedSegment): string | undefined {
+  return [...display.matchAll(VENDOR_LOCATOR)].find(([, vendor]) => vendor === carrierCode)?.[2];
+}
+
 /** Reads the terminal display of a passenger name record, which agencies paste into their mail. */
 export function readGdsSegments(text: string, referenceDate: IsoDate): ParsedSegment[] {
   if (!GDS_LINE.test(text)) return [];
@@ -50,6 +56,8 @@ export function readGdsSegments(text: string, referenceDate: IsoDate): ParsedSeg
   return display.split(ELEMENT_NUMBER).flatMap((lines) => {
     const element = lines.replaceAll('\n', ' ').trim();
     const segment = GRAMMARS.map((grammar) => readElement(grammar, element, referenceDate)).find(Boolean);
-    return segment ? { ...segment, confirmationCode: segment.confirmationCode ?? recordLocator } : [];
+    if (!segment) return [];
+    const confirmationCode = segment.confirmationCode ?? findVendorLocator(display, segment) ?? recordLocator;
+    return { ...segment, confirmationCode };
   });
 }

@@ -38,6 +38,8 @@ export function normalizeLines(source: string): string {
   const lines = text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
   const rows = INDENTED_ROW.test(text) ? joinWrappedCells(lines.map(splitFixedWidthCells)) : lines;
   return joinWrappedLines(
-    rows.map((row) => row.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').trim()),
+    rows.map((row) =>
+      row.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').replaceAll('\t:', ':').trim(),
+    ),
   );
 }

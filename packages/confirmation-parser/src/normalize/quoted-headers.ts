@@ -8,17 +8,20 @@ function createHeaderPattern(names: string): RegExp {
 }
 
 const SENDER = createHeaderPattern(
-  'from|von|de|da|van|från|od|от|от кого|差出人|送信者|보낸 ?사람|发件人|من',
+  'from|von|de|da|van|från|fra|lähettäjä|kimden|od|от|от кого|差出人|送信者|보낸 ?사람|发件人|من',
 );
 const DATE = createHeaderPattern(
-  'date|sent|datum|gesendet|envoyé|fecha|enviad[oa](?: el| em)?|data|inviato|verzonden|skickat|wysłano|дата|отправлено|日付|日時|送信日時|날짜|보낸 날짜|日期|发送时间|التاريخ|تاريخ الإرسال|تم الإرسال',
+  'date|sent|datum|dato|sendt|lähetetty|tarih|gesendet|envoyé|fecha|enviad[oa](?: el| em)?|data|inviato|verzonden|skickat|wysłano|дата|отправлено|日付|日時|送信日時|날짜|보낸 날짜|日期|发送时间|التاريخ|تاريخ الإرسال|تم الإرسال',
 );
 const SUBJECT = createHeaderPattern(
-  'subject|betreff|objet|asunto|oggetto|assunto|onderwerp|ämne|temat|тема|件名|제목|主题|الموضوع',
+  'subject|betreff|objet|asunto|oggetto|assunto|onderwerp|ämne|emne|aihe|předmět|konu|temat|тема|件名|제목|主题|الموضوع',
 );
 const RECIPIENT = createHeaderPattern(
-  'to|cc|reply-to|an|antwort an|à|pour|para|a|aan|till|do|кому|宛先|받는 ?사람|收件人|إلى',
+  'to|cc|reply-to|an|antwort an|à|pour|para|a|aan|till|til|vastaanottaja|komu|kime|do|кому|宛先|받는 ?사람|收件人|إلى',
 );
+/** The line above a quoted reply: "On 7 Sep 2027, at 19:12, Ann wrote:". */
+const ATTRIBUTION =
+  /^(?:on|am|le|el|il|em|op|den|w dniu) .{0,30}\d{4}.{0,120} (?:wrote|schrieb|a écrit|escribió|ha scritto|escreveu|schreef|skrev|napisał).{0,80}:$/i;
 const MAX_HEADER_COUNT = 7;
 
 function isHeader(line: string): boolean {
@@ -28,6 +31,7 @@ function isHeader(line: string): boolean {
 /** An itinerary has "From:", "To:" and "Date:" lines too, but neither a subject nor a mail address. */
 function listHeadersAt(lines: string[], index: number): string[] {
   const firstLine = lines[index] ?? '';
+  if (ATTRIBUTION.test(firstLine)) return [firstLine];
   if (!SENDER.test(firstLine) && !SUBJECT.test(firstLine)) return [];
   const headers = takeWhile(lines.slice(index, index + MAX_HEADER_COUNT), isHeader);
   return headers.some((line) => SUBJECT.test(line) || line.includes('@')) ? headers : [];
@@ -41,7 +45,7 @@ function parseQuotedDate(line: string, outerIssuedAt: Instant | undefined): Inst
 }
 
 /**
- * Splits `block` at the headers of inline forwards, so that a note or signature does not mix with the mail below it.
+ * Splits `block` at the headers of forwards and replies, so a note or signature does not mix with the mail below it.
  * Of each header, the subject remains and the date becomes `issuedAt`.
  */
 export function splitAtQuotedHeaders({ text, html, issuedAt }: Block): Block[] {
@@ -52,7 +56,7 @@ export function splitAtQuotedHeaders({ text, html, issuedAt }: Block): Block[] {
   while (index < lines.length) {
     const headers = listHeadersAt(lines, index);
     if (headers.length > 0) {
-      const dateHeader = headers.find((header) => DATE.test(header)) ?? '';
+      const dateHeader = headers.find((header) => DATE.test(header) || ATTRIBUTION.test(header)) ?? '';
       message = {
         lines: headers.filter((header) => SUBJECT.test(header)).map((header) => header.replace(SUBJECT, '')),
         issuedAt: parseQuotedDate(dateHeader, message.issuedAt) ?? message.issuedAt,

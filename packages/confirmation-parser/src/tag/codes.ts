@@ -22,6 +22,8 @@ interface CodeMatch {
 
 const DIRECT_GAP =
   /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
+/** A label can name the vendor or the booking before its colon: "Référence SNCF :". */
+const QUALIFIED_LABEL_END = /^\)?(?:,? \p{L}{1,15}){1,2} ?: ?$/u;
 const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
 const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/;
 const CODE_BEFORE_LABEL =
@@ -54,9 +56,19 @@ function isIndirectCode(tagged: TaggedText, label: Keyword, code: Span): boolean
   );
 }
 
+function isDirectCode(tagged: TaggedText, label: Keyword, code: Span): boolean {
+  const gap = getTextBetween(tagged, label, code);
+  if (DIRECT_GAP.test(gap)) return true;
+  const labelsBetween = listSpansBetween(tagged.keywords, label.end, code.start);
+  return (
+    QUALIFIED_LABEL_END.test(gap) &&
+    labelsBetween.every((keyword) => hasKind(keyword, 'train', 'rentalBrand', 'lodging'))
+  );
+}
+
 function findCodeAfterLabel(tagged: TaggedText, label: Keyword): CodeMatch | undefined {
   const next = findNextCode(tagged, label);
-  const isDirect = next !== undefined && DIRECT_GAP.test(getTextBetween(tagged, label, next));
+  const isDirect = next !== undefined && isDirectCode(tagged, label, next);
   if (isDirect && next.line === label.line) return { span: next, isDirect };
 
   const cellBelow = getLine(tagged, label).cells.length > 1 && findCellInColumn(tagged, label, 1);
@@ -88,7 +100,8 @@ function isConvincingCode(tagged: TaggedText, label: Keyword, { span, isDirect }
 }
 
 function createTag(tagged: TaggedText, kind: CodeKind, { span, isDirect }: CodeMatch): CodeTag {
-  const code = getText(tagged, span).replaceAll(' ', '').toUpperCase();
+  const text = getText(tagged, span).replaceAll(' ', '').toUpperCase();
+  const code = kind === 'airlineCode' ? text.replace(/^..-(?=.{6}$)/, '') : text;
   return { start: span.start, end: span.end, line: span.line, code, kind, isDirect };
 }
 

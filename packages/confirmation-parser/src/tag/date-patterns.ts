@@ -1,6 +1,6 @@
 import { LETTER } from '../text/words';
 
-const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|:[ae]|\.)?`;
+const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|°|:[ae]|\.)?`;
 const DAY = String.raw`(?<day>\d\d?)${ORDINAL}`;
 const MONTH = String.raw`(?<monthName>[${LETTER}]{3,12})(?![${LETTER}])\.?`;
 const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
@@ -10,7 +10,7 @@ const NOT_A_TICKET_TIME = String.raw`(?!(?<=\d[a-z]{3})(?:\t| \d{4}\s\d{4}\b))`;
 const LONG_YEAR = String.raw`${NOT_A_TICKET_TIME}(?:[,،]?[ \t/-]?|,\n| del? )${YEAR}(?!\d|:\d)`;
 const UNTIL =
   '(?: ?[-–—~〜&] ?| (?:to|bis|bis zum|au|al|a|tot|t/m|till|do|по|إلى|and|und|et|y|e|en|och|i|и) )';
-const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]| (?:at|à|um) |${UNTIL})))(?<shortYear>\d\d)${NOT_A_TIME}`;
+const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]| (?:at|à|um) |${UNTIL})))(?<shortYear>\d\d)(?![a-z]{3})${NOT_A_TIME}`;
 /** A calendar tile has its day, month and year on separate lines. */
 const STACKED_DATE_END = String.raw`(?:\s${YEAR})?(?=\n|$)`;
 const LAST_DAY = String.raw`(?:${UNTIL}(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
@@ -23,19 +23,20 @@ export const NUMBER_FIRST_PATTERNS = [
   String.raw`${YEAR}(?:[-/]|\. ?)(?<month>\d\d?)(?:[-/]|\. ?)(?<day>\d\d?)(?!\d)\.?`,
   String.raw`${YEAR}[-/]${MONTH}[-/](?<day>\d\d?)(?!\d)`,
   String.raw`(?:${YEAR} ?[年년] ?)?(?<month>\d\d?) ?[月월] ?(?<day>\d\d?) ?[日일号](?:${UNTIL}(?<lastDay>\d\d?)[日일])?`,
-  String.raw`(?:(?<shortYear>\d\d)[./])?(?<month>\d\d?)[./](?<day>\d\d?)\.?(?= ?\([月火水木金土日월화수목금토일]\))`,
+  String.raw`(?:(?<shortYear>\d\d)[./])?(?<month>\d\d?)[./-](?<day>\d\d?)\.?(?= ?(?:\([月火水木金土日월화수목금토일]\)|\(?(?:周|星期)))`,
   String.raw`(?<day>\d\d?)(?<separator>[-/]|\. ?| / )(?<month>\d\d?)\k<separator>(?:${YEAR}|(?<! )(?<shortYear>\d\d))(?![\d:]|\k<separator>\d\d(?![./-]))`,
   String.raw`(?<!\d,)(?<day>\d\d?)\.(?<month>\d\d?)(?:\.(?!\d)|(?<=\d\d\.\d\d)(?=\s\d\d:\d\d))`,
+  String.raw`(?<day>\d\d?)\. (?<month>\d\d?)\.(?=${UNTIL}\d)`,
   String.raw`(?<day>\d\d)(?<separator>/)(?<month>\d\d)(?![\d/])`,
   String.raw`(?<needsWeekday>(?<=[${LETTER}][.,]{0,2} )(?<day>\d\d?)(?<separator>[/-])(?<month>\d\d?))(?![\d/:-])`,
   String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)[./]${YEAR}(?!\d)`,
   String.raw`(?<=\n)${DAY}\n${MONTH}${STACKED_DATE_END}`,
-  String.raw`${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?:${LONG_YEAR}|${SHORT_YEAR})?`,
+  String.raw`(?!(?<=[a-z])\d\d?\s)${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?:${LONG_YEAR}|${SHORT_YEAR})?`,
 ].map((pattern) => new RegExp(String.raw`(?<!(?<![\d/]{5})\d/)${pattern}`, 'y'));
 
 /** What all of `NUMBER_FIRST_PATTERNS` start with. It spares most numbers from being tried against each. */
 export const NUMBER_FIRST_START =
-  /(?:\d\d?|19\d\d|20\d\d)(?:\.|[^\d:,]{1,3}\d|[\s/-]?[^\s\d:,]{2}|\s?[年月년월]| \S )/y;
+  /(?:\d\d?|19\d\d|20\d\d)(?:[.°o]|[^\d:,]{1,3}\d|[\s/-]?[^\s\d:,]{2}|\s?[年月년월]| \S )/y;
 
 /** Tried where a number starts, it captures the word before it and the gap after that word. */
 export const WORD_BEFORE_NUMBER = new RegExp(

@@ -1,7 +1,15 @@
 import { minBy } from 'es-toolkit';
+import { isFirstProduct } from '../classify/first-product';
 import { findCellInColumn } from '../text/cells';
-import { createSpan, getText, getTextBefore, matchAt } from '../text/source-text';
-import { findSpanBefore, getDistance, listSpansNear, removeOverlaps, type Span } from '../text/spans';
+import { createSpan, getText, getTextAfter, getTextBefore, matchAt } from '../text/source-text';
+import {
+  findSpanBefore,
+  getDistance,
+  listSpansNear,
+  overlapsAny,
+  removeOverlaps,
+  type Span,
+} from '../text/spans';
 import type { AirlineTag } from './airlines';
 import {
   findDesignators,
@@ -9,7 +17,7 @@ import {
   parseDesignatorMention,
   type DesignatorMention,
 } from './designators';
-import { filterKeywords, hasKind, listKeywords } from './keywords';
+import { filterKeywords, hasKeyword, hasKind, listKeywords } from './keywords';
 import { containsDateOrTime, type TaggedText } from './tag-text';
 import { startsWithTrainCategory } from './train-numbers';
 
@@ -40,7 +48,9 @@ function readNumberAt(
   // A single digit without a colon or number sign is a position, as in "Flight 1 of 2".
   const isPosition = number.length === 1 && !/^ ?[:#] /.test(text);
   const isYear = COPYRIGHT_NOTICE.test(getTextBefore(tagged, span, MAX_AIRLINE_NAME_LENGTH));
-  if (isPosition || isYear || containsDateOrTime(tagged, span)) return [];
+  // In "Example SAS, 54 quai Voltaire", a legal form precedes a house number.
+  const isHouseNumber = text.startsWith(',') && /^ \p{L}{3}/u.test(getTextAfter(tagged, span, 4));
+  if (isPosition || isYear || isHouseNumber || containsDateOrTime(tagged, span)) return [];
   return parseDesignatorMention(span, `${airline.values[0]}${number}`, true);
 }
 
@@ -65,6 +75,8 @@ function findBareNumbers(tagged: TaggedText, airlines: AirlineTag[]): Designator
 /** "IC 2311" has the form of a flight number, so the words around it decide. */
 function isTrainNumber(tagged: TaggedText, designator: DesignatorMention): boolean {
   if (designator.isCorroborated) return false;
+  if (overlapsAny(listKeywords(tagged, 'train'), designator)) return true;
+  if (isFirstProduct(tagged, 'train') && !hasKeyword(tagged, 'flight', 'airport', 'terminal')) return true;
   const keywords = listSpansNear(tagged.keywords, designator, MAX_TOPIC_DISTANCE);
   const topics = filterKeywords(keywords, 'flight', 'train', 'railDetail');
   const flightCount = filterKeywords(topics, 'flight').length;

@@ -8,7 +8,7 @@ export const ROLES = [
   'dropOff',
   'unrelated',
 ] as const;
-export const CODE_KINDS = ['airlineCode', 'hotelCode', 'code', 'otherCode', 'ticketNumber'] as const;
+export const CODE_KINDS = ['airlineCode', 'supplierCode', 'code', 'otherCode', 'ticketNumber'] as const;
 /** These can be part of a proper name. */
 export const NAME_PART_KINDS = [
   'lodging',
@@ -50,6 +50,7 @@ const LABEL_KINDS = [
   'seat',
   'terminal',
   'operatedBy',
+  'direction',
   'address',
   'phone',
   'total',

@@ -1,7 +1,7 @@
 import { memoize, uniq } from 'es-toolkit';
 import { findPhrases, type Phrase } from '../text/phrases';
 import type { SourceText } from '../text/source-text';
-import { excludeSpans, listSpansNear, type Span } from '../text/spans';
+import { excludeSpans, findSpanBefore, listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
 import { ROLES, type KeywordKind, type Role } from './keyword-kinds';
 import { detectLanguages, getKeywordIndex, type VocabularyEntry } from './vocabulary';
@@ -14,12 +14,21 @@ export interface KeywordTags {
   keywordsByKind: Map<KeywordKind, Keyword[]>;
 }
 
-/** "New" heads a row of a change mail, but not in "New York". */
-function isPartOfName({ text }: SourceText, keyword: Keyword): boolean {
-  return (
-    hasKind(keyword, 'previous', 'replacement') &&
-    /^\p{LC}+[ -]\p{L}$/u.test(text.slice(keyword.start, keyword.end + 2))
-  );
+const HEADING_KINDS = ['field', 'flight', 'train', 'journey', 'hotel', 'otherCode', ...ROLES] as const;
+
+/** "New" heads a row of a change mail, alone or as in "Your new trip", but not in "New York". */
+function isPartOfName({ text }: SourceText, keyword: Keyword, keywords: Keyword[]): boolean {
+  const { start, end } = keyword;
+  if (!hasKind(keyword, 'previous', 'replacement') || !/^\p{LC}+$/u.test(text.slice(start, end)))
+    return false;
+  const neighbourOffsets = [
+    ...(/^\p{L}[ -]$/u.test(text.slice(start - 2, start)) ? [start - 2] : []),
+    ...(/^[ -]\p{L}$/u.test(text.slice(end, end + 2)) ? [end + 1] : []),
+  ];
+  return !neighbourOffsets.every((offset) => {
+    const neighbour = findSpanBefore(keywords, offset + 1);
+    return neighbour && neighbour.end > offset && hasKind(neighbour, ...HEADING_KINDS);
+  });
 }
 
 function groupByKind(keywords: Keyword[]): Map<KeywordKind, Keyword[]> {
@@ -42,7 +51,10 @@ export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): K
   );
   const keywords = phrases
     .map(({ start, end, line, values }) => ({ start, end, line, values: listKinds(values) }))
-    .filter((keyword) => keyword.values.length > 0 && !isPartOfName(source, keyword));
+    .filter(
+      (keyword, _index, candidates) =>
+        keyword.values.length > 0 && !isPartOfName(source, keyword, candidates),
+    );
   return { languages, keywords, keywordsByKind: groupByKind(keywords) };
 }
 

@@ -68,3 +68,16 @@ export function findTimeRole(
   if (role === 'checkIn' || role === 'checkOut' || role === 'pickUp') return role;
   return findTimetableRole(keywords, time) ?? role;
 }
+
+/** The label in "Open 07:00 - 21:15" applies to both values. */
+export function extendUnrelatedRanges<TTag extends Span & { role: Role | undefined }>(
+  source: SourceText,
+  tags: TTag[],
+): TTag[] {
+  return tags.map((tag, index) => {
+    const previous = tags[index - 1];
+    const isRangeEnd =
+      previous?.role === 'unrelated' && /^ ?[-–~〜] ?$/.test(getTextBetween(source, previous, tag));
+    return isRangeEnd ? { ...tag, role: 'unrelated' } : tag;
+  });
+}

@@ -2,10 +2,17 @@ import { dropRightWhile, dropWhile, memoize } from 'es-toolkit';
 import { findCitiesNamed, getStationIndex } from '../places/cities';
 import { getCell } from '../text/cells';
 import { findPhrases } from '../text/phrases';
-import { getText, getTextBetween, matchAt } from '../text/source-text';
-import { listSpansBetween, listSpansIn, overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import { getLine, getText, getTextBetween, matchAt } from '../text/source-text';
+import {
+  findSpanBefore,
+  listSpansBetween,
+  listSpansIn,
+  overlapsAny,
+  removeOverlaps,
+  type Span,
+} from '../text/spans';
 import { CJK_CHARACTER } from '../text/words';
-import { hasKind } from './keywords';
+import { hasKind, listKeywords } from './keywords';
 import { findPlaceNames } from './place-names';
 import type { TaggedText } from './tag-text';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from './word-classes';
@@ -18,8 +25,9 @@ export interface StationTag extends Span {
 }
 
 const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
-/** One word in parentheses or a number such as "1 et 2", at the end of a cell. */
-const QUALIFIER = /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d)?)(?=[\t\n]|$| - \D)/uy;
+/** At the end of a cell: one word in parentheses, a number such as "1 et 2", a short word or a second spelling. */
+const QUALIFIER =
+  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$| - \D)/uy;
 const MAX_NAME_LENGTH = 50;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 
@@ -89,18 +97,23 @@ function readStation(tagged: TaggedText, run: TaggedWord[], cities: Span[]): Sta
   return { start, end, line, key, score: isRepeated ? SCORES.repeated : SCORES.other };
 }
 
-/** In a cell with one time, "Lisboa - Oriente" is a city and its station rather than a route. */
+/** "Lisboa - Oriente" is a city and its station rather than a route, unless the cell has two times. */
 function joinCompoundNames(tagged: TaggedText, stations: StationTag[], cities: Span[]): StationTag[] {
   const compoundNames = stations.flatMap((city, index) => {
     const station = stations[index + 1];
     if (!station || getTextBetween(tagged, city, station) !== ' - ') return [];
+    const timeCount = listSpansIn(tagged.times, getCell(tagged, city)).length;
+    const isPartOfRoute = timeCount === 0 && listSpansIn(cities, getLine(tagged, city)).length > 1;
     const isCompound =
-      listSpansIn(tagged.times, getCell(tagged, city)).length === 1 &&
-      overlapsAny(cities, city) &&
-      !overlapsAny(cities, station);
+      (timeCount === 1 || isPartOfRoute) && overlapsAny(cities, city) && !overlapsAny(cities, station);
     return isCompound ? { ...city, end: station.end, key: `${city.key} - ${station.key}` } : [];
   });
   return removeOverlaps([...compoundNames, ...stations]);
+}
+
+/** "towards Malmö" and "via Hannover" name stations at which the traveller stays on the train. */
+function isDirection(tagged: TaggedText, station: Span): boolean {
+  return findSpanBefore(listKeywords(tagged, 'direction'), station.start)?.end === station.start - 1;
 }
 
 /** No list of stations exists, so every name among `words` is a candidate. */
@@ -109,6 +122,7 @@ export function findStationTags(tagged: TaggedText, words: TaggedWord[]): Statio
   const cities = removeOverlaps<Span>([...cityNames, ...findPhrases(tagged, words, getStationIndex())]);
   const stations = splitIntoRuns(tagged, words, cities)
     .map((run) => readStation(tagged, run, cities))
-    .filter((station) => station !== undefined);
+    .filter((station) => station !== undefined)
+    .filter((station) => !isDirection(tagged, station));
   return joinCompoundNames(tagged, stations, cityNames);
 }

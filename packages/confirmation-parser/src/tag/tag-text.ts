@@ -9,7 +9,7 @@ import { findDateMentions } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
-import { findRole, findTimeRole } from './roles';
+import { extendUnrelatedRanges, findRole, findTimeRole } from './roles';
 import { listPartsWithoutSmallPrint } from './small-print';
 import { findTimeMentions } from './times';
 import { groupWordsByCell, tagWords, type CellWords, type TaggedWord } from './word-classes';
@@ -75,14 +75,20 @@ export function tagText(originalText: string, { referenceDate, swapsDateOrder }:
     keywordsByKind,
     words: taggedWords,
     cellWords: groupWordsByCell(taggedWords, source.cells),
-    dates: dates.map((mention) => {
-      const { start, end, line, date } = mention;
-      return { start, end, line, date, role: findRole(source, keywords, mention, dates) };
-    }),
-    times: times.map((mention) => {
-      const { start, end, line, time } = mention;
-      return { start, end, line, time, role: findTimeRole(source, keywords, mention, times) };
-    }),
+    dates: extendUnrelatedRanges(
+      source,
+      dates.map((mention) => {
+        const { start, end, line, date } = mention;
+        return { start, end, line, date, role: findRole(source, keywords, mention, dates) };
+      }),
+    ),
+    times: extendUnrelatedRanges(
+      source,
+      times.map((mention) => {
+        const { start, end, line, time } = mention;
+        return { start, end, line, time, role: findTimeRole(source, keywords, mention, times) };
+      }),
+    ),
   };
 }
 

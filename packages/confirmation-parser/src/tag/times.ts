@@ -1,8 +1,10 @@
 import type { IsoTime } from '@business-travel/domain/time';
 import { union } from 'es-toolkit';
 import { isMajorAirport } from '../places/airports';
+import { getCell } from '../text/cells';
 import {
   createSpan,
+  getLine,
   getText,
   getTextBefore,
   listMatchesAt,
@@ -26,7 +28,7 @@ export interface TimeMention extends Span {
 
 const AIRPORT_CODE_BEFORE = /\b(?:[a-z]{3})?([a-z]{3})\)?\s$/;
 const MAX_CONTEXT_GAP = 3;
-/** Leaves room for a column with the weekday or the class. */
+/** Leaves room for "at", or a column with the weekday or the class. */
 const MAX_CONTEXT_COLUMN_GAP = 5;
 
 export function formatTime(hour: number, minute: number, meridiem?: 'am' | 'pm'): IsoTime | undefined {
@@ -53,11 +55,22 @@ function readTimes(source: SourceText, matches: RegExpExecArray[], dates: Span[]
     .filter((time) => !overlapsAny(dates, time));
 }
 
+/** True for a cell of its own in a row that starts with one of `contexts`, as in "Depart  Manchester  1410". */
+function isInLabelledRow(source: SourceText, time: Span, contexts: Span[][]): boolean {
+  const [cell, line] = [getCell(source, time), getLine(source, time)];
+  return (
+    cell.start === time.start &&
+    cell.end === time.end &&
+    contexts.some((spans) => containsOffset(spans, line.start))
+  );
+}
+
 /** True for a clear spelling, and directly after an airport code or one of `contexts`. */
 function hasTimeContext(source: SourceText, time: Span, contexts: Span[][]): boolean {
   const before = getTextBefore(source, time, 9);
-  const maxGap = before.endsWith('\t') ? MAX_CONTEXT_COLUMN_GAP : MAX_CONTEXT_GAP;
+  const maxGap = /(?:\t| at )$/.test(before) ? MAX_CONTEXT_COLUMN_GAP : MAX_CONTEXT_GAP;
   return (
+    isInLabelledRow(source, time, contexts) ||
     contexts.some((spans) => time.start - (findSpanBefore(spans, time.start)?.end ?? -Infinity) <= maxGap) ||
     CLEAR_BARE_TIMES.some((pattern) => matchAt(source, pattern, time.start)) ||
     isMajorAirport(AIRPORT_CODE_BEFORE.exec(before)?.[1]?.toUpperCase() ?? '')

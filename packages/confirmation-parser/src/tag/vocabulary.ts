@@ -3,19 +3,22 @@ import * as v from 'valibot';
 import commonWords from '../../data/common-words.json' with { type: 'json' };
 import ar from '../../data/keywords/ar.json' with { type: 'json' };
 import brands from '../../data/keywords/brands.json' with { type: 'json' };
+import cs from '../../data/keywords/cs.json' with { type: 'json' };
+import daNb from '../../data/keywords/da-nb.json' with { type: 'json' };
 import de from '../../data/keywords/de.json' with { type: 'json' };
 import en from '../../data/keywords/en.json' with { type: 'json' };
 import es from '../../data/keywords/es.json' with { type: 'json' };
+import fi from '../../data/keywords/fi.json' with { type: 'json' };
 import fr from '../../data/keywords/fr.json' with { type: 'json' };
 import it from '../../data/keywords/it.json' with { type: 'json' };
 import ja from '../../data/keywords/ja.json' with { type: 'json' };
 import ko from '../../data/keywords/ko.json' with { type: 'json' };
 import nl from '../../data/keywords/nl.json' with { type: 'json' };
-import other from '../../data/keywords/other.json' with { type: 'json' };
 import pl from '../../data/keywords/pl.json' with { type: 'json' };
 import pt from '../../data/keywords/pt.json' with { type: 'json' };
 import ru from '../../data/keywords/ru.json' with { type: 'json' };
 import sv from '../../data/keywords/sv.json' with { type: 'json' };
+import tr from '../../data/keywords/tr.json' with { type: 'json' };
 import zh from '../../data/keywords/zh.json' with { type: 'json' };
 import { createPhraseIndex, type Phrase } from '../text/phrases';
 import { KEYWORD_KINDS, type KeywordKind } from './keyword-kinds';
@@ -25,7 +28,7 @@ export interface VocabularyEntry {
   kind: KeywordKind;
 }
 
-const KEYWORD_LISTS = { en, de, fr, es, it, pt, nl, sv, pl, ru, ja, ko, zh, ar, other, brands };
+const KEYWORD_LISTS = { en, de, fr, es, it, pt, nl, sv, pl, ru, ja, ko, zh, ar, cs, daNb, fi, tr, brands };
 /** English occurs in mail of any language, and the other scripts cannot be mistaken for it. */
 export const UNIVERSAL_LANGUAGES: ReadonlySet<string> = new Set([
   'en',
