@@ -12,7 +12,7 @@ const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
 /** U+0307 is the dot that "İ" leaves behind in lower case. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
 const QUOTE_PREFIX = /^[>\s]+/;
-const CELL_SEPARATOR = /[\s|]{2,}|[\t|]/g;
+const CELL_SEPARATOR = /[ \t|]{2,}|[\t|]/g;
 const FIXED_WIDTH_CELL = /[^\s>]\S*(?: \S+)*/g;
 const INDENTED_ROW = /^>* {4}.*\S {2}/m;
 const CONTENT = /[\p{L}\p{N}→]/u;
@@ -36,7 +36,10 @@ export function normalizeLines(source: string): string {
     .replace(EMPHASIS, '$1')
     .replace(/[‐‑‒−]/g, '-');
   const lines = text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
-  const rows = INDENTED_ROW.test(text) ? joinWrappedCells(lines.map(splitFixedWidthCells)) : lines;
+  const rows =
+    text.includes('    ') && INDENTED_ROW.test(text)
+      ? joinWrappedCells(lines.map(splitFixedWidthCells))
+      : lines;
   return joinWrappedLines(
     rows.map((row) =>
       row.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').replaceAll('\t:', ':').trim(),

@@ -11,7 +11,14 @@ import {
   matchAt,
   type SourceText,
 } from '../text/source-text';
-import { containsOffset, findSpanBefore, overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import {
+  containsOffset,
+  excludeOffsets,
+  findSpanBefore,
+  overlapsAny,
+  removeOverlaps,
+  type Span,
+} from '../text/spans';
 import {
   AFTERNOON,
   BARE_TIME,
@@ -96,16 +103,16 @@ export function findTimeMentions(
   dates: Span[],
   labels: Span[][],
 ): TimeMention[] {
-  const offsets = numberOffsets.filter((offset) => !containsOffset(dates, offset));
+  const offsets = excludeOffsets(numberOffsets, dates);
   const colonTimes = readTimes(source, listMatchesAt(source, [COLON_TIME], offsets), dates);
-  const otherOffsets = offsets.filter((offset) => !containsOffset(colonTimes, offset));
+  const otherOffsets = excludeOffsets(offsets, colonTimes);
   const [wordedTimes = [], letterTimes = [], bareTimes = []] = [WORDED_TIMES, [LETTER_TIME], [BARE_TIME]].map(
     (patterns) => readTimes(source, listMatchesAt(source, patterns, otherOffsets), dates),
   );
   const ambiguousSpellings = [letterTimes, filterByContext(source, bareTimes, [dates, ...labels])];
   return removeOverlaps([
     ...colonTimes,
-    ...readTimes(source, [...source.text.matchAll(NOON)], dates),
+    ...readTimes(source, /noon|midday/.test(source.text) ? [...source.text.matchAll(NOON)] : [], dates),
     ...wordedTimes,
     ...ambiguousSpellings.filter((times) => 2 * times.length > colonTimes.length).flat(),
   ]);

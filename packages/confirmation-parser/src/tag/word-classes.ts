@@ -1,7 +1,8 @@
-import { alignSpans, type Span } from '../text/spans';
+import { memoize } from 'es-toolkit';
+import { createOverlapFinder, type Span } from '../text/spans';
 import { isNumber, type Word } from '../text/words';
-import { FUNCTION_WORD_KINDS, NAME_PART_KINDS } from './keyword-kinds';
-import { hasKind, type Keyword, type KeywordTags } from './keywords';
+import { FUNCTION_WORD_KINDS, NAME_PART_KINDS, type KeywordKind } from './keyword-kinds';
+import { type Keyword, type KeywordTags } from './keywords';
 import { isCommonWord, UNIVERSAL_LANGUAGES } from './vocabulary';
 
 /** `name` is any word that fits no other class. These classes do the job that capitals have for a reader. */
@@ -29,13 +30,12 @@ const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_SENTENCE_COMMON_WORD_COUNT = 3;
 const MAX_NUMBER_PREFIX_LENGTH = 17;
 
-function classifyKeyword(keyword: Keyword): WordClass {
-  if (hasKind(keyword, ...NAME_PART_KINDS)) return 'namePart';
-  return hasKind(keyword, ...FUNCTION_WORD_KINDS) ? 'common' : 'label';
+function classifyKeyword(kinds: KeywordKind[]): WordClass {
+  if (NAME_PART_KINDS.some((kind) => kinds.includes(kind))) return 'namePart';
+  return FUNCTION_WORD_KINDS.some((kind) => kinds.includes(kind)) ? 'common' : 'label';
 }
 
-function classifyWord(word: Word, keyword: Keyword | undefined, languages: ReadonlySet<string>): WordClass {
-  if (keyword) return classifyKeyword(keyword);
+function classifyWord(word: Word, languages: ReadonlySet<string>): WordClass {
   if (isNumber(word)) return 'number';
   return isCommonWord(word.key, languages) ? 'common' : 'name';
 }
@@ -45,11 +45,13 @@ export function tagWords(
   { keywords, languages }: Pick<KeywordTags, 'keywords' | 'languages'>,
   datesAndTimes: Span[],
 ): TaggedWord[] {
-  const wordKeywords = alignSpans(words, keywords);
-  const wordDates = alignSpans(words, datesAndTimes);
-  return words.map((word, index) => {
-    const keyword = wordKeywords[index];
-    const wordClass = wordDates[index] ? 'dateOrTime' : classifyWord(word, keyword, languages);
+  const [findKeyword, findDateOrTime] = [createOverlapFinder(keywords), createOverlapFinder(datesAndTimes)];
+  const classifyKinds = memoize(classifyKeyword);
+  return words.map((word) => {
+    const keyword = findKeyword(word.start, word.end);
+    const wordClass = findDateOrTime(word.start, word.end)
+      ? 'dateOrTime'
+      : ((keyword && classifyKinds(keyword.values)) ?? classifyWord(word, languages));
     return { start: word.start, end: word.end, line: word.line, key: word.key, wordClass, keyword };
   });
 }

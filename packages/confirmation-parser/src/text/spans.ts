@@ -64,20 +64,34 @@ export function overlapsAny(spans: Span[], span: Span): boolean {
   return isNearAny(spans, span, 0);
 }
 
-/** For each of `spans`, the first of `others` that overlaps it. One pass replaces a search for each span. */
-export function alignSpans<TOther extends Span>(spans: Span[], others: TOther[]): (TOther | undefined)[] {
-  let index = 0;
-  return spans.map(({ start, end }) => {
-    while (index < others.length - 1 && (others[index]?.end ?? Infinity) <= start) index += 1;
-    const other = others[index];
-    return other && other.start < end && other.end > start ? other : undefined;
-  });
+/** Returns a function that finds the first of `spans` in a range. The ranges must ascend, so one pass serves them all. */
+export function createOverlapFinder<TSpan extends Span>(
+  spans: TSpan[],
+): (start: number, end: number) => TSpan | undefined {
+  let [index, spanStart, spanEnd] = [-1, 0, 0];
+  return (start, end) => {
+    while (spanEnd <= start) {
+      const next = spans.at(index + 1);
+      if (!next) return undefined;
+      index += 1;
+      spanStart = next.start;
+      spanEnd = next.end;
+    }
+    return spanStart < end ? spans[index] : undefined;
+  };
 }
 
 /** Those of `spans` that overlap none of `excluded`. */
 export function excludeSpans<TSpan extends Span>(spans: TSpan[], excluded: Span[]): TSpan[] {
-  const overlaps = alignSpans(spans, excluded);
-  return spans.filter((_span, index) => !overlaps[index]);
+  if (excluded.length === 0) return spans;
+  const findOverlap = createOverlapFinder(excluded);
+  return spans.filter(({ start, end }) => !findOverlap(start, end));
+}
+
+/** Those of the ascending `offsets` that lie in none of `excluded`. */
+export function excludeOffsets(offsets: number[], excluded: Span[]): number[] {
+  const findOverlap = createOverlapFinder(excluded);
+  return offsets.filter((offset) => !findOverlap(offset, offset + 1));
 }
 
 /** Sorts `spans`. Of two that overlap, it keeps the earlier one, or the longer one if they start together. */
