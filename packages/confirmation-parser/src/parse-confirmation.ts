@@ -17,7 +17,7 @@ import { pairStackedLabels } from './normalize/stacked-labels';
 import type { ParsedSegment } from './parsed-segment';
 import { assertWithinLimit } from './rejected-input-error';
 import { resolveCities } from './resolve/segment-cities';
-import { tagText, type DateContext } from './tag/tag-text';
+import { tagText, type TextContext } from './tag/tag-text';
 
 export interface Confirmation {
   kind: ConfirmationKind;
@@ -39,16 +39,17 @@ interface Evidence {
 
 const MAX_TEXT_LENGTH = 1_000_000;
 
-function collectEvidence(block: Block, defaults: DateContext): Evidence {
-  const { text, alternativeText, html, event, barcode, issuedAt } = block;
+function collectEvidence(block: Block, defaults: TextContext): Evidence {
+  const { text, alternativeText, html, event, barcode, senderName, issuedAt } = block;
   const referenceDate = issuedAt === undefined ? defaults.referenceDate : getUtcDate(issuedAt);
   if (event) {
     const inferred = readEventSegments(text, event, referenceDate);
     return { structured: [], inferred, statements: [], isDateOrderAmbiguous: false };
   }
 
-  const tagged = tagText(text, { ...defaults, referenceDate });
-  const readings = compact(uniq([pairStackedLabels(tagged), text, separatePanels(text), alternativeText]));
+  const tagged = tagText(text, { ...defaults, referenceDate, senderName });
+  const pairedText = pairStackedLabels(tagged);
+  const readings = compact(uniq([pairedText, separatePanels(pairedText), alternativeText]));
   const markup = html && readSchemaOrgSegments(html, tagged);
   return {
     structured: [

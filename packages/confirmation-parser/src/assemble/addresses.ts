@@ -6,8 +6,8 @@ import { hasKind, listKeywords } from '../tag/keywords';
 import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
 import { isParticle, isSentence } from '../tag/word-classes';
 import { findCellInColumn, findNextCell, getCell } from '../text/cells';
-import { getText } from '../text/source-text';
-import { getDistance, listSpansIn, listSpansNear, type Span } from '../text/spans';
+import { getLine, getText } from '../text/source-text';
+import { getDistance, listSpansIn, listSpansNear, overlapsAny, type Span } from '../text/spans';
 import { findLabelledValue, readValue } from './labelled-values';
 
 const POSTAL_CODE = /(?<![a-z\d])\d{4,6}(?!\d)|\d{3} \d\d|\d\d-\d{3}|\b\d[a-z]{2}\b/;
@@ -75,19 +75,21 @@ function findAddressAt(tagged: TaggedText, span: Span | undefined): string | und
 }
 
 /** The unlabelled address in the rest of the cell of `name`, in the next cell or in the one below. */
-export function findAddressAfter(tagged: TaggedText, name: Span): string | undefined {
+export function findAddressAfter(tagged: TaggedText, name: Span, transport: Span[] = []): string | undefined {
   const cell = getCell(tagged, name);
   const [separator] = /^ ?[,•·–-] ?/.exec(tagged.text.slice(name.end, cell.end)) ?? [];
   if (separator) return findAddressAt(tagged, { ...cell, start: name.end + separator.length });
   return uniq([findNextCell(tagged, name), findCellInColumn(tagged, name, 1)])
+    .filter((candidate) => candidate && !overlapsAny(transport, getLine(tagged, candidate)))
     .map((candidate) => findAddressAt(tagged, candidate))
     .find(Boolean);
 }
 
 /** The first cell shortly after `name` that has a postal code and a city. */
-export function findPostalLine(tagged: TaggedText, name: Span): string | undefined {
+export function findPostalLine(tagged: TaggedText, name: Span, transport: Span[]): string | undefined {
   return tagged.lines
     .slice(name.line + 1, name.line + 2 * MAX_LINE_COUNT)
+    .filter((line) => !overlapsAny(transport, line))
     .flatMap(({ cells }) => cells)
     .filter((line) => isAddressLine(tagged, line, MAX_LINE_LENGTH) && POSTAL_CODE.test(getText(tagged, line)))
     .map((line) => readValue(tagged, line))

@@ -2,14 +2,13 @@ import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
 import { getTimePart } from '../parsed-segment';
 import type { CodeTag } from '../tag/codes';
-import { hasKeyword, listKeywords } from '../tag/keywords';
+import { hasKeyword } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { containsOffset } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { findPhoneNumber } from './details';
 import { readValue } from './labelled-values';
-import { findCompany, findCompanyBySuffix } from './rental-companies';
+import { findCompany, findUnlabelledCompany } from './rental-companies';
 import { findDesks } from './rental-desks';
 import { findRentalPeriods } from './rental-periods';
 
@@ -27,15 +26,14 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
     if ([name, hasCode, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
     if (!name && (isFirstProduct(tagged, 'airportService') || isAirportService(tagged))) return [];
-    const startsWithDeparture = containsOffset(listKeywords(tagged, 'departure'), period.start);
-    const [pickUpDesk, dropOffDesk] = findDesks(tagged, period, startsWithDeparture ? 'departure' : 'pickUp');
+    const [pickUpDesk, dropOffDesk] = findDesks(tagged, period);
     return createBooking(
       period,
       period.anchor,
       [name, pickUpDesk, dropOffDesk, period].filter(Boolean).length,
       {
         type: 'car',
-        name: name ?? findCompanyBySuffix(tagged),
+        name: name ?? findUnlabelledCompany(tagged),
         depStation: pickUpDesk && readValue(tagged, pickUpDesk),
         arrStation: dropOffDesk && readValue(tagged, dropOffDesk),
         startLocal: period.startLocal,

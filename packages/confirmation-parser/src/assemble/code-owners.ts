@@ -34,7 +34,10 @@ function areCodesTrailing(codes: CodeTag[], bookings: Booking[], headerCodes: Se
       last !== undefined &&
       findSpanBefore(bookings, tag.start) === last &&
       !findEnclosingBooking(bookings, tag) &&
-      getDistance(tag, last) <= (headerCodes.has(tag.code) ? MAX_REPETITION_DISTANCE : MAX_DETAIL_DISTANCE),
+      getDistance(tag, last) <=
+        (headerCodes.has(tag.code) && tag.kind !== 'airlineCode'
+          ? MAX_REPETITION_DISTANCE
+          : MAX_DETAIL_DISTANCE),
   );
 }
 

@@ -4,6 +4,7 @@ import { isPronounceable } from '../tag/code-shapes';
 import type { CodeTag } from '../tag/codes';
 import type { CodeKind } from '../tag/keyword-kinds';
 import type { TaggedText } from '../tag/tag-text';
+import { getLine, getText } from '../text/source-text';
 import { getDistance, type Span } from '../text/spans';
 import type { Booking } from './booking';
 import { findCodeOwners } from './code-owners';
@@ -19,11 +20,13 @@ interface Candidate {
   owner: ParsedSegment | undefined;
   /** A code above the first booking or below the last one can apply to all of them. */
   isBetweenBookings: boolean;
+  /** The line of the code, in upper case. */
+  lineText: string;
 }
 
 /** The supplier's own code is the one that the traveller needs at the desk. */
 const KIND_SCORES: Record<ParsedSegment['type'], Partial<Record<CodeKind, number>>> = {
-  flight: { airlineCode: 10, code: 4, otherCode: 1 },
+  flight: { airlineCode: 10, code: 4, supplierCode: 3, otherCode: 1 },
   hotel: { supplierCode: 9, code: 4, otherCode: 1 },
   car: { supplierCode: 9, code: 4, otherCode: 1 },
   rail: { code: 4, otherCode: 1, ticketNumber: -2 },
@@ -36,13 +39,32 @@ const SCORES = {
   agencyHeader: -1,
 };
 /** By the relation of a booking to the owner of a code. */
-const OWNER_SCORES = { sameBooking: 2.5, sameVendor: 1, otherVendor: -3.5, otherVendorBetweenBookings: -7 };
+const OWNER_SCORES = {
+  namedFlight: 3,
+  sameBooking: 2.5,
+  sameVendor: 1,
+  otherVendor: -3.5,
+  otherVendorBetweenBookings: -7,
+};
 const RECORD_LOCATOR = /^(?!\d+$)[A-Z\d]{5,7}$/;
 const ORDER_NUMBER = /^\d{10,}$/;
 const MAX_CANDIDATE_COUNT = 1000;
 
+/** A list of codes can have the route or the carrier of each: "FRA-JFK  X7Q2LM" or "LH/X7Q2LM". */
+function namesFlight(
+  { tag, lineText }: Candidate,
+  { type, carrierCode, depAirport, arrAirport }: ParsedSegment,
+): boolean {
+  return (
+    type === 'flight' &&
+    (lineText.includes(`${depAirport}-${arrAirport}`) || lineText.includes(`${carrierCode}/${tag.code}`))
+  );
+}
+
 /** A summary states a booking a second time. */
-function scoreOwner({ owner, isBetweenBookings }: Candidate, segment: ParsedSegment): number {
+function scoreOwner(candidate: Candidate, segment: ParsedSegment): number {
+  const { owner, isBetweenBookings } = candidate;
+  if (namesFlight(candidate, segment)) return OWNER_SCORES.namedFlight;
   if (!owner) return 0;
   if (segment.type !== owner.type || segment.carrierCode !== owner.carrierCode)
     return isBetweenBookings ? OWNER_SCORES.otherVendorBetweenBookings : OWNER_SCORES.otherVendor;
@@ -69,7 +91,11 @@ function scoreCandidate(candidate: Candidate, booking: Booking): number {
 /** True if a labelled code other than the first of the text stands near `span`. */
 export function hasSeparateCode(codes: CodeTag[], span: Span): boolean {
   return codes.some(
-    (tag) => tag.isDirect && tag.code !== codes[0]?.code && getDistance(tag, span) <= MAX_DETAIL_DISTANCE,
+    (tag) =>
+      tag.isDirect &&
+      tag.kind !== 'airlineCode' &&
+      tag.code !== codes[0]?.code &&
+      getDistance(tag, span) <= MAX_DETAIL_DISTANCE,
   );
 }
 
@@ -95,6 +121,7 @@ export function selectConfirmationCodes(
       (RECORD_LOCATOR.test(tag.code) ? SCORES.recordLocator : 0) +
       (ORDER_NUMBER.test(tag.code) ? SCORES.orderNumber : 0),
     owner: owners[index]?.segment,
+    lineText: getText(tagged, getLine(tagged, tag)).slice(0, MAX_DETAIL_DISTANCE).toUpperCase(),
     isBetweenBookings: tag.start > (bookings[0]?.start ?? 0) && tag.start < (bookings.at(-1)?.end ?? 0),
   }));
   return bookings.map(

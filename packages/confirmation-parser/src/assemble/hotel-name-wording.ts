@@ -16,16 +16,18 @@ const SCORES = {
   houseNumber: -2,
   street: -0.5,
   company: -1.5,
+  roomType: -1,
   sentence: -1.5,
 };
 /** Punctuation, a web address, a code, a single letter, or a phrase such as "Inside the hotel". */
 const NOT_A_NAME =
-  /[:@?。]|\.com\b|www\.|\d{6}| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|an?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel$/u;
+  /[:@?。]|\.com\b|www\.|\d{6}| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|a[nt]?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel\)?$/u;
 /** "2 apartments". */
 const COUNTED_NOUN = /^\d\d? (?:x )?\S+$/;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
-/** The chain or the company in the footer has an address too. */
-const COMPANY = / hotels\b| (?:a[/-]s|s\.a\.?|sas|a[bg]|oy)$/;
+const ROOM_TYPE = /\b(?:loft|studio|apartment)\b/;
+/** The chain, the agency and the company in the footer have an address too. */
+const COMPANY = / (?:hotels|travel|tours|reisen|voyages|viajes)\b| (?:a[/-]s|s\.a\.?|sas|a[bg]|oy|gmbh|ltd)$/;
 const SENTENCE_END = /!$|\p{L}{4}\.$/u;
 
 function scoreWord(word: TaggedWord): number {
@@ -47,6 +49,7 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
   return (
     sumBy(words, scoreWord) +
     (hasLodgingWord && !COUNTED_NOUN.test(text) ? SCORES.lodgingWord : 0) +
+    (ROOM_TYPE.test(text) ? SCORES.roomType : 0) +
     (!hasLodgingWord && HOUSE_NUMBER.test(text) ? SCORES.houseNumber : 0) +
     (isStreet(text.replace(/^\d+,? /, '')) ? SCORES.street : 0) +
     (COMPANY.test(text) ? SCORES.company : 0) +

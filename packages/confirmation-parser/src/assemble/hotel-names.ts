@@ -6,6 +6,7 @@ import { hasKeyword, hasKind, listKeywords } from '../tag/keywords';
 import { findPlaceNames } from '../tag/place-names';
 import type { TaggedText } from '../tag/tag-text';
 import { findNextCell, getCell } from '../text/cells';
+import { matchAt } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, listSpansIn, overlapsAny, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { listNameSpans, type NameSource } from './hotel-name-spans';
@@ -26,16 +27,20 @@ const SOURCE_SCORES: [NameSource, number][] = [
   ['labelled', 5],
   ['introduced', 2.5],
   ['cell', 0],
+  ['sender', 0],
   ['embedded', -0.5],
 ];
 const CONTEXT_SCORES = {
   beforeAddress: 3.5,
   beforeHost: 3.5,
+  starRating: 3.5,
+  sender: 1.5,
   repetition: 1,
   heading: 1.5,
   beforeStay: 1.5,
   city: 1,
 };
+const STAR_RATING = / ?(?:[1-5] ?[*★]|[*★]{3,5}(?![*\d]| \d{4})|★)/y;
 const MIN_OWN_SCORE = -1;
 const MIN_SCORE = 2.5;
 const MAX_REPETITION_COUNT = 2;
@@ -73,7 +78,12 @@ function precedesCellWith(tagged: TaggedText, span: Span, ...kinds: KeywordKind[
   );
 }
 
-function readName(tagged: TaggedText, span: Span, sourceScore: number): HotelName | undefined {
+function readName(
+  tagged: TaggedText,
+  span: Span,
+  sourceScore: number,
+  transport: Span[],
+): HotelName | undefined {
   const wordingScore = sourceScore + scoreWording(tagged, span);
   // A private home has a description as its name.
   const isBeforeHost =
@@ -85,13 +95,15 @@ function readName(tagged: TaggedText, span: Span, sourceScore: number): HotelNam
   const occurrences = listOccurrences(tagged, key);
   if (ownScore <= 0 && occurrences.some((offset) => followsPersonLabel(tagged, offset))) return undefined;
 
-  const address = findAddressAfter(tagged, span);
+  const address = findAddressAfter(tagged, span, transport);
   const isBeforeAddress = address !== undefined || precedesAddressLabel(tagged, span);
   const repetitionCount = sourceScore > 0 || key.includes(' ') ? Math.max(occurrences.length - 1, 0) : 0;
   const score =
     ownScore +
     (isBeforeAddress ? CONTEXT_SCORES.beforeAddress : 0) +
     (isBeforeHost ? CONTEXT_SCORES.beforeHost : 0) +
+    (matchAt(tagged, STAR_RATING, span.end) ? CONTEXT_SCORES.starRating : 0) +
+    (tagged.senderName?.toLowerCase().includes(key) && key.includes(' ') ? CONTEXT_SCORES.sender : 0) +
     repetitionCount * CONTEXT_SCORES.repetition;
   return { start: span.start, end: span.end, line: span.line, name, key, address, isBeforeAddress, score };
 }
@@ -122,10 +134,20 @@ function isConvincingName({ key, score }: HotelName): boolean {
 /** The mentions that are convincing as the name of a property. Their position counts only if none is without it. */
 export function findHotelNames(tagged: TaggedText, periods: Span[], transport: Span[]): HotelName[] {
   const spans = listNameSpans(tagged, periods);
-  const candidates = SOURCE_SCORES.flatMap(([source, score]) =>
+  const mentions = SOURCE_SCORES.flatMap(([source, score]) =>
     compact(
-      spans[source].map((span) => span && !overlapsAny(transport, span) && readName(tagged, span, score)),
+      spans[source].map(
+        (span) => span && !overlapsAny(transport, span) && readName(tagged, span, score, transport),
+      ),
     ),
+  );
+  // The first part of an address is followed by an address too.
+  const addresses = compact(mentions.map(({ address }) => address?.toLowerCase()));
+  const candidates = mentions.filter(
+    ({ key, address, score }) =>
+      !address ||
+      score > CONTEXT_SCORES.beforeAddress ||
+      !addresses.some((other) => other.startsWith(`${key},`)),
   );
   const names = candidates.filter(isConvincingName);
   if (names.length > 0) return names;

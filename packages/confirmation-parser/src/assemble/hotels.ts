@@ -3,12 +3,12 @@ import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
 import { findPurposePhrases } from '../classify/purposes';
 import type { ParsedSegment } from '../parsed-segment';
-import { findCitiesInText } from '../resolve/cities';
+import { findCityInHotelName } from '../resolve/cities';
 import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
 import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
-import { getDistance, isNearAny, joinSpans } from '../text/spans';
+import { getDistance, isNearAny, joinSpans, sortSpans, type Span } from '../text/spans';
 import { findLabelledAddress, findPostalLine } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { hasSeparateCode } from './confirmation-codes';
@@ -27,9 +27,11 @@ const LATER_NAME_DISTANCE_FACTOR = 2;
 
 /** A sentence often names just the brand, and the line above the address the property. */
 function findFullName(names: HotelName[], shortName: HotelName): HotelName {
-  const locatedNames = names.filter(({ isBeforeAddress }) => isBeforeAddress);
-  if (locatedNames.some(({ key }) => key === shortName.key)) return shortName;
-  return locatedNames.find(({ key }) => ` ${key} `.includes(` ${shortName.key} `)) ?? shortName;
+  const locatedNames = sortSpans(names.filter(({ isBeforeAddress }) => isBeforeAddress));
+  const fullName = locatedNames.find(({ key }) => ` ${key} `.includes(` ${shortName.key} `));
+  // The cell can have a title before the name, as in "Stay at Hotel Adler".
+  const hasTitle = locatedNames.some(({ key, end }) => key === shortName.key && end === fullName?.end);
+  return fullName && !hasTitle ? fullName : shortName;
 }
 
 function selectName(names: HotelName[], period: Period, isSingleBooking: boolean): HotelName | undefined {
@@ -48,11 +50,12 @@ function buildHotel(
   period: Period,
   name: HotelName | undefined,
   names: HotelName[],
+  transport: Span[],
 ): ParsedSegment {
   const locatedName = names.find(({ key, isBeforeAddress }) => key === name?.key && isBeforeAddress);
   const center = locatedName ?? name ?? period;
   const address =
-    locatedName?.address ?? findLabelledAddress(tagged, center) ?? findPostalLine(tagged, center);
+    locatedName?.address ?? findLabelledAddress(tagged, center) ?? findPostalLine(tagged, center, transport);
   return {
     type: 'hotel',
     name: name?.name,
@@ -60,7 +63,7 @@ function buildHotel(
     endLocal: period.endLocal,
     address,
     phoneNumber: findPhoneNumber(tagged, center),
-    startCity: address ? undefined : (findCitiesInText(name?.name ?? '')[0] ?? findOnlyCity(tagged, center)),
+    startCity: address ? undefined : (findCityInHotelName(name?.name ?? '') ?? findOnlyCity(tagged, center)),
   };
 }
 
@@ -75,17 +78,19 @@ function isPartOfItinerary(tagged: TaggedText, period: Period, codes: CodeTag[])
 }
 
 /** Parking has an arrival and a departure too, and an event has dates and often a hotel as its venue. */
-function booksOtherProduct(tagged: TaggedText, hasStayLabels: boolean): boolean {
-  const mentionsStay = hasKeyword(tagged, 'nights') || (hasStayLabels && hasKeyword(tagged, 'hotel'));
+function booksOtherProduct(tagged: TaggedText, periods: Period[]): boolean {
+  const mentionsStay = periods.some(
+    (period) => period.statesNights || (period.isLabelled && hasKeyword(tagged, 'hotel', 'nights')),
+  );
   if (mentionsStay || isFirstProduct(tagged, 'hotel', 'lodging')) return false;
   return isAirportService(tagged) || isFirstProduct(tagged, 'otherTopic');
 }
 
 export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: Booking[]): Booking[] {
   const periods = findStayPeriods(tagged, transport);
-  const hasStayLabels = periods.some(({ isLabelled }) => isLabelled);
+
   const isAdvertisement = codes.length === 0 && hasKeyword(tagged, 'advertisement');
-  if (periods.length === 0 || isAdvertisement || booksOtherProduct(tagged, hasStayLabels)) return [];
+  if (periods.length === 0 || isAdvertisement || booksOtherProduct(tagged, periods)) return [];
   const names = findHotelNames(tagged, periods, transport);
   const mentionsRoom = hasKeyword(tagged, 'hotel', 'nights');
   const isConfirmed =
@@ -100,7 +105,9 @@ export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: 
     // An offer has dates and a name too, but neither check-in labels nor a code.
     const evidence = [
       period.isLabelled,
-      period.isLabelled && mentionsRoom,
+      period.isLabelled
+        ? mentionsRoom
+        : period.statesNights && isSingleBooking && hasKeyword(tagged, 'hotel'),
       isSingleBooking ? name : isNameNearby,
       isBooked,
     ].filter(Boolean);
@@ -110,7 +117,7 @@ export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: 
       span,
       period.anchor,
       evidence.length + (name?.score ?? 0),
-      buildHotel(tagged, period, name, names),
+      buildHotel(tagged, period, name, names, transport),
     );
   });
 }

@@ -2,24 +2,47 @@ import { addDays, countDaysBetween, type IsoDate } from '@business-travel/domain
 import { sumBy } from 'es-toolkit';
 import type { DateTag, TaggedText } from '../tag/tag-text';
 import { findCellInColumn } from '../text/cells';
+import { getLine, getText } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, getDistance, listSpansBetween, type Span } from '../text/spans';
 import type { DatedLeg, Leg } from './legs';
 import { isTravelRole } from './schedules';
 
 const MAX_DATE_DISTANCE = 500;
+const MAX_TRAILING_LINE_COUNT = 2;
 
 function getCappedDistance(date: Span | undefined, time: Span): number {
   return Math.min(date ? getDistance(date, time) : Infinity, MAX_DATE_DISTANCE);
 }
 
+/** True if a line with only an upcoming date heads `leg`, and the date below it is that of a later booking. */
+function hasDayHeading(
+  tagged: TaggedText,
+  dates: DateTag[],
+  { departure, arrival = departure }: Leg,
+): boolean {
+  const [heading, next] = [findSpanBefore(dates, departure.start), findSpanAfter(dates, arrival.end)];
+  if (!heading || !next || heading.date <= tagged.referenceDate) return false;
+  return (
+    getText(tagged, heading) === getText(tagged, getLine(tagged, heading)) &&
+    countDaysBetween(heading.date, next.date) > 1
+  );
+}
+
 /** One itinerary puts all of its dates on the same side of their times. Before is the usual side. */
-function areDatesTrailing(dates: DateTag[], legs: Leg[]): boolean {
+function areDatesTrailing(tagged: TaggedText, dates: DateTag[], allLegs: Leg[]): boolean {
+  const legs = allLegs.filter(
+    ({ departure }) => findSpanBefore(dates, departure.start)?.line !== departure.line,
+  );
+  if (legs[0] && hasDayHeading(tagged, dates, legs[0])) return false;
   const leadingDistance = sumBy(legs, ({ departure }) =>
     getCappedDistance(findSpanBefore(dates, departure.start), departure),
   );
-  const trailingDistance = sumBy(legs, ({ departure, arrival = departure }) =>
-    getCappedDistance(findSpanAfter(dates, arrival.end), arrival),
-  );
+  const trailingDistance = sumBy(legs, ({ departure, arrival = departure }) => {
+    const date = findSpanAfter(dates, arrival.end);
+    return date && date.line - arrival.line <= MAX_TRAILING_LINE_COUNT
+      ? getCappedDistance(date, arrival)
+      : MAX_DATE_DISTANCE;
+  });
   const [first] = legs;
   const hasLeadingDate =
     first &&
@@ -87,7 +110,7 @@ export function findDepartureDates<TLeg extends DatedLeg>(
   // A ticket can state only the day on which it is valid, but a date of issue is never in the future.
   const dates =
     travelDates.length > 0 ? travelDates : tagged.dates.filter(({ date }) => date > tagged.referenceDate);
-  const isTrailing = areDatesTrailing(dates, legs);
+  const isTrailing = areDatesTrailing(tagged, dates, legs);
   const departureDates: (IsoDate | undefined)[] = [];
   let previousNearest: DateTag | undefined;
   for (const [index, leg] of legs.entries()) {

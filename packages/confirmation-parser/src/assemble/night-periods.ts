@@ -5,6 +5,7 @@ import type { DateTag, TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
 import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import {
+  findSpanBefore,
   getDistance,
   joinSpans,
   listSpansBetween,
@@ -86,7 +87,9 @@ export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[
       nearbyDates.findLast((date) => date.start < label.start) ??
       minBy(nearbyDates, (date) => getDistance(date, label));
     if (!start) return [];
-    const isEnd = start.role === 'checkOut' || /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
+    const followsFirstDay = findSpanBefore(nearbyDates, start.start)?.date === addDays(start.date, -count);
+    const isEnd =
+      followsFirstDay || start.role === 'checkOut' || /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
     const anchor = isEnd ? { ...start, date: addDays(start.date, -count) } : start;
     return createPeriod(joinSpans(start, label), anchor, count, 'countedNights');
   });

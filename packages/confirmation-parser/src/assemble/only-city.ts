@@ -1,16 +1,11 @@
 import type { City } from '@business-travel/domain/places';
 import { memoize } from 'es-toolkit';
-import { findAirportsNamed, isMajorAirport } from '../places/airports';
-import { findCitiesNamed } from '../places/cities';
+import { findCitiesNamed, isLargeCity } from '../places/cities';
 import { findPlaceNames } from '../tag/place-names';
 import type { TaggedText } from '../tag/tag-text';
 import { listSpansNear, type Span } from '../text/spans';
 
 const MAX_CITY_DISTANCE = 900;
-
-function isLargeCity({ name }: City): boolean {
-  return findAirportsNamed(name.toLowerCase()).some(({ iataCode }) => isMajorAirport(iataCode));
-}
 
 /** For a mail without an address: the large city that the text around `span` names, if there is only one. */
 export function findOnlyCity(tagged: TaggedText, span: Span): City | undefined {

@@ -4,7 +4,7 @@ import { filterKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
 import { getText } from '../text/source-text';
-import { listSpansIn, overlapsAny, sortSpans } from '../text/spans';
+import { listSpansIn, overlapsAny, sortSpans, type Span } from '../text/spans';
 import { PERIOD_SCORES, type Period } from './periods';
 
 const SCORES = { dateOfIssue: -1.5, superseded: -4, notice: -2 };
@@ -12,8 +12,8 @@ const SCORES = { dateOfIssue: -1.5, superseded: -4, notice: -2 };
 const MAX_SCORE_DEFICIT = 0.5;
 
 /** Offers, deadlines and closures have ranges of dates too. */
-function isInNotice(tagged: TaggedText, { anchor }: Period): boolean {
-  const cell = getCell(tagged, anchor);
+function isInNotice(tagged: TaggedText, date: Span): boolean {
+  const cell = getCell(tagged, date);
   return (
     getText(tagged, cell).includes('%') ||
     filterKeywords(listSpansIn(tagged.keywords, cell), 'unrelated', 'terms', 'advertisement').length > 0
@@ -24,7 +24,7 @@ function scoreContext(tagged: TaggedText, period: Period): number {
   return (
     (period.anchor.date <= tagged.referenceDate ? SCORES.dateOfIssue : 0) +
     (isSuperseded(tagged, period.anchor) ? SCORES.superseded : 0) +
-    (isInNotice(tagged, period) ? SCORES.notice : 0)
+    (listSpansIn(tagged.dates, period).some((date) => isInNotice(tagged, date)) ? SCORES.notice : 0)
   );
 }
 

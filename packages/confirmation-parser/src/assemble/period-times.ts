@@ -11,7 +11,8 @@ export interface PeriodEnd {
   date: DateTag;
 }
 
-const MAX_ADJACENT_TIME_GAP = 2;
+const ADJACENT_GAP = /^(?:,? ?| [·•@] )$/;
+const MAX_ADJACENT_TIME_DISTANCE = 12;
 const MAX_TIME_DISTANCE = 70;
 const MAX_LABELLED_TIME_DISTANCE = 300;
 const MAX_FLIGHT_LABEL_DISTANCE = 25;
@@ -39,9 +40,17 @@ function listTimes(tagged: TaggedText, start: number, end: number): TimeTag[] {
   );
 }
 
+/** The time directly after `date`, or else directly before it. */
 function findAdjacentTime(tagged: TaggedText, date: DateTag): TimeTag | undefined {
-  return listTimes(tagged, date.end, date.end + MAX_ADJACENT_TIME_GAP).find((time) =>
-    /^ ?$/.test(getTextBetween(tagged, date, time)),
+  const times = listTimes(
+    tagged,
+    date.start - MAX_ADJACENT_TIME_DISTANCE,
+    date.end + MAX_ADJACENT_TIME_DISTANCE,
+  );
+  return times.findLast((time) =>
+    ADJACENT_GAP.test(
+      time.start < date.start ? getTextBetween(tagged, time, date) : getTextBetween(tagged, date, time),
+    ),
   );
 }
 

@@ -22,16 +22,26 @@ export interface Period extends Span {
   startLocal: string | undefined;
   endLocal: string | undefined;
   isLabelled: boolean;
+  /** True for a stay with its number of nights beside it. */
+  statesNights?: boolean;
   /** How clearly the text states it. */
   score: number;
 }
 
 /** By the way in which the text states a period. */
-export const PERIOD_SCORES = { labels: 4, listedNights: 3, range: 1.5, countedNights: 1, datePair: 1 };
+export const PERIOD_SCORES = {
+  labels: 4,
+  listedNights: 3,
+  heading: 2,
+  range: 1.5,
+  countedNights: 1,
+  datePair: 1,
+};
 /** Of several mentions of one period, the one with times is the best. */
 const TIME_SCORE = 0.1;
 const DISTANCE_PER_POINT = 40;
 const MAX_LABEL_DISTANCE = 200;
+const MAX_HEADING_DISTANCE = 300;
 const MAX_CAPTION_GAP = 30;
 const MAX_SECTION_LENGTH = 700;
 const MAX_PERIOD_DAYS = 120;
@@ -57,7 +67,11 @@ function findDates(tagged: TaggedText, startLabel: Span, endLabel: Span): (DateT
   });
   const hasDateAfterEnd =
     listSpansBetween(tagged.dates, endLabel.end, endLabel.end + MAX_CAPTION_GAP).length > 0;
-  if (captionedDates.every(Boolean) && captionedDates[0] !== captionedDates[1] && !hasDateAfterEnd)
+  if (
+    captionedDates.every(Boolean) &&
+    captionedDates[0]?.date !== captionedDates[1]?.date &&
+    !hasDateAfterEnd
+  )
     return captionedDates;
   const [startDate] = listDatesAfter(tagged, startLabel);
   return [
@@ -107,5 +121,21 @@ export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole
       { role: endRole, label: endLabel, date: endDate },
     );
     return period ?? [];
+  });
+}
+
+/** An itinerary lists each booking under the day on which it starts, and labels only its end. */
+export function findHeadedPeriods(tagged: TaggedText, startRole: Role, endRole: Role): Period[] {
+  return tagged.dates.flatMap((endDate, index) => {
+    const heading = tagged.dates[index - 1];
+    const endLabel = endDate.role === endRole && findSpanBefore(listKeywords(tagged, endRole), endDate.start);
+    if (!endLabel || !heading || heading.role || getDistance(heading, endLabel) > MAX_HEADING_DISTANCE)
+      return [];
+    const period = readPeriod(
+      tagged,
+      { role: startRole, label: heading, date: heading },
+      { role: endRole, label: endLabel, date: endDate },
+    );
+    return period ? { ...period, score: PERIOD_SCORES.heading } : [];
   });
 }

@@ -2,11 +2,11 @@ import { minBy } from 'es-toolkit';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isNameWord } from '../tag/word-classes';
-import { getCell } from '../text/cells';
-import { getTextBetween } from '../text/source-text';
-import { findSpanAfter, findSpanBefore, getDistance, listSpansBetween, type Span } from '../text/spans';
+import { getText, getTextBetween } from '../text/source-text';
+import { findSpanAfter, findSpanBefore, getDistance, type Span } from '../text/spans';
 import { findLabelledValue, readValue } from './labelled-values';
-import { findNameAfter } from './proper-names';
+import { findNameAfter, findNameAround } from './proper-names';
+import { listSenderMentions } from './sender-mentions';
 
 /** "National" is a brand on its own, and not in "national holidays" or "Washington National". */
 function standsAlone(tagged: TaggedText, brand: Span): boolean {
@@ -21,7 +21,9 @@ function standsAlone(tagged: TaggedText, brand: Span): boolean {
 export function findCompany(tagged: TaggedText, period: Span): string | undefined {
   const labels = listKeywords(tagged, 'company');
   const candidateGroups = [
-    labels.flatMap((label) => findLabelledValue(tagged, label) ?? []),
+    labels
+      .flatMap((label) => findLabelledValue(tagged, label) ?? [])
+      .filter((value) => !/\d{3}/.test(getText(tagged, value))),
     listKeywords(tagged, 'rentalBrand'),
     listKeywords(tagged, 'ambiguousRentalBrand').filter((brand) => standsAlone(tagged, brand)),
     [...labels, ...listKeywords(tagged, 'nameIntro')].flatMap((label) => findNameAfter(tagged, label) ?? []),
@@ -32,12 +34,17 @@ export function findCompany(tagged: TaggedText, period: Span): string | undefine
   return company && readValue(tagged, company);
 }
 
-/** A cell such as "Apex Car Rentals". An offer can have this form too, so it is no evidence of a rental. */
-export function findCompanyBySuffix(tagged: TaggedText): string | undefined {
-  const [company] = listKeywords(tagged, 'companySuffix').flatMap((suffix) => {
-    const cell = getCell(tagged, suffix);
-    const words = suffix.end === cell.end ? listSpansBetween(tagged.words, cell.start, suffix.start) : [];
-    return words.length > 0 && words.every(isNameWord) ? cell : [];
-  });
+function findCompanyBySuffix(tagged: TaggedText): Span | undefined {
+  return listKeywords(tagged, 'companySuffix')
+    .map((suffix) => {
+      const name = findNameAround(tagged, suffix);
+      return name && name.start < suffix.start ? { ...name, end: suffix.end } : undefined;
+    })
+    .find(Boolean);
+}
+
+/** "Apex Car Rentals", or else the sender. An offer has these too, so they are no evidence of a rental. */
+export function findUnlabelledCompany(tagged: TaggedText): string | undefined {
+  const company = findCompanyBySuffix(tagged) ?? listSenderMentions(tagged)[0];
   return company && readValue(tagged, company);
 }

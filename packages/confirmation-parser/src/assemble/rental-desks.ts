@@ -5,9 +5,11 @@ import { hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
-import { getText, getTextBetween } from '../text/source-text';
+import { createSpan, getLine, getText, getTextBetween } from '../text/source-text';
 import {
+  containsOffset,
   findSpanAfter,
+  isNearAny,
   listSpansBetween,
   listSpansIn,
   listSpansNear,
@@ -16,6 +18,7 @@ import {
 } from '../text/spans';
 import { MAX_DETAIL_DISTANCE } from './details';
 import { findLabelledValue, isLabel } from './labelled-values';
+import type { Period } from './periods';
 
 const MAX_SECTION_LINE_COUNT = 3;
 const MAX_DESK_NAME_LENGTH = 120;
@@ -93,6 +96,11 @@ function findDesk(
   otherKind: KeywordKind,
 ): Span | undefined {
   const labels = listSpansNear(listKeywords(tagged, kind), period, MAX_DETAIL_DISTANCE);
+  // In an itinerary, a line that starts with a date heads the next booking.
+  const nextDateStart =
+    listSpansBetween(tagged.dates, period.end, period.end + MAX_DETAIL_DISTANCE).find(
+      (date) => getLine(tagged, date).start === date.start,
+    )?.start ?? Infinity;
   const labelledNames = labels
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
     .flatMap((value) => listNames(tagged, value));
@@ -100,6 +108,7 @@ function findDesk(
     labelledNames.find((name) => isKnownPlace(tagged, name)) ??
     labels
       .flatMap((label) => listSectionCells(tagged, label, listKeywords(tagged, otherKind)))
+      .filter((cell) => cell.end <= nextDateStart)
       .flatMap((cell) => listNames(tagged, cell))
       .find((name) => isKnownPlace(tagged, name)) ??
     labelledNames[0]
@@ -116,8 +125,20 @@ function findDesksBelowHeadings(tagged: TaggedText, period: Span, startKind: Key
     .filter((name) => isKnownPlace(tagged, name));
 }
 
+/** Dates without labels have their desks on the lines around them. */
+function findUnlabelledDesks(tagged: TaggedText, period: Span): Span[] {
+  const lastLine = createSpan(tagged, period.end, 0).line;
+  return tagged.lines
+    .slice(Math.max(period.line - 1, 0), lastLine + 2)
+    .flatMap(({ cells }) => cells.flatMap((cell) => listNames(tagged, cell)))
+    .filter((name) => isKnownPlace(tagged, name));
+}
+
 /** The desks at which the rental of `period` starts and ends. */
-export function findDesks(tagged: TaggedText, period: Span, startKind: KeywordKind): (Span | undefined)[] {
+export function findDesks(tagged: TaggedText, period: Period): (Span | undefined)[] {
+  if (!period.isLabelled && !isNearAny(listKeywords(tagged, 'pickUp'), period, MAX_DESK_NAME_LENGTH))
+    return findUnlabelledDesks(tagged, period);
+  const startKind = containsOffset(listKeywords(tagged, 'departure'), period.start) ? 'departure' : 'pickUp';
   const desks = findDesksBelowHeadings(tagged, period, startKind);
   if (desks.length > 0) return desks;
   return [

@@ -2,16 +2,20 @@ import { isFirstProduct } from '../classify/first-product';
 import { getTimePart } from '../parsed-segment';
 import { filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
+import { listSpansIn, overlapsAny } from '../text/spans';
 import { findTimedDatePairs } from './date-ranges';
 import { selectPeriods } from './period-selection';
-import { findLabelledPeriods, type Period } from './periods';
+import { findHeadedPeriods, findLabelledPeriods, type Period } from './periods';
 
 const TIME_SCORE = 1;
 
 function isMostlyAboutRental(tagged: TaggedText): boolean {
   const otherTopics = filterKeywords(tagged.keywords, 'flight', 'train', 'hotel', 'nights', 'otherTopic');
-  const topicCount = listKeywords(tagged, 'car').length + 2 * listKeywords(tagged, 'rentalBrand').length;
-  return topicCount > otherTopics.length + 1;
+  const companies = filterKeywords(tagged.keywords, 'rentalBrand', 'companySuffix');
+  const topicCount = listKeywords(tagged, 'car').length + 2 * companies.length;
+  return (
+    topicCount > otherTopics.length + 1 && !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging')
+  );
 }
 
 /** French and Japanese rentals start with a "departure", which in any other mail belongs to a journey. */
@@ -26,12 +30,19 @@ function canStartWithDeparture(tagged: TaggedText): boolean {
 /** A car is checked out first, and some forms have two dates with their times but no labels. */
 function listUnusualPeriods(tagged: TaggedText): Period[] {
   const dates = tagged.dates.filter(({ role }) => role !== 'unrelated');
-  return [...findLabelledPeriods(tagged, 'checkOut', 'checkIn'), ...findTimedDatePairs(tagged, dates)];
+  // The dates of a round trip have an arrival time between them.
+  const datePairs = findTimedDatePairs(tagged, dates).filter(
+    (period) => listSpansIn(tagged.times, period).filter(({ role }) => role !== 'unrelated').length === 2,
+  );
+  return [...findLabelledPeriods(tagged, 'checkOut', 'checkIn'), ...datePairs];
 }
 
 export function findRentalPeriods(tagged: TaggedText): Period[] {
   const candidates = [
     ...findLabelledPeriods(tagged, 'pickUp', 'dropOff'),
+    ...findHeadedPeriods(tagged, 'pickUp', 'dropOff').filter((period) =>
+      overlapsAny(listKeywords(tagged, 'pickUp'), period),
+    ),
     ...(canStartWithDeparture(tagged) ? findLabelledPeriods(tagged, 'departure', 'dropOff') : []),
     ...(isMostlyAboutRental(tagged) ? listUnusualPeriods(tagged) : []),
   ].map((period) => ({

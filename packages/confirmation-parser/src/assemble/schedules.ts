@@ -61,6 +61,7 @@ function listArrivals(tagged: TaggedText, departure: TimeTag): [TimeTag, number]
   for (const time of listSpansBetween(tagged.times, departure.end, departure.end + MAX_SCHEDULE_DISTANCE)) {
     if (skippedCount > MAX_SKIPPED_TIME_COUNT || getDistance(departure, time) > MAX_SCHEDULE_DISTANCE) break;
     if (!isTravelRole(time.role)) continue;
+    if (time.role === 'departure' && departure.role === 'departure' && time.time !== departure.time) break;
     arrivals.push([time, skippedCount * SCORES.skippedTime]);
     const isIncidental =
       arrivals.length === 1 && (time.time === departure.time || isCheckInTime(tagged, time, departure));

@@ -6,7 +6,7 @@ import { excludeSpans, isNearAny, listSpansBetween, overlapsAny, type Span } fro
 import { findDateRanges } from './date-ranges';
 import { findCountedNights, findListedNights, listNightCounts, type NightCount } from './night-periods';
 import { selectPeriods } from './period-selection';
-import { findLabelledPeriods, type Period } from './periods';
+import { findHeadedPeriods, findLabelledPeriods, type Period } from './periods';
 
 /** Journeys use these labels too, in the opposite order. */
 const AMBIGUOUS_LABEL_PAIRS = [
@@ -26,13 +26,13 @@ function countNights({ anchor, endLocal }: Period): number | undefined {
 }
 
 /** The number of nights that the text states confirms a period of that length. */
-function scoreNightCount(period: Period, nightCounts: NightCount[]): number {
+function applyNightCounts(period: Period, nightCounts: NightCount[]): Period {
   const nightCount = countNights(period);
   const labels = nightCounts.filter(({ count }) => count === nightCount).map(({ label }) => label);
-  if (labels.length === 0) return 0;
-  return isNearAny(labels, period, MAX_NIGHT_COUNT_DISTANCE)
-    ? NIGHT_COUNT_SCORES.adjacent
-    : NIGHT_COUNT_SCORES.elsewhere;
+  if (labels.length === 0) return period;
+  const statesNights = isNearAny(labels, period, MAX_NIGHT_COUNT_DISTANCE);
+  const score = period.score + (statesNights ? NIGHT_COUNT_SCORES.adjacent : NIGHT_COUNT_SCORES.elsewhere);
+  return { ...period, statesNights, score };
 }
 
 /** A conference in a hotel starts in the morning and ends later in the day. A stay does the opposite. */
@@ -67,6 +67,7 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
   const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
   return [
     ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) => findLabelledPeriods(tagged, start, end)),
+    ...findHeadedPeriods(tagged, 'checkIn', 'checkOut'),
     ...findListedNights(tagged),
     ...findDateRanges(tagged, dates),
     ...findCountedNights(tagged, dates),
@@ -88,14 +89,13 @@ export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[]
   const nightCounts = listNightCounts(tagged);
   const candidates = [...checkIns, ...others]
     .filter((period) => !overlapsAny(transport, period.anchor) && countNights(period) !== 0)
-    .map((period) => ({ ...period, score: period.score + scoreNightCount(period, nightCounts) }));
+    .map((period) => applyNightCounts(period, nightCounts));
   // A further range of dates is a rate period or a notice, unless a code follows it.
-  return selectPeriods(tagged, candidates, (period) => {
-    const statesNights = scoreNightCount(period, nightCounts) === NIGHT_COUNT_SCORES.adjacent;
-    return precedesCode(
+  return selectPeriods(tagged, candidates, (period) =>
+    precedesCode(
       tagged,
       period,
-      statesNights ? MAX_CODE_DISTANCES.withNights : MAX_CODE_DISTANCES.range,
-    );
-  });
+      period.statesNights ? MAX_CODE_DISTANCES.withNights : MAX_CODE_DISTANCES.range,
+    ),
+  );
 }

@@ -40,10 +40,7 @@ function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
   const { departure, arrival } = schedule;
   const isValidityPeriod =
     departure.time === arrival?.time || (departure.time === '00:00' && arrival?.time === '23:59');
-  const hasTwoDepartures = departure.role === 'departure' && arrival?.role === 'departure';
-  return (
-    !isValidityPeriod && !hasTwoDepartures && inRange(getDayOffset(tagged, schedule), MAX_DAY_OFFSET + 1)
-  );
+  return !isValidityPeriod && inRange(getDayOffset(tagged, schedule), MAX_DAY_OFFSET + 1);
 }
 
 /** The notes below a timetable have times too. */

@@ -3,21 +3,29 @@ import type { ParsedSegment } from '../parsed-segment';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
+import { getTextAfter } from '../text/source-text';
 import { findSpanBefore, getDistance, type Span } from '../text/spans';
 
 const MAX_HEADING_PREFIX_LENGTH = 15;
+/** "Was $200" heads no flight. */
+const PRICE = /^[: ]*(?:[$€£]|[\d.,]+ ?[$€£]|(?:usd|eur|gbp)\b)/;
+const MAX_PRICE_LENGTH = 12;
 const MAX_STATUS_DISTANCE = 250;
 
 function findHeadingOffset(tagged: TaggedText, kind: 'previous' | 'replacement', end: number): number {
   const heading = listKeywords(tagged, kind).findLast(
     (keyword) =>
-      keyword.start < end && keyword.start - getCell(tagged, keyword).start <= MAX_HEADING_PREFIX_LENGTH,
+      keyword.start < end &&
+      !PRICE.test(getTextAfter(tagged, keyword, MAX_PRICE_LENGTH)) &&
+      keyword.start - getCell(tagged, keyword).start <= MAX_HEADING_PREFIX_LENGTH,
   );
   return heading?.start ?? -1;
 }
 
 /** True under a heading such as "Your previous flight", in a change mail that also has a "Your new flight". */
 export function isSuperseded(tagged: TaggedText, { start }: Span): boolean {
+  // Where each value is followed by its previous one, the word is no heading.
+  if (listKeywords(tagged, 'previous').length > listKeywords(tagged, 'replacement').length + 1) return false;
   return (
     findHeadingOffset(tagged, 'previous', start) > findHeadingOffset(tagged, 'replacement', start) &&
     findHeadingOffset(tagged, 'replacement', Infinity) >= 0

@@ -22,6 +22,8 @@ export interface Block {
   event?: CalendarEvent;
   /** The barcode message of a Wallet pass. */
   barcode?: string;
+  /** The display name of the sender, which can be that of the hotel or rental company. */
+  senderName?: string;
   /** The date of the innermost message that contains the block. */
   issuedAt?: Instant;
 }

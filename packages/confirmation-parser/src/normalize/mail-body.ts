@@ -6,15 +6,16 @@ import { readHtml } from './html';
 import { normalizeLines } from './plain-text';
 import { splitAtQuotedHeaders } from './quoted-headers';
 
-export type MailBody = Pick<Email, 'subject' | 'date' | 'text' | 'html'>;
+export type MailBody = Pick<Email, 'from' | 'subject' | 'date' | 'text' | 'html'>;
 
 /** The subject and the HTML part, or else the plain-text part. */
-export function readMailBody({ subject = '', date = '', text = '', html }: MailBody): Block[] {
+export function readMailBody({ from, subject = '', date = '', text = '', html }: MailBody): Block[] {
   const content: Block = html ? readHtml(html) : { text: normalizeLines(text) };
   const sentAt = Date.parse(date);
   return splitAtQuotedHeaders({
     text: `${normalizeLines(subject)}\n${content.text}`,
     html: content.html,
+    senderName: normalizeLines(from?.name ?? ''),
     issuedAt: v.is(InstantSchema, sentAt) ? sentAt : undefined,
   });
 }

@@ -22,6 +22,7 @@ const RECIPIENT = createHeaderPattern(
 /** The line above a quoted reply: "On 7 Sep 2027, at 19:12, Ann wrote:". */
 const ATTRIBUTION =
   /^(?:on|am|le|el|il|em|op|den|w dniu) .{0,30}\d{4}.{0,120} (?:wrote|schrieb|a écrit|escribió|ha scritto|escreveu|schreef|skrev|napisał).{0,80}:$/i;
+const MAIL_ADDRESS = /"|\s?[<[].*/g;
 const MAX_HEADER_COUNT = 7;
 
 function isHeader(line: string): boolean {
@@ -48,9 +49,9 @@ function parseQuotedDate(line: string, outerIssuedAt: Instant | undefined): Inst
  * Splits `block` at the headers of forwards and replies, so a note or signature does not mix with the mail below it.
  * Of each header, the subject remains and the date becomes `issuedAt`.
  */
-export function splitAtQuotedHeaders({ text, html, issuedAt }: Block): Block[] {
+export function splitAtQuotedHeaders({ text, html, senderName, issuedAt }: Block): Block[] {
   const lines = text.split('\n');
-  let message = { lines: new Array<string>(), issuedAt };
+  let message = { lines: new Array<string>(), senderName, issuedAt };
   const messages = [message];
   let index = 0;
   while (index < lines.length) {
@@ -59,6 +60,10 @@ export function splitAtQuotedHeaders({ text, html, issuedAt }: Block): Block[] {
       const dateHeader = headers.find((header) => DATE.test(header) || ATTRIBUTION.test(header)) ?? '';
       message = {
         lines: headers.filter((header) => SUBJECT.test(header)).map((header) => header.replace(SUBJECT, '')),
+        senderName: headers
+          .find((header) => SENDER.test(header))
+          ?.replace(SENDER, '')
+          .replace(MAIL_ADDRESS, ''),
         issuedAt: parseQuotedDate(dateHeader, message.issuedAt) ?? message.issuedAt,
       };
       messages.push(message);
@@ -69,6 +74,7 @@ export function splitAtQuotedHeaders({ text, html, issuedAt }: Block): Block[] {
   }
   return messages.map((part) => ({
     text: compact(part.lines).join('\n'),
+    senderName: part.senderName,
     issuedAt: part.issuedAt,
     html: part === message ? html : undefined,
   }));

@@ -65,10 +65,10 @@ function restoreLineFeeds(bytes: Uint8Array): Uint8Array {
 async function readMessage(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {
   assertWithinLimit('too_deeply_nested', 'nestingDepth', depth, MAX_IMPORT_NESTING_DEPTH);
   const message = await PostalMime.parse(restoreLineFeeds(bytes), { forceRfc822Attachments: true });
-  const { subject, date, text, html, attachments } = message;
+  const { from, subject, date, text, html, attachments } = message;
   const document = createDocument(readMailBody(message));
   const bodyIssuedAt = document.blocks.at(-1)?.issuedAt;
-  if (html && text) document.plainTextBodies.push({ subject, date, text });
+  if (html && text) document.plainTextBodies.push({ from, subject, date, text });
   for (const attachment of attachments) {
     const part = await readAttachment(attachment, depth + 1).catch((error: unknown) =>
       createDocument([], [convertToRejection(error)]),

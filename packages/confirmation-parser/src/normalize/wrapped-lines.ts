@@ -6,6 +6,8 @@ const CONTINUATION = new RegExp(
   String.raw`^(?:\d|[ap]\.?m\b|(?!your |the |you |ihre? |votre |su |uw )(?:${FUNCTION_WORDS}) )`,
   'i',
 );
+/** The "AM" of a time is no German preposition. */
+const ROW_OR_CLOSED_ENDING = /\t|[.:!?]$|\d am.*\d am$/i;
 const LABEL_OR_ROW = /^\D{1,25}:|\t/;
 const MIN_WRAP_WIDTH = 40;
 const MAX_WRAP_WIDTH = 80;
@@ -13,7 +15,8 @@ const MIN_FUNCTION_WORD_COUNT = 2;
 
 /** True if a mail program seems to have broken a sentence between `line` and `nextLine`. */
 function isWrapped(line: string, nextLine: string): boolean {
-  if (line.length < MIN_WRAP_WIDTH || line.length > MAX_WRAP_WIDTH || /\t|[.:!?]$/.test(line)) return false;
+  if (line.length < MIN_WRAP_WIDTH || line.length > MAX_WRAP_WIDTH || ROW_OR_CLOSED_ENDING.test(line))
+    return false;
   if (LABEL_OR_ROW.test(nextLine) || !(OPEN_ENDING.test(line) || CONTINUATION.test(nextLine))) return false;
   return (line.match(FUNCTION_WORD)?.length ?? 0) >= MIN_FUNCTION_WORD_COUNT;
 }

@@ -20,3 +20,10 @@ export const findCitiesNamed = cacheKnownNames((name): City[] => {
     (city) => airport !== undefined && isSameMetropolitanArea(city, airport.city),
   ).flat();
 });
+
+/** True for a city with a major airport. */
+export function isLargeCity(city: City): boolean {
+  return findAirportsNamed(city.name.toLowerCase()).some(
+    (airport) => isMajorAirport(airport.iataCode) && isSameMetropolitanArea(city, airport.city),
+  );
+}

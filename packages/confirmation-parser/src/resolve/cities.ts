@@ -2,7 +2,7 @@ import type { City } from '@business-travel/domain/places';
 import { findCitiesByName, searchCities } from '@business-travel/reference-data/cities';
 import { isEqual } from 'es-toolkit';
 import { findAirportsNamed, getAirportNameIndex, isMajorAirport, lookUpAirport } from '../places/airports';
-import { findCitiesNamed, getStationIndex } from '../places/cities';
+import { findCitiesNamed, getStationIndex, isLargeCity } from '../places/cities';
 import { findCountryCodes } from '../places/countries';
 import { findPlaceNames } from '../tag/place-names';
 import { tagNameWords } from '../tag/word-classes';
@@ -10,15 +10,22 @@ import { findPhrases, findPhrasesInText, type Phrase } from '../text/phrases';
 import { createSourceText, type SourceText } from '../text/source-text';
 import { splitWords, type Word } from '../text/words';
 
-const SCORES = { statedCountry: 4, statedState: 4, wholeAddressPart: 3, streetName: -3, genericWord: -3 };
+const SCORES = {
+  statedCountry: 4,
+  statedState: 4,
+  wholeAddressPart: 3,
+  largeCity: 1,
+  streetName: -3,
+  genericWord: -3,
+};
 const MAX_TEXT_LENGTH = 300;
 const STREET_WORD_BEFORE =
-  /\b(?:rue|avenue|av|boulevard|via|viale|corso|calle|avenida|paseo|rua|ul|place|plaza|piazza)\.? (?:d[aeiou]l? |d')?$/;
+  /\b(?:rue|avenue|av|boulevard|via|viale|corso|calle|avenida|paseo|rua|ul|place|plaza|piazza)\.? (?:(?:\S+ )?(?:d[aeiou]l? |d'))?$/;
 const STREET_WORD_AFTER =
   /^[ -](?:street|st(?![ .-]+[a-z])|road|rd|avenue|ave|boulevard|blvd|drive|lane|square|way|str|straße|strasse|platz)\b/;
 /** Towns whose names are usual in the names of hotels and stations anywhere. */
 const GENERIC_WORD =
-  /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman)$/;
+  /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman|van|enterprise|toyota)$/;
 const AIRPORT_CODE = /(?<=^|[(,] ?)[a-z]{3}(?=$| ?[),])|\b[a-z]{3}(?= airport)/g;
 
 /** The airport list knows other spellings of some cities. */
@@ -39,10 +46,11 @@ function scoreCity(city: City, name: Phrase<City>, text: string, countryCodes: s
   const [before, after] = [text.slice(0, name.start), text.slice(name.end)];
   const regionCode = /^[\s,\d-]+([a-z]{2})(?=$|,| \d| [a-z]{2,3}$)/.exec(after)?.[1]?.toUpperCase();
   const isWholePart =
-    /(?:^|[,\d(-]|\d [a-z]{2})\s?$/.test(before) && /^\s?(?:$|[,\d)/-]|[a-z]{1,2} ?\d)/.test(after);
+    /(?:^|[,\d(-]|\d [a-z]{2})\s?$/.test(before) && /^\s?(?:$|[,\d()/-]|[a-z]{1,2} ?\d)/.test(after);
   return (
     (countryCodes.includes(city.countryCode) || regionCode === city.countryCode ? SCORES.statedCountry : 0) +
     (isInState(city, regionCode) ? SCORES.statedState : 0) +
+    (isLargeCity(city) ? SCORES.largeCity : 0) +
     (isWholePart ? SCORES.wholeAddressPart : 0) +
     (STREET_WORD_BEFORE.test(before) || STREET_WORD_AFTER.test(after) ? SCORES.streetName : 0) +
     (GENERIC_WORD.test(text.slice(name.start, name.end)) ? SCORES.genericWord : 0)
@@ -80,6 +88,12 @@ export function findCitiesInText(text: string): City[] {
       : rankCities(findPlaceNames(source, words, findCitiesByAirport), source.text, countryCodes)),
     ...findAirportCities(source, words),
   ];
+}
+
+/** Many hotels share a word of their name with a small town, which counts only as the last word. */
+export function findCityInHotelName(name: string): City | undefined {
+  const lastWord = name.slice(name.lastIndexOf(' ') + 1);
+  return findCitiesInText(name).find(isLargeCity) ?? findCitiesInText(lastWord)[0];
 }
 
 export function findStationCities(name: string): City[] {

@@ -2,7 +2,9 @@ import { countDaysBetween, type IsoDate } from '@business-travel/domain/time';
 import { sumBy } from 'es-toolkit';
 import { lookUpAirport } from '../places/airports';
 import type { DateMention } from '../tag/dates';
+import { OPENING_LENGTH } from '../tag/small-print';
 import { UNIVERSAL_LANGUAGES } from '../tag/vocabulary';
+import { CJK_CHARACTER } from '../text/words';
 import { formatDate, matchesWeekday, resolveYear } from './year';
 
 export interface OrderedMentions {
@@ -87,6 +89,8 @@ function findUsualOrder(
   text: string,
   languages: ReadonlySet<string>,
 ): { isMonthFirst: boolean; isCertain: boolean } {
+  if (CJK_CHARACTER.test(text.slice(0, OPENING_LENGTH)))
+    return { isMonthFirst: true, isCertain: !NON_US_CURRENCY.test(text) };
   const hasTwelveHourTime = TWELVE_HOUR_TIME.test(text);
   if (NON_US_CURRENCY.test(text)) return { isMonthFirst: false, isCertain: !hasTwelveHourTime };
   if (hasOnlyUsAirports(text)) return { isMonthFirst: true, isCertain: hasTwelveHourTime };

@@ -2,7 +2,7 @@ import { getDistanceM, type City } from '@business-travel/domain/places';
 import { memoize } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { lookUpAirport } from '../places/airports';
-import { findCitiesInText, findStationCities } from './cities';
+import { findCitiesInText, findCityInHotelName, findStationCities } from './cities';
 
 type SegmentCities = Pick<ParsedSegment, 'startCity' | 'endCity'>;
 
@@ -32,7 +32,7 @@ export function findSegmentCities(
     case 'flight':
       return {};
     case 'hotel':
-      return { startCity: findCitiesInText(address)[0] ?? findCitiesInText(name).at(0) };
+      return { startCity: findCitiesInText(address)[0] ?? findCityInHotelName(name) };
     case 'car': {
       const startCities = [...findCitiesInText(address), ...findCities(depStation)];
       return {

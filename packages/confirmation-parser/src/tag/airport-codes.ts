@@ -55,10 +55,12 @@ function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): Airpo
   const isMajor = isMajorAirport(code);
   const isWord = word.wordClass === 'common' || ABBREVIATIONS.has(code);
   const surroundings = tagged.text.charAt(word.start - 1) + tagged.text.charAt(word.end);
-  if ((surroundings === '()' || surroundings === '[]') && (isMajor || !isWord)) return 'parenthesized';
+  const [before, after] = [findSpanBefore(tagged.words, word.start), findSpanAfter(tagged.words, word.end)];
+  const followsName = before?.wordClass === 'name' && !ABBREVIATIONS.has(code);
+  if ((surroundings === '()' || surroundings === '[]') && (isMajor || !isWord || followsName))
+    return 'parenthesized';
   if (/\d/.test(surroundings) || ABBREVIATIONS.has(code)) return 'unlikely';
 
-  const [before, after] = [findSpanBefore(tagged.words, word.start), findSpanAfter(tagged.words, word.end)];
   const gapBefore = before ? getTextBetween(tagged, before, word) : '';
   const gapAfter = after ? getTextBetween(tagged, word, after) : '';
   if (isWord) {

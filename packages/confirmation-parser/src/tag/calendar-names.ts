@@ -3,7 +3,7 @@ import { once, range } from 'es-toolkit';
 import { getWordKey } from '../text/words';
 
 /** Dates need no keyword list, so they are read in further languages that travellers get mail in. */
-const MONTH_LOCALES = [...LOCALES, 'en-GB', 'ar-SY', 'da', 'nb', 'fi', 'tr', 'cs'];
+const MONTH_LOCALES = [...LOCALES, 'en-GB', 'de-AT', 'ar-SY', 'da', 'nb', 'fi', 'tr', 'cs'];
 /** Abbreviations in common use that CLDR lacks. */
 const OTHER_MONTH_NAMES = { mrz: 3, fev: 2, juill: 7, aou: 8, сен: 9, фев: 2, ноя: 11 };
 

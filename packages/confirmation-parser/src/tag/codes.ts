@@ -1,9 +1,9 @@
-import { findCellInColumn } from '../text/cells';
+import { findCellInColumn, getCell } from '../text/cells';
 import { createSpan, getLine, getText, getTextBefore, getTextBetween, matchAt } from '../text/source-text';
 import { listSpansBetween, type Span } from '../text/spans';
 import { findCodeAt, isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { CODE_KINDS, type CodeKind } from './keyword-kinds';
-import { filterKeywords, hasKind, listKeywords, type Keyword } from './keywords';
+import { filterKeywords, hasKind, type Keyword } from './keywords';
 import type { TaggedText } from './tag-text';
 import { findUnlabelledCodes } from './unlabelled-codes';
 
@@ -23,11 +23,13 @@ interface CodeMatch {
 const DIRECT_GAP =
   /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
 /** A label can name the vendor or the booking before its colon: "Référence SNCF :". */
-const QUALIFIED_LABEL_END = /^\)?(?:,? \p{L}{1,15}){1,2} ?: ?$/u;
+const QUALIFIED_LABEL_END = /^[).]?(?:,? \p{L}{1,15}){1,2} ?:\s?$/u;
 const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
-const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/;
+const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/g;
 const CODE_BEFORE_LABEL =
   /(?<=(?<![^\n])([a-z\d-]{5,24})(\n)|(?<!\S)([a-z\d-]{5,24})( (?:is|as|ist|est|es|[èé]|är) (?:\p{L}{1,5} ){1,2}))/uy;
+/** "Confirmation number of the hotel". */
+const SUPPLIER_KINDS = ['hotelName', 'company'] as const;
 const MAX_GAP_LENGTH = 70;
 
 function isVagueLabel(label: Keyword): boolean {
@@ -62,7 +64,9 @@ function isDirectCode(tagged: TaggedText, label: Keyword, code: Span): boolean {
   const labelsBetween = listSpansBetween(tagged.keywords, label.end, code.start);
   return (
     QUALIFIED_LABEL_END.test(gap) &&
-    labelsBetween.every((keyword) => hasKind(keyword, 'train', 'rentalBrand', 'lodging'))
+    labelsBetween.every((keyword) =>
+      hasKind(keyword, 'train', 'rentalBrand', 'lodging', 'connector', 'from', ...SUPPLIER_KINDS),
+    )
   );
 }
 
@@ -109,21 +113,34 @@ function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
   const after = findCodeAfterLabel(tagged, label);
   const match = after?.isDirect ? after : (findCodeBeforeLabel(tagged, label) ?? after);
   const kind = CODE_KINDS.find((candidate) => hasKind(label, candidate));
-  return match && kind && isConvincingCode(tagged, label, match) ? [createTag(tagged, kind, match)] : [];
+  if (!match || !kind || !isConvincingCode(tagged, label, match)) return [];
+  const qualifiers = match.isDirect
+    ? listSpansBetween(tagged.keywords, label.end, Math.min(match.span.start, getCell(tagged, label).end))
+    : [];
+  return [
+    createTag(
+      tagged,
+      filterKeywords(qualifiers, ...SUPPLIER_KINDS).length > 0 ? 'supplierCode' : kind,
+      match,
+    ),
+  ];
 }
 
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */
-function findCarrierPrefixedCode(tagged: TaggedText, label: Keyword): CodeTag[] {
+function findCarrierPrefixedCodes(tagged: TaggedText, label: Keyword): CodeTag[] {
   const end = Math.min(getLine(tagged, label).end, label.end + MAX_GAP_LENGTH);
-  const match = CARRIER_PREFIXED_CODE.exec(tagged.text.slice(label.end, end));
-  const span = match && createSpan(tagged, label.end + match.index, match[0].length);
-  return span && isCode(tagged, span) ? [createTag(tagged, 'airlineCode', { span, isDirect: true })] : [];
+  return [...tagged.text.slice(label.end, end).matchAll(CARRIER_PREFIXED_CODE)]
+    .map((match) => createSpan(tagged, label.end + match.index, match[0].length))
+    .filter((span) => isCode(tagged, span))
+    .map((span) => createTag(tagged, 'airlineCode', { span, isDirect: true }));
 }
 
 export function findCodeTags(tagged: TaggedText): CodeTag[] {
   return [
     ...filterKeywords(tagged.keywords, ...CODE_KINDS).flatMap((label) => findLabelledCode(tagged, label)),
-    ...listKeywords(tagged, 'code').flatMap((label) => findCarrierPrefixedCode(tagged, label)),
+    ...filterKeywords(tagged.keywords, 'code', 'airlineCode').flatMap((label) =>
+      findCarrierPrefixedCodes(tagged, label),
+    ),
     ...findUnlabelledCodes(tagged).map((span) => createTag(tagged, 'otherCode', { span, isDirect: false })),
   ];
 }

@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
-import { findCellInColumn, getCell } from '../text/cells';
+import { findCellInColumn, findNextCell, getCell } from '../text/cells';
 import { getLine, getText, type Line, type SourceText } from '../text/source-text';
-import { listSpansIn, overlapsAny, type Span } from '../text/spans';
+import { findSpanAfter, listSpansIn, overlapsAny, type Span } from '../text/spans';
 import type { Role } from './keyword-kinds';
 import { getRole, type Keyword } from './keywords';
 
@@ -52,6 +52,11 @@ function findHeadingRow(source: SourceText, keywords: Keyword[], row: Line): Lin
   return undefined;
 }
 
+function labelsNextCell(source: SourceText, label: Span, values: Span[]): boolean {
+  const nextCell = findNextCell(source, label);
+  return nextCell?.line === label.line && findSpanAfter(values, label.end)?.start === nextCell.start;
+}
+
 /** The role that the cell above `value`, or the heading of its column, gives to it. */
 export function findHeadingRole(
   source: SourceText,
@@ -60,7 +65,10 @@ export function findHeadingRole(
   siblings: Span[],
 ): Role | undefined {
   const cellAbove = findCellInColumn(source, value, -1);
-  const role = cellAbove && readHeading(source, keywords, cellAbove, value, siblings);
+  const role =
+    cellAbove && !labelsNextCell(source, cellAbove, siblings)
+      ? readHeading(source, keywords, cellAbove, value, siblings)
+      : undefined;
   const row = getLine(source, value);
   const headingRow = !role && row.cells.length > 1 && findHeadingRow(source, keywords, row);
   if (!headingRow) return role;

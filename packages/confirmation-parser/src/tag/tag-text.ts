@@ -9,6 +9,7 @@ import { findDateMentions } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
+import { isInPreviousColumn } from './previous-columns';
 import { extendUnrelatedRanges, findRole, findTimeRole } from './roles';
 import { listPartsWithoutSmallPrint } from './small-print';
 import { findTimeMentions } from './times';
@@ -24,15 +25,16 @@ export interface TimeTag extends Span {
   role: Role | undefined;
 }
 
-export interface DateContext {
+export interface TextContext {
   /** The date on which the text was written. */
   referenceDate: IsoDate;
   /** True to read the less usual order of day and month, where the text allows both. */
   swapsDateOrder?: boolean;
+  senderName?: string;
 }
 
 /** Each list is sorted by offset. */
-export interface TaggedText extends SourceText, KeywordTags, DateContext {
+export interface TaggedText extends SourceText, KeywordTags, TextContext {
   isDateOrderAmbiguous: boolean;
   words: TaggedWord[];
   cellWords: CellWords[];
@@ -43,7 +45,10 @@ export interface TaggedText extends SourceText, KeywordTags, DateContext {
 /** Far more than the most bookings that an import holds can have. It bounds the work of the later stages. */
 const MAX_DATE_AND_TIME_COUNT = 2000;
 
-export function tagText(originalText: string, { referenceDate, swapsDateOrder }: DateContext): TaggedText {
+export function tagText(
+  originalText: string,
+  { referenceDate, swapsDateOrder, senderName }: TextContext,
+): TaggedText {
   const source = createSourceText(originalText);
   const numberOffsets = listNumberOffsets(source);
   const dateMentions = findDateMentions(source, numberOffsets);
@@ -69,6 +74,7 @@ export function tagText(originalText: string, { referenceDate, swapsDateOrder }:
     cells: source.cells,
     referenceDate,
     swapsDateOrder,
+    senderName,
     isDateOrderAmbiguous: swappedMentions !== undefined,
     languages,
     keywords,
@@ -79,14 +85,20 @@ export function tagText(originalText: string, { referenceDate, swapsDateOrder }:
       source,
       dates.map((mention) => {
         const { start, end, line, date } = mention;
-        return { start, end, line, date, role: findRole(source, keywords, mention, dates) };
+        const role = isInPreviousColumn(source, keywordTags, mention)
+          ? 'unrelated'
+          : findRole(source, keywords, mention, dates);
+        return { start, end, line, date, role };
       }),
     ),
     times: extendUnrelatedRanges(
       source,
       times.map((mention) => {
         const { start, end, line, time } = mention;
-        return { start, end, line, time, role: findTimeRole(source, keywords, mention, times) };
+        const role = isInPreviousColumn(source, keywordTags, mention)
+          ? 'unrelated'
+          : findTimeRole(source, keywords, mention, times);
+        return { start, end, line, time, role };
       }),
     ),
   };
