@@ -56,6 +56,7 @@ function complementsMarkup(inferred: ParsedSegment, structured: ParsedSegment[])
     .every((segment) => {
       if (!startLocal || !endLocal || !segment.startLocal) return false;
       if (type === 'flight') return flightNumber !== segment.flightNumber;
+      if (type === 'rail' && getTimePart(startLocal) === getTimePart(segment.startLocal)) return false;
       if (type !== 'rail' && isCompatible(inferred.confirmationCode, segment.confirmationCode)) return false;
       return endLocal <= segment.startLocal || startLocal >= (segment.endLocal ?? segment.startLocal);
     });

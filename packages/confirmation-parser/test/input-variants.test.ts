@@ -39,6 +39,12 @@ describe.each(['text-overnight-flight', 'fr-flight-return', 'gds-amadeus'])('the
   });
 });
 
+it('gives the same segments for a mail that was saved as UTF-16', async () => {
+  const { input, expected } = readFixture('mime-car-company-named-by-the-sender');
+
+  expect(await parseSegments(Buffer.from(`\ufeff${input}`, 'utf16le'))).toEqual(expected);
+});
+
 describe.each(['calendar-events-in-utc', 'mime-attached-forward-in-latin-1'])('the file %s', (name) => {
   const { input, expected } = readFixture(name);
 

@@ -79,7 +79,9 @@ export function findAddressAfter(tagged: TaggedText, name: Span, transport: Span
   const cell = getCell(tagged, name);
   const [separator] = /^ ?[,•·–-] ?/.exec(tagged.text.slice(name.end, cell.end)) ?? [];
   if (separator) return findAddressAt(tagged, { ...cell, start: name.end + separator.length });
-  return uniq([findNextCell(tagged, name), findCellInColumn(tagged, name, 1)])
+  const isFirstCell = cell.start === getLine(tagged, name).start;
+  const cellBelow = isFirstCell ? tagged.lines[name.line + 1]?.cells[0] : findCellInColumn(tagged, name, 1);
+  return uniq([findNextCell(tagged, name), cellBelow])
     .filter((candidate) => candidate && !overlapsAny(transport, getLine(tagged, candidate)))
     .map((candidate) => findAddressAt(tagged, candidate))
     .find(Boolean);

@@ -33,6 +33,7 @@ const KIND_SCORES: Record<ParsedSegment['type'], Partial<Record<CodeKind, number
 };
 const SCORES = {
   direct: 3.5,
+  confirmation: 0.5,
   recordLocator: 4,
   orderNumber: -3,
   possibleWord: -4,
@@ -115,6 +116,7 @@ export function selectConfirmationCodes(
     tag,
     score:
       (tag.isDirect ? SCORES.direct : 0) +
+      (tag.isConfirmation ? SCORES.confirmation : 0) +
       (hasSeveralTypes && tag.start < (bookings[0]?.start ?? 0) ? SCORES.agencyHeader : 0) +
       (isPronounceable(tag.code.toLowerCase()) ? SCORES.possibleWord : 0),
     flightScore:

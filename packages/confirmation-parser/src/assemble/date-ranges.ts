@@ -11,7 +11,7 @@ const MAX_TIME_GAP_LENGTH = 10;
 const MAX_PAIR_GAP_LENGTH = 200;
 /** These words are too common to be keywords, so they count only as a whole label. */
 const END_LABEL =
-  /[\n\t](?:to|out|(?:trip )?ends?|until|bis|ende|au|fin|hasta|al|fine|até|tot|till|do|по)(?: date)? ?:?\s?$/;
+  /(?:[\n\t]| - )(?:to|out|(?:trip )?ends?|until|bis|ende|au|fin|hasta|al|fine|até|tot|till|do|по)(?: date)? ?:?\s?$/;
 const MAX_LABELLED_GAP_LENGTH = 80;
 
 function isRangeGap(gap: string): boolean {

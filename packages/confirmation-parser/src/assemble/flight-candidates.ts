@@ -23,6 +23,7 @@ function createUnknownAirport(time: TimeTag): Place<AirportTag> {
     end: tag.end,
     line: tag.line,
     tag,
+    key: '',
     score: tag.score,
     role: undefined,
     isBesideTime: false,

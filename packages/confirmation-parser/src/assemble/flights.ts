@@ -55,11 +55,7 @@ function buildFlights(
   numbers: FlightNumberTag[],
   airports: AirportTag[],
 ): Booking[] {
-  const dates = findDepartureDates(
-    tagged,
-    legs,
-    (previous, leg) => previous.destination.tag.code === leg.origin.tag.code,
-  );
+  const dates = findDepartureDates(tagged, legs);
   const spans = legs.map((leg) => joinSpans(getLegSpan(leg), leg.number));
   return legs.map((leg, index) => {
     const { number, origin, destination, departure, arrival, dayOffset, score } = leg;
@@ -95,7 +91,7 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
   const takenSpans = removeOverlaps<Span>([...numbers, ...airlines]);
   const words = excludeSpans(listItineraryWords(tagged, numbers, MAX_NUMBER_DISTANCE), takenSpans);
   const airports = findAirportTags(tagged, words);
-  const places = createPlaces(tagged, airports);
+  const places = createPlaces(tagged, airports, ({ code }) => code);
   const marketingNumbers = numbers.filter(({ isOperating }) => !isOperating);
   const foundLegs = findFlightLegs(tagged, marketingNumbers, places);
   const isOtherProduct = isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand');

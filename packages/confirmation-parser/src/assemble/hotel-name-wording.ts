@@ -15,7 +15,7 @@ const SCORES = {
   commonWord: -1,
   houseNumber: -2,
   street: -0.5,
-  company: -1.5,
+  company: -2,
   roomType: -1,
   sentence: -1.5,
 };
@@ -45,7 +45,8 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
   const [text, words] = [getText(tagged, span), listSpansIn(tagged.words, span)];
   if (isLabel(tagged, span) || NOT_A_NAME.test(text)) return -Infinity;
   const hasLodgingWord =
-    words.length > 1 && words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging'));
+    words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging')) &&
+    words.some(({ keyword }) => keyword !== words[0]?.keyword);
   return (
     sumBy(words, scoreWord) +
     (hasLodgingWord && !COUNTED_NOUN.test(text) ? SCORES.lodgingWord : 0) +

@@ -40,7 +40,7 @@ const CONTEXT_SCORES = {
   beforeStay: 1.5,
   city: 1,
 };
-const STAR_RATING = / ?(?:[1-5] ?[*★]|[*★]{3,5}(?![*\d]| \d{4})|★)/y;
+const STAR_RATING = /[ \t]?(?:[1-5] ?[*★]|[*★]{3,5}(?![*\d]| \d{4})|★)/y;
 const MIN_OWN_SCORE = -1;
 const MIN_SCORE = 2.5;
 const MAX_REPETITION_COUNT = 2;

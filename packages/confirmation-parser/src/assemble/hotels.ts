@@ -8,7 +8,7 @@ import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
 import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
-import { getDistance, isNearAny, joinSpans, sortSpans, type Span } from '../text/spans';
+import { getDistance, isNearAny, joinSpans, listSpansBetween, sortSpans, type Span } from '../text/spans';
 import { findLabelledAddress, findPostalLine } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { hasSeparateCode } from './confirmation-codes';
@@ -19,6 +19,7 @@ import type { Period } from './periods';
 import { findStayPeriods } from './stay-periods';
 
 const MIN_EVIDENCE_COUNT = 2;
+const OTHER_SECTION_SCORE = -2;
 const MAX_ROOM_DISTANCE = 100;
 /** A name loses one point for this distance from the dates. It matters more among several bookings. */
 const DISTANCE_PER_POINT = { singleBooking: 1500, severalBookings: 100 };
@@ -34,13 +35,24 @@ function findFullName(names: HotelName[], shortName: HotelName): HotelName {
   return fullName && !hasTitle ? fullName : shortName;
 }
 
-function selectName(names: HotelName[], period: Period, isSingleBooking: boolean): HotelName | undefined {
+/** In an itinerary, a date between a name and a period heads another booking. */
+function isInOtherSection({ dates }: TaggedText, name: Span, period: Span): boolean {
+  return listSpansBetween(dates, name.end, period.start).some(({ role }) => role !== 'unrelated');
+}
+
+function selectName(
+  tagged: TaggedText,
+  names: HotelName[],
+  period: Period,
+  isSingleBooking: boolean,
+): HotelName | undefined {
   const distancePerPoint = isSingleBooking
     ? DISTANCE_PER_POINT.singleBooking
     : DISTANCE_PER_POINT.severalBookings;
   const bestName = maxBy(names, (name) => {
     const factor = name.start > period.end ? LATER_NAME_DISTANCE_FACTOR : 1;
-    return name.score - (factor * getDistance(name, period.anchor)) / distancePerPoint;
+    const sectionScore = !isSingleBooking && isInOtherSection(tagged, name, period) ? OTHER_SECTION_SCORE : 0;
+    return name.score + sectionScore - (factor * getDistance(name, period.anchor)) / distancePerPoint;
   });
   return bestName && findFullName(names, bestName);
 }
@@ -99,7 +111,7 @@ export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: 
   const isSingleBooking = periods.length + transport.length === 1;
 
   return periods.flatMap((period) => {
-    const name = selectName(names, period, isSingleBooking);
+    const name = selectName(tagged, names, period, isSingleBooking);
     const isNameNearby = name !== undefined && getDistance(name, period) <= MAX_DETAIL_DISTANCE;
     const isBooked = transport.length > 0 ? isPartOfItinerary(tagged, period, codes) : isConfirmed;
     // An offer has dates and a name too, but neither check-in labels nor a code.

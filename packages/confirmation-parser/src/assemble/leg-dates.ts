@@ -4,7 +4,7 @@ import type { DateTag, TaggedText } from '../tag/tag-text';
 import { findCellInColumn } from '../text/cells';
 import { getLine, getText } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, getDistance, listSpansBetween, type Span } from '../text/spans';
-import type { DatedLeg, Leg } from './legs';
+import { isConnection, type DatedLeg, type Leg } from './legs';
 import { isTravelRole } from './schedules';
 
 const MAX_DATE_DISTANCE = 500;
@@ -101,11 +101,7 @@ function getConnectionDate(previousDate: IsoDate, previous: DatedLeg, { departur
 }
 
 /** The local departure date of each of `legs`. */
-export function findDepartureDates<TLeg extends DatedLeg>(
-  tagged: TaggedText,
-  legs: TLeg[],
-  isConnection: (previous: TLeg, leg: TLeg) => boolean,
-): (IsoDate | undefined)[] {
+export function findDepartureDates(tagged: TaggedText, legs: DatedLeg[]): (IsoDate | undefined)[] {
   const travelDates = tagged.dates.filter(({ role }) => isTravelRole(role));
   // A ticket can state only the day on which it is valid, but a date of issue is never in the future.
   const dates =

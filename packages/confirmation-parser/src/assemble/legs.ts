@@ -97,6 +97,10 @@ export function hasParallelOrder({ origin, destination, departure, arrival }: Le
   return arrival !== undefined && origin.start < departure.start === destination.start < arrival.start;
 }
 
+export function isConnection(previous: Leg, leg: Leg): boolean {
+  return previous.destination.key === leg.origin.key;
+}
+
 export function getLegSpan({ departure, arrival = departure, origin, destination }: Leg): Span {
   return joinSpans(departure, arrival, origin, destination);
 }

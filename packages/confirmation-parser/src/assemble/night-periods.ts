@@ -2,8 +2,8 @@ import { addDays, countDaysBetween } from '@business-travel/domain/time';
 import { minBy, takeWhile } from 'es-toolkit';
 import { filterKeywords, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
-import { getCell } from '../text/cells';
-import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
+import { findCellInColumn, getCell } from '../text/cells';
+import { getLine, getText, getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import {
   findSpanBefore,
   getDistance,
@@ -56,9 +56,13 @@ function readCount(tagged: TaggedText, label: Span): number {
   const before = getTextBefore(tagged, label, 10);
   const wordIndex = COUNT_WORDS.findIndex((pattern) => pattern.test(before));
   if (wordIndex >= 0) return FIRST_WORD_COUNT + wordIndex;
-  return Number(
-    (COUNT_BEFORE_LABEL.exec(before) ?? COUNT_AFTER_LABEL.exec(getTextAfter(tagged, label, 7)))?.[1] ?? 0,
-  );
+  const cellBelow = getLine(tagged, label).cells.length > 2 ? findCellInColumn(tagged, label, 1) : undefined;
+  const [, count = 0] =
+    COUNT_BEFORE_LABEL.exec(before) ??
+    COUNT_AFTER_LABEL.exec(getTextAfter(tagged, label, 7)) ??
+    /^(\d\d?)$/.exec(cellBelow ? getText(tagged, cellBelow) : '') ??
+    [];
+  return Number(count);
 }
 
 /** "3 nights", "three nights" or "Nights: 3". */

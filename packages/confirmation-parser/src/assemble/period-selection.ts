@@ -56,7 +56,7 @@ export function selectPeriods(
       continue;
     if (
       (period.isLabelled && score >= Math.min(best.score, PERIOD_SCORES.labels) - MAX_SCORE_DEFICIT) ||
-      hasOwnCode(period)
+      (period.anchor.date > tagged.referenceDate && hasOwnCode(period))
     )
       periods.push(period);
   }

@@ -9,6 +9,8 @@ import { isTravelRole } from './schedules';
 /** An airport or station in the text. */
 export interface Place<TTag = unknown> extends Span {
   tag: TTag;
+  /** Equal for all mentions of one place. */
+  key: string;
   score: number;
   role: Role | undefined;
   /** True if a time is on its line, to which it then most likely belongs. */
@@ -36,12 +38,14 @@ function findPlaceRole(tagged: TaggedText, tag: Span, tags: Span[]): Role | unde
 export function createPlaces<TTag extends Span & { score: number }>(
   tagged: TaggedText,
   tags: TTag[],
+  getKey: (tag: TTag) => string,
 ): Place<TTag>[] {
   return tags.map((tag) => ({
     start: tag.start,
     end: tag.end,
     line: tag.line,
     tag,
+    key: getKey(tag),
     score: tag.score,
     role: findPlaceRole(tagged, tag, tags),
     isBesideTime: overlapsAny(tagged.times, getLine(tagged, tag)),

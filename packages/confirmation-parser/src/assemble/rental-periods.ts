@@ -45,9 +45,11 @@ export function findRentalPeriods(tagged: TaggedText): Period[] {
     ),
     ...(canStartWithDeparture(tagged) ? findLabelledPeriods(tagged, 'departure', 'dropOff') : []),
     ...(isMostlyAboutRental(tagged) ? listUnusualPeriods(tagged) : []),
-  ].map((period) => ({
-    ...period,
-    score: period.score + TIME_SCORE * [period.startLocal, period.endLocal].filter(getTimePart).length,
-  }));
+  ]
+    .filter(({ startLocal = '', endLocal = '' }) => startLocal <= endLocal)
+    .map((period) => ({
+      ...period,
+      score: period.score + TIME_SCORE * [period.startLocal, period.endLocal].filter(getTimePart).length,
+    }));
   return selectPeriods(tagged, candidates, () => false);
 }

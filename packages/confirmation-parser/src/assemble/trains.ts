@@ -101,15 +101,11 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
     listItineraryWords(tagged, departures, MAX_PLACE_DISTANCE),
     sortSpans([...otherBookings, ...trains]),
   );
-  const stations = createPlaces(tagged, findStationTags(tagged, words));
+  const stations = createPlaces(tagged, findStationTags(tagged, words), ({ key }) => key);
   const legs = findTrainLegs(tagged, departures, stations).filter(
     (leg) => trains.length > 0 || hasRailEvidence(tagged, leg),
   );
-  const dates = findDepartureDates(
-    tagged,
-    legs,
-    (previous, leg) => previous.destination.tag.key === leg.origin.tag.key,
-  );
+  const dates = findDepartureDates(tagged, legs);
   const legTrains = assignTrains(tagged, trains, legs);
   const bookings = legs.map((leg, index) => {
     const date = dates[index];

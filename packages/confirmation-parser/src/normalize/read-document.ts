@@ -3,6 +3,7 @@ import PostalMime, { type Attachment } from 'postal-mime';
 import { assertWithinLimit, RejectedInputError } from '../rejected-input-error';
 import type { Block } from './block';
 import { readCalendar } from './calendar';
+import { joinEventPairs } from './event-pairs';
 import { readHtml } from './html';
 import { readMailBody, type MailBody } from './mail-body';
 import { readPdf } from './pdf';
@@ -87,15 +88,18 @@ async function readFile(bytes: Uint8Array, content: string): Promise<Block[]> {
   if (content.startsWith('PK\x03\x04')) return [readPkpass(bytes)];
   if (content.slice(0, MAX_FILE_SIGNATURE_LENGTH).includes('\0'))
     throw new RejectedInputError('no_text', 'The input is a binary file of an unsupported format');
-  if (/^BEGIN:VCALENDAR/i.test(content)) return readCalendar(content);
+  if (/^BEGIN:VCALENDAR/i.test(content)) return joinEventPairs(readCalendar(content));
   return splitAtQuotedHeaders(HTML_TAG.test(content) ? readHtml(content) : { text: normalizeLines(content) });
 }
 
 async function readContent(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {
   const content = decodeText(bytes);
-  return isMimeMessage(content)
-    ? readMessage(bytes, depth)
-    : createDocument(await readFile(bytes, content.trimStart()));
+  if (!isMimeMessage(content)) return createDocument(await readFile(bytes, content.trimStart()));
+  // An editor can save a mail as UTF-16, which a MIME parser does not read.
+  return readMessage(
+    bytes.subarray(0, MAX_FILE_SIGNATURE_LENGTH).includes(0) ? Buffer.from(content) : bytes,
+    depth,
+  );
 }
 
 /** Recognizes the format by content, because file names and MIME types are unreliable. */

@@ -11,6 +11,8 @@ export interface CodeTag extends Span {
   /** In upper case. */
   code: string;
   kind: CodeKind;
+  /** Beside a broker's booking reference, a confirmation number is the supplier's. */
+  isConfirmation: boolean;
   /** False if other words stand between the label and the code. */
   isDirect: boolean;
 }
@@ -22,14 +24,15 @@ interface CodeMatch {
 
 const DIRECT_GAP =
   /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
-/** A label can name the vendor or the booking before its colon: "Référence SNCF :". */
-const QUALIFIED_LABEL_END = /^[).]?(?:,? \p{L}{1,15}){1,2} ?:\s?$/u;
+/** A label can have the vendor or a translation before its colon: "Référence SNCF :". */
+const QUALIFIED_LABEL_END = /^[).]?(?:(?:,| \/)? \p{L}{1,15}){1,2} ?:\s?$/u;
 const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
 const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/g;
 const CODE_BEFORE_LABEL =
   /(?<=(?<![^\n])([a-z\d-]{5,24})(\n)|(?<!\S)([a-z\d-]{5,24})( (?:is|as|ist|est|es|[èé]|är) (?:\p{L}{1,5} ){1,2}))/uy;
 /** "Confirmation number of the hotel". */
 const SUPPLIER_KINDS = ['hotelName', 'company'] as const;
+const CONFIRMATION = /conf|bestätigung|bevestiging|bekräftelse|potwierdzeni|подтверждени/;
 const MAX_GAP_LENGTH = 70;
 
 function isVagueLabel(label: Keyword): boolean {
@@ -103,10 +106,15 @@ function isConvincingCode(tagged: TaggedText, label: Keyword, { span, isDirect }
   return isDirect && evidence.filter(Boolean).length >= 2;
 }
 
-function createTag(tagged: TaggedText, kind: CodeKind, { span, isDirect }: CodeMatch): CodeTag {
+function createTag(
+  tagged: TaggedText,
+  kind: CodeKind,
+  { span, isDirect }: CodeMatch,
+  isConfirmation = false,
+): CodeTag {
   const text = getText(tagged, span).replaceAll(' ', '').toUpperCase();
   const code = kind === 'airlineCode' ? text.replace(/^..-(?=.{6}$)/, '') : text;
-  return { start: span.start, end: span.end, line: span.line, code, kind, isDirect };
+  return { start: span.start, end: span.end, line: span.line, code, kind, isConfirmation, isDirect };
 }
 
 function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
@@ -117,11 +125,13 @@ function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
   const qualifiers = match.isDirect
     ? listSpansBetween(tagged.keywords, label.end, Math.min(match.span.start, getCell(tagged, label).end))
     : [];
+  const namesSupplier = filterKeywords(qualifiers, ...SUPPLIER_KINDS).length > 0;
   return [
     createTag(
       tagged,
-      filterKeywords(qualifiers, ...SUPPLIER_KINDS).length > 0 ? 'supplierCode' : kind,
+      namesSupplier ? 'supplierCode' : kind,
       match,
+      CONFIRMATION.test(getText(tagged, label)),
     ),
   ];
 }

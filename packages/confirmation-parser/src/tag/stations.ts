@@ -27,7 +27,7 @@ export interface StationTag extends Span {
 const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
 /** At the end of a cell: one word in parentheses, a number such as "1 et 2", a short word or a second spelling. */
 const QUALIFIER =
-  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$| - \D)/uy;
+  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d)?| \d+th st(?:reet)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$| - \D)/uy;
 const MAX_NAME_LENGTH = 50;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 
@@ -89,7 +89,8 @@ function readStation(tagged: TaggedText, run: TaggedWord[], cities: Span[]): Sta
   const end = findNameEnd(tagged, { start, end: last.end, line });
   const key = tagged.text.slice(start, end);
   const namesCity = overlapsAny(cities, { start, end, line });
-  if (!namesCity && words.every(({ wordClass }) => wordClass !== 'name')) return undefined;
+  const isGeneric = words.length === 1 || CJK_CHARACTER.test(key) || !words.every(isNameWord);
+  if (!namesCity && isGeneric && words.every(({ wordClass }) => wordClass !== 'name')) return undefined;
   if (key.length >= MAX_NAME_LENGTH || key.length < (CJK_CHARACTER.test(key) ? 2 : 3)) return undefined;
   const score = (words.some(isStationWord) ? SCORES.stationWord : 0) + (namesCity ? SCORES.city : 0);
   if (score > 0) return { start, end, line, key, score };

@@ -9,7 +9,7 @@ import { findDateMentions } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
-import { isInPreviousColumn } from './previous-columns';
+import { isPreviousValue } from './previous-values';
 import { extendUnrelatedRanges, findRole, findTimeRole } from './roles';
 import { listPartsWithoutSmallPrint } from './small-print';
 import { findTimeMentions } from './times';
@@ -85,7 +85,7 @@ export function tagText(
       source,
       dates.map((mention) => {
         const { start, end, line, date } = mention;
-        const role = isInPreviousColumn(source, keywordTags, mention)
+        const role = isPreviousValue(source, keywordTags, mention)
           ? 'unrelated'
           : findRole(source, keywords, mention, dates);
         return { start, end, line, date, role };
@@ -95,7 +95,7 @@ export function tagText(
       source,
       times.map((mention) => {
         const { start, end, line, time } = mention;
-        const role = isInPreviousColumn(source, keywordTags, mention)
+        const role = isPreviousValue(source, keywordTags, mention)
           ? 'unrelated'
           : findTimeRole(source, keywords, mention, times);
         return { start, end, line, time, role };

@@ -1,9 +1,10 @@
 import { getCell } from '../text/cells';
 import { getLine, type SourceText } from '../text/source-text';
 import { findSpanBefore, overlapsAny, type Span } from '../text/spans';
-import { listKeywords, type KeywordTags } from './keywords';
+import { hasKeyword, listKeywords, type KeywordTags } from './keywords';
 
 const MAX_TABLE_ROW_COUNT = 8;
+const MAX_WORD_DISTANCE = 25;
 
 /** The first column of such a table has no heading, so the columns are counted from the right. */
 function countCellsAfter(source: SourceText, span: Span): number {
@@ -12,7 +13,7 @@ function countCellsAfter(source: SourceText, span: Span): number {
 }
 
 /** True for a value in the column "Previous" of a table that also has a column "New". */
-export function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
+function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
   const heading = findSpanBefore(listKeywords(tags, 'previous'), value.start);
   if (!heading || heading.line === value.line || value.line - heading.line > MAX_TABLE_ROW_COUNT)
     return false;
@@ -21,4 +22,17 @@ export function isInPreviousColumn(source: SourceText, tags: KeywordTags, value:
     source.lines.slice(heading.line, value.line + 1).every(({ cells }) => cells.length > 1) &&
     countCellsAfter(source, heading) === countCellsAfter(source, value)
   );
+}
+
+/** "Your flight, originally departing at 07:15, has been rescheduled". */
+function followsPreviousWord(source: SourceText, tags: KeywordTags, value: Span): boolean {
+  const word = hasKeyword(tags, 'change') && findSpanBefore(listKeywords(tags, 'previous'), value.start);
+  return word
+    ? word.start > getCell(source, value).start && value.start - word.end <= MAX_WORD_DISTANCE
+    : false;
+}
+
+/** True for a date or time that a change has replaced. */
+export function isPreviousValue(source: SourceText, tags: KeywordTags, value: Span): boolean {
+  return isInPreviousColumn(source, tags, value) || followsPreviousWord(source, tags, value);
 }
