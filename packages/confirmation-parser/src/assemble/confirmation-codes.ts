@@ -62,13 +62,13 @@ function namesFlight(
   );
 }
 
-/** A summary states a booking a second time. */
 function scoreOwner(candidate: Candidate, segment: ParsedSegment): number {
   const { owner, isBetweenBookings } = candidate;
   if (namesFlight(candidate, segment)) return OWNER_SCORES.namedFlight;
   if (!owner) return 0;
   if (segment.type !== owner.type || segment.carrierCode !== owner.carrierCode)
     return isBetweenBookings ? OWNER_SCORES.otherVendorBetweenBookings : OWNER_SCORES.otherVendor;
+  // The owner can be another mention of the booking, such as a row of a summary.
   const isSameBooking =
     segment.type === 'rail'
       ? segment.startLocal === owner.startLocal

@@ -19,7 +19,7 @@ import type { Period } from './periods';
 import { findStayPeriods } from './stay-periods';
 
 const MIN_EVIDENCE_COUNT = 2;
-const OTHER_SECTION_SCORE = -2;
+const OTHER_SECTION_SCORE = -4;
 const MAX_ROOM_DISTANCE = 100;
 /** A name loses one point for this distance from the dates. It matters more among several bookings. */
 const DISTANCE_PER_POINT = { singleBooking: 1500, severalBookings: 100 };

@@ -1,34 +1,18 @@
 import { addDays, countDaysBetween } from '@business-travel/domain/time';
 import { minBy, takeWhile } from 'es-toolkit';
-import { filterKeywords, listKeywords } from '../tag/keywords';
+import { listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
-import { findCellInColumn, getCell } from '../text/cells';
-import { getLine, getText, getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
+import { getTextBefore, getTextBetween } from '../text/source-text';
 import {
   findSpanBefore,
   getDistance,
   joinSpans,
   listSpansBetween,
-  listSpansIn,
   listSpansNear,
   type Span,
 } from '../text/spans';
+import { listNightCounts } from './night-counts';
 import { PERIOD_SCORES, type Period } from './periods';
-
-export interface NightCount {
-  label: Span;
-  count: number;
-}
-
-const COUNT_BEFORE_LABEL = /(?<![\d.,:])(\d\d?)[ -]?$/;
-const COUNT_AFTER_LABEL = /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/;
-const COUNT_WORDS = [
-  'two|zwei|deux|dos|due|duas|twee|två',
-  'three|drei|trois|tres|tre|três|drie',
-  'four|vier|quatre|cuatro|quattro|quatro|fyra',
-  'five|fünf|cinq|cinco|cinque|vijf|fem',
-].map((words) => new RegExp(` (?:${words}) $`));
-const FIRST_WORD_COUNT = 2;
 
 const MAX_COUNT_DISTANCE = 250;
 const MAX_LIST_LENGTH = 100;
@@ -52,35 +36,6 @@ function createPeriod(
   };
 }
 
-function readCount(tagged: TaggedText, label: Span): number {
-  const before = getTextBefore(tagged, label, 10);
-  const wordIndex = COUNT_WORDS.findIndex((pattern) => pattern.test(before));
-  if (wordIndex >= 0) return FIRST_WORD_COUNT + wordIndex;
-  const cellBelow = getLine(tagged, label).cells.length > 2 ? findCellInColumn(tagged, label, 1) : undefined;
-  const [, count = 0] =
-    COUNT_BEFORE_LABEL.exec(before) ??
-    COUNT_AFTER_LABEL.exec(getTextAfter(tagged, label, 7)) ??
-    /^(\d\d?)$/.exec(cellBelow ? getText(tagged, cellBelow) : '') ??
-    [];
-  return Number(count);
-}
-
-/** "3 nights", "three nights" or "Nights: 3". */
-export function listNightCounts(tagged: TaggedText): NightCount[] {
-  return (
-    listKeywords(tagged, 'nights')
-      .map((label) => ({ label, count: readCount(tagged, label) }))
-      // "A charge of 1 night" is a usual cancellation term.
-      .filter(({ label, count }) => count > 1 || (count === 1 && !isPenalty(tagged, label)))
-  );
-}
-
-function isPenalty(tagged: TaggedText, label: Span): boolean {
-  return (
-    filterKeywords(listSpansIn(tagged.keywords, getCell(tagged, label)), 'unrelated', 'terms').length > 0
-  );
-}
-
 /** A date and a count of nights. */
 export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[] {
   return listNightCounts(tagged).flatMap(({ label, count }) => {
@@ -91,7 +46,8 @@ export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[
       nearbyDates.findLast((date) => date.start < label.start) ??
       minBy(nearbyDates, (date) => getDistance(date, label));
     if (!start) return [];
-    const followsFirstDay = findSpanBefore(nearbyDates, start.start)?.date === addDays(start.date, -count);
+    const followsFirstDay =
+      !start.role && findSpanBefore(nearbyDates, start.start)?.date === addDays(start.date, -count);
     const isEnd =
       followsFirstDay || start.role === 'checkOut' || /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
     const anchor = isEnd ? { ...start, date: addDays(start.date, -count) } : start;

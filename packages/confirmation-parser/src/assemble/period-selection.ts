@@ -1,24 +1,13 @@
 import { isSuperseded } from '../classify/booking-status';
+import { isInNotice } from '../classify/notices';
 import { getDatePart } from '../parsed-segment';
-import { filterKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { getCell } from '../text/cells';
-import { getText } from '../text/source-text';
-import { listSpansIn, overlapsAny, sortSpans, type Span } from '../text/spans';
+import { listSpansIn, overlapsAny, sortSpans } from '../text/spans';
 import { PERIOD_SCORES, type Period } from './periods';
 
 const SCORES = { dateOfIssue: -1.5, superseded: -4, notice: -2 };
 /** A further booking is stated about as clearly as the best one. */
 const MAX_SCORE_DEFICIT = 0.5;
-
-/** Offers, deadlines and closures have ranges of dates too. */
-function isInNotice(tagged: TaggedText, date: Span): boolean {
-  const cell = getCell(tagged, date);
-  return (
-    getText(tagged, cell).includes('%') ||
-    filterKeywords(listSpansIn(tagged.keywords, cell), 'unrelated', 'terms', 'advertisement').length > 0
-  );
-}
 
 function scoreContext(tagged: TaggedText, period: Period): number {
   return (
@@ -28,14 +17,17 @@ function scoreContext(tagged: TaggedText, period: Period): number {
   );
 }
 
-function overlapsInTime(first: Period, second: Period): boolean {
-  const [earlier, later] = first.anchor.date < second.anchor.date ? [first, second] : [second, first];
-  return (
-    later.anchor.date === earlier.anchor.date || later.anchor.date < (getDatePart(earlier.endLocal) ?? '')
-  );
+/** Two readings of one booking start on the same day or share a part of the text. */
+function isSameBooking(first: Period, second: Period): boolean {
+  return first.anchor.date === second.anchor.date || overlapsAny([first], second);
 }
 
-/** The best of `candidates`, and the others that it leaves time for and that have labels or a code of their own. */
+function overlapsInTime(first: Period, second: Period): boolean {
+  const [earlier, later] = first.anchor.date < second.anchor.date ? [first, second] : [second, first];
+  return later.anchor.date < (getDatePart(earlier.endLocal) ?? '');
+}
+
+/** The best of `candidates`, and those others that have clear labels, or free days and a code of their own. */
 export function selectPeriods(
   tagged: TaggedText,
   candidates: Period[],
@@ -51,13 +43,13 @@ export function selectPeriods(
     );
   if (!best) return [];
   const periods = [best.period];
+  const minLabelledScore = Math.min(best.score, PERIOD_SCORES.labels) - MAX_SCORE_DEFICIT;
   for (const { period, score } of others) {
-    if (periods.some((selected) => overlapsInTime(selected, period) || overlapsAny([selected], period)))
-      continue;
-    if (
-      (period.isLabelled && score >= Math.min(best.score, PERIOD_SCORES.labels) - MAX_SCORE_DEFICIT) ||
-      (period.anchor.date > tagged.referenceDate && hasOwnCode(period))
-    )
+    if (periods.some((selected) => isSameBooking(selected, period))) continue;
+    const isFree =
+      period.anchor.date > tagged.referenceDate &&
+      !periods.some((selected) => overlapsInTime(selected, period));
+    if ((period.isLabelled && score >= minLabelledScore) || (isFree && hasOwnCode(period)))
       periods.push(period);
   }
   return sortSpans(periods);

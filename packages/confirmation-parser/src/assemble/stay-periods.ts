@@ -4,7 +4,8 @@ import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
 import { excludeSpans, isNearAny, listSpansBetween, overlapsAny, type Span } from '../text/spans';
 import { findDateRanges } from './date-ranges';
-import { findCountedNights, findListedNights, listNightCounts, type NightCount } from './night-periods';
+import { listNightCounts, type NightCount } from './night-counts';
+import { findCountedNights, findListedNights } from './night-periods';
 import { selectPeriods } from './period-selection';
 import { findHeadedPeriods, findLabelledPeriods, type Period } from './periods';
 
@@ -17,6 +18,7 @@ const AMBIGUOUS_LABEL_PAIRS = [
 const LODGING_TOPICS = ['hotel', 'lodging', 'hotelName', 'nameIntro', 'nights', 'nightsOf'] as const;
 const NIGHT_COUNT_SCORES = { adjacent: 2.5, elsewhere: 2 };
 const MAX_NIGHT_COUNT_DISTANCE = 60;
+const MAX_USUAL_NIGHT_COUNT = 45;
 const MAX_TOPIC_DISTANCE = 500;
 const MAX_CODE_DISTANCES = { range: 40, withNights: 250 };
 
@@ -33,6 +35,11 @@ function applyNightCounts(period: Period, nightCounts: NightCount[]): Period {
   const statesNights = isNearAny(labels, period, MAX_NIGHT_COUNT_DISTANCE);
   const score = period.score + (statesNights ? NIGHT_COUNT_SCORES.adjacent : NIGHT_COUNT_SCORES.elsewhere);
   return { ...period, statesNights, score };
+}
+
+/** A long range without labels or nights is the validity of a rate, or a closure. */
+function isSeason(period: Period): boolean {
+  return !period.isLabelled && !period.statesNights && (countNights(period) ?? 0) > MAX_USUAL_NIGHT_COUNT;
 }
 
 /** A conference in a hotel starts in the morning and ends later in the day. A stay does the opposite. */
@@ -81,15 +88,12 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
 /** `transport` holds dates that are taken. */
 export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[] {
   const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut');
-  const hasOtherDates =
-    checkIns.length === 0 ||
-    excludeSpans(tagged.dates, transport).some(({ role }) => role !== 'checkIn' && role !== 'checkOut');
-  const others =
-    hasOtherDates && hasKeyword(tagged, ...LODGING_TOPICS) ? listAmbiguousPeriods(tagged, transport) : [];
+  const others = hasKeyword(tagged, ...LODGING_TOPICS) ? listAmbiguousPeriods(tagged, transport) : [];
   const nightCounts = listNightCounts(tagged);
   const candidates = [...checkIns, ...others]
     .filter((period) => !overlapsAny(transport, period.anchor) && countNights(period) !== 0)
-    .map((period) => applyNightCounts(period, nightCounts));
+    .map((period) => applyNightCounts(period, nightCounts))
+    .filter((period) => !isSeason(period));
   // A further range of dates is a rate period or a notice, unless a code follows it.
   return selectPeriods(tagged, candidates, (period) =>
     precedesCode(

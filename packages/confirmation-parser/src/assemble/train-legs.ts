@@ -4,7 +4,7 @@ import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import type { StationTag } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { isSentence } from '../tag/word-classes';
-import { getCell } from '../text/cells';
+import { getCellContext } from '../text/cells';
 import { findSpanBefore, getDistance, listSpansIn } from '../text/spans';
 import { selectLegSequence } from './leg-sequence';
 import { hasParallelOrder, hasRouteConnector, listLegs, type DatedLeg, type Leg } from './legs';
@@ -45,7 +45,9 @@ function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
 
 /** The notes below a timetable have times too. */
 function isInSentence(tagged: TaggedText, { departure }: Schedule): boolean {
-  return departure.role === undefined && isSentence(listSpansIn(tagged.words, getCell(tagged, departure)));
+  return (
+    departure.role === undefined && isSentence(listSpansIn(tagged.words, getCellContext(tagged, departure)))
+  );
 }
 
 function scoreDuration({ departure, arrival }: Schedule): number {

@@ -14,13 +14,13 @@ export interface KeywordTags {
   keywordsByKind: Map<KeywordKind, Keyword[]>;
 }
 
+const SHORT_WORD = /^\p{LC}{1,8}$/u;
 const HEADING_KINDS = ['field', 'flight', 'train', 'journey', 'hotel', 'otherCode', ...ROLES] as const;
 
 /** "New" heads a row of a change mail, alone or as in "Your new trip", but not in "New York". */
 function isPartOfName({ text }: SourceText, keyword: Keyword, keywords: Keyword[]): boolean {
   const { start, end } = keyword;
-  if (!hasKind(keyword, 'previous', 'replacement') || !/^\p{LC}+$/u.test(text.slice(start, end)))
-    return false;
+  if (!hasKind(keyword, 'previous', 'replacement') || !SHORT_WORD.test(text.slice(start, end))) return false;
   const neighbourOffsets = [
     ...(/^\p{L}[ -]$/u.test(text.slice(start - 2, start)) ? [start - 2] : []),
     ...(/^[ -]\p{L}$/u.test(text.slice(end, end + 2)) ? [end + 1] : []),

@@ -3,9 +3,11 @@ import { findSpanAfter, findSpanBefore, listSpansBetween, type Span } from '../t
 import { CJK_CHARACTER } from '../text/words';
 import { findHeadingRole } from './heading-roles';
 import type { Role } from './keyword-kinds';
-import { getRole, hasKind, type Keyword } from './keywords';
+import { getRole, hasKind, type Keyword, type KeywordTags } from './keywords';
+import { isPreviousValue } from './previous-values';
 
 const MAX_LABEL_DISTANCE = 60;
+const RANGE_GAP = /^ ?[-–~〜] ?$/;
 
 /** Chinese, Japanese and Korean can put the label after the value: "09:00 출발". */
 function findTrailingRole(source: SourceText, keywords: Keyword[], value: Span): Role | undefined {
@@ -69,15 +71,20 @@ export function findTimeRole(
   return findTimetableRole(keywords, time) ?? role;
 }
 
-/** The label in "Open 07:00 - 21:15" applies to both values. */
-export function extendUnrelatedRanges<TTag extends Span & { role: Role | undefined }>(
+/** The role of each of the dates or times in `values`. The label in "Open 07:00 - 21:15" applies to both. */
+export function listRoles(
   source: SourceText,
-  tags: TTag[],
-): TTag[] {
-  return tags.map((tag, index) => {
-    const previous = tags[index - 1];
-    const isRangeEnd =
-      previous?.role === 'unrelated' && /^ ?[-–~〜] ?$/.test(getTextBetween(source, previous, tag));
-    return isRangeEnd ? { ...tag, role: 'unrelated' } : tag;
+  tags: KeywordTags,
+  values: Span[],
+  readRole: typeof findRole,
+): (Role | undefined)[] {
+  const roles = values.map((value) =>
+    isPreviousValue(source, tags, value) ? 'unrelated' : readRole(source, tags.keywords, value, values),
+  );
+  return values.map((value, index) => {
+    const rangeStart = index > 0 && roles[index - 1] === 'unrelated' ? values[index - 1] : undefined;
+    return rangeStart && RANGE_GAP.test(getTextBetween(source, rangeStart, value))
+      ? 'unrelated'
+      : roles[index];
   });
 }

@@ -9,8 +9,7 @@ import { findDateMentions } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
-import { isPreviousValue } from './previous-values';
-import { extendUnrelatedRanges, findRole, findTimeRole } from './roles';
+import { findRole, findTimeRole, listRoles } from './roles';
 import { listPartsWithoutSmallPrint } from './small-print';
 import { findTimeMentions } from './times';
 import { groupWordsByCell, tagWords, type CellWords, type TaggedWord } from './word-classes';
@@ -66,6 +65,8 @@ export function tagText(
     findTimeMentions(source, numberOffsets, dates, timeLabels),
   );
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
+  const dateRoles = listRoles(source, keywordTags, dates, findRole);
+  const timeRoles = listRoles(source, keywordTags, times, findTimeRole);
   const taggedWords = tagWords(words, keywordTags, sortSpans([...dates, ...times]));
   return {
     text: source.text,
@@ -81,26 +82,20 @@ export function tagText(
     keywordsByKind,
     words: taggedWords,
     cellWords: groupWordsByCell(taggedWords, source.cells),
-    dates: extendUnrelatedRanges(
-      source,
-      dates.map((mention) => {
-        const { start, end, line, date } = mention;
-        const role = isPreviousValue(source, keywordTags, mention)
-          ? 'unrelated'
-          : findRole(source, keywords, mention, dates);
-        return { start, end, line, date, role };
-      }),
-    ),
-    times: extendUnrelatedRanges(
-      source,
-      times.map((mention) => {
-        const { start, end, line, time } = mention;
-        const role = isPreviousValue(source, keywordTags, mention)
-          ? 'unrelated'
-          : findTimeRole(source, keywords, mention, times);
-        return { start, end, line, time, role };
-      }),
-    ),
+    dates: dates.map(({ start, end, line, date }, index) => ({
+      start,
+      end,
+      line,
+      date,
+      role: dateRoles[index],
+    })),
+    times: times.map(({ start, end, line, time }, index) => ({
+      start,
+      end,
+      line,
+      time,
+      role: timeRoles[index],
+    })),
   };
 }
 

@@ -1,9 +1,21 @@
 import { getLine, type SourceText } from './source-text';
 import { findSpanAfter, findSpanBefore, type Span } from './spans';
 
+const MAX_CONTEXT_RADIUS = 150;
+
 /** The cell in which `span` starts. */
 export function getCell(source: SourceText, span: Span): Span {
   return findSpanBefore(getLine(source, span).cells, span.start + 1) ?? span;
+}
+
+/** The cell of `span`, limited to the length of a long sentence on either side. */
+export function getCellContext(source: SourceText, span: Span): Span {
+  const { start, end, line } = getCell(source, span);
+  return {
+    start: Math.max(start, span.start - MAX_CONTEXT_RADIUS),
+    end: Math.min(end, span.end + MAX_CONTEXT_RADIUS),
+    line,
+  };
 }
 
 /** The cell to the right of `span`, or else the first cell of the next line. */
