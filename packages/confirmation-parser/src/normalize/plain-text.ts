@@ -12,7 +12,7 @@ const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
 /** U+0307 is the dot that "İ" leaves behind in lower case. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
 const QUOTE_PREFIX = /^[>\s]+/;
-const CELL_SEPARATOR = /[ \t|]{2,}|[\t|]/g;
+const CELL_SEPARATOR = /(?:[\t|]| (?=[ \t|]))[ \t|]*/g;
 const FIXED_WIDTH_CELL = /[^\s>]\S*(?: \S+)*/g;
 const INDENTED_ROW = /^>* {4}.*\S {2}/m;
 const CONTENT = /[\p{L}\p{N}→]/u;

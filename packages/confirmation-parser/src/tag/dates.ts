@@ -89,12 +89,20 @@ function listMonthOffsets(source: SourceText, numberOffsets: number[]): number[]
     .map(({ 1: word = '', 2: gap = '', index }) => index - gap.length - word.length);
 }
 
+function findNumberFirstMentions(source: SourceText, numberOffsets: number[]): DateMention[] {
+  const mentions: DateMention[] = [];
+  for (const offset of numberOffsets) {
+    if (offset < (mentions.at(-1)?.end ?? 0) || !matchAt(source, NUMBER_FIRST_START, offset)) continue;
+    const matches = listMatchesAt(source, NUMBER_FIRST_PATTERNS, [offset]);
+    if (matches.length > 0)
+      mentions.push(...removeOverlaps(matches.flatMap((match) => readMentions(source, match))));
+  }
+  return removeOverlaps(mentions);
+}
+
 /** A range such as "12–15 March" gives two mentions. */
 export function findDateMentions(source: SourceText, numberOffsets: number[]): DateMention[] {
-  const offsets = numberOffsets.filter((offset) => matchAt(source, NUMBER_FIRST_START, offset));
-  const numberFirst = removeOverlaps(
-    listMatchesAt(source, NUMBER_FIRST_PATTERNS, offsets).flatMap((match) => readMentions(source, match)),
-  );
+  const numberFirst = findNumberFirstMentions(source, numberOffsets);
   const monthFirst = listMatchesAt(source, MONTH_FIRST_PATTERNS, listMonthOffsets(source, numberOffsets))
     .filter((match) => match.groups?.year ?? ENGLISH_MONTH.test(match[0]))
     .flatMap((match) => readMentions(source, match))

@@ -7,7 +7,7 @@ import { getRole, hasKind, type Keyword, type KeywordTags } from './keywords';
 import { isPreviousValue } from './previous-values';
 
 const MAX_LABEL_DISTANCE = 60;
-const RANGE_GAP = /^ ?[-–~〜] ?$/;
+const RANGE_GAP = /^(?: ?[-–~〜] ?| (?:to|bis|à|a|tot|till) )$/;
 
 /** Chinese, Japanese and Korean can put the label after the value: "09:00 출발". */
 function findTrailingRole(source: SourceText, keywords: Keyword[], value: Span): Role | undefined {
