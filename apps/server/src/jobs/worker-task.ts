@@ -6,6 +6,8 @@ interface WorkerTaskOptions {
   moduleUrl: URL;
   timeoutMs: number;
   maxHeapMb: number;
+  /** The threads that stay after the first task, so that later ones do not wait for the module to load. */
+  minThreadCount?: number;
 }
 
 /** Matches the job concurrency, so that a task never spends its timeout in the queue. */
@@ -17,6 +19,7 @@ export function defineWorkerTask<TInput, TOutput>({
   moduleUrl,
   timeoutMs,
   maxHeapMb,
+  minThreadCount = 0,
 }: WorkerTaskOptions): (input: TInput) => Promise<TOutput> {
   const getPool = once(
     () =>
@@ -24,7 +27,7 @@ export function defineWorkerTask<TInput, TOutput>({
         filename: new URL('worker-entry.js', import.meta.url).href,
         workerData: moduleUrl.href,
         execArgv: [],
-        minThreads: 0,
+        minThreads: minThreadCount,
         maxThreads: MAX_THREAD_COUNT,
         idleTimeout: IDLE_THREAD_TIMEOUT_MS,
         resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },

@@ -16,6 +16,7 @@ const parseInWorker = defineWorkerTask<ParserInput, ParserOutput>({
   moduleUrl: new URL('parser-worker.ts', import.meta.url),
   timeoutMs: 30 * SECOND_MS,
   maxHeapMb: 512,
+  minThreadCount: 1,
 });
 
 async function parseOriginal(
