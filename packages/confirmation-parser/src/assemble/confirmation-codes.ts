@@ -29,7 +29,7 @@ const KIND_SCORES: Record<ParsedSegment['type'], Partial<Record<CodeKind, number
   flight: { airlineCode: 10, code: 4, supplierCode: 3, otherCode: 1 },
   hotel: { supplierCode: 9, code: 4, otherCode: 1 },
   car: { supplierCode: 9, code: 4, otherCode: 1 },
-  rail: { code: 4, otherCode: 1, ticketNumber: -2 },
+  rail: { code: 4, supplierCode: 3, otherCode: 1, ticketNumber: -2 },
 };
 const SCORES = {
   direct: 3.5,

@@ -21,13 +21,14 @@ const SCORES = {
 };
 /** Punctuation, a web address, a code, a single letter, or a phrase such as "Inside the hotel". */
 const NOT_A_NAME =
-  /[:@?。]|\.com\b|www\.|\d{6}| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|a[nt]?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel\)?$/u;
+  /[:@?。]|\.com\b|www\.|\d{6}|\d[ -]star| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|a[nt]?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel\)?$/u;
 /** "2 apartments". */
 const COUNTED_NOUN = /^\d\d? (?:x )?\S+$/;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
 const ROOM_TYPE = /\b(?:loft|studio|apartment)\b/;
 /** The chain, the agency and the company in the footer have an address too. */
-const COMPANY = / (?:hotels|travel|tours|reisen|voyages|viajes)\b| (?:a[/-]s|s\.a\.?|sas|a[bg]|oy|gmbh|ltd)$/;
+const COMPANY =
+  / (?:hotels|travel|tours|reisen|voyages|viajes)\b| (?:a[/-]s|s\.(?:p\.)?a\.?|sas|a[bg]|oy|gmbh|ltd)$/;
 const SENTENCE_END = /!$|\p{L}{4}\.$/u;
 
 function scoreWord(word: TaggedWord): number {
@@ -44,6 +45,7 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
   if (span.end - span.start > MAX_NAME_LENGTH || containsDateOrTime(tagged, span)) return -Infinity;
   const [text, words] = [getText(tagged, span), listSpansIn(tagged.words, span)];
   if (isLabel(tagged, span) || NOT_A_NAME.test(text)) return -Infinity;
+  if (HOUSE_NUMBER.test(text) && isStreet(text.replace(/^\d+,? | \d+\p{L}?$/u, ''))) return -Infinity;
   const hasLodgingWord =
     words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging')) &&
     words.some(({ keyword }) => keyword !== words[0]?.keyword);
@@ -52,7 +54,7 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
     (hasLodgingWord && !COUNTED_NOUN.test(text) ? SCORES.lodgingWord : 0) +
     (ROOM_TYPE.test(text) ? SCORES.roomType : 0) +
     (!hasLodgingWord && HOUSE_NUMBER.test(text) ? SCORES.houseNumber : 0) +
-    (isStreet(text.replace(/^\d+,? /, '')) ? SCORES.street : 0) +
+    (isStreet(text) ? SCORES.street : 0) +
     (COMPANY.test(text) ? SCORES.company : 0) +
     (SENTENCE_END.test(text) ? SCORES.sentence : 0)
   );

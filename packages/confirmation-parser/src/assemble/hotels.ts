@@ -8,7 +8,8 @@ import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
 import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
-import { getDistance, isNearAny, joinSpans, listSpansBetween, sortSpans, type Span } from '../text/spans';
+import { isNameWord } from '../tag/word-classes';
+import { getDistance, isNearAny, joinSpans, listSpansBetween, type Span } from '../text/spans';
 import { findLabelledAddress, findPostalLine } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { hasSeparateCode } from './confirmation-codes';
@@ -26,13 +27,26 @@ const DISTANCE_PER_POINT = { singleBooking: 1500, severalBookings: 100 };
 /** A name usually precedes its dates. */
 const LATER_NAME_DISTANCE_FACTOR = 2;
 
-/** A sentence often names just the brand, and the line above the address the property. */
-function findFullName(names: HotelName[], shortName: HotelName): HotelName {
-  const locatedNames = sortSpans(names.filter(({ isBeforeAddress }) => isBeforeAddress));
-  const fullName = locatedNames.find(({ key }) => ` ${key} `.includes(` ${shortName.key} `));
-  // The cell can have a title before the name, as in "Stay at Hotel Adler".
-  const hasTitle = locatedNames.some(({ key, end }) => key === shortName.key && end === fullName?.end);
-  return fullName && !hasTitle ? fullName : shortName;
+function extendsName({ words }: TaggedText, name: HotelName, shortName: HotelName): boolean {
+  if (name.key === shortName.key) return false;
+  return name.isBeforeAddress
+    ? ` ${name.key} `.includes(` ${shortName.key} `)
+    : name.key.startsWith(`${shortName.key} `) &&
+        listSpansBetween(words, name.start + shortName.key.length, name.end).every(isNameWord);
+}
+
+/** The sender or a sentence often names just the brand, and another line the property. */
+function findFullName(tagged: TaggedText, names: HotelName[], shortName: HotelName): HotelName {
+  const fullName = maxBy(
+    names.filter((name) => extendsName(tagged, name, shortName)),
+    ({ score }) => score,
+  );
+  // A later address is that of the brand's head office.
+  const isProperty = names.some(
+    ({ key, isBeforeAddress, end }) =>
+      key === shortName.key && isBeforeAddress && (end === fullName?.end || end <= (fullName?.start ?? 0)),
+  );
+  return fullName && !isProperty ? fullName : shortName;
 }
 
 /** In an itinerary, a date between a name and a period heads another booking. */
@@ -54,7 +68,7 @@ function selectName(
     const sectionScore = !isSingleBooking && isInOtherSection(tagged, name, period) ? OTHER_SECTION_SCORE : 0;
     return name.score + sectionScore - (factor * getDistance(name, period.anchor)) / distancePerPoint;
   });
-  return bestName && findFullName(names, bestName);
+  return bestName && findFullName(tagged, names, bestName);
 }
 
 function buildHotel(
@@ -95,7 +109,7 @@ function booksOtherProduct(tagged: TaggedText, periods: Period[]): boolean {
     (period) => period.statesNights || (period.isLabelled && hasKeyword(tagged, 'hotel', 'nights')),
   );
   if (mentionsStay || isFirstProduct(tagged, 'hotel', 'lodging')) return false;
-  return isAirportService(tagged) || isFirstProduct(tagged, 'otherTopic');
+  return isAirportService(tagged) || isFirstProduct(tagged, 'otherTopic', 'car');
 }
 
 export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: Booking[]): Booking[] {

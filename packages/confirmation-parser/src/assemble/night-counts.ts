@@ -11,7 +11,7 @@ export interface NightCount {
 }
 
 const COUNT_BEFORE_LABEL = /(?<![\d.,:])(\d\d?)[ -]?$/;
-const COUNT_AFTER_LABEL = /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/;
+const COUNT_AFTER_LABEL = /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/]| \p{L}+ \d{4})/u;
 const COUNT_WORDS = [
   { count: 2, pattern: / (?:two|zwei|deux|dos|due|duas|twee|två) $/ },
   { count: 3, pattern: / (?:three|drei|trois|tres|tre|três|drie) $/ },

@@ -4,12 +4,21 @@ import { isFirstProduct } from '../classify/first-product';
 import { joinLocal } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
 import { listItineraryWords } from '../tag/itinerary-words';
-import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
+import { countKeywordsNear, filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
 import { findStationTags } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findTrainTags, type TrainTag } from '../tag/train-numbers';
-import { getOriginalText, getText } from '../text/source-text';
-import { excludeSpans, getDistance, isNearAny, listSpansNear, overlapsAny, sortSpans } from '../text/spans';
+import { getLine, getOriginalText, getText } from '../text/source-text';
+import {
+  containsOffset,
+  excludeSpans,
+  getDistance,
+  isNearAny,
+  listSpansBetween,
+  listSpansNear,
+  overlapsAny,
+  sortSpans,
+} from '../text/spans';
 import { createBooking, type Booking } from './booking';
 import { findDepartureDates } from './leg-dates';
 import { getLegSpan, MAX_PLACE_DISTANCE, type Leg } from './legs';
@@ -36,10 +45,20 @@ function hasCoachAndSeat(tagged: TaggedText, time: TimeTag): boolean {
   );
 }
 
+/** True if a line that starts with a word such as "Train" is the last one before `time` to name a product. */
+function isUnderTrainHeading(tagged: TaggedText, time: TimeTag): boolean {
+  const keywords = listSpansBetween(tagged.keywords, time.start - MAX_TRAIN_DISTANCE, time.start);
+  const product = filterKeywords(keywords, 'train', ...OTHER_TOPICS).at(-1);
+  return (
+    product !== undefined && containsOffset(listKeywords(tagged, 'train'), getLine(tagged, product).start)
+  );
+}
+
 function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean): boolean {
   if (countKeywordsNear(tagged, time, MAX_OTHER_TOPIC_DISTANCE, 'otherTopic') > 0) return false;
   if (isFirstProduct(tagged, 'otherTopic') && !hasKeyword(tagged, 'railDetail')) return false;
   if (isOnlyBooking && time.role && isFirstProduct(tagged, 'train')) return true;
+  if (time.role && isUnderTrainHeading(tagged, time)) return true;
   if (isOnlyBooking && hasCoachAndSeat(tagged, time)) return true;
   // "Outbound" suggests a train only where it cannot refer to a flight.
   const railTopics = isOnlyBooking ? ([...RAIL_TOPICS, 'journey'] as const) : RAIL_TOPICS;

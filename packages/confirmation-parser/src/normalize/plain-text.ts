@@ -8,6 +8,8 @@ const LINK_OR_IMAGE =
   /[<[(]?(?:https?:\/\/|mailto:)\S+|\[(?:image|cid):[^\]\n]{0,200}\]|<tel:[^>\s]{0,50}>/gi;
 /** Mail programs put asterisks around bold text. */
 const EMPHASIS = /\*(?<![^\s(]\*)([^*\n]{1,200})\*(?![\p{L}\d])/gu;
+/** The dots between a label and its value. */
+const DOT_LEADER = / \.{3,40}:? /g;
 const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
 /** U+0307 is the dot that "İ" leaves behind in lower case. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
@@ -34,6 +36,7 @@ export function normalizeLines(source: string): string {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINK_OR_IMAGE, '')
     .replace(EMPHASIS, '$1')
+    .replace(DOT_LEADER, ': ')
     .replace(/[‐‑‒−]/g, '-');
   const lines = text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
   const rows =

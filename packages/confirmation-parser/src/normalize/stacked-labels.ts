@@ -13,6 +13,7 @@ const DATE_LABEL = /\b(?:date|datum|fecha|data|time)\b/;
 
 function isLabelLine(tagged: TaggedText, line: Line): boolean {
   if (line.end - line.start > MAX_LABEL_LENGTH || line.cells.length > 1) return false;
+  if (getText(tagged, line).endsWith(':')) return true;
   const words = listSpansIn(tagged.words, line);
   return (
     words.some(({ keyword }) => keyword) &&
@@ -46,8 +47,9 @@ function fitsLabel(tagged: TaggedText, label: Line, value: Line | undefined): bo
 
 /** A menu is a list of labels too, but the lines below it do not fit them. */
 function precedesValues(tagged: TaggedText, labels: Line[]): boolean {
+  const hasColons = labels.every((label) => getText(tagged, label).endsWith(':'));
   const fits = labels.map((label) => fitsLabel(tagged, label, tagged.lines[label.line + labels.length]));
-  return !fits.includes(false) && fits.filter(Boolean).length >= MIN_MATCH_COUNT;
+  return !fits.includes(false) && fits.filter(Boolean).length >= (hasColons ? 1 : MIN_MATCH_COUNT);
 }
 
 /** Text from a PDF can list the labels of a form first and then their values. This puts each value below its label. */

@@ -25,7 +25,7 @@ interface CodeMatch {
 const DIRECT_GAP =
   /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
 /** A label can have the vendor or a translation before its colon: "Référence SNCF :". */
-const QUALIFIED_LABEL_END = /^[).]?(?:(?:,| \/)? \p{L}{1,15}){1,2} ?:\s?$/u;
+const QUALIFIED_LABEL_END = /^[).]?(?:(?:,| \/)? \p{L}{1,15}){1,2}(?: ?:\s?|[\t\n])$/u;
 const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
 const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/g;
 const CODE_BEFORE_LABEL =

@@ -39,7 +39,7 @@ function includeWeekday(source: SourceText, mention: DateMention): DateMention {
   if (weekdaysAfter) return { ...mention, weekdays: weekdaysAfter, end: mention.end + after[0].length };
   const [, prefix = '', name] = matchAt(source, WEEKDAY_BEFORE, mention.start) ?? [];
   // Without punctuation, "do" is Polish for "until" more often than German for Thursday.
-  const isPreposition = prefix === 'do ' && !/[-–:]\sdo $/.test(getTextBefore(source, mention, 5));
+  const isPreposition = prefix === 'do ' && !/(?:[-–:]\s|\n)do $/.test(getTextBefore(source, mention, 5));
   const weekdays = name && !isPreposition && findWeekdays(getWordKey(name));
   return weekdays ? { ...mention, weekdays, start: mention.start - prefix.length } : mention;
 }

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { isFirstProduct } from '../classify/first-product';
 import { findCellInColumn } from '../text/cells';
-import { createSpan, getText, getTextAfter, getTextBefore, matchAt } from '../text/source-text';
+import { createSpan, getLine, getText, getTextAfter, getTextBefore, matchAt } from '../text/source-text';
 import {
   findSpanBefore,
   getDistance,
@@ -10,7 +10,7 @@ import {
   removeOverlaps,
   type Span,
 } from '../text/spans';
-import type { AirlineTag } from './airlines';
+import { findAirlineByName, type AirlineTag } from './airlines';
 import {
   findDesignators,
   FLIGHT_NUMBER,
@@ -40,10 +40,10 @@ function followsOperatorLabel(tagged: TaggedText, span: Span): boolean {
 function readNumberAt(
   tagged: TaggedText,
   offset: number,
-  airline: AirlineTag | undefined,
+  carrierCode: string | undefined,
 ): DesignatorMention[] {
   const [text, number] = matchAt(tagged, NUMBER_AFTER_LABEL, offset) ?? [];
-  if (!text || !number || !airline) return [];
+  if (!text || !number || !carrierCode) return [];
   const span = createSpan(tagged, offset + text.length - number.length, number.length);
   // A single digit without a colon or number sign is a position, as in "Flight 1 of 2".
   const isPosition = number.length === 1 && !/^ ?[:#] /.test(text);
@@ -51,25 +51,37 @@ function readNumberAt(
   // In "Example SAS, 54 quai Voltaire", a legal form precedes a house number.
   const isHouseNumber = text.startsWith(',') && /^ \p{L}{3}/u.test(getTextAfter(tagged, span, 4));
   if (isPosition || isYear || isHouseNumber || containsDateOrTime(tagged, span)) return [];
-  return parseDesignatorMention(span, `${airline.values[0]}${number}`, true);
+  return parseDesignatorMention(span, `${carrierCode}${number}`, true);
 }
 
-/** "Air Canada 837", or "Flight 837" of the airline that is named beside it or else first. */
+/** The cells with only a number in the column below `label`, or else the end of `label`. */
+function listNumberOffsets(tagged: TaggedText, label: Span): number[] {
+  const offsets: number[] = [];
+  let cell = findCellInColumn(tagged, label, 1);
+  while (cell && /^\d+$/.test(getText(tagged, cell))) {
+    offsets.push(cell.start);
+    cell = getLine(tagged, cell).cells.length > 1 ? findCellInColumn(tagged, cell, 1) : undefined;
+  }
+  return offsets.length > 0 ? offsets : [label.end];
+}
+
+/** "Air Canada 837", or "Flight 837" of the airline that is named beside it, first or as the sender. */
 function findBareNumbers(tagged: TaggedText, airlines: AirlineTag[]): DesignatorMention[] {
-  if (airlines.length === 0) return [];
+  const senderCode = findAirlineByName(tagged.senderName ?? '');
+  if (airlines.length === 0 && !senderCode) return [];
   const marketingAirlines = airlines.filter((airline) => !followsOperatorLabel(tagged, airline));
   const candidates = marketingAirlines.length > 0 ? marketingAirlines : airlines;
   const afterLabels = listKeywords(tagged, 'flight').flatMap((label) => {
-    const cellBelow = findCellInColumn(tagged, label, 1);
-    const offset = cellBelow && /^\d+$/.test(getText(tagged, cellBelow)) ? cellBelow.start : label.end;
     const nearbyAirlines = listSpansNear(candidates, label, MAX_AIRLINE_DISTANCE);
-    return readNumberAt(
-      tagged,
-      offset,
-      minBy(nearbyAirlines, (airline) => getDistance(airline, label)) ?? candidates[0],
+    const airline = minBy(nearbyAirlines, (nearby) => getDistance(nearby, label)) ?? candidates[0];
+    return listNumberOffsets(tagged, label).flatMap((offset) =>
+      readNumberAt(tagged, offset, airline?.values[0] ?? senderCode),
     );
   });
-  return [...airlines.flatMap((airline) => readNumberAt(tagged, airline.end, airline)), ...afterLabels];
+  return [
+    ...airlines.flatMap((airline) => readNumberAt(tagged, airline.end, airline.values[0])),
+    ...afterLabels,
+  ];
 }
 
 /** "IC 2311" has the form of a flight number, so the words around it decide. */

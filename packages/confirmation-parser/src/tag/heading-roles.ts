@@ -64,12 +64,13 @@ export function findHeadingRole(
   value: Span,
   siblings: Span[],
 ): Role | undefined {
-  const cellAbove = findCellInColumn(source, value, -1);
+  const row = getLine(source, value);
+  // A label and its translation can be two cells above one value.
+  const cellAbove = row.cells.length === 1 ? source.lines[row.line - 1] : findCellInColumn(source, value, -1);
   const role =
     cellAbove && !labelsNextCell(source, cellAbove, siblings)
       ? readHeading(source, keywords, cellAbove, value, siblings)
       : undefined;
-  const row = getLine(source, value);
   const headingRow = !role && row.cells.length > 1 && findHeadingRow(source, keywords, row);
   if (!headingRow) return role;
   const heading = findCellInColumn(source, value, headingRow.line - row.line);
