@@ -1,4 +1,4 @@
-import { minBy, uniq } from 'es-toolkit';
+import { compact, minBy, uniq } from 'es-toolkit';
 import { findCitiesNamed } from '../places/cities';
 import { findCountryCodes } from '../places/countries';
 import { findCitiesInText } from '../resolve/cities';
@@ -52,13 +52,24 @@ function removePhoneNumber(tagged: TaggedText, span: Span): Span {
   return { ...span, end: listSpansIn(listKeywords(tagged, 'phone'), span)[0]?.start ?? span.end };
 }
 
+/** The next cell and the one below. The first cells of two lines are in one column, however many follow them. */
+function listFollowingCells(tagged: TaggedText, span: Span): Span[] {
+  const isFirstCell = getCell(tagged, span).start === getLine(tagged, span).start;
+  const cellBelow = isFirstCell ? tagged.lines[span.line + 1]?.cells[0] : findCellInColumn(tagged, span, 1);
+  return uniq(compact([findNextCell(tagged, span), cellBelow]));
+}
+
+function findContinuation(tagged: TaggedText, line: Span): Span | undefined {
+  return listFollowingCells(tagged, line).find((cell) => continuesAddress(tagged, cell));
+}
+
 /** Joins `firstLine` with the short lines that continue it. */
 function readAddress(tagged: TaggedText, firstLine: Span): string {
   const lines = [firstLine];
-  let next = findNextCell(tagged, firstLine);
-  while (next && lines.length < MAX_LINE_COUNT && continuesAddress(tagged, next)) {
+  let next = findContinuation(tagged, firstLine);
+  while (next && lines.length < MAX_LINE_COUNT) {
     lines.push(next);
-    next = findNextCell(tagged, next);
+    next = findContinuation(tagged, next);
   }
   return lines.map((line) => readValue(tagged, removePhoneNumber(tagged, line))).join(', ');
 }
@@ -78,11 +89,11 @@ function findAddressAt(tagged: TaggedText, span: Span | undefined): string | und
 export function findAddressAfter(tagged: TaggedText, name: Span, transport: Span[] = []): string | undefined {
   const cell = getCell(tagged, name);
   const [separator] = /^ ?[,•·–-] ?/.exec(tagged.text.slice(name.end, cell.end)) ?? [];
-  if (separator) return findAddressAt(tagged, { ...cell, start: name.end + separator.length });
-  const isFirstCell = cell.start === getLine(tagged, name).start;
-  const cellBelow = isFirstCell ? tagged.lines[name.line + 1]?.cells[0] : findCellInColumn(tagged, name, 1);
-  return uniq([findNextCell(tagged, name), cellBelow])
-    .filter((candidate) => candidate && !overlapsAny(transport, getLine(tagged, candidate)))
+  const rest = separator && { ...cell, start: name.end + separator.length };
+  // Without a number, the rest is the district or city of the name.
+  if (rest && /\d/.test(getText(tagged, rest))) return findAddressAt(tagged, rest);
+  return compact([...listFollowingCells(tagged, name), rest])
+    .filter((candidate) => !overlapsAny(transport, getLine(tagged, candidate)))
     .map((candidate) => findAddressAt(tagged, candidate))
     .find(Boolean);
 }

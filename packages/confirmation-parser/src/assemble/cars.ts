@@ -14,8 +14,17 @@ import { findRentalPeriods } from './rental-periods';
 
 const MIN_EVIDENCE_COUNT = 2;
 
+/** A transfer and a parcel are picked up and dropped off too. */
+function booksOtherProduct(tagged: TaggedText): boolean {
+  return (
+    !hasKeyword(tagged, 'car') ||
+    isFirstProduct(tagged, 'airportService', 'otherTopic') ||
+    isAirportService(tagged)
+  );
+}
+
 export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
-  if (!hasKeyword(tagged, 'car', 'rentalBrand')) return [];
+  if (!hasKeyword(tagged, 'car', 'rentalBrand', 'ambiguousRentalBrand')) return [];
 
   return findRentalPeriods(tagged).flatMap((period) => {
     const name = findCompany(tagged, period);
@@ -25,7 +34,7 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
       codes.length > 0 &&
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
     if ([name, hasCode, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
-    if (!name && (isFirstProduct(tagged, 'airportService') || isAirportService(tagged))) return [];
+    if (!name && booksOtherProduct(tagged)) return [];
     const [pickUpDesk, dropOffDesk] = findDesks(tagged, period);
     return createBooking(
       period,

@@ -14,6 +14,12 @@ import {
 import type { Booking } from './booking';
 import { MAX_DETAIL_DISTANCE } from './details';
 
+const HEADING_KINDS = {
+  flight: ['flight'],
+  rail: ['train'],
+  hotel: ['hotelName'],
+  car: ['car', 'company', 'rentalBrand', 'ambiguousRentalBrand'],
+} as const;
 /** Each page or the footer can repeat the code of the header. */
 const MAX_REPETITION_DISTANCE = 80;
 
@@ -41,12 +47,10 @@ function areCodesTrailing(codes: CodeTag[], bookings: Booking[], headerCodes: Se
   );
 }
 
-/** True if a word such as "Train" starts the line of `code`, and with it the next booking. */
-function isInHeading(tagged: TaggedText, code: Span): boolean {
+/** True if a word for the type of `booking`, such as "Train", starts the line of `code`. */
+function isInHeading(tagged: TaggedText, code: Span, { segment }: Booking): boolean {
   const { start } = getLine(tagged, code);
-  return (['flight', 'train', 'hotelName', 'car'] as const).some((kind) =>
-    containsOffset(listKeywords(tagged, kind), start),
-  );
+  return HEADING_KINDS[segment.type].some((kind) => containsOffset(listKeywords(tagged, kind), start));
 }
 
 /** For each of `codes`, the one of several `bookings` in whose section of the text it stands. */
@@ -62,8 +66,9 @@ export function findCodeOwners(
   return codes.map((tag) => {
     const enclosing = findEnclosingBooking(bookings, tag);
     if (enclosing || (tag.start > first.start && headerCodes.has(tag.code))) return enclosing;
-    if (isTrailing) return findSpanBefore(bookings, tag.start);
-    if (isInHeading(tagged, tag)) return findSpanAfter(bookings, tag.start);
-    return minBy(listNeighbours(bookings, tag, 1), (booking) => getDistance(tag, booking));
+    const neighbours = listNeighbours(bookings, tag, 1);
+    const headedBookings = neighbours.filter((booking) => isInHeading(tagged, tag, booking));
+    if (isTrailing) return headedBookings[0] ?? findSpanBefore(bookings, tag.start);
+    return headedBookings.at(-1) ?? minBy(neighbours, (booking) => getDistance(tag, booking));
   });
 }

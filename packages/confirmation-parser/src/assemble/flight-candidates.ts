@@ -4,15 +4,23 @@ import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import { classifyFlightDuration, createRouteLookup, type Route } from '../resolve/flight-routes';
 import { createAirportTag, isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
-import { findSpanAfter, findSpanBefore, getDistance, listSpansIn, sortSpans } from '../text/spans';
-import { getLegSpan, hasParallelOrder, hasRouteConnector, listLegs, type DatedLeg, type Leg } from './legs';
+import { findSpanBefore, getDistance, listSpansIn, sortSpans } from '../text/spans';
+import {
+  getLegSpan,
+  hasParallelOrder,
+  hasRouteConnector,
+  listLegs,
+  reversesStatedRoute,
+  type DatedLeg,
+  type Leg,
+} from './legs';
 import type { Place } from './place-roles';
 import { isTravelRole, listSchedules } from './schedules';
 
 const DURATION_SCORES = { plausible: 3, unknown: 1, tooLong: -1, impossible: -Infinity };
 const UNKNOWN_AIRPORT_SCORE = -2;
 const LAYOUT_SCORES = { parallelOrder: 1, routeConnector: 1, enclosedAirport: -2, reversedRoute: -2 };
-const MAX_ROUTE_GAP = 6;
+
 const MAX_WEAK_SCHEDULE_DISTANCE = 150;
 
 /** A leg can leave one airport empty rather than take another leg's. */
@@ -60,18 +68,6 @@ function enclosesOtherAirport(leg: Leg<AirportTag>, airports: Place<AirportTag>[
       isExplicitAirport(tag) &&
       !codes.includes(tag.code) &&
       !codes.some((code) => servesSameCity(code, tag.code)),
-  );
-}
-
-/** Where a route is stated twice, as in "Zurich Frankfurt ZRH FRA", the two in the middle are its reverse. */
-function reversesStatedRoute(
-  { origin, destination }: Leg<AirportTag>,
-  airports: Place<AirportTag>[],
-): boolean {
-  const [before, after] = [findSpanBefore(airports, origin.start), findSpanAfter(airports, destination.end)];
-  return (
-    (before?.tag.code === destination.tag.code && origin.start - before.end <= MAX_ROUTE_GAP) ||
-    (after?.tag.code === origin.tag.code && after.start - destination.end <= MAX_ROUTE_GAP)
   );
 }
 

@@ -3,7 +3,8 @@ import { isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
 import { hasKeyword } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { getDistance, listNeighbours, listSpansBetween, listSpansNear } from '../text/spans';
+import { getLine } from '../text/source-text';
+import { getDistance, joinSpans, listNeighbours, listSpansIn, listSpansNear } from '../text/spans';
 import { createFlightCandidateLookup } from './flight-candidates';
 import { selectLegSequence } from './leg-sequence';
 import type { DatedLeg, Leg } from './legs';
@@ -32,15 +33,15 @@ function hasFlightEvidence(
   return isAboutTravel || evidence.filter(Boolean).length >= MIN_ROUTE_EVIDENCE_COUNT;
 }
 
-/** Two times with only another flight's number between them belong to different flights. */
+/** Times with only another flight's number between them, or in their common row, are not both of `number`. */
 function enclosesOtherFlight(
+  tagged: TaggedText,
   { departure, arrival = departure }: Leg,
   number: FlightNumberTag,
   numbers: FlightNumberTag[],
 ): boolean {
-  const enclosed = listSpansBetween(numbers, departure.end, arrival.start).filter(
-    ({ carrierCode }) => carrierCode === number.carrierCode,
-  );
+  const span = departure.line === arrival.line ? getLine(tagged, departure) : joinSpans(departure, arrival);
+  const enclosed = listSpansIn(numbers, span).filter(({ carrierCode }) => carrierCode === number.carrierCode);
   return enclosed.length > 0 && enclosed.every(({ flightNumber }) => flightNumber !== number.flightNumber);
 }
 
@@ -90,7 +91,7 @@ export function findFlightLegs(
       .flatMap((departure) => listCandidates(departure))
       .filter((leg) => number.isCorroborated || hasFlightEvidence(leg, isAboutTravel))
       .map((leg) => addNumber(leg, number, numbers[index + 1], !firstMentions.has(number)))
-      .filter((leg) => leg.score > 0 && !enclosesOtherFlight(leg, number, numbers)),
+      .filter((leg) => leg.score > 0 && !enclosesOtherFlight(tagged, leg, number, numbers)),
   );
   return selectLegSequence(groups);
 }

@@ -22,6 +22,8 @@ const SCORES = {
 /** Punctuation, a web address, a code, a single letter, or a phrase such as "Inside the hotel". */
 const NOT_A_NAME =
   /[:@?。]|\.com\b|www\.|\d{6}|\d[ -]star| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|a[nt]?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel\)?$/u;
+/** "Seehotel Adler". */
+const HOTEL_COMPOUND = /^\p{L}+hotel \p{L}/u;
 /** "2 apartments". */
 const COUNTED_NOUN = /^\d\d? (?:x )?\S+$/;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
@@ -47,8 +49,9 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
   if (isLabel(tagged, span) || NOT_A_NAME.test(text)) return -Infinity;
   if (HOUSE_NUMBER.test(text) && isStreet(text.replace(/^\d+,? | \d+\p{L}?$/u, ''))) return -Infinity;
   const hasLodgingWord =
-    words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging')) &&
-    words.some(({ keyword }) => keyword !== words[0]?.keyword);
+    HOTEL_COMPOUND.test(text) ||
+    (words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging')) &&
+      words.some(({ keyword }) => keyword !== words[0]?.keyword));
   return (
     sumBy(words, scoreWord) +
     (hasLodgingWord && !COUNTED_NOUN.test(text) ? SCORES.lodgingWord : 0) +

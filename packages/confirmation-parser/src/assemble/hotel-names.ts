@@ -41,6 +41,8 @@ const CONTEXT_SCORES = {
   city: 1,
 };
 const STAR_RATING = /[ \t]?(?:[1-5] ?[*★]|[*★]{3,5}(?![*\d]| \d{4})|★)/y;
+/** An agency's invoice has the city before it, and the property on the next line. */
+const GDS_CHECK_OUT = /\tout-\d/y;
 const MIN_OWN_SCORE = -1;
 const MIN_SCORE = 2.5;
 const MAX_REPETITION_COUNT = 2;
@@ -89,7 +91,7 @@ function readName(
   const isBeforeHost =
     wordingScore > -Infinity && hasKeyword(tagged, 'host') && precedesCellWith(tagged, span, 'host');
   const ownScore = isBeforeHost ? Math.max(wordingScore, MIN_OWN_SCORE) : wordingScore;
-  if (ownScore < MIN_OWN_SCORE) return undefined;
+  if (ownScore < MIN_OWN_SCORE || matchAt(tagged, GDS_CHECK_OUT, span.end)) return undefined;
   const name = readValue(tagged, span);
   const key = name.toLowerCase();
   const occurrences = listOccurrences(tagged, key);

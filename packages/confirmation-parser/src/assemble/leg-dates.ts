@@ -28,12 +28,23 @@ function hasDayHeading(
   );
 }
 
+/** True if only the subject has a date above the first of `legs`, and each has one about equally far below it. */
+function hasDateBelowEachLeg(dates: DateTag[], legs: Leg[]): boolean {
+  const [first, second] = legs;
+  if (!first || !second || (findSpanBefore(dates, first.departure.start)?.line ?? 0) > 0) return false;
+  const lineCounts = legs.map(
+    ({ departure, arrival = departure }) => (findSpanAfter(dates, arrival.end)?.line ?? NaN) - arrival.line,
+  );
+  return Math.max(...lineCounts) - Math.min(...lineCounts) <= 1;
+}
+
 /** One itinerary puts all of its dates on the same side of their times. Before is the usual side. */
 function areDatesTrailing(tagged: TaggedText, dates: DateTag[], allLegs: Leg[]): boolean {
   const legs = allLegs.filter(
     ({ departure }) => findSpanBefore(dates, departure.start)?.line !== departure.line,
   );
   if (legs[0] && hasDayHeading(tagged, dates, legs[0])) return false;
+  if (hasDateBelowEachLeg(dates, legs)) return true;
   const leadingDistance = sumBy(legs, ({ departure }) =>
     getCappedDistance(findSpanBefore(dates, departure.start), departure),
   );

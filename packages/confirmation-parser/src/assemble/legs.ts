@@ -1,6 +1,13 @@
 import type { Role } from '../tag/keyword-kinds';
 import { getTextBetween, type SourceText } from '../text/source-text';
-import { getDistance, joinSpans, listSpansNear, type Span } from '../text/spans';
+import {
+  findSpanAfter,
+  findSpanBefore,
+  getDistance,
+  joinSpans,
+  listSpansNear,
+  type Span,
+} from '../text/spans';
 import type { Place } from './place-roles';
 import { DISTANCE_PER_POINT, scoreRole, type Schedule } from './schedules';
 
@@ -17,6 +24,7 @@ export interface DatedLeg<TTag = unknown> extends Leg<TTag> {
 
 const ROUTE_CONNECTOR = /^\)?\s?(?:[-–—→⟶➔➝»>›▸►/~〜⇒·]|->|=>|to|nach|naar|till|à)\s?\(?$/;
 const MAX_CONNECTOR_LENGTH = 8;
+const MAX_ROUTE_GAP = 6;
 const OTHER_ROW_SCORE = -2.5;
 export const MAX_PLACE_DISTANCE = 400;
 const MAX_PLACE_COUNT = 6;
@@ -89,6 +97,15 @@ export function hasRouteConnector(source: SourceText, { origin, destination }: L
   return (
     destination.start - origin.end <= MAX_CONNECTOR_LENGTH &&
     ROUTE_CONNECTOR.test(getTextBetween(source, origin, destination))
+  );
+}
+
+/** Where a route is stated twice, as in "Zurich Frankfurt ZRH FRA", the two in the middle are its reverse. */
+export function reversesStatedRoute({ origin, destination }: Leg, places: Place[]): boolean {
+  const [before, after] = [findSpanBefore(places, origin.start), findSpanAfter(places, destination.end)];
+  return (
+    (before?.key === destination.key && origin.start - before.end <= MAX_ROUTE_GAP) ||
+    (after?.key === origin.key && after.start - destination.end <= MAX_ROUTE_GAP)
   );
 }
 

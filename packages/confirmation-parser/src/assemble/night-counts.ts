@@ -3,7 +3,7 @@ import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn } from '../text/cells';
 import { getLine, getText, getTextAfter, getTextBefore } from '../text/source-text';
-import type { Span } from '../text/spans';
+import { listSpansBetween, type Span } from '../text/spans';
 
 export interface NightCount {
   label: Span;
@@ -11,7 +11,8 @@ export interface NightCount {
 }
 
 const COUNT_BEFORE_LABEL = /(?<![\d.,:])(\d\d?)[ -]?$/;
-const COUNT_AFTER_LABEL = /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/]| \p{L}+ \d{4})/u;
+const COUNT_AFTER_LABEL = /^[\s:)\]】]{1,3}(\d\d?)(?![\d.,:/])/;
+const MAX_COUNT_GAP = 3;
 const COUNT_WORDS = [
   { count: 2, pattern: / (?:two|zwei|deux|dos|due|duas|twee|två) $/ },
   { count: 3, pattern: / (?:three|drei|trois|tres|tre|três|drie) $/ },
@@ -27,9 +28,10 @@ function readCount(tagged: TaggedText, label: Span): number {
   const word = COUNT_WORDS.find(({ pattern }) => pattern.test(before));
   if (word) return word.count;
   const cellBelow = getLine(tagged, label).cells.length > 2 ? findCellInColumn(tagged, label, 1) : undefined;
+  const precedesDate = listSpansBetween(tagged.dates, label.end, label.end + MAX_COUNT_GAP).length > 0;
   const [, count = 0] =
     COUNT_BEFORE_LABEL.exec(before) ??
-    COUNT_AFTER_LABEL.exec(getTextAfter(tagged, label, 7)) ??
+    COUNT_AFTER_LABEL.exec(precedesDate ? '' : getTextAfter(tagged, label, 7)) ??
     /^(\d\d?)$/.exec(cellBelow ? getText(tagged, cellBelow) : '') ??
     [];
   return Number(count);

@@ -42,6 +42,7 @@ const TIME_SCORE = 0.1;
 const DISTANCE_PER_POINT = 40;
 const MAX_LABEL_DISTANCE = 200;
 const MAX_HEADING_DISTANCE = 300;
+const MAX_COLUMN_HEADING_GAP = 2;
 const MAX_CAPTION_GAP = 30;
 const MAX_SECTION_LENGTH = 700;
 const MAX_PERIOD_DAYS = 120;
@@ -124,18 +125,26 @@ export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole
   });
 }
 
-/** An itinerary lists each booking under the day on which it starts, and labels only its end. */
+/** A start label without a date takes that of `heading`, which can also head a flight before it. */
+function findHeadedStart(tagged: TaggedText, role: Role, heading: DateTag, endLabel: Span): PeriodEnd {
+  const { start, end, line } =
+    listSpansBetween(listKeywords(tagged, role), heading.end, endLabel.start).at(-1) ?? heading;
+  const date = { ...heading, start, end, line };
+  return { role, label: date, date };
+}
+
+/** An itinerary lists each booking under the day on which it starts, and gives only its end a date. */
 export function findHeadedPeriods(tagged: TaggedText, startRole: Role, endRole: Role): Period[] {
   return tagged.dates.flatMap((endDate, index) => {
     const heading = tagged.dates[index - 1];
     const endLabel = endDate.role === endRole && findSpanBefore(listKeywords(tagged, endRole), endDate.start);
-    if (!endLabel || !heading || heading.role || getDistance(heading, endLabel) > MAX_HEADING_DISTANCE)
-      return [];
-    const period = readPeriod(
-      tagged,
-      { role: startRole, label: heading, date: heading },
-      { role: endRole, label: endLabel, date: endDate },
-    );
+    if (!endLabel || !heading || heading.role) return [];
+    const start = findHeadedStart(tagged, startRole, heading, endLabel);
+    // Two adjacent labels head a table, in which the first date is the start.
+    const isTable =
+      start.label.start > heading.start && endLabel.start - start.label.end <= MAX_COLUMN_HEADING_GAP;
+    if (isTable || getDistance(start.label, endLabel) > MAX_HEADING_DISTANCE) return [];
+    const period = readPeriod(tagged, start, { role: endRole, label: endLabel, date: endDate });
     return period ? { ...period, score: PERIOD_SCORES.heading } : [];
   });
 }

@@ -88,6 +88,14 @@ function isKnownPlace(tagged: TaggedText, span: Span): boolean {
   );
 }
 
+/** In an itinerary, a line that starts with a date or with "Hotel" heads the next booking. */
+function findNextHeading(tagged: TaggedText, period: Span): Span | undefined {
+  const spans = [tagged.dates, listKeywords(tagged, 'hotelName')].flatMap((tags: Span[]) =>
+    listSpansBetween(tags, period.end, period.end + MAX_DETAIL_DISTANCE),
+  );
+  return sortSpans(spans).find((span) => getLine(tagged, span).start === span.start);
+}
+
 /** The first name after a label of `kind` that is a known place, or else the value of such a label. */
 function findDesk(
   tagged: TaggedText,
@@ -96,11 +104,7 @@ function findDesk(
   otherKind: KeywordKind,
 ): Span | undefined {
   const labels = listSpansNear(listKeywords(tagged, kind), period, MAX_DETAIL_DISTANCE);
-  // In an itinerary, a line that starts with a date heads the next booking.
-  const nextDateStart =
-    listSpansBetween(tagged.dates, period.end, period.end + MAX_DETAIL_DISTANCE).find(
-      (date) => getLine(tagged, date).start === date.start,
-    )?.start ?? Infinity;
+  const sectionEnd = findNextHeading(tagged, period)?.start ?? Infinity;
   const labelledNames = labels
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
     .flatMap((value) => listNames(tagged, value));
@@ -108,7 +112,7 @@ function findDesk(
     labelledNames.find((name) => isKnownPlace(tagged, name)) ??
     labels
       .flatMap((label) => listSectionCells(tagged, label, listKeywords(tagged, otherKind)))
-      .filter((cell) => cell.end <= nextDateStart)
+      .filter((cell) => cell.end <= sectionEnd)
       .flatMap((cell) => listNames(tagged, cell))
       .find((name) => isKnownPlace(tagged, name)) ??
     labelledNames[0]

@@ -7,7 +7,14 @@ import { isSentence } from '../tag/word-classes';
 import { getCellContext } from '../text/cells';
 import { findSpanBefore, getDistance, listSpansIn } from '../text/spans';
 import { selectLegSequence } from './leg-sequence';
-import { hasParallelOrder, hasRouteConnector, listLegs, type DatedLeg, type Leg } from './legs';
+import {
+  hasParallelOrder,
+  hasRouteConnector,
+  listLegs,
+  reversesStatedRoute,
+  type DatedLeg,
+  type Leg,
+} from './legs';
 import type { Place } from './place-roles';
 import { listSchedules, type Schedule } from './schedules';
 
@@ -18,6 +25,7 @@ const SCORES = {
   parallelLayout: 1.5,
   timetableRows: 2,
   routeConnector: 2,
+  reversedRoute: -4,
   longRide: -10,
   sentence: -2,
   onlyDeparture: 1,
@@ -56,7 +64,7 @@ function scoreDuration({ departure, arrival }: Schedule): number {
     : 0;
 }
 
-function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>): number {
+function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>, stations: Place<StationTag>[]): number {
   const { origin, destination, departure, arrival = departure } = leg;
   if (origin.tag.key.endsWith(destination.tag.key)) return -Infinity;
   const isParallel =
@@ -71,7 +79,8 @@ function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>): number {
     SCORES.base +
     (isParallel ? SCORES.parallelLayout : 0) +
     (isTimetable ? SCORES.timetableRows : 0) +
-    (hasRouteConnector(tagged, leg) ? SCORES.routeConnector : 0)
+    (hasRouteConnector(tagged, leg) ? SCORES.routeConnector : 0) +
+    (origin.line !== destination.line && reversesStatedRoute(leg, stations) ? SCORES.reversedRoute : 0)
   );
 }
 
@@ -99,7 +108,7 @@ function findLegs(
         score:
           schedule.score + scoreDuration(schedule) + (isInSentence(tagged, schedule) ? SCORES.sentence : 0),
       }))
-      .flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreLayout(tagged, leg))),
+      .flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreLayout(tagged, leg, stations))),
   );
   return selectConvincingLegs(groups).map((leg) => ({ ...leg, dayOffset: getDayOffset(tagged, leg) }));
 }

@@ -35,6 +35,8 @@ function listHeadersAt(lines: string[], index: number): string[] {
   if (ATTRIBUTION.test(firstLine)) return [firstLine];
   if (!SENDER.test(firstLine) && !SUBJECT.test(firstLine)) return [];
   const headers = takeWhile(lines.slice(index, index + MAX_HEADER_COUNT), isHeader);
+  // A letter has a subject line too, below its letterhead.
+  if (index > 0 && headers.length === 1 && SUBJECT.test(firstLine)) return [];
   return headers.some((line) => SUBJECT.test(line) || line.includes('@')) ? headers : [];
 }
 

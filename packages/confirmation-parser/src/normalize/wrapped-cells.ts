@@ -8,6 +8,8 @@ const TIME = /\d:\d\d|\d{3}[apn]$/i;
 const ONLY_TIME = /^\d\d?:\d\d(?: ?[ap]m)?$/i;
 /** Reservation systems print these rows, each with its own time, below the name of the airline. */
 const ITINERARY_ROW = /^(?:lv|ar|depart|arrive)[: ]/i;
+/** Below these, they print one field on each line. */
+const ITINERARY_HEADING = /^(?:car|hotel)$/i;
 const MERIDIEM = /^[ap]\.?m\.?$/i;
 const MIN_COLUMN_COUNT = 3;
 const MAX_COLUMN_COUNT = 20;
@@ -23,7 +25,7 @@ function findCellAt(row: PositionedCell[], { position }: PositionedCell): Positi
 function continuesRow(row: PositionedCell[], cells: PositionedCell[]): boolean {
   if (row.length < MIN_COLUMN_COUNT || row.length > MAX_COLUMN_COUNT) return false;
   const [first] = cells;
-  if (!first || ITINERARY_ROW.test(first.text)) return false;
+  if (!first || ITINERARY_ROW.test(first.text) || ITINERARY_HEADING.test(row[0]?.text ?? '')) return false;
   const hasMeridiem = cells.some(({ text }) => MERIDIEM.test(text));
   if (cells.length < 2 && !hasMeridiem && !ONLY_TIME.test(first.text)) return false;
   return cells.every((cell) => {

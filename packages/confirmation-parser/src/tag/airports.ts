@@ -94,6 +94,12 @@ function mergeRepetitions(tags: AirportTag[]): AirportTag[] {
   return mergedTags;
 }
 
+/** Three letters that can be a word count for more if the text also names their airport. */
+function corroborateCode(tag: AirportTag, namedCodes: Set<string>): AirportTag[] {
+  if (!namedCodes.has(tag.code)) return tag.score > CODE_SCORES.unlikely ? [tag] : [];
+  return [tag.score === CODE_SCORES.possible ? { ...tag, score: CODE_SCORES.likely } : tag];
+}
+
 /** Finds the airports that `words` name by code, own name or city. */
 export function findAirportTags(tagged: TaggedText, words: TaggedWord[]): AirportTag[] {
   const codeTags = findAirportCodes(tagged, words).map((mention) =>
@@ -105,11 +111,7 @@ export function findAirportTags(tagged: TaggedText, words: TaggedWord[]): Airpor
   const explicitTags = removeOverlaps([...codeTags.filter(isExplicitAirport), ...ownNameTags]);
   const otherWords = excludeSpans(words, explicitTags);
   const nameTags = [...ownNameTags, ...findCityTags(tagged, otherWords, [...codeTags, ...ownNameTags])];
-  // Three letters that read like a word count if the text also names their airport.
   const namedCodes = new Set([...nameTags, ...explicitTags].map(({ code }) => code));
-  const tags = [
-    ...codeTags.filter(({ code, score }) => score > CODE_SCORES.unlikely || namedCodes.has(code)),
-    ...nameTags,
-  ];
+  const tags = [...codeTags.flatMap((tag) => corroborateCode(tag, namedCodes)), ...nameTags];
   return mergeRepetitions(removeOverlaps(tags)).filter(({ score }) => score > CODE_SCORES.unlikely);
 }

@@ -1,3 +1,4 @@
+import { compact, range, takeWhile } from 'es-toolkit';
 import { findCellInColumn, getCell } from '../text/cells';
 import { createSpan, getLine, getText, getTextBefore, getTextBetween, matchAt } from '../text/source-text';
 import { listSpansBetween, type Span } from '../text/spans';
@@ -23,9 +24,9 @@ interface CodeMatch {
 }
 
 const DIRECT_GAP =
-  /^(?: ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
+  /^(?:\.? ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
 /** A label can have the vendor or a translation before its colon: "Référence SNCF :". */
-const QUALIFIED_LABEL_END = /^[).]?(?:(?:,| \/)? \p{L}{1,15}){1,2}(?: ?:\s?|[\t\n])$/u;
+const QUALIFIED_LABEL_END = /^[).]?(?:(?:,| \/)? [\p{L}'’]{1,15}){1,2}(?: ?:\s?|[\t\n])$/u;
 const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
 const CARRIER_PREFIXED_CODE = /(?<=\b(?!1[a-z])[a-z\d]{2}\/)[a-z\d]{5,6}\b/g;
 const CODE_BEFORE_LABEL =
@@ -34,6 +35,7 @@ const CODE_BEFORE_LABEL =
 const SUPPLIER_KINDS = ['hotelName', 'company'] as const;
 const CONFIRMATION = /conf|bestätigung|bevestiging|bekräftelse|potwierdzeni|подтверждени/;
 const MAX_GAP_LENGTH = 70;
+const MAX_ROW_COUNT = 6;
 
 function isVagueLabel(label: Keyword): boolean {
   return hasKind(label, 'otherCode', 'ticketNumber');
@@ -117,6 +119,19 @@ function createTag(
   return { start: span.start, end: span.end, line: span.line, code, kind, isConfirmation, isDirect };
 }
 
+/** `first` and the codes of its length in the table column below it. */
+function listColumnCodes(tagged: TaggedText, first: CodeTag): CodeTag[] {
+  const cells =
+    getLine(tagged, first).cells.length > 2
+      ? range(1, MAX_ROW_COUNT).map((rowCount) => findCellInColumn(tagged, first, rowCount))
+      : [];
+  const codes = takeWhile(
+    cells,
+    (cell) => cell !== undefined && cell.end - cell.start === first.code.length && isCode(tagged, cell),
+  );
+  return [first, ...compact(codes).map((span) => createTag(tagged, first.kind, { span, isDirect: true }))];
+}
+
 function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
   const after = findCodeAfterLabel(tagged, label);
   const match = after?.isDirect ? after : (findCodeBeforeLabel(tagged, label) ?? after);
@@ -126,14 +141,13 @@ function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
     ? listSpansBetween(tagged.keywords, label.end, Math.min(match.span.start, getCell(tagged, label).end))
     : [];
   const namesSupplier = filterKeywords(qualifiers, ...SUPPLIER_KINDS).length > 0;
-  return [
-    createTag(
-      tagged,
-      namesSupplier ? 'supplierCode' : kind,
-      match,
-      CONFIRMATION.test(getText(tagged, label)),
-    ),
-  ];
+  const tag = createTag(
+    tagged,
+    namesSupplier ? 'supplierCode' : kind,
+    match,
+    CONFIRMATION.test(getText(tagged, label)),
+  );
+  return tag.line > label.line ? listColumnCodes(tagged, tag) : [tag];
 }
 
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */

@@ -1,5 +1,12 @@
-import { createSpan, getTextBefore, listMatchesAt, matchAt, type SourceText } from '../text/source-text';
-import { overlapsAny, removeOverlaps, type Span } from '../text/spans';
+import {
+  createSpan,
+  getText,
+  getTextBefore,
+  listMatchesAt,
+  matchAt,
+  type SourceText,
+} from '../text/source-text';
+import { excludeSpans, overlapsAny, removeOverlaps, type Span } from '../text/spans';
 import { getWordKey, LETTER } from '../text/words';
 import { findMonth, findWeekdays } from './calendar-names';
 import {
@@ -27,8 +34,10 @@ const WEEKDAY_BEFORE = new RegExp(
   'y',
 );
 const WEEKDAY_AFTER = / ?\((\p{L}{1,12})\.?\)| ?(\p{L}요일|\p{L}曜日|(?:星期|周)\p{L})/uy;
+const BARE_TIME_AFTER = /,?[ \t][0-2]\d[0-5]\d(?!\S)/y;
+const BARE_TIME_AT_END = /,?[ \t]\d\d[0-5]\d$/;
 const ENGLISH_MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
-/** Polish and Czech month abbreviations that are airport codes more often, unless a year follows. */
+/** Polish and Czech month abbreviations that are airport codes more often, unless the date has a year or weekday. */
 const AIRPORT_CODES = new Set(['gru', 'led', 'lis']);
 /** "AY 16 - 20 March" is a flight and a date, not a range. */
 const FLIGHT_NUMBER_PREFIX = /\b(?!du|od|de|of|on|am|el|il|em)[a-z][a-z\d] ?$/;
@@ -56,7 +65,8 @@ function readMentions(source: SourceText, match: RegExpExecArray): DateMention[]
     needsWeekday,
   } = match.groups ?? {};
   const monthNumber = monthName ? findMonth(getWordKey(monthName)) : Number(month);
-  if (!monthNumber || Number(day) > 31 || (!year && AIRPORT_CODES.has(monthName ?? ''))) return [];
+  if (!monthNumber || Number(day) > 31) return [];
+  const isAmbiguous = needsWeekday !== undefined || (!year && AIRPORT_CODES.has(monthName ?? ''));
   const fullYear = year ?? (shortYear && `20${shortYear}`);
   const { start, end, line } = createSpan(source, match.index, match[0].length);
   const mention: DateMention = {
@@ -71,9 +81,13 @@ function readMentions(source: SourceText, match: RegExpExecArray): DateMention[]
   };
   if (!lastDay) {
     const fullMention = includeWeekday(source, mention);
-    return needsWeekday && !fullMention.weekdays ? [] : [fullMention];
+    return isAmbiguous && !fullMention.weekdays ? [] : [fullMention];
   }
-  if (Number(lastDay) <= mention.day || FLIGHT_NUMBER_PREFIX.test(getTextBefore(source, mention, 4)))
+  if (
+    isAmbiguous ||
+    Number(lastDay) <= mention.day ||
+    FLIGHT_NUMBER_PREFIX.test(getTextBefore(source, mention, 4))
+  )
     return [];
   const middle = start + match[0].indexOf(lastDay, day.length);
   return [
@@ -100,16 +114,37 @@ function findNumberFirstMentions(source: SourceText, numberOffsets: number[]): D
   return removeOverlaps(mentions);
 }
 
+function hasTravelYear({ year }: DateParts, currentYear: number): boolean {
+  return year !== undefined && Math.abs(year - currentYear) <= 1;
+}
+
+/** Where a text writes "14 Jun 0830", the 2035 of "16 Jun 2035" is a time too. */
+function removeBareTimes(source: SourceText, mentions: DateMention[], currentYear: number): DateMention[] {
+  if (!mentions.some(({ year, end }) => year === undefined && matchAt(source, BARE_TIME_AFTER, end)))
+    return mentions;
+  return mentions.map((mention) => {
+    const [time] = BARE_TIME_AT_END.exec(getText(source, mention)) ?? [];
+    return time && !hasTravelYear(mention, currentYear)
+      ? { ...mention, year: undefined, end: mention.end - time.length }
+      : mention;
+  });
+}
+
 /** A range such as "12–15 March" gives two mentions. */
-export function findDateMentions(source: SourceText, numberOffsets: number[]): DateMention[] {
+export function findDateMentions(
+  source: SourceText,
+  numberOffsets: number[],
+  currentYear: number,
+): DateMention[] {
   const numberFirst = findNumberFirstMentions(source, numberOffsets);
+  const travelDates = numberFirst.filter((mention) => hasTravelYear(mention, currentYear));
   const monthFirst = listMatchesAt(source, MONTH_FIRST_PATTERNS, listMonthOffsets(source, numberOffsets))
     .filter((match) => match.groups?.year ?? ENGLISH_MONTH.test(match[0]))
     .flatMap((match) => readMentions(source, match))
     // "mar. 13 avril" is a French Tuesday, whereas "Terminal 2 Mar 13, 2027" is in March.
-    .filter((mention) => mention.year !== undefined || !overlapsAny(numberFirst, mention));
-  return removeOverlaps([
-    ...monthFirst,
-    ...numberFirst.filter((mention) => !overlapsAny(monthFirst, mention)),
-  ]);
+    .filter((mention) => mention.year !== undefined || !overlapsAny(numberFirst, mention))
+    // In "25 Feb 27 2035", 27 is the year and 2035 a time.
+    .filter((mention) => hasTravelYear(mention, currentYear) || !overlapsAny(travelDates, mention));
+  const mentions = removeOverlaps([...monthFirst, ...excludeSpans(numberFirst, monthFirst)]);
+  return removeBareTimes(source, mentions, currentYear);
 }

@@ -50,7 +50,8 @@ function readNumberAt(
   const isYear = COPYRIGHT_NOTICE.test(getTextBefore(tagged, span, MAX_AIRLINE_NAME_LENGTH));
   // In "Example SAS, 54 quai Voltaire", a legal form precedes a house number.
   const isHouseNumber = text.startsWith(',') && /^ \p{L}{3}/u.test(getTextAfter(tagged, span, 4));
-  if (isPosition || isYear || isHouseNumber || containsDateOrTime(tagged, span)) return [];
+  const isAircraftType = /^(?: max|-\d00)/.test(getTextAfter(tagged, span, 4));
+  if (isPosition || isYear || isHouseNumber || isAircraftType || containsDateOrTime(tagged, span)) return [];
   return parseDesignatorMention(span, `${carrierCode}${number}`, true);
 }
 

@@ -6,7 +6,8 @@ export const OPENING_LENGTH = 600;
 const MIN_SENTENCE_LENGTH = 60;
 const TEN_WORDS = /^(?:\S+ ){9}/;
 /** A code, a time, an airport in parentheses, or the colon before a value. No branch starts with a letter, for speed. */
-const POSSIBLE_VALUE = /\d(?:(?<=[a-z].)|[a-z]|(?<![\d/+-] ?.)\d{2,}(?![\d/]| \d)|:\d)|\([a-z]{3}\)|: ?\S*$/;
+const POSSIBLE_VALUE =
+  /\d(?:(?<=[a-z].)|[a-z]|(?<![\d/+-] ?.)\d{2,}(?![\d/]| \d)|:\d)|\([a-z]{3}[)-]|: ?\S*$/;
 
 function isSmallPrint(source: SourceText, cell: Span, dates: Span[]): boolean {
   if (cell.start < OPENING_LENGTH || cell.end - cell.start < MIN_SENTENCE_LENGTH) return false;

@@ -50,7 +50,7 @@ export function tagText(
 ): TaggedText {
   const source = createSourceText(originalText);
   const numberOffsets = listNumberOffsets(source);
-  const dateMentions = findDateMentions(source, numberOffsets);
+  const dateMentions = findDateMentions(source, numberOffsets, Number(referenceDate.slice(0, 4)));
   assertWithinLimit('too_many_segments', 'dateCount', dateMentions.length, MAX_DATE_AND_TIME_COUNT);
   const words = splitWords(source, listPartsWithoutSmallPrint(source, dateMentions));
   const keywordTags = tagKeywords(source, words, dateMentions);

@@ -31,12 +31,12 @@ export const LETTER_TIME = createPattern(
 );
 /** "0930" and "09.30" are times only in context. */
 export const BARE_TIME = createPattern(
-  String.raw`(?<=\s|\s\d\d\.?\d\d[-–/]|\d[a-z]{3}(?:\d\d)?/)(?<!(?:[€$£]|${CURRENCY})\s)(?<hour>\d\d|\d(?=\.|\d\d[ap]))\.?${MINUTE}(?:(?<suffix>[ap])|(?<=1200)n)?(?=[,)]?\s|$|\(|\+\d|[-–/]\d\d\.?\d\d(?![\d-]))(?! ?(?:[€$£%]|${CURRENCY}))`,
+  String.raw`(?<=\s|up-|\s\d\d\.?\d\d[-–/]|\d[a-z]{3}(?:\d\d)?/)(?<!(?:[€$£]|${CURRENCY})\s)(?<hour>\d\d|\d(?=\.|\d\d[ap]))\.?${MINUTE}(?:(?<suffix>[ap])|(?<=1200)n)?(?=[,)]?\s|$|\(|\+\d|[-–/]\d\d\.?\d\d(?![\d-]))(?! ?(?:[€$£%]|${CURRENCY}))`,
 );
-/** "605P", "HK1 0800", two columns of four digits, "07.25", "at 9.30", and "19.30" at the start of a cell. */
+/** "605P", "HK1 0800", "PICK UP-0800", two columns of four digits, "07.25", "at 9.30", and "19.30" in its own cell. */
 export const CLEAR_BARE_TIMES = [
   /\d{3,4}[apn]/y,
-  /(?<=\bhk\d\s)/y,
+  /(?<=\bhk\d\s|up-)/y,
   /(?<=\t)\d{4}\t[0-2]\d[0-5]\d(?![^\t\n+])/y,
   /0\d\./y,
   /(?<= (?:at|um|ab|an|à|om|alle|в) )\d\d?\./y,

@@ -34,6 +34,7 @@ export interface TimeMention extends Span {
 }
 
 const AIRPORT_CODE_BEFORE = /\b(?:[a-z]{3})?([a-z]{3})\)?\s$/;
+const YEAR_AND_PREPOSITION = /\d{4},? às? $/;
 const MAX_CONTEXT_GAP = 3;
 /** Leaves room for "at", or a column with the weekday or the class. */
 const MAX_CONTEXT_COLUMN_GAP = 5;
@@ -96,7 +97,7 @@ function filterByContext(source: SourceText, times: TimeMention[], contexts: Spa
     : clearTimes;
 }
 
-/** An ambiguous spelling counts unless it occurs like a duration: at most once for two times with a colon. */
+/** An ambiguous spelling counts unless it occurs like a duration: without a date, and at most once for two colon times. */
 export function findTimeMentions(
   source: SourceText,
   numberOffsets: number[],
@@ -114,6 +115,10 @@ export function findTimeMentions(
     ...colonTimes,
     ...readTimes(source, /noon|midday/.test(source.text) ? [...source.text.matchAll(NOON)] : [], dates),
     ...wordedTimes,
-    ...ambiguousSpellings.filter((times) => 2 * times.length > colonTimes.length).flat(),
+    ...ambiguousSpellings.flatMap((times) =>
+      2 * times.length > colonTimes.length
+        ? times
+        : times.filter((time) => YEAR_AND_PREPOSITION.test(getTextBefore(source, time, 8))),
+    ),
   ]);
 }

@@ -1,5 +1,5 @@
 import { createSpan, getText, getTitle, listMatchesAt } from '../text/source-text';
-import { findSpanBefore, type Span } from '../text/spans';
+import { listSpansBetween, type Span } from '../text/spans';
 import { isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { hasKind } from './keywords';
 import type { TaggedText } from './tag-text';
@@ -20,7 +20,9 @@ function findRecordLocators(tagged: TaggedText): Span[] {
 function findTitleNumber(tagged: TaggedText): Span[] {
   const match = NUMBER_AFTER_SIGN.exec(getTitle(tagged));
   if (!match) return [];
-  const label = findSpanBefore(tagged.keywords, match.index);
+  const label = listSpansBetween(tagged.keywords, 0, match.index).findLast(
+    (keyword) => !hasKind(keyword, 'field'),
+  );
   const isOtherNumber =
     label &&
     match.index - label.end <= MAX_LABEL_GAP &&
