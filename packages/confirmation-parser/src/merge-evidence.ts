@@ -48,9 +48,14 @@ function mergeFields(preferred: ParsedSegment, other: ParsedSegment): ParsedSegm
   };
 }
 
+function isTimeOfFlight(local: string | undefined, { type, startLocal, endLocal }: ParsedSegment): boolean {
+  return type === 'flight' && local !== undefined && (local === startLocal || local === endLocal);
+}
+
 /** Markup often covers only the first leg, but a text reading that contradicts it is a misreading. */
 function complementsMarkup(inferred: ParsedSegment, structured: ParsedSegment[]): boolean {
   const { type, flightNumber, startLocal, endLocal } = inferred;
+  if (type === 'rail' && structured.some((segment) => isTimeOfFlight(startLocal, segment))) return false;
   return structured
     .filter((segment) => segment.type === type)
     .every((segment) => {

@@ -13,16 +13,22 @@ import {
   type Span,
 } from '../text/spans';
 import { findLabelledValue } from './labelled-values';
-import { findNameAfter, findNameAround, findNameBefore, MAX_NAME_LENGTH } from './proper-names';
+import {
+  findEnclosedName,
+  findNameAfter,
+  findNameAround,
+  findNameBefore,
+  MAX_NAME_LENGTH,
+} from './proper-names';
 import { listSenderMentions } from './sender-mentions';
 
 /** Where in the text a possible name stands. `embedded` is a lodging word inside a sentence. */
-export type NameSource = 'labelled' | 'introduced' | 'sender' | 'cell' | 'embedded';
+export type NameSource = 'labelled' | 'enclosed' | 'introduced' | 'sender' | 'cell' | 'embedded';
 
 const MAX_PERIOD_DISTANCE = 1500;
 /** An address or a star rating follows the name. */
 const NAME_END =
-  /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \d ?[*★]| [*★]|$/u;
+  /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\b\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \d ?[*★]| [*★]|$/u;
 const LABEL_PREFIX = /^[^:,\d]{0,80}[:\]】]/;
 const TITLE_SEPARATOR = / [-–—] /;
 
@@ -96,6 +102,7 @@ export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameS
   ]);
   return {
     labelled: listKeywords(tagged, 'hotelName').map((label) => findLabelledName(tagged, label)),
+    enclosed: listKeywords(tagged, 'nameIntro').map((intro) => findEnclosedName(tagged, intro)),
     introduced: [
       ...listKeywords(tagged, 'nameIntro').map((intro) => findNameAfter(tagged, intro)),
       ...listKeywords(tagged, 'nameOutro').map((outro) => findNameBefore(tagged, outro)),

@@ -24,6 +24,7 @@ export interface HotelName extends Span {
 }
 
 const SOURCE_SCORES: [NameSource, number][] = [
+  ['enclosed', 6],
   ['labelled', 5],
   ['introduced', 2.5],
   ['cell', 0],

@@ -1,6 +1,6 @@
 import { hasKind } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import type { TaggedWord } from '../tag/word-classes';
+import { isNameWord, type TaggedWord } from '../tag/word-classes';
 import { findCellInColumn, findNextCell, getCell } from '../text/cells';
 import { getOriginalText } from '../text/source-text';
 import { listSpansBetween, type Span } from '../text/spans';
@@ -16,9 +16,11 @@ function isLabelWord({ wordClass, keyword }: TaggedWord): boolean {
   );
 }
 
-/** True if `span` has only keywords and common words. */
+/** True if `span` has only keywords and common words. Two kinds of places are a name, as in "Station Hotel". */
 export function isLabel(tagged: TaggedText, { start, end }: Span): boolean {
-  return listSpansBetween(tagged.words, start, end).every(isLabelWord);
+  const words = listSpansBetween(tagged.words, start, end);
+  const isName = words.every(isNameWord) && words[0]?.keyword !== words.at(-1)?.keyword;
+  return words.every(isLabelWord) && !isName;
 }
 
 /** The value after the colon of `label`, in the next cell, or below it. Undefined if `label` is part of a sentence. */

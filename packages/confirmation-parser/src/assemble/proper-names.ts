@@ -1,13 +1,14 @@
 import { dropRightWhile, takeRightWhile, takeWhile } from 'es-toolkit';
-import { hasKind } from '../tag/keywords';
+import { hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
 import { getTextBefore } from '../text/source-text';
-import { listSpansBetween, type Span } from '../text/spans';
+import { findSpanAfter, listSpansBetween, type Span } from '../text/spans';
 
 export const MAX_NAME_LENGTH = 80;
 const LEADING_ARTICLE = /^(?:the|el|il|lo|l|le|la|o|a|het|das)$/;
+const CLAUSE_PREPOSITION = /^(?:in|for|from|with|fur|vom|pour|para|per|voor)$/;
 /** Punctuation, a Japanese particle, or the word that ends the name of a Chinese hotel. */
 const CLAUSE_END =
   /[,;:!?。،»」]|(?<!\bst)\.(?: |$)| [-–] (?=\d)|[をはがへ]|[のに](?:ご|予約|宿泊|て)|(?<=酒店|饭店|宾馆|店\))(?!\()|$/;
@@ -69,6 +70,16 @@ function listNameWordsBefore(tagged: TaggedText, anchor: Span, allowsParticles: 
 /** The name that follows `intro` in a sentence such as "Your stay at Hotel Adler is confirmed". */
 export function findNameAfter(tagged: TaggedText, intro: Span): Span | undefined {
   return joinWords(tagged, removeArticle(listNameWordsFrom(tagged, intro, intro.end)));
+}
+
+/** Between "Your stay at" and "is confirmed", even common words and numbers are a name. */
+export function findEnclosedName(tagged: TaggedText, intro: Span): Span | undefined {
+  const predicate = findSpanAfter(listKeywords(tagged, 'predicate'), intro.end);
+  if (predicate?.line !== intro.line || predicate.start - intro.end > MAX_NAME_LENGTH) return undefined;
+  const words = listSpansBetween(tagged.words, intro.end, predicate.start);
+  // A single word, as in "Your stay in Marrakech is confirmed", can be a town.
+  if (words.length < 2 || words.some(({ key }) => CLAUSE_PREPOSITION.test(key))) return undefined;
+  return joinWords(tagged, removeArticle(words));
 }
 
 /** The start of a sentence such as "Hotel Adler is expecting you", up to `outro`. */

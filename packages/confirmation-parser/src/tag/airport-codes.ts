@@ -1,5 +1,5 @@
 import { findAirportsNamed, isMajorAirport, lookUpAirport } from '../places/airports';
-import { getTextAfter, getTextBetween } from '../text/source-text';
+import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, type Span } from '../text/spans';
 import { CJK_CHARACTER } from '../text/words';
 import { hasKind } from './keywords';
@@ -14,13 +14,17 @@ export interface AirportCodeMention extends Span {
 
 /** Time zones, currencies and ticketing terms that are also airport codes. */
 const ABBREVIATIONS = new Set(
-  `AIR NON MRS NVA NVB ADT CHD INF PDF USA GMT UTC CET EST EDT CST CDT MST MDT PST PDT BST MSK
+  `AIR NON NVA NVB ADT CHD INF PDF USA GMT UTC CET EST EDT CST CDT MST MDT PST PDT BST MSK
   EUR USD GBP CHF RUB CAD AUD SEK NOK DKK PLN BRL JPY CNY`.split(/\s+/),
 );
+/** Innsbruck and Marseille. */
+const KEYWORD_CODES = new Set(['inn', 'mrs']);
 const CODE_LENGTH = 3;
+const DAY_OFFSET = /\+\d $/;
 const SEPARATOR = /[^ .,;'’!?]/;
 
 function isCodeShaped({ key, wordClass }: TaggedWord): boolean {
+  if (KEYWORD_CODES.has(key)) return true;
   return (
     key.length === CODE_LENGTH && (wordClass === 'name' || wordClass === 'common') && /^[a-z]+$/.test(key)
   );
@@ -47,7 +51,22 @@ function isItineraryTerm(neighbour: TaggedWord | undefined, gap: string): boolea
 }
 
 function isRoutePartner(neighbour: TaggedWord | undefined, gap: string): boolean {
-  return neighbour !== undefined && /^ ?[-–/→>] ?$/.test(gap) && isMajorAirport(neighbour.key.toUpperCase());
+  return (
+    neighbour !== undefined && /^(?: ?[-–/→>] ?|\t)$/.test(gap) && isMajorAirport(neighbour.key.toUpperCase())
+  );
+}
+
+/** "Goa (GOI)" is not Genoa, whose code is GOA. */
+function isCityOfCode(city: TaggedWord, code: TaggedWord): boolean {
+  return (
+    isCodeShaped(code) &&
+    code.key !== city.key &&
+    lookUpAirport(code.key.toUpperCase())?.city.name.toLowerCase() === city.key
+  );
+}
+
+function isBesideDateOrTime({ line }: TaggedWord, neighbours: (TaggedWord | undefined)[]): boolean {
+  return neighbours.some((neighbour) => neighbour?.wordClass === 'dateOrTime' && neighbour.line === line);
 }
 
 /** Letter case is unknown, so the neighbours tell the code in "MAN – SEA" from the words in "man at sea". */
@@ -63,9 +82,15 @@ function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): Airpo
 
   const gapBefore = before ? getTextBetween(tagged, before, word) : '';
   const gapAfter = after ? getTextBetween(tagged, word, after) : '';
+  const isInRoute = isRoutePartner(before, gapBefore) || isRoutePartner(after, gapAfter);
+  const followsDayOffset = DAY_OFFSET.test(getTextBefore(tagged, word, 3));
+  if (KEYWORD_CODES.has(word.key)) {
+    const isInSchedule = followsDayOffset || (!followsName && isBesideDateOrTime(word, [before, after]));
+    return isInRoute || isInSchedule ? 'likely' : 'unlikely';
+  }
+  if (after && isCityOfCode(word, after)) return 'unlikely';
   if (isWord) {
-    const standsApart = isSeparated(before, gapBefore) && isSeparated(after, gapAfter);
-    const isInRoute = isRoutePartner(before, gapBefore) || isRoutePartner(after, gapAfter);
+    const standsApart = (followsDayOffset || isSeparated(before, gapBefore)) && isSeparated(after, gapAfter);
     return isMajor && (standsApart || isInRoute) ? 'likely' : 'unlikely';
   }
   const evidence = [isMajor, isItineraryTerm(before, gapBefore), isItineraryTerm(after, gapAfter)].filter(

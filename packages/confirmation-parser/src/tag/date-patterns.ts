@@ -11,8 +11,8 @@ const LONG_YEAR = String.raw`${NOT_A_TICKET_TIME}(?:[,،]?[ \t/-]?|,\n| del? )${
 const UNTIL =
   '(?: ?[-–—~〜&] ?| (?:to|bis|bis zum|au|al|a|tot|t/m|till|do|по|إلى|and|und|et|y|e|en|och|i|и) )';
 const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]| (?:at|à|um) |${UNTIL})))(?<shortYear>\d\d)(?![a-z]{3})${NOT_A_TIME}`;
-/** After a letter, "IN15MAR" has a date, whereas "HK7MAR" and "T1 mar 26" do not. */
-const NOT_IN_A_CODE = String.raw`(?!(?<=[a-z])(?!\d\d[a-z]))`;
+/** After a letter, "IN15MAR" has a date, whereas "HK7MAR", "T1 mar 26" and "+1 BRE" do not. */
+const NOT_IN_A_CODE = String.raw`(?<!\+)(?!(?<=[a-z])(?!\d\d[a-z]))`;
 /** A calendar tile has its day, month and year on separate lines. */
 const STACKED_DATE_END = String.raw`(?:\s${YEAR}| ?['’](?<shortYear>\d\d))?(?=\n|$)`;
 const LAST_DAY = String.raw`(?:${UNTIL}(?:[a-z]{3,7}(?:day|tag|dag|di),? )?(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
@@ -33,7 +33,7 @@ export const NUMBER_FIRST_PATTERNS = [
   String.raw`(?<needsWeekday>(?<=[${LETTER}][.,]{0,2} )(?<day>\d\d?)(?<separator>[/-])(?<month>\d\d?))(?![\d/:-])`,
   String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)[./]${YEAR}(?!\d)`,
   String.raw`(?<=\n)${DAY}\n${MONTH}${STACKED_DATE_END}`,
-  String.raw`${NOT_IN_A_CODE}${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?:${LONG_YEAR}|${SHORT_YEAR})?`,
+  String.raw`${NOT_IN_A_CODE}${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?!\d[a-z])(?:${LONG_YEAR}|${SHORT_YEAR})?`,
 ].map((pattern) => new RegExp(String.raw`(?<!(?<![\d/]{5})\d/)${pattern}`, 'y'));
 
 /** What all of `NUMBER_FIRST_PATTERNS` start with. It spares most numbers from being tried against each. */
@@ -48,6 +48,6 @@ export const WORD_BEFORE_NUMBER = new RegExp(
 
 /** Each pattern is tried where the name of a month starts. */
 export const MONTH_FIRST_PATTERNS = [
-  String.raw`${MONTH}[ \t/-]?(?<day>\d\d?)${NOT_A_TIME}(?:st|nd|rd|th)?${LAST_DAY}(?:${LONG_YEAR})?`,
+  String.raw`${MONTH}[ \t/-]?(?<day>\d\d?)${NOT_A_TIME}(?:st|nd|rd|th)?(?![a-z])${LAST_DAY}(?:${LONG_YEAR})?`,
   String.raw`(?<=\n)${MONTH}\n${DAY}${STACKED_DATE_END}`,
 ].map((pattern) => new RegExp(pattern, 'y'));

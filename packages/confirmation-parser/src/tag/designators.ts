@@ -1,7 +1,23 @@
 import { parseFlightDesignator, type FlightDesignator } from '@business-travel/domain/trips';
+import { isMajorAirport } from '../places/airports';
 import { findCellInColumn, getCell } from '../text/cells';
-import { createSpan, getText, getTextAfter, getTextBefore, listMatchesAt } from '../text/source-text';
-import { findSpanAfter, findSpanBefore, listSpansIn, listSpansNear, type Span } from '../text/spans';
+import {
+  createSpan,
+  getLine,
+  getText,
+  getTextAfter,
+  getTextBefore,
+  listMatchesAt,
+  matchAt,
+} from '../text/source-text';
+import {
+  findSpanAfter,
+  findSpanBefore,
+  listSpansBetween,
+  listSpansIn,
+  listSpansNear,
+  type Span,
+} from '../text/spans';
 import { LETTER } from '../text/words';
 import { findIataCode, type AirlineTag } from './airlines';
 import { hasKind, listKeywords } from './keywords';
@@ -9,7 +25,7 @@ import { containsDateOrTime, type TaggedText } from './tag-text';
 import { isSentence, listOffsetsBeforeNumbers } from './word-classes';
 
 export interface DesignatorMention extends Span, FlightDesignator {
-  /** True if a "flight" label precedes it or the text names its airline. */
+  /** True if a "flight" label precedes it, a route follows it, or the text names its airline. */
   isCorroborated: boolean;
 }
 
@@ -23,6 +39,11 @@ const AIRCRAFT_TYPE =
 const DURATION = /^\d[hu] ?\d\d$/;
 /** The rest of a phone, tax or account number. */
 const FURTHER_DIGIT_GROUPS = /^[ -]\d{3,4}[ -]\d{2,3}\b(?![:-]\d\d\b)/;
+const FIELD_END = /[\t\n]|$| [-–·(]/y;
+const MAX_DATE_GAP = 5;
+const MAX_ROW_NUMBER_LENGTH = 3;
+const MAX_ROUTE_DISTANCE = 60;
+const MAX_TABLE_ROW_COUNT = 8;
 const MAX_SENTENCE_RADIUS = 60;
 const MAX_LABEL_GAP = 4;
 /** "Flight at 1030" has a time, whereas "Flight TO 4700" cannot. */
@@ -30,28 +51,54 @@ const LATEST_TIME = 2400;
 
 function hasFlightLabel(tagged: TaggedText, span: Span): boolean {
   const label = findSpanBefore(listKeywords(tagged, 'flight'), span.start);
-  if (!label || label.line < span.line - 1) return false;
-  const heading = findCellInColumn(tagged, span, -1);
+  const maxRowCount = getLine(tagged, span).cells.length > 2 ? MAX_TABLE_ROW_COUNT : 1;
+  if (!label || span.line - label.line > maxRowCount) return false;
+  const heading = label.line < span.line ? findCellInColumn(tagged, span, label.line - span.line) : undefined;
   return (
     span.start - label.end <= MAX_LABEL_GAP ||
     (heading?.start === label.start && heading.end - label.end <= MAX_LABEL_GAP)
   );
 }
 
+/** True at the start of a row with two airport codes, which need no label to show that it lists a flight. */
+function startsRouteRow(tagged: TaggedText, span: Span): boolean {
+  const line = getLine(tagged, span);
+  if (span.start - line.start > MAX_ROW_NUMBER_LENGTH) return false;
+  const codes = listSpansBetween(
+    tagged.words,
+    span.end,
+    Math.min(line.end, span.end + MAX_ROUTE_DISTANCE),
+  ).filter(
+    ({ key, wordClass }) => key.length === 3 && wordClass === 'name' && isMajorAirport(key.toUpperCase()),
+  );
+  return codes.length >= 2;
+}
+
+/** In "Flight LA 111", nothing continues a sentence. Only "Flight at 1030" can still be one. */
+function isLabelledField(tagged: TaggedText, span: Span): boolean {
+  const precedesDate = listSpansBetween(tagged.dates, span.end, span.end + MAX_DATE_GAP).length > 0;
+  return (
+    (precedesDate || matchAt(tagged, FIELD_END, span.end) !== null) &&
+    hasFlightLabel(tagged, span) &&
+    !getText(tagged, span).startsWith('at ')
+  );
+}
+
 /** "at 800" is a designator given two of: its airline's name, the position of a field's value, three digits. */
-function isOrdinaryPhrase(tagged: TaggedText, span: Span, number: string, isNamed: boolean): boolean {
+function isOrdinaryPhrase(tagged: TaggedText, span: Span, number: string, isAirline: boolean): boolean {
   const word = findSpanAfter(tagged.words, span.start);
   if (!word || word.wordClass === 'name' || !/^[a-z]+\s|^no\d/.test(getText(tagged, span))) return false;
   // "NH" is the code of an airline as well as a hotel brand.
   if (word.key.length === 2 && word.keyword && hasKind(word.keyword, 'lodging')) return false;
-  const isNumberSign = word.key === 'no' && !isNamed;
+  const isNumberSign = word.key === 'no' && !isAirline;
   if (word.key.length > 2 || isNumberSign || (word.keyword && word.keyword.start < word.start)) return true;
+  if (findIataCode(word.key) && isLabelledField(tagged, span)) return false;
   const followsDateOrLabel =
     findSpanBefore(tagged.words, span.start)?.wordClass === 'dateOrTime' || hasFlightLabel(tagged, span);
   const canBePreposition = word.keyword !== undefined && Number(number) <= LATEST_TIME;
   const isValue =
     /(?:^|[\t\n]|: )$/.test(getTextBefore(tagged, span, 2)) || (!canBePreposition && followsDateOrLabel);
-  return [isNamed, isValue, number.length > 2].filter(Boolean).length < 2;
+  return [isAirline, isValue, number.length > 2].filter(Boolean).length < 2;
 }
 
 /** A gate ("D43"), a price ("kr430"), a status ("HK1"), a state or part of a long number can look the same. */
@@ -89,10 +136,12 @@ function readDesignator(
   const span = createSpan(tagged, match.index, text.length);
   if (containsDateOrTime(tagged, span) || AIRCRAFT_TYPE.test(text) || DURATION.test(text)) return [];
   const knownCode = findIataCode(code);
-  const isNamed = namedCarriers.has(knownCode ?? '');
-  if (isOrdinaryPhrase(tagged, span, number, isNamed)) return [];
+  const isAirline =
+    knownCode !== undefined &&
+    (namedCarriers.has(knownCode) || (code.length === 2 && startsRouteRow(tagged, span)));
+  if (isOrdinaryPhrase(tagged, span, number, isAirline)) return [];
 
-  const isCorroborated = isNamed || hasFlightLabel(tagged, span);
+  const isCorroborated = isAirline || hasFlightLabel(tagged, span);
   const isIataSpelling = code.length === 2 && !text.includes('\n');
   const isIcaoSpelling = /^[a-z]{3}\d{3,4}$/.test(text) && namedCarriers.size > 0;
   if (!isIataSpelling && !(knownCode && (isCorroborated || isIcaoSpelling) && number.length > 1)) return [];

@@ -40,6 +40,7 @@ const LABEL_KINDS = [
   'hotelName',
   'nameIntro',
   'nameOutro',
+  'predicate',
   'company',
   'companySuffix',
   'host',

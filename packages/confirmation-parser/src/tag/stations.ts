@@ -25,9 +25,9 @@ export interface StationTag extends Span {
 }
 
 const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
-/** At the end of a cell: one word in parentheses, a number such as "1 et 2", a short word or a second spelling. */
+/** At the end of a name: one word in parentheses, a number such as "1 et 2", a short word or a second spelling. */
 const QUALIFIER =
-  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d)?| \d+th st(?:reet)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$| - \D)/uy;
+  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D)/uy;
 const MAX_NAME_LENGTH = 50;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 

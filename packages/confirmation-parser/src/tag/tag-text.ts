@@ -5,7 +5,7 @@ import { resolveDates } from '../resolve/dates';
 import { createSourceText, type SourceText } from '../text/source-text';
 import { overlapsAny, sortSpans, type Span } from '../text/spans';
 import { listNumberOffsets, splitWords } from '../text/words';
-import { findDateMentions } from './dates';
+import { findDateMentions, removeAirportCodes } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
@@ -55,7 +55,12 @@ export function tagText(
   const words = splitWords(source, listPartsWithoutSmallPrint(source, dateMentions));
   const keywordTags = tagKeywords(source, words, dateMentions);
   const { keywords, keywordsByKind, languages } = keywordTags;
-  const { mentions, swappedMentions } = resolveOrder(dateMentions, source.text, languages, referenceDate);
+  const { mentions, swappedMentions } = resolveOrder(
+    removeAirportCodes(source, dateMentions, languages),
+    source.text,
+    languages,
+    referenceDate,
+  );
   const dates = resolveDates(swapsDateOrder && swappedMentions ? swappedMentions : mentions, referenceDate);
   const timeLabels = [listKeywords(keywordTags, 'departure'), listKeywords(keywordTags, 'arrival')];
   const times = removeOpeningHours(

@@ -21,13 +21,13 @@ export const COLON_TIME = createPattern(
 );
 export const WORDED_TIMES = [
   String.raw`${PREFIX}${HOUR}[時时点시](?![間间간])(?: ?(?<minute>\d\d?)[分분]?)?`,
-  String.raw`${HOUR}(?:\.?${MINUTE})?(?:(?<suffix> ?${AM_PM})| ?(?:uhr|uur)\b|(?<=\d\.?\d\d) ?hrs\b)`,
+  String.raw`(?<![a-z])${HOUR}(?:\.?${MINUTE})?(?:(?<suffix> ?${AM_PM})| ?(?:uhr|uur)\b|(?<=\d\.?\d\d) ?hrs\b)`,
   String.raw`(?<=\b(?:kl\.?|ore|godz\.) ?)(?<hour>\d\d?)\.${MINUTE}`,
   String.raw`(?<=\d,? às? )(?<hour>\d\d?) ?h\b(?! ?\d)`,
 ].map(createPattern);
 /** "17h50" is a time in French and Portuguese, and a duration elsewhere. */
 export const LETTER_TIME = createPattern(
-  String.raw`(?<![a-z])${HOUR} ?[hu] ?${MINUTE}(?! ?m(?:ins?|n)?\b|[a-z])`,
+  String.raw`(?<![a-z])${HOUR} ?[hu] ?${MINUTE}(?! ?m(?:ins?|n)?(?![${LETTER}])|[a-z])`,
 );
 /** "0930" and "09.30" are times only in context. */
 export const BARE_TIME = createPattern(

@@ -33,7 +33,8 @@ export interface TimeMention extends Span {
   time: IsoTime;
 }
 
-const AIRPORT_CODE_BEFORE = /\b(?:[a-z]{3})?([a-z]{3})\)?\s$/;
+/** After "Park Inn", a house number follows. */
+const AIRPORT_CODE_BEFORE = /\b(?:[a-z]{3})?([a-z]{3})(?<![a-z] inn)\)?\s$/;
 const YEAR_AND_PREPOSITION = /\d{4},? às? $/;
 const MAX_CONTEXT_GAP = 3;
 /** Leaves room for "at", or a column with the weekday or the class. */
