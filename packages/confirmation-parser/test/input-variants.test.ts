@@ -86,3 +86,16 @@ describe('date spellings', () => {
     expect(await parseSegments(input.replace('Wednesday, 7 April 2027', spelling))).toEqual(expected);
   });
 });
+
+describe('price spellings', () => {
+  const input = 'Flight AI 883, 21 June 2027\n09:00 Delhi (DEL)\n11:10 Mumbai (BOM)';
+
+  it.each(['INR 123,456.75', '₹1,23,456.75', '123.456,75 INR', '123 456,75 INR', '١٢٣٬٤٥٦٫٧٥ INR'])(
+    'reads %s',
+    async (spelling) => {
+      expect(await parseSegments(`${input}\nTotal: ${spelling}`)).toMatchObject([
+        { priceMinorUnits: 12_345_675, priceCurrency: 'INR' },
+      ]);
+    },
+  );
+});

@@ -6,7 +6,7 @@ import { hasKeyword, hasKind, listKeywords } from '../tag/keywords';
 import { findPlaceNames } from '../tag/place-names';
 import type { TaggedText } from '../tag/tag-text';
 import { findNextCell, getCell } from '../text/cells';
-import { matchAt } from '../text/source-text';
+import { getText, matchAt } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, listSpansIn, overlapsAny, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { listNameSpans, type NameSource } from './hotel-name-spans';
@@ -62,10 +62,10 @@ function listOccurrences({ text }: TaggedText, key: string): number[] {
 }
 
 function followsPersonLabel(tagged: TaggedText, offset: number): boolean {
-  return (
-    offset - (findSpanBefore(listKeywords(tagged, 'person'), offset)?.end ?? -Infinity) <=
-    MAX_PERSON_LABEL_GAP
-  );
+  const label = findSpanBefore(listKeywords(tagged, 'person'), offset);
+  if (!label || offset - label.end > MAX_PERSON_LABEL_GAP) return false;
+  // In "DOE/JANE MS", the title ends the name.
+  return !/\p{L}\/\p{L}/u.test(getText(tagged, { ...getCell(tagged, label), end: label.start }));
 }
 
 function precedesAddressLabel(tagged: TaggedText, span: Span): boolean {

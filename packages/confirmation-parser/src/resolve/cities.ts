@@ -23,6 +23,7 @@ const STREET_WORD_BEFORE =
   /\b(?:rue|avenue|av|boulevard|via|viale|corso|calle|avenida|paseo|rua|ul|place|plaza|piazza)\.? (?:(?:\S+ )?(?:d[aeiou]l? |d'))?$/;
 const STREET_WORD_AFTER =
   /^[ -](?:street|st(?![ .-]+[a-z])|road|rd|avenue|ave|boulevard|blvd|drive|lane|square|way|str|straße|strasse|platz)\b/;
+const HOUSE_NUMBER_AFTER = /^ \d{1,4}, /;
 /** Towns whose names are usual in the names of hotels and stations anywhere. */
 const GENERIC_WORD =
   /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman|van|enterprise|toyota)$/;
@@ -47,12 +48,16 @@ function scoreCity(city: City, name: Phrase<City>, text: string, countryCodes: s
   const regionCode = /^[\s,\d-]+([a-z]{2})(?=$|,| \d| [a-z]{2,3}$)/.exec(after)?.[1]?.toUpperCase();
   const isWholePart =
     /(?:^|[,\d(-]|\d [a-z]{2})\s?$/.test(before) && /^\s?(?:$|[,\d()/-]|[a-z]{1,2} ?\d)/.test(after);
+  const isStreetName =
+    STREET_WORD_BEFORE.test(before) ||
+    STREET_WORD_AFTER.test(after) ||
+    (before === '' && HOUSE_NUMBER_AFTER.test(after));
   return (
     (countryCodes.includes(city.countryCode) || regionCode === city.countryCode ? SCORES.statedCountry : 0) +
     (isInState(city, regionCode) ? SCORES.statedState : 0) +
     (isLargeCity(city) ? SCORES.largeCity : 0) +
     (isWholePart ? SCORES.wholeAddressPart : 0) +
-    (STREET_WORD_BEFORE.test(before) || STREET_WORD_AFTER.test(after) ? SCORES.streetName : 0) +
+    (isStreetName ? SCORES.streetName : 0) +
     (GENERIC_WORD.test(text.slice(name.start, name.end)) ? SCORES.genericWord : 0)
   );
 }

@@ -65,10 +65,6 @@ function isCityOfCode(city: TaggedWord, code: TaggedWord): boolean {
   );
 }
 
-function isBesideDateOrTime({ line }: TaggedWord, neighbours: (TaggedWord | undefined)[]): boolean {
-  return neighbours.some((neighbour) => neighbour?.wordClass === 'dateOrTime' && neighbour.line === line);
-}
-
 /** Letter case is unknown, so the neighbours tell the code in "MAN – SEA" from the words in "man at sea". */
 function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): AirportCodeMention['certainty'] {
   const isMajor = isMajorAirport(code);
@@ -84,15 +80,13 @@ function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): Airpo
   const gapAfter = after ? getTextBetween(tagged, word, after) : '';
   const isInRoute = isRoutePartner(before, gapBefore) || isRoutePartner(after, gapAfter);
   const followsDayOffset = DAY_OFFSET.test(getTextBefore(tagged, word, 3));
+  const standsApart = (followsDayOffset || isSeparated(before, gapBefore)) && isSeparated(after, gapAfter);
   if (KEYWORD_CODES.has(word.key)) {
-    const isInSchedule = followsDayOffset || (!followsName && isBesideDateOrTime(word, [before, after]));
-    return isInRoute || isInSchedule ? 'likely' : 'unlikely';
+    const isInSchedule = followsDayOffset || [before?.wordClass, after?.wordClass].includes('dateOrTime');
+    return isInRoute || (standsApart && isInSchedule) ? 'likely' : 'unlikely';
   }
   if (after && isCityOfCode(word, after)) return 'unlikely';
-  if (isWord) {
-    const standsApart = (followsDayOffset || isSeparated(before, gapBefore)) && isSeparated(after, gapAfter);
-    return isMajor && (standsApart || isInRoute) ? 'likely' : 'unlikely';
-  }
+  if (isWord) return isMajor && (standsApart || isInRoute) ? 'likely' : 'unlikely';
   const evidence = [isMajor, isItineraryTerm(before, gapBefore), isItineraryTerm(after, gapAfter)].filter(
     Boolean,
   );

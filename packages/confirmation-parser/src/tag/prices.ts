@@ -21,8 +21,12 @@ const CURRENCIES_BY_SYMBOL = new Map(
   }),
 );
 const CURRENCY = String.raw`US\$|R\$|(?<![A-Z])[A-Z]{3}(?![A-Z])|ZŁ|РУБ|[€£₽円元원₩₹]`;
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+const ARABIC_GROUP_SEPARATOR = '\u066c';
+/** The middle of "1,23,456". */
+const INDIAN_GROUPS = String.raw`(?:,\d\d(?=,\d\d)){0,2}`;
 const PRICE = new RegExp(
-  String.raw`(?:(${CURRENCY})\s?)?(\d{1,9}(?:[ .,']\d{3}){0,3}(?:[.,]\d\d?)?)(?=\s?(${CURRENCY})|)`,
+  String.raw`(?:(${CURRENCY})\s?)?(\d{1,9}${INDIAN_GROUPS}(?:[ .,']\d{3}){0,3}(?:[.,]\d\d?)?)(?=\s?(${CURRENCY})|)`,
   'g',
 );
 
@@ -39,7 +43,8 @@ export function parsePrice(amount: string, currency: string): Price | undefined 
 
 /** The first amount with a currency in `text`. */
 export function findPrice(text: string): Price | undefined {
-  return [...text.toUpperCase().matchAll(PRICE)]
+  const latinText = text.replaceAll(ARABIC_DECIMAL_SEPARATOR, '.').replaceAll(ARABIC_GROUP_SEPARATOR, ',');
+  return [...latinText.toUpperCase().matchAll(PRICE)]
     .map(
       ([, before = '', amount = '', after = '']) => parsePrice(amount, before) ?? parsePrice(amount, after),
     )
