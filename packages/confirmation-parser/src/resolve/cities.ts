@@ -27,6 +27,8 @@ const HOUSE_NUMBER_AFTER = /^ \d{1,4}, /;
 /** Towns whose names are usual in the names of hotels and stations anywhere. */
 const GENERIC_WORD =
   /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman|van|enterprise|toyota)$/;
+/** A "Hotel Bristol" can be anywhere. */
+const ONE_WORD_HOTEL_NAME = /^(?:grand )?h[oô]tel \S+$/i;
 const AIRPORT_CODE = /(?<=^|[(,] ?)[a-z]{3}(?=$| ?[),])|\b[a-z]{3}(?= airport)/g;
 
 /** The airport list knows other spellings of some cities. */
@@ -97,6 +99,7 @@ export function findCitiesInText(text: string): City[] {
 
 /** Many hotels share a word of their name with a small town, which counts only as the last word. */
 export function findCityInHotelName(name: string): City | undefined {
+  if (ONE_WORD_HOTEL_NAME.test(name)) return undefined;
   const lastWord = name.slice(name.lastIndexOf(' ') + 1);
   return findCitiesInText(name).find(isLargeCity) ?? findCitiesInText(lastWord)[0];
 }
