@@ -8,6 +8,7 @@ import { isConnection, type DatedLeg, type Leg } from './legs';
 import { isTravelRole } from './schedules';
 
 const MAX_DATE_DISTANCE = 500;
+const MAX_HEADING_LINE_COUNT = 2;
 const MAX_TRAILING_LINE_COUNT = 2;
 
 function getCappedDistance(date: Span | undefined, time: Span): number {
@@ -28,10 +29,18 @@ function hasDayHeading(
   );
 }
 
-/** True if only the subject has a date above the first of `legs`, and each has one about equally far below it. */
+/** True if no date stands above `leg`, except in a distant subject that repeats the date below it. */
+function lacksDateAbove(dates: DateTag[], { departure }: Leg): boolean {
+  const [above, below] = [findSpanBefore(dates, departure.start), findSpanAfter(dates, departure.end)];
+  return (
+    !above || (above.line === 0 && departure.line > MAX_HEADING_LINE_COUNT && above.date === below?.date)
+  );
+}
+
+/** True if the first of `legs` has no date above it, and each has one about equally far below it. */
 function hasDateBelowEachLeg(dates: DateTag[], legs: Leg[]): boolean {
   const [first, second] = legs;
-  if (!first || !second || (findSpanBefore(dates, first.departure.start)?.line ?? 0) > 0) return false;
+  if (!first || !second || !lacksDateAbove(dates, first)) return false;
   const lineCounts = legs.map(
     ({ departure, arrival = departure }) => (findSpanAfter(dates, arrival.end)?.line ?? NaN) - arrival.line,
   );
