@@ -34,8 +34,10 @@ describe('a value that is spelled like something else', () => {
     expect(await parseSegments(input)).toMatchObject([{ arrAirport: airportCode }]);
   });
 
-  it.each(['CAN', 'KWI'])('is the airport %s after a day offset', async (airportCode) => {
-    const arrivalTime = { CAN: '15:30', KWI: '04:30' }[airportCode];
+  it.each([
+    ['CAN', '15:30'],
+    ['KWI', '04:30'],
+  ])('is the airport %s after a day offset', async (airportCode, arrivalTime) => {
     const input = `Flight LH 400, 21 June 2027\n22:00 FRA\n${arrivalTime} +1 ${airportCode}`;
 
     expect(await parseSegments(input)).toMatchObject([{ arrAirport: airportCode }]);
