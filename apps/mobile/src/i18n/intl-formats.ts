@@ -1,4 +1,5 @@
 import { getLanguageCode, type Locale } from '@business-travel/domain/locales';
+import { convertArabicNumbers } from '@business-travel/domain/text';
 import { getMinorUnitDigits } from '@business-travel/reference-data/currencies';
 import { memoize } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
@@ -23,18 +24,9 @@ export interface IntlFormats {
   getCurrencyFormat: (currencyCode: string) => ValueFormat;
 }
 
-const ARABIC_INDIC_ZERO = 0x0660;
-
 /** Hermes on iOS ignores `-nu-latn`, so the Arabic digits and separators in its output are replaced. */
 function enforceWesternDigits(intlFormat: ValueFormat): ValueFormat {
-  return {
-    format: (value) =>
-      intlFormat
-        .format(value)
-        .replace(/[\u0660-\u0669]/g, (digit) => String(digit.charCodeAt(0) - ARABIC_INDIC_ZERO))
-        .replaceAll('\u066b', '.')
-        .replaceAll('\u066c', ','),
-  };
+  return { format: (value) => convertArabicNumbers(intlFormat.format(value)) };
 }
 
 /** Adds the device's region when the device uses the same language, as in en-US or de-CH. */

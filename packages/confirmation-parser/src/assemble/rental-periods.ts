@@ -22,8 +22,7 @@ function isMostlyAboutRental(tagged: TaggedText): boolean {
 function canStartWithDeparture(tagged: TaggedText): boolean {
   return (
     !hasKeyword(tagged, 'flight', 'train', 'otherTopic') ||
-    (isFirstProduct(tagged, 'car', 'rentalBrand') && hasKeyword(tagged, 'rentalBrand')) ||
-    isMostlyAboutRental(tagged)
+    (isFirstProduct(tagged, 'car', 'rentalBrand') && hasKeyword(tagged, 'rentalBrand'))
   );
 }
 
@@ -38,13 +37,16 @@ function listUnusualPeriods(tagged: TaggedText): Period[] {
 }
 
 export function findRentalPeriods(tagged: TaggedText): Period[] {
+  const isRentalMail = isMostlyAboutRental(tagged);
   const candidates = [
     ...findLabelledPeriods(tagged, 'pickUp', 'dropOff'),
     ...findHeadedPeriods(tagged, 'pickUp', 'dropOff').filter((period) =>
       overlapsAny(listKeywords(tagged, 'pickUp'), period),
     ),
-    ...(canStartWithDeparture(tagged) ? findLabelledPeriods(tagged, 'departure', 'dropOff') : []),
-    ...(isMostlyAboutRental(tagged) ? listUnusualPeriods(tagged) : []),
+    ...(isRentalMail || canStartWithDeparture(tagged)
+      ? findLabelledPeriods(tagged, 'departure', 'dropOff')
+      : []),
+    ...(isRentalMail ? listUnusualPeriods(tagged) : []),
   ]
     .filter(({ startLocal = '', endLocal = '' }) => startLocal <= endLocal)
     .map((period) => ({

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@business-travel/domain/time';
+import { uniqBy } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
 import { AMADEUS } from './amadeus';
 import { buildFlight, buildGroundSegment, type Grammar } from './fields';
@@ -44,8 +45,9 @@ function readElement(grammar: Grammar, element: string, referenceDate: IsoDate):
 }
 
 /** Galileo lists the airlines' own locators below the itinerary: "VLOC-BA*X7Q2LM/01MAR". */
-function findVendorLocator(display: string, { carrierCode }: ParsedSegment): string | undefined {
-  return [...display.matchAll(VENDOR_LOCATOR)].find(([, vendor]) => vendor === carrierCode)?.[2];
+function findVendorLocators(display: string): Map<string | undefined, string | undefined> {
+  const matches = uniqBy([...display.matchAll(VENDOR_LOCATOR)], ([, carrierCode]) => carrierCode);
+  return new Map(matches.map(([, carrierCode, locator]) => [carrierCode, locator]));
 }
 
 /** Reads the terminal display of a passenger name record, which agencies paste into their mail. */
@@ -53,11 +55,13 @@ export function readGdsSegments(text: string, referenceDate: IsoDate): ParsedSeg
   if (!GDS_LINE.test(text)) return [];
   const display = text.toUpperCase().replaceAll('\t', ' ');
   const recordLocator = GRAMMARS.map((grammar) => grammar.recordLocator.exec(display)?.[1]).find(Boolean);
+  const vendorLocators = findVendorLocators(display);
   return display.split(ELEMENT_NUMBER).flatMap((lines) => {
     const element = lines.replaceAll('\n', ' ').trim();
     const segment = GRAMMARS.map((grammar) => readElement(grammar, element, referenceDate)).find(Boolean);
     if (!segment) return [];
-    const confirmationCode = segment.confirmationCode ?? findVendorLocator(display, segment) ?? recordLocator;
+    const confirmationCode =
+      segment.confirmationCode ?? vendorLocators.get(segment.carrierCode) ?? recordLocator;
     return { ...segment, confirmationCode };
   });
 }

@@ -3,7 +3,7 @@ import { parseFlightDesignator } from '@business-travel/domain/trips';
 import { decode } from 'bcbp';
 import { attempt } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
-import { selectUpcomingDate } from '../resolve/year';
+import { getYear, selectUpcomingDate } from '../resolve/year';
 
 type Leg = NonNullable<NonNullable<ReturnType<typeof decode>['data']>['legs']>[number];
 
@@ -17,7 +17,7 @@ function decodeLegs(barcode: string, year: number): Leg[] {
 /** Reads an IATA bar-coded boarding pass, which states the day of the year but no year and no time. */
 export function readBoardingPassSegments(barcode: string, referenceDate: IsoDate): ParsedSegment[] {
   if (!BCBP_HEADER.test(barcode)) return [];
-  const year = Number(referenceDate.slice(0, 4));
+  const year = getYear(referenceDate);
   return decodeLegs(barcode, year).flatMap((leg, index) => {
     const designator = parseFlightDesignator(`${leg.operatingCarrierDesignator}${leg.flightNumber}`);
     if (!designator) return [];

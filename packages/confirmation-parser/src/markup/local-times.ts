@@ -73,6 +73,7 @@ function selectVisible(
  * their own date format, so all values are read as one text. Offsets other than UTC are ignored.
  */
 export function localizeTimes(segments: ParsedSegment[], visible: TaggedText): LocalizedSegments {
+  if (segments.length === 0) return { segments, isDateOrderAmbiguous: false };
   const rawValues = segments.flatMap(({ startLocal = '', endLocal = '' }) => [startLocal, endLocal]);
   const values = tagText(rawValues.map((value) => value.replace(/\s+/g, ' ')).join('\n'), visible);
   const localizedSegments = segments.map((segment, index) => {

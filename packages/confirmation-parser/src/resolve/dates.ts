@@ -3,7 +3,7 @@ import { once, uniq } from 'es-toolkit';
 import type { DateMention } from '../tag/dates';
 import type { Span } from '../text/spans';
 import { MAX_BOOKING_LEAD_DAYS, MAX_USUAL_GAP_DAYS } from './date-order';
-import { formatDate, matchesWeekday, resolveYear } from './year';
+import { formatDate, getYear, matchesWeekday, resolveYear } from './year';
 
 const MAX_STATED_DATE_COUNT = 50;
 
@@ -17,7 +17,7 @@ function listStatedDates(mentions: DateMention[], referenceDate: IsoDate): IsoDa
 function findDateNear(mention: DateMention, statedDates: IsoDate[]): IsoDate | undefined {
   return statedDates
     .flatMap((statedDate) => {
-      const date = formatDate(Number(statedDate.slice(0, 4)), mention);
+      const date = formatDate(getYear(statedDate), mention);
       return date && Math.abs(countDaysBetween(statedDate, date)) <= MAX_USUAL_GAP_DAYS ? date : [];
     })
     .filter((date) => matchesWeekday(date, mention))

@@ -4,6 +4,10 @@ import type { DateParts } from '../tag/dates';
 /** A traveller can import an itinerary whose first legs are over. */
 const MAX_DAYS_IN_PAST = 30;
 
+export function getYear(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
 /** Undefined for a day that the month does not have. */
 export function formatDate(year: number, { month, day }: DateParts): IsoDate | undefined {
   const isValid = new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
@@ -26,7 +30,7 @@ export function selectUpcomingDate(dates: IsoDate[], referenceDate: IsoDate): Is
 /** A date without a year is the next one that falls on the stated weekday. */
 export function resolveYear(parts: DateParts, referenceDate: IsoDate): IsoDate | undefined {
   if (parts.year !== undefined) return formatDate(parts.year, parts);
-  const referenceYear = Number(referenceDate.slice(0, 4));
+  const referenceYear = getYear(referenceDate);
   const dates = [-1, 0, 1].flatMap((offset) => formatDate(referenceYear + offset, parts) ?? []);
   const datesOnWeekday = dates.filter((date) => matchesWeekday(date, parts));
   return selectUpcomingDate(datesOnWeekday.length > 0 ? datesOnWeekday : dates, referenceDate);

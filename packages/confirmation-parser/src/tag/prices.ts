@@ -1,3 +1,4 @@
+import { convertArabicNumbers } from '@business-travel/domain/text';
 import { getMinorUnitDigits, listCurrencyCodes } from '@business-travel/reference-data/currencies';
 import type { ParsedSegment } from '../parsed-segment';
 
@@ -21,8 +22,6 @@ const CURRENCIES_BY_SYMBOL = new Map(
   }),
 );
 const CURRENCY = String.raw`US\$|R\$|(?<![A-Z])[A-Z]{3}(?![A-Z])|ZŁ|РУБ|[€£₽円元원₩₹]`;
-const ARABIC_DECIMAL_SEPARATOR = '\u066b';
-const ARABIC_GROUP_SEPARATOR = '\u066c';
 /** The middle of "1,23,456". */
 const INDIAN_GROUPS = String.raw`(?:,\d\d(?=,\d\d)){0,2}`;
 const PRICE = new RegExp(
@@ -43,8 +42,7 @@ export function parsePrice(amount: string, currency: string): Price | undefined 
 
 /** The first amount with a currency in `text`. */
 export function findPrice(text: string): Price | undefined {
-  const latinText = text.replaceAll(ARABIC_DECIMAL_SEPARATOR, '.').replaceAll(ARABIC_GROUP_SEPARATOR, ',');
-  return [...latinText.toUpperCase().matchAll(PRICE)]
+  return [...convertArabicNumbers(text).toUpperCase().matchAll(PRICE)]
     .map(
       ([, before = '', amount = '', after = '']) => parsePrice(amount, before) ?? parsePrice(amount, after),
     )

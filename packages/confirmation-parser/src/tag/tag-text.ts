@@ -2,6 +2,7 @@ import type { IsoDate, IsoTime } from '@business-travel/domain/time';
 import { assertWithinLimit } from '../rejected-input-error';
 import { resolveOrder } from '../resolve/date-order';
 import { resolveDates } from '../resolve/dates';
+import { getYear } from '../resolve/year';
 import { createSourceText, type SourceText } from '../text/source-text';
 import { overlapsAny, sortSpans, type Span } from '../text/spans';
 import { listNumberOffsets, splitWords } from '../text/words';
@@ -50,7 +51,7 @@ export function tagText(
 ): TaggedText {
   const source = createSourceText(originalText);
   const numberOffsets = listNumberOffsets(source);
-  const dateMentions = findDateMentions(source, numberOffsets, Number(referenceDate.slice(0, 4)));
+  const dateMentions = findDateMentions(source, numberOffsets, getYear(referenceDate));
   assertWithinLimit('too_many_segments', 'dateCount', dateMentions.length, MAX_DATE_AND_TIME_COUNT);
   const words = splitWords(source, listPartsWithoutSmallPrint(source, dateMentions));
   const keywordTags = tagKeywords(source, words, dateMentions);

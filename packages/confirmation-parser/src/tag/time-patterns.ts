@@ -33,7 +33,7 @@ export const LETTER_TIME = createPattern(
 export const BARE_TIME = createPattern(
   String.raw`(?<=\s|up-|\s\d\d\.?\d\d[-–/]|\d[a-z]{3}(?:\d\d)?/)(?<!(?:[€$£]|${CURRENCY})\s)(?<hour>\d\d|\d(?=\.|\d\d[ap]))\.?${MINUTE}(?:(?<suffix>[ap])|(?<=1200)n)?(?=[,)]?\s|$|\(|\+\d|[-–/]\d\d\.?\d\d(?![\d-]))(?! ?(?:[€$£%]|${CURRENCY}))`,
 );
-/** "605P", "HK1 0800", "PICK UP-0800", two columns of four digits, "07.25", "at 9.30", and "19.30" in its own cell. */
+/** "605P", "HK1 0800", "PICK UP-0800", two columns of four digits, "07.25", "at 9.30", and "19.30" starting a cell. */
 export const CLEAR_BARE_TIMES = [
   /\d{3,4}[apn]/y,
   /(?<=\bhk\d\s|up-)/y,

@@ -5,12 +5,18 @@ const NORMALIZED_TEXT = /^[a-z]+(?: [a-z]+)*$/;
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+function convertArabicDigits(text: string): string {
+  return text.replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Converts Arabic-Indic digits and the Arabic decimal and group separators to ASCII. */
+export function convertArabicNumbers(text: string): string {
+  return convertArabicDigits(text).replaceAll('\u066b', '.').replaceAll('\u066c', ',');
+}
+
 /** Converts full-width forms, non-breaking spaces and Arabic-Indic digits to ASCII, and drops invisible characters. */
 export function normalizeTypedText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  return convertArabicDigits(text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, ''));
 }
 
 /** Lower-case words without Latin accents or punctuation, separated by single spaces. */
