@@ -47,7 +47,7 @@ function collectEvidence(block: Block, defaults: TextContext): Evidence {
     return { structured: [], inferred, statements: [], isDateOrderAmbiguous: false };
   }
 
-  const tagged = tagText(text, { ...defaults, referenceDate, senderName });
+  const tagged = tagText(text, { referenceDate, swapsDateOrder: defaults.swapsDateOrder, senderName });
   const pairedText = pairStackedLabels(tagged);
   const readings = compact(uniq([pairedText, separatePanels(pairedText), alternativeText]));
   const markup = html && readSchemaOrgSegments(html, tagged);

@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { flatMap, maxBy, sumBy } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { findCancelledBookings, isReplacedBy, isSuperseded } from '../classify/booking-status';
 import { isNonBooking } from '../classify/non-bookings';
@@ -45,10 +45,10 @@ export function assembleSegments(tagged: TaggedText): Assembly {
   // The total of a package cannot be attributed to one of its parts.
   const hasOneType = new Set(bookings.map(({ segment }) => segment.type)).size === 1;
   const segments = bookings.map((booking, index) => ({
-    ...booking.segment,
     confirmationCode: confirmationCodes[index],
     seat: seats[index],
     isCancelled: supersededBookings.includes(booking) || cancelledBookings.includes(booking) || undefined,
+    ...booking.segment,
     ...(index === 0 && hasOneType ? findTotalPrice(tagged) : undefined),
   }));
   const currentSegments = segments.filter(
@@ -63,9 +63,9 @@ export function assembleSegments(tagged: TaggedText): Assembly {
 /** The reading that keeps the legs together can separate the code from its label, so any reading supplies it. */
 export function assembleBestReading(readings: TaggedText[]): ParsedSegment[] {
   const assemblies = readings.map(assembleSegments);
-  const codedSegments = assemblies
-    .flatMap(({ segments }) => segments)
-    .filter(({ confirmationCode }) => confirmationCode);
+  const codedSegments = flatMap(assemblies, ({ segments }) => segments).filter(
+    ({ confirmationCode }) => confirmationCode,
+  );
   return (maxBy(assemblies, ({ score }) => score)?.segments ?? []).map((segment) => ({
     ...segment,
     confirmationCode:

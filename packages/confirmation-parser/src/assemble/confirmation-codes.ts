@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, memoize } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { isPronounceable } from '../tag/code-shapes';
 import type { CodeTag } from '../tag/codes';
@@ -20,8 +20,8 @@ interface Candidate {
   owner: ParsedSegment | undefined;
   /** A code above the first booking or below the last one can apply to all of them. */
   isBetweenBookings: boolean;
-  /** The line of the code, in upper case. */
-  lineText: string;
+  /** The matches of `FLIGHT_REFERENCE` on the line of the code. */
+  flightReferences: string[];
 }
 
 /** The supplier's own code is the one that the traveller needs at the desk. */
@@ -49,16 +49,22 @@ const OWNER_SCORES = {
 };
 const RECORD_LOCATOR = /^(?!\d+$)[A-Z\d]{5,7}$/;
 const ORDER_NUMBER = /^\d{10,}$/;
+/** A list of codes can have the route or the carrier of each: "FRA-JFK  X7Q2LM" or "LH/X7Q2LM". */
+const FLIGHT_REFERENCE = /[A-Z]{3}(?:-[A-Z]{3})+|[A-Z\d]{2}\/[A-Z\d]+/g;
 const MAX_CANDIDATE_COUNT = 1000;
 
-/** A list of codes can have the route or the carrier of each: "FRA-JFK  X7Q2LM" or "LH/X7Q2LM". */
+function listFlightReferences(tagged: TaggedText, code: Span): string[] {
+  const lineText = getText(tagged, getLine(tagged, code)).slice(0, MAX_DETAIL_DISTANCE);
+  return lineText.toUpperCase().match(FLIGHT_REFERENCE) ?? [];
+}
+
 function namesFlight(
-  { tag, lineText }: Candidate,
-  { type, carrierCode, depAirport, arrAirport }: ParsedSegment,
+  { tag, flightReferences }: Candidate,
+  { carrierCode, depAirport, arrAirport }: ParsedSegment,
 ): boolean {
-  return (
-    type === 'flight' &&
-    (lineText.includes(`${depAirport}-${arrAirport}`) || lineText.includes(`${carrierCode}/${tag.code}`))
+  return flightReferences.some(
+    (reference) =>
+      reference.includes(`${depAirport}-${arrAirport}`) || reference === `${carrierCode}/${tag.code}`,
   );
 }
 
@@ -123,14 +129,15 @@ export function selectConfirmationCodes(
       (RECORD_LOCATOR.test(tag.code) ? SCORES.recordLocator : 0) +
       (ORDER_NUMBER.test(tag.code) ? SCORES.orderNumber : 0),
     owner: owners[index]?.segment,
-    lineText: getText(tagged, getLine(tagged, tag)).slice(0, MAX_DETAIL_DISTANCE).toUpperCase(),
+    flightReferences: listFlightReferences(tagged, tag),
     isBetweenBookings: tag.start > (bookings[0]?.start ?? 0) && tag.start < (bookings.at(-1)?.end ?? 0),
   }));
+  const listCandidates = memoize((type: ParsedSegment['type']) =>
+    candidates.filter(({ tag }) => tag.kind in KIND_SCORES[type]),
+  );
   return bookings.map(
     (booking) =>
-      maxBy(
-        candidates.filter(({ tag }) => tag.kind in KIND_SCORES[booking.segment.type]),
-        (candidate) => scoreCandidate(candidate, booking),
-      )?.tag.code,
+      maxBy(listCandidates(booking.segment.type), (candidate) => scoreCandidate(candidate, booking))?.tag
+        .code,
   );
 }

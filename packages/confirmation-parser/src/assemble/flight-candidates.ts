@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { flatMap, memoize } from 'es-toolkit';
 import { servesSameCity } from '../places/airports';
 import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import { classifyFlightDuration, createRouteLookup, type Route } from '../resolve/flight-routes';
@@ -88,7 +88,7 @@ export function createFlightCandidateLookup(
   const places = sortSpans([...airports, ...tagged.times.map(createUnknownAirport)]);
   const getRouteLookup = memoize(createRouteLookup);
   return memoize((departure: TimeTag) =>
-    listSchedules(tagged, departure).flatMap((schedule) => {
+    flatMap(listSchedules(tagged, departure), (schedule) => {
       const nearbyDate =
         findSpanBefore(tagged.dates, (schedule.arrival ?? departure).start) ?? tagged.dates[0];
       const getRoute = getRouteLookup(nearbyDate?.date ?? tagged.referenceDate);

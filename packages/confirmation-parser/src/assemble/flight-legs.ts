@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { flatMap, uniqBy } from 'es-toolkit';
 import { isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
 import { hasKeyword } from '../tag/keywords';
@@ -86,12 +86,12 @@ export function findFlightLegs(
   const listCandidates = createFlightCandidateLookup(tagged, airports);
   const isAboutTravel = hasKeyword(tagged, 'flight', 'departure', 'terminal', 'code', 'airlineCode');
   const firstMentions = new Set(uniqBy(numbers, ({ flightNumber }) => flightNumber));
-  const groups = numbers.map((number, index) =>
-    listNeighbours(listSpansNear(tagged.times, number, MAX_NUMBER_DISTANCE), number, MAX_TIME_COUNT_PER_SIDE)
-      .flatMap((departure) => listCandidates(departure))
+  const groups = numbers.map((number, index) => {
+    const nearbyTimes = listSpansNear(tagged.times, number, MAX_NUMBER_DISTANCE);
+    return flatMap(listNeighbours(nearbyTimes, number, MAX_TIME_COUNT_PER_SIDE), listCandidates)
       .filter((leg) => number.isCorroborated || hasFlightEvidence(leg, isAboutTravel))
       .map((leg) => addNumber(leg, number, numbers[index + 1], !firstMentions.has(number)))
-      .filter((leg) => leg.score > 0 && !enclosesOtherFlight(tagged, leg, number, numbers)),
-  );
+      .filter((leg) => leg.score > 0 && !enclosesOtherFlight(tagged, leg, number, numbers));
+  });
   return selectLegSequence(groups);
 }

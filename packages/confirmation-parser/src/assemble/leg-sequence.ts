@@ -8,7 +8,7 @@ interface NumberedLeg extends Leg {
 /** A linked list that ends with `leg`. */
 interface Sequence<TLeg> {
   leg: TLeg;
-  layout: string;
+  layout: number;
   previous: Sequence<TLeg> | undefined;
   score: number;
 }
@@ -17,17 +17,18 @@ const SAME_LAYOUT_SCORE = 2.5;
 const MAX_EXTENSION_COUNT = 8;
 const MAX_SEQUENCE_COUNT = 48;
 
-/** For each other part of `leg`, the number of its times that precede that part. */
+/** One decimal digit for each other part of `leg`: the number of its times that precede that part. */
 function getLayout({
   departure,
   arrival = departure,
   origin,
   destination,
   number = departure,
-}: NumberedLeg): string {
-  return [origin, destination, number]
-    .map(({ start }) => Number(departure.start < start) + Number(arrival.start < start))
-    .join();
+}: NumberedLeg): number {
+  return [origin, destination, number].reduce(
+    (layout, { start }) => 10 * layout + Number(departure.start < start) + Number(arrival.start < start),
+    0,
+  );
 }
 
 function canFollow(previous: Leg, leg: Leg): boolean {

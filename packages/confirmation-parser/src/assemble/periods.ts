@@ -96,12 +96,12 @@ function readPeriod(tagged: TaggedText, start: PeriodEnd, end: PeriodEnd): Perio
   if (hasOtherLabel || !isValidPeriod(start.date, end.date)) return undefined;
   const [startTime, endTime] = findPeriodTimes(tagged, start, end);
   return {
-    ...joinSpans(start.label, start.date, end.label, end.date, endTime ?? end.date),
     anchor: start.date,
     startLocal: joinLocal(start.date.date, startTime?.time),
     endLocal: joinLocal(end.date.date, endTime?.time),
     isLabelled: true,
     score: PERIOD_SCORES.labels + scoreEnd(tagged, start, startTime) + scoreEnd(tagged, end, endTime),
+    ...joinSpans(start.label, start.date, end.label, end.date, endTime ?? end.date),
   };
 }
 

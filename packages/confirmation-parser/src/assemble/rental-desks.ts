@@ -5,7 +5,7 @@ import { hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
-import { createSpan, getLine, getText, getTextBetween } from '../text/source-text';
+import { createSpan, findMatchSpans, getLine, getText, getTextBetween } from '../text/source-text';
 import {
   containsOffset,
   findSpanAfter,
@@ -60,11 +60,7 @@ function findDeskName(tagged: TaggedText, part: Span): Span[] {
 
 /** The names in `cell` between its dates, times and semicolons. */
 function listNames(tagged: TaggedText, cell: Span): Span[] {
-  const semicolons = Array.from(getText(tagged, cell).matchAll(/;/g), ({ index }) => ({
-    ...cell,
-    start: cell.start + index,
-    end: cell.start + index + 1,
-  }));
+  const semicolons = findMatchSpans(tagged, /;/g, cell);
   const boundaries = [...listSpansIn(tagged.dates, cell), ...listSpansIn(tagged.times, cell), ...semicolons];
   return splitAt(cell, sortSpans(boundaries)).flatMap((part) => findDeskName(tagged, part));
 }

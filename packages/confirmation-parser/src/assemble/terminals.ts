@@ -1,10 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
 import type { AirportTag } from '../tag/airports';
 import { hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn, getCell } from '../text/cells';
-import { createSpan, getLine, getText } from '../text/source-text';
+import { findMatchSpans, getLine, getText } from '../text/source-text';
 import {
   findSpanAfter,
   findSpanBefore,
@@ -17,6 +17,7 @@ import {
 } from '../text/spans';
 import { readLabelledMatch } from './details';
 import type { FlightLeg } from './flight-legs';
+import type { Place } from './place-roles';
 
 type Field = 'depTerminal' | 'arrTerminal';
 
@@ -36,30 +37,25 @@ const OTHER_NAME =
 const MAX_LINE_DISTANCE = 2;
 
 function listTerminals(tagged: TaggedText, section: Span): TerminalMention[] {
-  const labelled = listSpansIn(listKeywords(tagged, 'terminal'), section).flatMap((label) => {
+  const labelled = listSpansIn(listKeywords(tagged, 'terminal'), section).map((label) => {
     const name = readLabelledMatch(tagged, label, NAME_AFTER_LABEL);
-    return name ? { start: label.start, end: label.end + name.length + 1, line: label.line, name } : [];
+    return name && { start: label.start, end: label.end + name.length + 1, line: label.line, name };
   });
-  const others = Array.from(getText(tagged, section).matchAll(OTHER_NAME), ({ 0: name, index }) => ({
-    ...createSpan(tagged, section.start + index, name.length),
-    name,
+  const others = findMatchSpans(tagged, OTHER_NAME, section).map((span) => ({
+    name: getText(tagged, span),
+    ...span,
   }));
-  return removeOverlaps([...labelled, ...others]);
+  return removeOverlaps([...compact(labelled), ...others]);
 }
 
-function listEndMentions(airports: AirportTag[], leg: FlightLeg, section: Span): EndMention[] {
-  const ends = [
-    ['depTerminal', leg.origin, leg.departure],
-    ['arrTerminal', leg.destination, leg.arrival],
-  ] as const;
-  return sortSpans(
-    ends.flatMap(([field, place, time]) =>
-      [
-        ...listSpansIn(airports, section).filter(({ code }) => code === place.tag.code),
-        ...(time ? [time] : []),
-      ].map(({ start, end, line }) => ({ start, end, line, field })),
-    ),
-  );
+function listEndMentions(
+  airports: AirportTag[],
+  place: Place,
+  time: Span | undefined,
+  field: Field,
+): EndMention[] {
+  const spans = compact([...airports.filter(({ code }) => code === place.key), time]);
+  return spans.map(({ start, end, line }) => ({ start, end, line, field }));
 }
 
 function findOnlyField(mentions: EndMention[]): Field | undefined {
@@ -101,7 +97,11 @@ export function findTerminals(
 ): Pick<ParsedSegment, Field> {
   const terminals = listTerminals(tagged, section);
   if (terminals.length === 0) return {};
-  const mentions = listEndMentions(airports, leg, section);
+  const sectionAirports = listSpansIn(airports, section);
+  const mentions = sortSpans([
+    ...listEndMentions(sectionAirports, leg.origin, leg.departure, 'depTerminal'),
+    ...listEndMentions(sectionAirports, leg.destination, leg.arrival, 'arrTerminal'),
+  ]);
   const names: Pick<ParsedSegment, Field> = {};
   for (const terminal of terminals) {
     const field = findLabelledField(tagged, terminal) ?? findNearbyField(tagged, terminal, mentions);

@@ -14,7 +14,7 @@ const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
 /** U+0307 is the dot that "İ" leaves behind in lower case. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
 const QUOTE_PREFIX = /^[>\s]+/;
-const CELL_SEPARATOR = /(?:[\t|]| (?=[ \t|]))[ \t|]*/g;
+const COLUMN_GAP = /[ \t]{2,}/g;
 const FIXED_WIDTH_CELL = /[^\s>]\S*(?: \S+)*/g;
 const INDENTED_ROW = /^>* {4}.*\S {2}/m;
 const CONTENT = /[\p{L}\p{N}→]/u;
@@ -30,22 +30,25 @@ function splitFixedWidthCells(line: string): PositionedCell[] {
   return Array.from(line.matchAll(FIXED_WIDTH_CELL), ({ 0: text, index }) => ({ text, position: index }));
 }
 
-/** Removes links, decoration and empty lines, rejoins wrapped text, and turns column gaps into tabs. */
-export function normalizeLines(source: string): string {
-  const text = normalizeTypedText(stripVTControlCharacters(source))
+function removeDecoration(text: string): string {
+  return normalizeTypedText(stripVTControlCharacters(text))
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINK_OR_IMAGE, '')
     .replace(EMPHASIS, '$1')
     .replace(DOT_LEADER, ': ')
     .replace(/[‐‑‒−]/g, '-');
-  const lines = text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
-  const rows =
-    text.includes('    ') && INDENTED_ROW.test(text)
-      ? joinWrappedCells(lines.map(splitFixedWidthCells))
-      : lines;
-  return joinWrappedLines(
-    rows.map((row) =>
-      row.replace(QUOTE_PREFIX, '').replace(CELL_SEPARATOR, '\t').replaceAll('\t:', ':').trim(),
-    ),
-  );
+}
+
+function splitLines(text: string): string[] {
+  return text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
+}
+
+/** Removes links, decoration and empty lines, rejoins wrapped text, and turns column gaps into tabs. */
+export function normalizeLines(source: string): string {
+  const text = removeDecoration(source);
+  const unwrappedText = INDENTED_ROW.test(text)
+    ? joinWrappedCells(splitLines(text).map(splitFixedWidthCells)).join('\n')
+    : text;
+  const tabbedText = unwrappedText.replaceAll('|', '\t').replace(COLUMN_GAP, '\t').replaceAll('\t:', ':');
+  return joinWrappedLines(splitLines(tabbedText).map((line) => line.replace(QUOTE_PREFIX, '').trimEnd()));
 }

@@ -32,6 +32,7 @@ function isHeader(line: string): boolean {
 /** An itinerary has "From:", "To:" and "Date:" lines too, but neither a subject nor a mail address. */
 function listHeadersAt(lines: string[], index: number): string[] {
   const firstLine = lines[index] ?? '';
+  if (!firstLine.includes(':')) return [];
   if (ATTRIBUTION.test(firstLine)) return [firstLine];
   if (!SENDER.test(firstLine) && !SUBJECT.test(firstLine)) return [];
   const headers = takeWhile(lines.slice(index, index + MAX_HEADER_COUNT), isHeader);

@@ -1,6 +1,6 @@
 import { getDistanceM, type Airport } from '@business-travel/domain/places';
 import { findAirportsByName, listAirports } from '@business-travel/reference-data/airports';
-import { once, partition } from 'es-toolkit';
+import { flatten, once, partition } from 'es-toolkit';
 import airportNames from '../../data/airport-names.json' with { type: 'json' };
 import { createPhraseIndex } from '../text/phrases';
 import { resolveCityAlias } from './city-aliases';
@@ -58,7 +58,7 @@ export const findAirportsNamed = cacheKnownNames((name): Airport[] => {
     ({ iataCode, city }) => iataCode.toLowerCase() !== name || city.name.toLowerCase() === name,
   );
 
-  return partition(airports, ({ iataCode }) => MAIN_AIRPORTS.has(iataCode)).flat();
+  return flatten(partition(airports, ({ iataCode }) => MAIN_AIRPORTS.has(iataCode)));
 });
 
 export function servesSameCity(firstCode: string, secondCode: string): boolean {

@@ -1,5 +1,5 @@
 import { countDaysBetween, type IsoDate } from '@business-travel/domain/time';
-import { once, uniq } from 'es-toolkit';
+import { compact, once, uniq } from 'es-toolkit';
 import type { DateMention } from '../tag/dates';
 import type { Span } from '../text/spans';
 import { MAX_BOOKING_LEAD_DAYS, MAX_USUAL_GAP_DAYS } from './date-order';
@@ -28,9 +28,10 @@ function findDateNear(mention: DateMention, statedDates: IsoDate[]): IsoDate | u
 /** Adds the missing years, and drops impossible dates. */
 export function resolveDates(mentions: DateMention[], referenceDate: IsoDate): (Span & { date: IsoDate })[] {
   const getStatedDates = once(() => listStatedDates(mentions, referenceDate));
-  return mentions.flatMap((mention) => {
+  const dates = mentions.map((mention) => {
     const nearbyDate = mention.year === undefined ? findDateNear(mention, getStatedDates()) : undefined;
     const date = nearbyDate ?? resolveYear(mention, referenceDate);
-    return date ? { start: mention.start, end: mention.end, line: mention.line, date } : [];
+    return date && { start: mention.start, end: mention.end, line: mention.line, date };
   });
+  return compact(dates);
 }

@@ -72,8 +72,8 @@ export function resolveCities(segments: ParsedSegment[]): ParsedSegment[] {
   const locatedSegments = segments.map((segment) =>
     segment.startCity ? segment : { ...segment, ...findSegmentCities(segment, findCities) },
   );
-  return locatedSegments.map((segment) => ({
-    ...segment,
-    startCity: selectStartCity(segment, findArrivalCity(segment, locatedSegments)),
-  }));
+  return locatedSegments.map((segment) => {
+    const startCity = selectStartCity(segment, findArrivalCity(segment, locatedSegments));
+    return startCity === segment.startCity ? segment : { ...segment, startCity };
+  });
 }

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import {
   findAirportsNamed,
   getAirportNameIndex,
@@ -95,9 +95,9 @@ function mergeRepetitions(tags: AirportTag[]): AirportTag[] {
 }
 
 /** Three letters that can be a word count for more if the text also names their airport. */
-function corroborateCode(tag: AirportTag, namedCodes: Set<string>): AirportTag[] {
-  if (!namedCodes.has(tag.code)) return tag.score > CODE_SCORES.unlikely ? [tag] : [];
-  return [tag.score === CODE_SCORES.possible ? { ...tag, score: CODE_SCORES.likely } : tag];
+function corroborateCode(tag: AirportTag, namedCodes: Set<string>): AirportTag | undefined {
+  if (!namedCodes.has(tag.code)) return tag.score > CODE_SCORES.unlikely ? tag : undefined;
+  return tag.score === CODE_SCORES.possible ? { ...tag, score: CODE_SCORES.likely } : tag;
 }
 
 /** Finds the airports that `words` name by code, own name or city. */
@@ -112,6 +112,6 @@ export function findAirportTags(tagged: TaggedText, words: TaggedWord[]): Airpor
   const otherWords = excludeSpans(words, explicitTags);
   const nameTags = [...ownNameTags, ...findCityTags(tagged, otherWords, [...codeTags, ...ownNameTags])];
   const namedCodes = new Set([...nameTags, ...explicitTags].map(({ code }) => code));
-  const tags = [...codeTags.flatMap((tag) => corroborateCode(tag, namedCodes)), ...nameTags];
+  const tags = [...compact(codeTags.map((tag) => corroborateCode(tag, namedCodes))), ...nameTags];
   return mergeRepetitions(removeOverlaps(tags)).filter(({ score }) => score > CODE_SCORES.unlikely);
 }

@@ -1,6 +1,14 @@
 import { compact, range, takeWhile } from 'es-toolkit';
 import { findCellInColumn, getCell } from '../text/cells';
-import { createSpan, getLine, getText, getTextBefore, getTextBetween, matchAt } from '../text/source-text';
+import {
+  createSpan,
+  findMatchSpans,
+  getLine,
+  getText,
+  getTextBefore,
+  getTextBetween,
+  matchAt,
+} from '../text/source-text';
 import { listSpansBetween, type Span } from '../text/spans';
 import { findCodeAt, isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { CODE_KINDS, type CodeKind } from './keyword-kinds';
@@ -153,8 +161,7 @@ function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */
 function findCarrierPrefixedCodes(tagged: TaggedText, label: Keyword): CodeTag[] {
   const end = Math.min(getLine(tagged, label).end, label.end + MAX_GAP_LENGTH);
-  return [...tagged.text.slice(label.end, end).matchAll(CARRIER_PREFIXED_CODE)]
-    .map((match) => createSpan(tagged, label.end + match.index, match[0].length))
+  return findMatchSpans(tagged, CARRIER_PREFIXED_CODE, { start: label.end, end, line: label.line })
     .filter((span) => isCode(tagged, span))
     .map((span) => createTag(tagged, 'airlineCode', { span, isDirect: true }));
 }

@@ -1,3 +1,4 @@
+import { flatMap } from 'es-toolkit';
 import {
   createSpan,
   getText,
@@ -112,7 +113,7 @@ function findNumberFirstMentions(source: SourceText, numberOffsets: number[]): D
     if (offset < (mentions.at(-1)?.end ?? 0) || !matchAt(source, NUMBER_FIRST_START, offset)) continue;
     const matches = listMatchesAt(source, NUMBER_FIRST_PATTERNS, [offset]);
     if (matches.length > 0)
-      mentions.push(...removeOverlaps(matches.flatMap((match) => readMentions(source, match))));
+      mentions.push(...removeOverlaps(flatMap(matches, (match) => readMentions(source, match))));
   }
   return removeOverlaps(mentions);
 }

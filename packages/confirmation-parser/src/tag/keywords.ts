@@ -1,4 +1,3 @@
-import { memoize, uniq } from 'es-toolkit';
 import { findPhrases, type Phrase } from '../text/phrases';
 import type { SourceText } from '../text/source-text';
 import { excludeSpans, findSpanBefore, listSpansNear, type Span } from '../text/spans';
@@ -43,14 +42,19 @@ function groupByKind(keywords: Keyword[]): Map<KeywordKind, Keyword[]> {
   return groups;
 }
 
+function listKinds(entries: VocabularyEntry[], languages: ReadonlySet<string>): KeywordKind[] {
+  const kinds: KeywordKind[] = [];
+  for (const { kind, language } of entries) {
+    if (!kinds.includes(kind) && languages.has(language)) kinds.push(kind);
+  }
+  return kinds;
+}
+
 export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): KeywordTags {
   const phrases = excludeSpans(findPhrases(source, words, getKeywordIndex()), dates);
   const languages = detectLanguages(phrases);
-  const listKinds = memoize((entries: VocabularyEntry[]) =>
-    uniq(entries.filter(({ language }) => languages.has(language)).map(({ kind }) => kind)),
-  );
   const keywords = phrases
-    .map(({ start, end, line, values }) => ({ start, end, line, values: listKinds(values) }))
+    .map(({ start, end, line, values }) => ({ start, end, line, values: listKinds(values, languages) }))
     .filter(
       (keyword, _index, candidates) =>
         keyword.values.length > 0 && !isPartOfName(source, keyword, candidates),

@@ -15,9 +15,12 @@ function isSmallPrint(source: SourceText, cell: Span, dates: Span[]): boolean {
   return TEN_WORDS.test(text) && !POSSIBLE_VALUE.test(text) && !overlapsAny(dates, cell);
 }
 
-/** The parts of `source` between its long sentences that hold no value. Those make up most of a mail. */
-export function listPartsWithoutSmallPrint(source: SourceText, dates: Span[]): Span[] {
-  const smallPrint = source.cells.filter((cell) => isSmallPrint(source, cell, dates));
+/** The long sentences that hold no value. They make up most of a mail. */
+export function findSmallPrint(source: SourceText, dates: Span[]): Span[] {
+  return source.cells.filter((cell) => isSmallPrint(source, cell, dates));
+}
+
+export function listPartsBetween(source: SourceText, smallPrint: Span[]): Span[] {
   return [{ end: 0, line: 0 }, ...smallPrint].map(({ end, line }, index) => ({
     start: end,
     end: smallPrint[index]?.start ?? source.text.length,

@@ -4,14 +4,14 @@ import { resolveOrder } from '../resolve/date-order';
 import { resolveDates } from '../resolve/dates';
 import { getYear } from '../resolve/year';
 import { createSourceText, type SourceText } from '../text/source-text';
-import { overlapsAny, sortSpans, type Span } from '../text/spans';
+import { excludeOffsets, overlapsAny, sortSpans, type Span } from '../text/spans';
 import { listNumberOffsets, splitWords } from '../text/words';
 import { findDateMentions, removeAirportCodes } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
 import { findRole, findTimeRole, listRoles } from './roles';
-import { listPartsWithoutSmallPrint } from './small-print';
+import { findSmallPrint, listPartsBetween } from './small-print';
 import { findTimeMentions } from './times';
 import { groupWordsByCell, tagWords, type CellWords, type TaggedWord } from './word-classes';
 
@@ -53,7 +53,8 @@ export function tagText(
   const numberOffsets = listNumberOffsets(source);
   const dateMentions = findDateMentions(source, numberOffsets, getYear(referenceDate));
   assertWithinLimit('too_many_segments', 'dateCount', dateMentions.length, MAX_DATE_AND_TIME_COUNT);
-  const words = splitWords(source, listPartsWithoutSmallPrint(source, dateMentions));
+  const smallPrint = findSmallPrint(source, dateMentions);
+  const words = splitWords(source, listPartsBetween(source, smallPrint));
   const keywordTags = tagKeywords(source, words, dateMentions);
   const { keywords, keywordsByKind, languages } = keywordTags;
   const { mentions, swappedMentions } = resolveOrder(
@@ -68,7 +69,7 @@ export function tagText(
     source,
     words,
     dates,
-    findTimeMentions(source, numberOffsets, dates, timeLabels),
+    findTimeMentions(source, excludeOffsets(numberOffsets, smallPrint), dates, timeLabels),
   );
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
   const dateRoles = listRoles(source, keywordTags, dates, findRole);

@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { createOverlapFinder, type Span } from '../text/spans';
 import { isNumber, type Word } from '../text/words';
 import { FUNCTION_WORD_KINDS, NAME_PART_KINDS, type KeywordKind } from './keyword-kinds';
@@ -26,13 +25,15 @@ const PARTICLES = new Set(
 /** The particles that can start a name, as in "Le Mans". */
 const ARTICLES = new Set('al das den el het il l la las le les los the zum zur'.split(' '));
 
+const NAME_PART_KIND_SET = new Set<KeywordKind>(NAME_PART_KINDS);
+const FUNCTION_WORD_KIND_SET = new Set<KeywordKind>(FUNCTION_WORD_KINDS);
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_SENTENCE_COMMON_WORD_COUNT = 3;
 const MAX_NUMBER_PREFIX_LENGTH = 17;
 
 function classifyKeyword(kinds: KeywordKind[]): WordClass {
-  if (NAME_PART_KINDS.some((kind) => kinds.includes(kind))) return 'namePart';
-  return FUNCTION_WORD_KINDS.some((kind) => kinds.includes(kind)) ? 'common' : 'label';
+  if (kinds.some((kind) => NAME_PART_KIND_SET.has(kind))) return 'namePart';
+  return kinds.some((kind) => FUNCTION_WORD_KIND_SET.has(kind)) ? 'common' : 'label';
 }
 
 function classifyWord(word: Word, languages: ReadonlySet<string>): WordClass {
@@ -46,12 +47,12 @@ export function tagWords(
   datesAndTimes: Span[],
 ): TaggedWord[] {
   const [findKeyword, findDateOrTime] = [createOverlapFinder(keywords), createOverlapFinder(datesAndTimes)];
-  const classifyKinds = memoize(classifyKeyword);
+
   return words.map((word) => {
     const keyword = findKeyword(word.start, word.end);
     const wordClass = findDateOrTime(word.start, word.end)
       ? 'dateOrTime'
-      : ((keyword && classifyKinds(keyword.values)) ?? classifyWord(word, languages));
+      : ((keyword && classifyKeyword(keyword.values)) ?? classifyWord(word, languages));
     return { start: word.start, end: word.end, line: word.line, key: word.key, wordClass, keyword };
   });
 }

@@ -83,3 +83,12 @@ export function listMatchesAt(source: SourceText, patterns: RegExp[], offsets: n
   }
   return matches;
 }
+
+/** The matches of the global `pattern` in `container`. `matchAll` would copy the pattern on every call. */
+export function findMatchSpans(source: SourceText, pattern: RegExp, container: Span): Span[] {
+  const text = getText(source, container);
+  const spans: Span[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text))
+    spans.push(createSpan(source, container.start + match.index, match[0].length));
+  return spans;
+}
