@@ -49,6 +49,30 @@ describe('a value that is spelled like something else', () => {
     expect(await parseSegments(input)).toMatchObject([{ arrAirport: 'GOI' }]);
   });
 
+  it('is the city of Goa in a text without airport codes', async () => {
+    const input = 'Flight AI 883, 21 June 2027\n09:00 Delhi\n11:35 Goa';
+
+    expect(await parseSegments(input)).toMatchObject([{ arrAirport: 'GOI' }]);
+  });
+
+  it('is the airport GOA beside another code', async () => {
+    const input = 'Flight AZ 1383, 21 June 2027\n09:00 FCO\n10:05 GOA';
+
+    expect(await parseSegments(input)).toMatchObject([{ arrAirport: 'GOA' }]);
+  });
+
+  it.each(['21 June 2027', '21 June'])('is the airport SAT before %s, which is a Monday', async (date) => {
+    const input = `Flight AA 2410\nDeparture: DFW ${date} 09:00\nArrival: SAT ${date} 10:10`;
+
+    expect(await parseSegments(input)).toMatchObject([{ arrAirport: 'SAT' }]);
+  });
+
+  it('is the parent of two airlines with one name', async () => {
+    const segments = await parseSegments(buildConfirmation({ flight: 'Aer Lingus flight 402' }));
+
+    expect(segments).toMatchObject([{ carrierCode: 'EI' }]);
+  });
+
   it.each(['21 Jun', '21 Jun 27', '21JUN27'])('is the time 2035 after %s', async (date) => {
     const input = `Flight LH 400\nDeparture: Frankfurt ${date} 1845\nArrival: Rome (FCO) ${date} 2035`;
 

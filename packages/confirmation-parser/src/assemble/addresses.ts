@@ -10,9 +10,10 @@ import { getLine, getText } from '../text/source-text';
 import { getDistance, listSpansIn, listSpansNear, overlapsAny, type Span } from '../text/spans';
 import { findLabelledValue, readValue } from './labelled-values';
 
-const POSTAL_CODE = /(?<![a-z\d])\d{4,6}(?!\d)|\d{3} \d\d|\d\d-\d{3}|\b\d[a-z]{2}\b/;
+const POSTAL_CODE = /(?<![a-z\d])\d{4,6}(?!\d)|\d{3} \d\d|\d\d-\d{3}|\b[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}\b/;
 const STREET =
   /^(?:rue|avenue|via|viale|corso|piazza|calle|avenida|paseo|rua|ul\.|ул\.) | (?:street|road|avenue|lane|drive|square|way)$|(?:stra(?:ß|ss)e|platz|gasse|straat|gatan|vägen)$/;
+const PHONE_OR_TAX_NUMBER = /^[a-z]{1,4}\.? \+?(?:[ ()-]{0,2}\d){10}/;
 const MAX_LINE_COUNT = 3;
 const MAX_LINE_LENGTH = 140;
 const MAX_CONTINUATION_LENGTH = 50;
@@ -41,6 +42,7 @@ function isAddressLine(tagged: TaggedText, cell: Span, maxLength: number): boole
 function continuesAddress(tagged: TaggedText, cell: Span): boolean {
   if (!isAddressLine(tagged, cell, MAX_CONTINUATION_LENGTH)) return false;
   const text = getText(tagged, cell);
+  if (PHONE_OR_TAX_NUMBER.test(text)) return false;
   return (
     POSTAL_CODE.test(text) ||
     findCountryCodes(text).length > 0 ||
@@ -59,17 +61,20 @@ function listFollowingCells(tagged: TaggedText, span: Span): Span[] {
   return uniq(compact([findNextCell(tagged, span), cellBelow]));
 }
 
-function findContinuation(tagged: TaggedText, line: Span): Span | undefined {
-  return listFollowingCells(tagged, line).find((cell) => continuesAddress(tagged, cell));
+/** An address that runs down a column does not continue in the next column. */
+function findContinuation(tagged: TaggedText, firstLine: Span, line: Span): Span | undefined {
+  return listFollowingCells(tagged, line)
+    .filter((cell) => cell.line > line.line || line.line === firstLine.line)
+    .find((cell) => continuesAddress(tagged, cell));
 }
 
 /** Joins `firstLine` with the short lines that continue it. */
 function readAddress(tagged: TaggedText, firstLine: Span): string {
   const lines = [firstLine];
-  let next = findContinuation(tagged, firstLine);
+  let next = findContinuation(tagged, firstLine, firstLine);
   while (next && lines.length < MAX_LINE_COUNT) {
     lines.push(next);
-    next = findContinuation(tagged, next);
+    next = findContinuation(tagged, firstLine, next);
   }
   return lines.map((line) => readValue(tagged, removePhoneNumber(tagged, line))).join(', ');
 }

@@ -2,7 +2,7 @@ import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
 import { getTimePart } from '../parsed-segment';
 import type { CodeTag } from '../tag/codes';
-import { hasKeyword } from '../tag/keywords';
+import { hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findAddressAfter } from './addresses';
 import { createBooking, type Booking } from './booking';
@@ -17,7 +17,7 @@ const MIN_EVIDENCE_COUNT = 2;
 /** A transfer and a parcel are picked up and dropped off too. */
 function booksOtherProduct(tagged: TaggedText): boolean {
   return (
-    !hasKeyword(tagged, 'car') ||
+    listKeywords(tagged, 'car').length <= listKeywords(tagged, 'otherTopic').length ||
     isFirstProduct(tagged, 'airportService', 'otherTopic') ||
     isAirportService(tagged)
   );

@@ -1,7 +1,13 @@
 import { flatMap, memoize } from 'es-toolkit';
 import { servesSameCity } from '../places/airports';
-import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
-import { classifyFlightDuration, createRouteLookup, type Route } from '../resolve/flight-routes';
+import { getDurationMin } from '../resolve/durations';
+import {
+  classifyFlightDuration,
+  createRouteLookup,
+  getFlightDayOffset,
+  getOffsetDifferenceMin,
+  type Route,
+} from '../resolve/flight-routes';
 import { createAirportTag, isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findSpanBefore, getDistance, listSpansIn, sortSpans } from '../text/spans';
@@ -56,7 +62,8 @@ function scoreRoute(leg: Leg<AirportTag>, route: Route): number {
     getDistance(departure, arrival) > MAX_WEAK_SCHEDULE_DISTANCE;
   if (route.isWithinCity || contradictsOnlyLabel(leg) || (hasWeakAirport && hasWeakTimes)) return -Infinity;
   if (!arrival) return 0;
-  const durationMin = getDurationMin(departure.time, arrival.time, route.offsetDifferenceMin);
+  const offsetDifferenceMin = getOffsetDifferenceMin(route, departure.time, arrival.time);
+  const durationMin = getDurationMin(departure.time, arrival.time, offsetDifferenceMin);
   return DURATION_SCORES[classifyFlightDuration(route, durationMin)];
 }
 
@@ -97,10 +104,8 @@ export function createFlightCandidateLookup(
       );
       return legs.map((leg) => {
         const { arrival, origin, destination } = leg;
-        const { offsetDifferenceMin } = getRoute(origin.tag.code, destination.tag.code);
-        const dayOffset = arrival
-          ? getArrivalDayOffset(departure.time, arrival.time, offsetDifferenceMin)
-          : 0;
+        const route = getRoute(origin.tag.code, destination.tag.code);
+        const dayOffset = arrival ? getFlightDayOffset(route, departure.time, arrival.time) : 0;
         const score = leg.score + scoreLayout(tagged, leg, airports);
         return { departure, arrival, origin, destination, score, dayOffset };
       });

@@ -28,7 +28,7 @@ export type NameSource = 'labelled' | 'enclosed' | 'introduced' | 'sender' | 'ce
 const MAX_PERIOD_DISTANCE = 1500;
 /** An address or a star rating follows the name. */
 const NAME_END =
-  /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\b\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \d ?[*★]| [*★]|$/u;
+  /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\b\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \(?\d ?(?:[*★]|stars?\))| [*★]|$/u;
 const LABEL_PREFIX = /^[^:,\d]{0,80}[:\]】]/;
 const TITLE_SEPARATOR = / [-–—] /;
 

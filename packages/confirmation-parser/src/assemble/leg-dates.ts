@@ -29,6 +29,10 @@ function hasDayHeading(
   );
 }
 
+function hasDateBesideNumber(dates: DateTag[], { departure, number }: Leg): boolean {
+  return number !== undefined && findSpanBefore(dates, departure.start)?.line === number.line;
+}
+
 /** True if no date stands above `leg`, except in a distant subject that repeats the date below it. */
 function lacksDateAbove(dates: DateTag[], { departure }: Leg): boolean {
   const [above, below] = [findSpanBefore(dates, departure.start), findSpanAfter(dates, departure.end)];
@@ -53,6 +57,7 @@ function areDatesTrailing(tagged: TaggedText, dates: DateTag[], allLegs: Leg[]):
     ({ departure }) => findSpanBefore(dates, departure.start)?.line !== departure.line,
   );
   if (legs[0] && hasDayHeading(tagged, dates, legs[0])) return false;
+  if (legs.length > 1 && legs.every((leg) => hasDateBesideNumber(dates, leg))) return false;
   if (hasDateBelowEachLeg(dates, legs)) return true;
   const leadingDistance = sumBy(legs, ({ departure }) =>
     getCappedDistance(findSpanBefore(dates, departure.start), departure),

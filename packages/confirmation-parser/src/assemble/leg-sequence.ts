@@ -1,9 +1,4 @@
-import type { Span } from '../text/spans';
 import { insertRanked, type Leg } from './legs';
-
-interface NumberedLeg extends Leg {
-  number?: Span;
-}
 
 /** A linked list that ends with `leg`. */
 interface Sequence<TLeg> {
@@ -18,13 +13,7 @@ const MAX_EXTENSION_COUNT = 8;
 const MAX_SEQUENCE_COUNT = 48;
 
 /** One decimal digit for each other part of `leg`: the number of its times that precede that part. */
-function getLayout({
-  departure,
-  arrival = departure,
-  origin,
-  destination,
-  number = departure,
-}: NumberedLeg): number {
+function getLayout({ departure, arrival = departure, origin, destination, number = departure }: Leg): number {
   return [origin, destination, number].reduce(
     (layout, { start }) => 10 * layout + Number(departure.start < start) + Number(arrival.start < start),
     0,
@@ -39,7 +28,7 @@ function canFollow(previous: Leg, leg: Leg): boolean {
 }
 
 /** The bonus for repeating a layout is at most the leg's own score, so that it does not promote weak legs. */
-function findBestExtension<TLeg extends NumberedLeg>(sequences: Sequence<TLeg>[], leg: TLeg): Sequence<TLeg> {
+function findBestExtension<TLeg extends Leg>(sequences: Sequence<TLeg>[], leg: TLeg): Sequence<TLeg> {
   const layout = getLayout(leg);
   const bonus = Math.min(SAME_LAYOUT_SCORE, leg.score);
   let best: Sequence<TLeg> = { leg, layout, previous: undefined, score: leg.score };
@@ -54,7 +43,7 @@ function findBestExtension<TLeg extends NumberedLeg>(sequences: Sequence<TLeg>[]
  * Takes at most one leg of each group, so that the legs follow each other in the text, preferably in one layout, and
  * have the highest total score. A value between two legs thus goes to the one that needs it, without any template.
  */
-export function selectLegSequence<TLeg extends NumberedLeg>(groups: TLeg[][]): TLeg[] {
+export function selectLegSequence<TLeg extends Leg>(groups: TLeg[][]): TLeg[] {
   const sequences: Sequence<TLeg>[] = [];
   for (const group of groups) {
     const extensions: Sequence<TLeg>[] = [];

@@ -15,6 +15,8 @@ import { DISTANCE_PER_POINT, scoreRole, type Schedule } from './schedules';
 export interface Leg<TTag = unknown> extends Schedule {
   origin: Place<TTag>;
   destination: Place<TTag>;
+  /** The flight number. */
+  number?: Span;
 }
 
 export interface DatedLeg<TTag = unknown> extends Leg<TTag> {

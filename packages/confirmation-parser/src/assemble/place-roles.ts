@@ -40,6 +40,7 @@ export function createPlaces<TTag extends Span & { score: number }>(
   tags: TTag[],
   getKey: (tag: TTag) => string,
 ): Place<TTag>[] {
+  const travelTimes = tagged.times.filter(({ role }) => isTravelRole(role));
   return tags.map((tag) => ({
     start: tag.start,
     end: tag.end,
@@ -48,6 +49,6 @@ export function createPlaces<TTag extends Span & { score: number }>(
     key: getKey(tag),
     score: tag.score,
     role: findPlaceRole(tagged, tag, tags),
-    isBesideTime: overlapsAny(tagged.times, getLine(tagged, tag)),
+    isBesideTime: overlapsAny(travelTimes, getLine(tagged, tag)),
   }));
 }

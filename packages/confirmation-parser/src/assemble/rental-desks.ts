@@ -141,8 +141,9 @@ export function findDesks(tagged: TaggedText, period: Period): (Span | undefined
   const startKind = containsOffset(listKeywords(tagged, 'departure'), period.start) ? 'departure' : 'pickUp';
   const desks = findDesksBelowHeadings(tagged, period, startKind);
   if (desks.length > 0) return desks;
+  const hasOneDesk = isNearAny(listKeywords(tagged, 'sameDesk'), period, MAX_DESK_NAME_LENGTH);
   return [
     findDesk(tagged, period, startKind, 'dropOff') ?? findDesk(tagged, period, 'address', 'dropOff'),
-    findDesk(tagged, period, 'dropOff', startKind),
+    hasOneDesk ? undefined : findDesk(tagged, period, 'dropOff', startKind),
   ];
 }

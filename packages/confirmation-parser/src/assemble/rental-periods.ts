@@ -2,12 +2,13 @@ import { isFirstProduct } from '../classify/first-product';
 import { getTimePart } from '../parsed-segment';
 import { filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { listSpansIn, overlapsAny } from '../text/spans';
-import { findTimedDatePairs } from './date-ranges';
+import { listSpansBetween, listSpansIn, overlapsAny } from '../text/spans';
+import { findDateRanges, findTimedDatePairs } from './date-ranges';
 import { selectPeriods } from './period-selection';
 import { findHeadedPeriods, findLabelledPeriods, type Period } from './periods';
 
 const TIME_SCORE = 1;
+const MAX_BRAND_DISTANCE = 80;
 
 function isMostlyAboutRental(tagged: TaggedText): boolean {
   const otherTopics = filterKeywords(tagged.keywords, 'flight', 'train', 'hotel', 'nights', 'otherTopic');
@@ -28,12 +29,28 @@ function canStartWithDeparture(tagged: TaggedText): boolean {
 
 /** A car is checked out first, and some forms have two dates with their times but no labels. */
 function listUnusualPeriods(tagged: TaggedText): Period[] {
-  const dates = tagged.dates.filter(({ role }) => role !== 'unrelated');
+  const dates = tagged.dates.filter(({ role }) => role !== 'unrelated' && role !== 'arrival');
   // The dates of a round trip have an arrival time between them.
   const datePairs = findTimedDatePairs(tagged, dates).filter(
     (period) => listSpansIn(tagged.times, period).filter(({ role }) => role !== 'unrelated').length === 2,
   );
-  return [...findLabelledPeriods(tagged, 'checkOut', 'checkIn'), ...datePairs];
+  // The Spanish "entrega" labels the start if no other word does, and otherwise the end.
+  const hasPickUpDate = dates.some(({ role }) => role === 'pickUp');
+  return [
+    ...findLabelledPeriods(tagged, 'checkOut', 'checkIn'),
+    ...(hasPickUpDate ? [] : findLabelledPeriods(tagged, 'dropOff', 'dropOff')),
+    ...datePairs,
+  ];
+}
+
+/** An itinerary can label every booking "Start" and "End", so that only the brand above them marks a rental. */
+function listRangesAfterBrands(tagged: TaggedText): Period[] {
+  const brands = listKeywords(tagged, 'rentalBrand');
+  const dates = tagged.dates.filter(({ role }) => !role);
+  return findDateRanges(tagged, dates).filter(
+    ({ start, endLocal }) =>
+      getTimePart(endLocal) && listSpansBetween(brands, start - MAX_BRAND_DISTANCE, start).length > 0,
+  );
 }
 
 export function findRentalPeriods(tagged: TaggedText): Period[] {
@@ -46,7 +63,7 @@ export function findRentalPeriods(tagged: TaggedText): Period[] {
     ...(isRentalMail || canStartWithDeparture(tagged)
       ? findLabelledPeriods(tagged, 'departure', 'dropOff')
       : []),
-    ...(isRentalMail ? listUnusualPeriods(tagged) : []),
+    ...(isRentalMail ? listUnusualPeriods(tagged) : listRangesAfterBrands(tagged)),
   ]
     .filter(({ startLocal = '', endLocal = '' }) => startLocal <= endLocal)
     .map((period) => ({

@@ -7,7 +7,7 @@ import { findDateRanges } from './date-ranges';
 import { listNightCounts, type NightCount } from './night-counts';
 import { findCountedNights, findListedNights } from './night-periods';
 import { selectPeriods } from './period-selection';
-import { findHeadedPeriods, findLabelledPeriods, type Period } from './periods';
+import { findHeadedPeriods, findLabelledPeriods, PERIOD_SCORES, type Period } from './periods';
 
 /** Journeys use these labels too, in the opposite order. */
 const AMBIGUOUS_LABEL_PAIRS = [
@@ -19,6 +19,8 @@ const LODGING_TOPICS = ['hotel', 'lodging', 'hotelName', 'nameIntro', 'nights', 
 const NIGHT_COUNT_SCORES = { adjacent: 2.5, elsewhere: 2 };
 const MAX_NIGHT_COUNT_DISTANCE = 60;
 const MAX_USUAL_NIGHT_COUNT = 45;
+const LATEST_CHECK_OUT = '12:00';
+const IN_AND_OUT = /\bin:?[ \t].*\sout\b/s;
 const MAX_TOPIC_DISTANCE = 500;
 const MAX_CODE_DISTANCES = { range: 40, withNights: 250 };
 
@@ -45,7 +47,9 @@ function isSeason(period: Period): boolean {
 /** A conference in a hotel starts in the morning and ends later in the day. A stay does the opposite. */
 function hasEventHours({ startLocal, endLocal }: Period): boolean {
   const [startTime, endTime] = [getTimePart(startLocal), getTimePart(endLocal)];
-  return startTime !== undefined && endTime !== undefined && startTime < endTime;
+  return (
+    startTime !== undefined && endTime !== undefined && startTime < endTime && endTime > LATEST_CHECK_OUT
+  );
 }
 
 function precedesCode(tagged: TaggedText, period: Period, maxDistance: number): boolean {
@@ -69,6 +73,13 @@ function findOpenEndedPeriods(dates: DateTag[]): Period[] {
   ];
 }
 
+/** "In" and "Out" are too common to be keywords. */
+function applyShortLabels({ text }: TaggedText, range: Period): Period {
+  return IN_AND_OUT.test(text.slice(range.start - ' in: '.length, range.end))
+    ? { ...range, isLabelled: true, score: PERIOD_SCORES.labels }
+    : range;
+}
+
 /** The ways to state a stay that other products use too. */
 function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
   const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
@@ -76,7 +87,7 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
     ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) => findLabelledPeriods(tagged, start, end)),
     ...findHeadedPeriods(tagged, 'checkIn', 'checkOut'),
     ...findListedNights(tagged),
-    ...findDateRanges(tagged, dates),
+    ...findDateRanges(tagged, dates).map((range) => applyShortLabels(tagged, range)),
     ...findCountedNights(tagged, dates),
     ...(transport.length === 0 && !hasKeyword(tagged, 'otherTopic') ? findOpenEndedPeriods(dates) : []),
   ].filter(

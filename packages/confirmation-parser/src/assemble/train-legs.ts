@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import { clamp, inRange } from 'es-toolkit';
+import { clamp, inRange, isNumber } from 'es-toolkit';
 import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import type { StationTag } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
@@ -24,6 +24,7 @@ const SCORES = {
   base: -0.5,
   parallelLayout: 1.5,
   timetableRows: 2,
+  enclosedByTimes: 5,
   routeConnector: 2,
   reversedRoute: -4,
   longRide: -10,
@@ -32,7 +33,7 @@ const SCORES = {
 };
 const MAX_DISCOUNT = 3;
 const MAX_ADJACENT_DISTANCE = 2;
-const MAX_USUAL_DURATION_MIN = 16 * 60;
+const MAX_USUAL_DURATION_MIN = 19 * 60;
 const MAX_DAY_OFFSET = 3;
 
 /** Takes the dates on the lines of the two times, since a train can run for more than a day. */
@@ -53,15 +54,27 @@ function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
 
 /** The notes below a timetable have times too. */
 function isInSentence(tagged: TaggedText, { departure }: Schedule): boolean {
-  return (
-    departure.role === undefined && isSentence(listSpansIn(tagged.words, getCellContext(tagged, departure)))
-  );
+  const words = listSpansIn(tagged.words, getCellContext(tagged, departure));
+  return departure.role === undefined && isSentence(words.filter((word) => !isNumber(word)));
 }
 
-function scoreDuration({ departure, arrival }: Schedule): number {
-  return arrival && getDurationMin(departure.time, arrival.time) > MAX_USUAL_DURATION_MIN
-    ? SCORES.longRide
-    : 0;
+function scoreDuration(tagged: TaggedText, schedule: Schedule): number {
+  const { departure, arrival } = schedule;
+  if (!arrival || (departure.role === 'departure' && arrival.role === 'arrival')) return 0;
+  const isLong =
+    getDurationMin(departure.time, arrival.time) > MAX_USUAL_DURATION_MIN ||
+    getDayOffset(tagged, schedule) > 1;
+  return isLong ? SCORES.longRide : 0;
+}
+
+/** "08:41 Glasgow Perth 09:39". */
+function isEnclosedByTimes({ departure, origin, destination, arrival }: Leg): boolean {
+  return (
+    arrival?.line === departure.line &&
+    origin.start === departure.end + 1 &&
+    destination.start === origin.end + 1 &&
+    arrival.start === destination.end + 1
+  );
 }
 
 function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>, stations: Place<StationTag>[]): number {
@@ -79,6 +92,7 @@ function scoreLayout(tagged: TaggedText, leg: Leg<StationTag>, stations: Place<S
     SCORES.base +
     (isParallel ? SCORES.parallelLayout : 0) +
     (isTimetable ? SCORES.timetableRows : 0) +
+    (isEnclosedByTimes(leg) ? SCORES.enclosedByTimes : 0) +
     (hasRouteConnector(tagged, leg) ? SCORES.routeConnector : 0) +
     (origin.line !== destination.line && reversesStatedRoute(leg, stations) ? SCORES.reversedRoute : 0)
   );
@@ -106,7 +120,9 @@ function findLegs(
       .map((schedule) => ({
         ...schedule,
         score:
-          schedule.score + scoreDuration(schedule) + (isInSentence(tagged, schedule) ? SCORES.sentence : 0),
+          schedule.score +
+          scoreDuration(tagged, schedule) +
+          (isInSentence(tagged, schedule) ? SCORES.sentence : 0),
       }))
       .flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreLayout(tagged, leg, stations))),
   );

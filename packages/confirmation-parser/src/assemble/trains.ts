@@ -12,6 +12,7 @@ import { getLine, getOriginalText, getText } from '../text/source-text';
 import {
   containsOffset,
   excludeSpans,
+  findSpanAfter,
   getDistance,
   isNearAny,
   listSpansBetween,
@@ -54,9 +55,17 @@ function isUnderTrainHeading(tagged: TaggedText, time: TimeTag): boolean {
   );
 }
 
+/** "Quai" before a name is a street and no platform. */
+function hasRailDetail(tagged: TaggedText): boolean {
+  return listKeywords(tagged, 'railDetail').some(({ end }) => {
+    const next = findSpanAfter(tagged.words, end);
+    return !(next?.wordClass === 'name' && next.key.length > 2 && tagged.text.charAt(end) === ' ');
+  });
+}
+
 function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean): boolean {
   if (countKeywordsNear(tagged, time, MAX_OTHER_TOPIC_DISTANCE, 'otherTopic') > 0) return false;
-  if (isFirstProduct(tagged, 'otherTopic') && !hasKeyword(tagged, 'railDetail')) return false;
+  if (isFirstProduct(tagged, 'otherTopic') && !hasRailDetail(tagged)) return false;
   if (isOnlyBooking && time.role && isFirstProduct(tagged, 'train')) return true;
   if (time.role && isUnderTrainHeading(tagged, time)) return true;
   if (isOnlyBooking && hasCoachAndSeat(tagged, time)) return true;

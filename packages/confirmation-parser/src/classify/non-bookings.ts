@@ -4,10 +4,13 @@ import { findSeats } from '../assemble/details';
 import { getDatePart } from '../parsed-segment';
 import { lookUpAirport } from '../places/airports';
 import type { CodeTag } from '../tag/codes';
-import { hasKeyword } from '../tag/keywords';
+import { filterKeywords, hasKeyword } from '../tag/keywords';
 import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
+import { isSentence } from '../tag/word-classes';
+import { getCellContext } from '../text/cells';
 import { getTitle } from '../text/source-text';
+import { listSpansIn } from '../text/spans';
 import { hasLowestPrice, isAdvertised } from './advertisements';
 import { findPurposePhrases, type Purpose } from './purposes';
 
@@ -15,6 +18,8 @@ import { findPurposePhrases, type Purpose } from './purposes';
 const MAX_BAGGAGE_DELAY_DAYS = 2;
 /** Airlines trace a bag under an airport, a carrier and five digits: "FRALH12345". */
 const TRACING_REFERENCE = /\b([a-z]{3})([a-z\d]{2})\d{5}\b/;
+/** The free seats in each booking class, as a GDS lists them: "J9 C9 D4 Y9 B0". */
+const SEAT_AVAILABILITY = /(?:\s[a-z]\d){5}\s/;
 /** A reply that confirms a quote keeps the subject of that quote. */
 const REPLY_SUBJECT = /^(?:\p{L}{1,3} ?: ?)*(?:re|res|r|aw|sv|antw|odp|ответ|回复|回覆|회신|رد) ?:.*/u;
 
@@ -59,14 +64,22 @@ function isFollowUp(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): 
   );
 }
 
+/** "Have your booking reference ready" labels nothing. */
+function hasCodeLabel(tagged: TaggedText): boolean {
+  return filterKeywords(tagged.keywords, 'code', 'airlineCode', 'supplierCode').some(
+    (label) => !isSentence(listSpansIn(tagged.words, getCellContext(tagged, label))),
+  );
+}
+
 /** Confirmations advertise too, so the wording below the title counts only if nothing refers to a booking. */
 function hasOfferWording(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boolean {
-  if (codes.length > 0 || hasKeyword(tagged, 'code', 'airlineCode', 'supplierCode', 'cancellation', 'change'))
-    return hasPurposeInTitle(tagged, 'offer');
+  if (hasPurposeInTitle(tagged, 'offer') || hasPurposeInTitle(tagged, 'followUp')) return true;
+  if (codes.length > 0 || hasCodeLabel(tagged) || hasKeyword(tagged, 'cancellation', 'change')) return false;
   const [subject = ''] = getTitle(tagged).split('\n');
   return (
     hasPurpose(tagged, 'offer', OPENING_LENGTH) ||
     hasLowestPrice(subject) ||
+    SEAT_AVAILABILITY.test(tagged.text) ||
     bookings.every((booking) => isAdvertised(tagged, booking))
   );
 }

@@ -10,7 +10,7 @@ export const AMADEUS: Grammar = {
   ),
   // HHL HL HK1 NYC IN15MAR OUT18MAR 1A1KRAC USD289.00 DLY HILTON MIDTOWN/CF-3321
   hotel: new RegExp(
-    String.raw`^H[HT]L [A-Z\d]{2} ${STATUS} (?<city>[A-Z]{3}) IN(?<startDate>${DATE}) OUT(?<endDate>${DATE})(?:[^/]* (?:DLY|TTL) (?<name>[^/]*[^/ ]))?`,
+    String.raw`^H[HT]L [A-Z\d]{2} ${STATUS} (?<city>[A-Z]{3}) (?:IN)?(?<startDate>${DATE})(?: OUT|-)(?<endDate>${DATE})(?:(?:[^/]* (?:DLY|TTL) |/(?!\w{1,3}-))(?<name>[^/]*[^/ ]))?(?! \d+NT)`,
   ),
   // CCR ZE HK1 JFK 15MAR 18MAR ICAR/ARR-1400/RT-1000/CF-H1234
   car: new RegExp(
@@ -18,5 +18,5 @@ export const AMADEUS: Grammar = {
   ),
   // RP/FRALH0100/FRALH0100 AA/SU 1MAR27/0915Z X7Q2LM
   recordLocator: /^RP\/.{1,80}\dZ ([A-Z\d]{6})$/m,
-  airlineLocator: / [A-Z\d]{2}\/([A-Z\d]{5,7})\b/,
+  airlineLocator: /(?: [A-Z\d]{2}\/| [GP]K\d .{9,30} (?=\w{6}$))([A-Z\d]{5,7})\b/,
 };

@@ -77,8 +77,8 @@ export function buildGroundSegment(
     type,
     name,
     isCancelled: isCancelledStatus(status),
-    confirmationCode: /\/ ?CF-([A-Z\d]+)/.exec(element)?.[1],
-    startLocal: joinLocal(startDate, parseTime(/\/ARR-(\w+)/.exec(element)?.[1])),
+    confirmationCode: /(?:\/|\/SI-) ?CF- ?([A-Z\d]+)/.exec(element)?.[1],
+    startLocal: joinLocal(startDate, parseTime(/\/ARR-(?:\w{3,6}-(?=\d))?(\w+)/.exec(element)?.[1])),
     endLocal: joinLocal(
       parseDate(fields.endDate, startDate ?? referenceDate),
       parseTime(/\/(?:DT|RE?T)-(\w+)/.exec(element)?.[1]),

@@ -17,5 +17,5 @@ export const SABRE: Grammar = {
   ),
   // A0B1.A0B1*AGT 0915/01MAR27 X7Q2LM H
   recordLocator: /^\w{3,4}\.\w{3,4}\*\w{3} \d{4}\/\w{7} ([A-Z\d]{6})\b/m,
-  airlineLocator: /\/[A-Z]{2}[A-Z\d]{2}\*([A-Z\d]{5,7})\b/,
+  airlineLocator: /\/(?:[A-Z]{2}[A-Z\d]{2}\*|(?=\w{6}$))([A-Z\d]{5,7})\b/,
 };

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities';
 import { attempt, isPlainObject } from 'es-toolkit';
 import {
   getAttribute,
@@ -16,13 +17,14 @@ function listJsonLdItems(value: unknown): MarkupItem[] {
   return [value, ...listJsonLdItems(value['@graph']), ...listJsonLdItems(value.subReservation)];
 }
 
-/** Mail templates produce line breaks and HTML escapes inside strings, and extra or missing commas. */
+/** Mail templates produce line breaks inside strings, comments, and extra or missing commas. */
 function repairJson(source: string): string {
   return `[${source}]`
     .replace(/\s+/g, ' ')
-    .replaceAll('&amp;', '&')
+    .replace(/ \/\*.{0,200}?\*\//g, '')
     .replace(/, ?(?=[}\]])/g, '')
-    .replace(/\} ?\{/g, '},{');
+    .replace(/\} ?\{/g, '},{')
+    .replace(/(?<=["}\]\d]) (?="@?\w{1,40}" ?:)/g, ',');
 }
 
 /** JSON that is beyond repair yields nothing, and the text stages still read the mail. */
@@ -65,12 +67,19 @@ export function listMarkupItems(parent: HtmlDocument | HtmlElement): MarkupItem[
   });
 }
 
-/** The first non-empty text at one of the dot-separated `paths`. */
+/** Any value can be a list, and a text can stand for an item with that name. */
+function readProperty(value: unknown, key: string): unknown {
+  if (typeof value === 'string' && key === 'name') return value;
+  const property: unknown = isPlainObject(value) ? value[key] : undefined;
+  return Array.isArray(property) ? property[0] : property;
+}
+
+/** The first non-empty text at one of the dot-separated `paths`. Templates escape it as HTML even in JSON. */
 export function readItemText(item: MarkupItem, ...paths: string[]): string | undefined {
   return paths
-    .map((path) =>
-      path.split('.').reduce<unknown>((value, key) => (isPlainObject(value) ? value[key] : null), item),
+    .map((path) => path.split('.').reduce(readProperty, item))
+    .map((value) =>
+      typeof value === 'string' || typeof value === 'number' ? decodeHTMLStrict(String(value)).trim() : '',
     )
-    .map((value) => (typeof value === 'string' || typeof value === 'number' ? String(value).trim() : ''))
     .find(Boolean);
 }

@@ -1,8 +1,8 @@
 import { resolveLocalTime } from '@business-travel/domain/time';
-import { attempt } from 'es-toolkit';
+import { attempt, compact } from 'es-toolkit';
 import ICAL from 'ical.js';
 import type { Block } from './block';
-import { normalizeLines } from './plain-text';
+import { readTextOrHtml } from './html';
 
 type Component = InstanceType<typeof ICAL.Component>;
 
@@ -13,13 +13,25 @@ function readProperty(event: Component, name: string): string | undefined {
   return event.getFirstPropertyValue(name)?.toString();
 }
 
+function readEnd(event: Component): string | undefined {
+  return event.hasProperty('duration')
+    ? new ICAL.Event(event).endDate.toString()
+    : readProperty(event, 'dtend');
+}
+
 function readEndUtc(event: Component): string | undefined {
-  const timeZone = event.getFirstProperty('dtend')?.getFirstParameter('tzid');
-  const [date, time] = readProperty(event, 'dtend')?.split('T') ?? [];
+  const property = event.getFirstProperty('dtend') ?? event.getFirstProperty('dtstart');
+  const timeZone = property?.getFirstParameter('tzid');
+  const [date, time] = readEnd(event)?.split('T') ?? [];
   if (!timeZone || !date || !time) return undefined;
   // A zone name that is not in the tz database, such as one of Windows, leaves the time local.
   const [, zonedTime] = attempt(() => resolveLocalTime(date, time, timeZone));
   return zonedTime ? new Date(zonedTime.instant).toISOString() : undefined;
+}
+
+/** Calendar services put HTML into the description. */
+function readText(event: Component, name: string): string {
+  return readTextOrHtml(readProperty(event, name) ?? '').text;
 }
 
 /** One block for each event. */
@@ -32,16 +44,16 @@ export function readCalendar(source: string): Block[] {
       .replace(/(?<=t\d{6})z$/gim, 'Z'),
   );
   return calendar.getAllSubcomponents('vevent').map((event) => {
-    const lines = ['summary', 'location', 'description'].map((name) => readProperty(event, name) ?? '');
+    const lines = ['summary', 'location', 'description'].map((name) => readText(event, name));
     const start = readProperty(event, 'dtstart');
     const isCancelled =
       readProperty(event, 'status') === 'CANCELLED' || readProperty(calendar, 'method') === 'CANCEL';
     return {
-      text: normalizeLines(lines.join('\n')),
+      text: compact(lines).join('\n'),
       event:
         start === undefined
           ? undefined
-          : { start, end: readProperty(event, 'dtend'), endUtc: readEndUtc(event), isCancelled },
+          : { start, end: readEnd(event), endUtc: readEndUtc(event), isCancelled },
     };
   });
 }

@@ -3,13 +3,13 @@ import { getKeywordIndex } from '../tag/vocabulary';
 import { findPhrasesInText } from '../text/phrases';
 import type { Block } from './block';
 
-const LABELLED_SUMMARY = /^([^:\n]{1,40}): (.+)/;
+const LABELLED_SUMMARY = /^([^:\n]{1,40}?)(?::| [-–]) (.+)/;
 
 /** "Hotel Adler" for the summary "Check-in: Hotel Adler", if its label has one of `kinds`. */
 function findSubject({ text }: Block, ...kinds: KeywordKind[]): string | undefined {
   const [, label = '', subject] = LABELLED_SUMMARY.exec(text) ?? [];
-  const [keyword] = findPhrasesInText(label, getKeywordIndex());
-  return keyword?.values.some(({ kind }) => kinds.includes(kind)) ? subject : undefined;
+  const entries = findPhrasesInText(label, getKeywordIndex()).flatMap(({ values }) => values);
+  return entries.some(({ kind }) => kinds.includes(kind)) ? subject : undefined;
 }
 
 /** A calendar can have one event for the start of a stay or rental and one for its end. This joins the two. */

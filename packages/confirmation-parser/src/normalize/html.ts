@@ -18,6 +18,7 @@ const BLOCK_STYLE = /display:\s*block/i;
 const INLINE_TAGS = new Set(
   'a abbr b bdi big code em font i label mark nobr small span strong sub sup time u wbr'.split(' '),
 );
+const HTML_TAG = /<(?:html|body|table|div|script|p|br)[\s/>]/i;
 const STRUCTURED_DATA = /ld\+json|itemtype/i;
 
 function isVisible(element: HtmlElement): boolean {
@@ -71,4 +72,8 @@ export function readHtml(source: string): Block {
     text: normalizeLines(joinNodes(document.childNodes, false).replace(/ {2,}/g, ' ')),
     html: STRUCTURED_DATA.test(source) ? document : undefined,
   };
+}
+
+export function readTextOrHtml(source: string): Block {
+  return HTML_TAG.test(source) ? readHtml(source) : { text: normalizeLines(source) };
 }

@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { stripVTControlCharacters } from 'node:util';
 import { normalizeTypedText } from '@business-travel/domain/text';
+import { joinTerminalLines } from './terminal-lines';
 import { joinWrappedCells, type PositionedCell } from './wrapped-cells';
 import { joinWrappedLines } from './wrapped-lines';
 
@@ -9,7 +10,7 @@ const LINK_OR_IMAGE =
 /** Mail programs put asterisks around bold text. */
 const EMPHASIS = /\*(?<![^\s(]\*)([^*\n]{1,200})\*(?![\p{L}\d])/gu;
 /** The dots between a label and its value. */
-const DOT_LEADER = / \.{3,40}:? /g;
+const DOT_LEADER = /(?: \.{3,40}:?|\.{2,40}:) /g;
 const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
 /** U+0307 is the dot that "İ" leaves behind in lower case. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
@@ -31,7 +32,7 @@ function splitFixedWidthCells(line: string): PositionedCell[] {
 }
 
 function removeDecoration(text: string): string {
-  return normalizeTypedText(stripVTControlCharacters(text))
+  return joinTerminalLines(normalizeTypedText(stripVTControlCharacters(text)))
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINK_OR_IMAGE, '')
     .replace(EMPHASIS, '$1')

@@ -4,11 +4,11 @@ import { assertWithinLimit, RejectedInputError } from '../rejected-input-error';
 import type { Block } from './block';
 import { readCalendar } from './calendar';
 import { joinEventPairs } from './event-pairs';
-import { readHtml } from './html';
+import { readTextOrHtml } from './html';
 import { readMailBody, type MailBody } from './mail-body';
 import { readPdf } from './pdf';
 import { readPkpass } from './pkpass';
-import { decodeText, normalizeLines } from './plain-text';
+import { decodeText } from './plain-text';
 import { splitAtQuotedHeaders } from './quoted-headers';
 
 export interface NormalizedDocument {
@@ -24,7 +24,7 @@ const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const HEADER_LINE = /^(?:[\w-]+:|From )/i;
 const MIME_HEADER = /^(?:content-type|mime-version|message-id|received):/im;
-const HTML_TAG = /<(?:html|body|table|div|script|p|br)[\s/>]/i;
+
 const READABLE_MIME_TYPE =
   /^(?:text\/(?:plain|html|calendar)|message\/rfc822|application\/(?:pdf|ics|vnd\.apple\.pkpass))$/;
 const READABLE_FILE_NAME = /\.(?:pdf|ics|pkpass|eml|html?|txt)$/i;
@@ -89,7 +89,7 @@ async function readFile(bytes: Uint8Array, content: string): Promise<Block[]> {
   if (content.slice(0, MAX_FILE_SIGNATURE_LENGTH).includes('\0'))
     throw new RejectedInputError('no_text', 'The input is a binary file of an unsupported format');
   if (/^BEGIN:VCALENDAR/i.test(content)) return joinEventPairs(readCalendar(content));
-  return splitAtQuotedHeaders(HTML_TAG.test(content) ? readHtml(content) : { text: normalizeLines(content) });
+  return splitAtQuotedHeaders(readTextOrHtml(content));
 }
 
 async function readContent(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {

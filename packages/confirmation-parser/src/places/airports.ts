@@ -28,15 +28,24 @@ export const MULTI_AIRPORT_CITIES = new Map(
 );
 
 /** The reference data ranks a smaller airport of the same city, or of a namesake, above these. */
-const MAIN_AIRPORTS = new Set(['CMH', 'KUL', 'LAX', 'NCL', 'TPE']);
+const MAIN_AIRPORTS = new Set(['BES', 'CMH', 'GOI', 'KUL', 'LAX', 'NCL', 'TPE', 'VCP']);
 const SUCCESSOR_CODES = new Map(Object.entries({ SXF: 'BER', TSE: 'NQZ', TXL: 'BER' }));
 const MAJOR_AIRPORT_COUNT = 1200;
+/** The reference data ranks these below `MAJOR_AIRPORT_COUNT`, although they have many flights. */
+const OTHER_MAJOR_CODES =
+  'AES AHO AJA AOI BIA BIQ BOH CFU CHQ DBV DUD EXT FKB FMM FMO GCI GRO GRX INV IOM JMK JTR KGS KSC KUT LEI LNZ OLB OUL PAD PSR RHO RNS RVN RZE SDR SOU SUF TIV TRS VBY XRY ZAD ZQN ZTH'.split(
+    ' ',
+  );
 const MAX_SAME_CITY_DISTANCE_M = 90_000;
 
 const getAirportsByCode = once(() => new Map(listAirports().map((airport) => [airport.iataCode, airport])));
 const getMajorCodes = once(
   () =>
-    new Set([...[...getAirportsByCode().keys()].slice(0, MAJOR_AIRPORT_COUNT), ...Object.keys(airportNames)]),
+    new Set([
+      ...[...getAirportsByCode().keys()].slice(0, MAJOR_AIRPORT_COUNT),
+      ...OTHER_MAJOR_CODES,
+      ...Object.keys(airportNames),
+    ]),
 );
 
 /** Maps names that identify an airport without its city, such as "Heathrow", to IATA codes. */

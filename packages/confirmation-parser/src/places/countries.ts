@@ -1,7 +1,8 @@
 import { LOCALES } from '@business-travel/domain/locales';
 import { getCountryName, listCountryCodes } from '@business-travel/reference-data/countries';
-import { once } from 'es-toolkit';
+import { omit, once } from 'es-toolkit';
 import countryAliases from '../../data/country-aliases.json' with { type: 'json' };
+import usStates from '../../data/us-states.json' with { type: 'json' };
 import { createPhraseIndex, findPhrasesInText } from '../text/phrases';
 
 const getCountryIndex = once(() =>
@@ -10,6 +11,8 @@ const getCountryIndex = once(() =>
       (code) => [code, LOCALES.map((locale) => getCountryName(code, locale)).join('|')] as const,
     ),
     ...Object.entries(countryAliases),
+    // An address that ends in "New York" or "Washington" usually names the city.
+    ['US', Object.values(omit(usStates, ['NY', 'WA'])).join('|')],
   ]),
 );
 

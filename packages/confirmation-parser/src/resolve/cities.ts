@@ -1,32 +1,36 @@
 import type { City } from '@business-travel/domain/places';
-import { findCitiesByName, searchCities } from '@business-travel/reference-data/cities';
+import { searchCities } from '@business-travel/reference-data/cities';
 import { isEqual } from 'es-toolkit';
 import { findAirportsNamed, getAirportNameIndex, isMajorAirport, lookUpAirport } from '../places/airports';
 import { findCitiesNamed, getStationIndex, isLargeCity } from '../places/cities';
-import { findCountryCodes } from '../places/countries';
+import { findRegion, type Region } from '../places/regions';
 import { findPlaceNames } from '../tag/place-names';
 import { tagNameWords } from '../tag/word-classes';
 import { findPhrases, findPhrasesInText, type Phrase } from '../text/phrases';
 import { createSourceText, type SourceText } from '../text/source-text';
-import { splitWords, type Word } from '../text/words';
+import { getWordKey, splitWords, type Word } from '../text/words';
 
 const SCORES = {
   statedCountry: 4,
   statedState: 4,
   wholeAddressPart: 3,
+  europeanPostalCode: 2,
   largeCity: 1,
+  exactSpelling: 0.5,
+  partOfName: -4,
   streetName: -3,
-  genericWord: -3,
+  genericWord: -3.5,
 };
 const MAX_TEXT_LENGTH = 300;
 const STREET_WORD_BEFORE =
   /\b(?:rue|avenue|av|boulevard|via|viale|corso|calle|avenida|paseo|rua|ul|place|plaza|piazza)\.? (?:(?:\S+ )?(?:d[aeiou]l? |d'))?$/;
 const STREET_WORD_AFTER =
   /^[ -](?:street|st(?![ .-]+[a-z])|road|rd|avenue|ave|boulevard|blvd|drive|lane|square|way|str|straße|strasse|platz)\b/;
+const POSTAL_CODE_BEFORE = /\b\d{5},? $/;
 const HOUSE_NUMBER_AFTER = /^ \d{1,4}, /;
 /** Towns whose names are usual in the names of hotels and stations anywhere. */
 const GENERIC_WORD =
-  /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman|van|enterprise|toyota)$/;
+  /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman|van|alamo|enterprise|toyota)$/;
 /** A "Hotel Bristol" can be anywhere. */
 const ONE_WORD_HOTEL_NAME = /^(?:grand )?h[oô]tel \S+$/i;
 const AIRPORT_CODE = /(?<=^|[(,] ?)[a-z]{3}(?=$| ?[),])|\b[a-z]{3}(?= airport)/g;
@@ -45,7 +49,12 @@ function isInState(city: City, stateCode: string | undefined): boolean {
   );
 }
 
-function scoreCity(city: City, name: Phrase<City>, text: string, countryCodes: string[]): number {
+function scoreCity(
+  city: City,
+  name: Phrase<City>,
+  text: string,
+  { countryCodes, usStateCode }: Region,
+): number {
   const [before, after] = [text.slice(0, name.start), text.slice(name.end)];
   const regionCode = /^[\s,\d-]+([a-z]{2})(?=$|,| \d| [a-z]{2,3}$)/.exec(after)?.[1]?.toUpperCase();
   const isWholePart =
@@ -54,22 +63,28 @@ function scoreCity(city: City, name: Phrase<City>, text: string, countryCodes: s
     STREET_WORD_BEFORE.test(before) ||
     STREET_WORD_AFTER.test(after) ||
     (before === '' && HOUSE_NUMBER_AFTER.test(after));
+  const spelling = text.slice(name.start, name.end);
+  const isLarge = isLargeCity(city);
+  // An address in the Americas continues with its state.
+  const hasEuropeanForm =
+    POSTAL_CODE_BEFORE.test(before) && after === '' && city.timeZone.startsWith('Europe/');
   return (
     (countryCodes.includes(city.countryCode) || regionCode === city.countryCode ? SCORES.statedCountry : 0) +
-    (isInState(city, regionCode) ? SCORES.statedState : 0) +
-    (isLargeCity(city) ? SCORES.largeCity : 0) +
+    (isInState(city, usStateCode ?? regionCode) ? SCORES.statedState : 0) +
+    (hasEuropeanForm ? SCORES.europeanPostalCode : 0) +
+    (isLarge ? SCORES.largeCity : 0) +
+    (city.name.toLowerCase() === spelling && getWordKey(spelling) !== spelling ? SCORES.exactSpelling : 0) +
+    (!isLarge && /\p{L}{3}-$/u.test(before) ? SCORES.partOfName : 0) +
     (isWholePart ? SCORES.wholeAddressPart : 0) +
     (isStreetName ? SCORES.streetName : 0) +
-    (GENERIC_WORD.test(text.slice(name.start, name.end)) ? SCORES.genericWord : 0)
+    (GENERIC_WORD.test(spelling) ? SCORES.genericWord : 0)
   );
 }
 
-function rankCities(names: Phrase<City>[], text: string, countryCodes: string[]): City[] {
+function rankCities(names: Phrase<City>[], text: string, region: Region): City[] {
   return names
-    .flatMap((name) =>
-      name.values.map((city) => ({ city, score: scoreCity(city, name, text, countryCodes) })),
-    )
-    .filter(({ score }) => score >= (countryCodes.length > 0 ? SCORES.statedCountry : 0))
+    .flatMap((name) => name.values.map((city) => ({ city, score: scoreCity(city, name, text, region) })))
+    .filter(({ score }) => score >= (region.countryCodes.length > 0 ? SCORES.statedCountry : 0))
     .sort((first, second) => second.score - first.score)
     .map(({ city }) => city);
 }
@@ -87,12 +102,12 @@ export function findCitiesInText(text: string): City[] {
   if (text === '') return [];
   const source = createSourceText(text.slice(0, MAX_TEXT_LENGTH));
   const words = tagNameWords(splitWords(source));
-  const countryCodes = findCountryCodes(source.text);
-  const cities = rankCities(findPlaceNames(source, words, findCitiesNamed), source.text, countryCodes);
+  const region = findRegion(source, words);
+  const cities = rankCities(findPlaceNames(source, words, findCitiesNamed), source.text, region);
   return [
     ...(cities.length > 0
       ? cities
-      : rankCities(findPlaceNames(source, words, findCitiesByAirport), source.text, countryCodes)),
+      : rankCities(findPlaceNames(source, words, findCitiesByAirport), source.text, region)),
     ...findAirportCities(source, words),
   ];
 }
@@ -105,6 +120,5 @@ export function findCityInHotelName(name: string): City | undefined {
 }
 
 export function findStationCities(name: string): City[] {
-  const cityName = findPhrasesInText(name, getStationIndex())[0]?.values[0];
-  return cityName ? findCitiesByName(cityName).slice(0, 1) : findCitiesInText(name);
+  return findPhrasesInText(name, getStationIndex())[0]?.values ?? findCitiesInText(name);
 }

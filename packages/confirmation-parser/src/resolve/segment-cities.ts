@@ -2,11 +2,16 @@ import { getDistanceM, type City } from '@business-travel/domain/places';
 import { memoize } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { lookUpAirport } from '../places/airports';
+import { isLargeCity, MAX_OVERLAND_DISTANCE_M } from '../places/cities';
 import { findCitiesInText, findCityInHotelName, findStationCities } from './cities';
 
 type SegmentCities = Pick<ParsedSegment, 'startCity' | 'endCity'>;
 
-const MAX_OVERLAND_DISTANCE_M = 1_500_000;
+/** Of two cities that are too far apart, a small one is the namesake of an unlisted town. */
+function selectLargeCity(startCities: City[], endCities: City[]): SegmentCities {
+  const [startCity, endCity] = [startCities, endCities].map((cities) => cities.find(isLargeCity));
+  return startCity && endCity ? {} : { startCity, endCity };
+}
 
 /** Of several namesakes, takes the most likely pair that a train or car can connect. */
 function selectConnectedCities(startCities: City[], endCities: City[]): SegmentCities {
@@ -20,7 +25,7 @@ function selectConnectedCities(startCities: City[], endCities: City[]): SegmentC
       ({ startCity, endCity }) => getDistanceM(startCity, endCity) <= MAX_OVERLAND_DISTANCE_M,
     ) ??
     domesticPairs[0] ??
-    {}
+    selectLargeCity(startCities, endCities)
   );
 }
 
@@ -35,10 +40,11 @@ export function findSegmentCities(
       return { startCity: findCitiesInText(address)[0] ?? findCityInHotelName(name) };
     case 'car': {
       const startCities = [...findCitiesInText(address), ...findCities(depStation)];
-      return {
-        startCity: startCities[0],
-        ...selectConnectedCities(startCities, findCities(arrStation)),
-      };
+      const { startCity = startCities[0], endCity } = selectConnectedCities(
+        startCities,
+        findCities(arrStation),
+      );
+      return { startCity, endCity };
     }
     case 'rail':
       return selectConnectedCities(findCities(depStation), findCities(arrStation));
@@ -56,12 +62,13 @@ function findArrivalCity({ type, startLocal }: ParsedSegment, segments: ParsedSe
   return lookUpAirport(arrival?.arrAirport)?.city ?? arrival?.endCity;
 }
 
-/** Without an address, a city in the name can be a namesake far from where the traveller arrives. */
+/** The city where the traveller arrives overrules its namesake, and a distant city in the name of a hotel. */
 function selectStartCity(
   { startCity, address, type }: ParsedSegment,
   arrivalCity: City | undefined,
 ): City | undefined {
-  if (!startCity || !arrivalCity || address || type !== 'hotel') return startCity ?? arrivalCity;
+  if (!startCity || !arrivalCity) return startCity ?? arrivalCity;
+  if ((address || type !== 'hotel') && startCity.name !== arrivalCity.name) return startCity;
   return getDistanceM(startCity, arrivalCity) > MAX_OVERLAND_DISTANCE_M ? arrivalCity : startCity;
 }
 

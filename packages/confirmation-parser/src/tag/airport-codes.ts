@@ -1,4 +1,4 @@
-import { findAirportsNamed, isMajorAirport, lookUpAirport } from '../places/airports';
+import { findAirportsNamed, isMajorAirport, lookUpAirport, servesSameCity } from '../places/airports';
 import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, type Span } from '../text/spans';
 import { CJK_CHARACTER } from '../text/words';
@@ -113,6 +113,18 @@ function findCodePairs(tagged: TaggedText, words: TaggedWord[]): AirportCodeMent
     });
 }
 
+function namesOtherCity({ code, certainty }: AirportCodeMention): boolean {
+  const [airport] = certainty === 'parenthesized' ? [] : findAirportsNamed(code.toLowerCase());
+  if (!airport || servesSameCity(airport.iataCode, code)) return false;
+  return isMajorAirport(airport.iataCode) || !isMajorAirport(code);
+}
+
+/** "Goa" is the code of Genoa only if the text has other codes without parentheses. */
+function removeCityNames(mentions: AirportCodeMention[]): AirportCodeMention[] {
+  const codes = mentions.filter((mention) => !namesOtherCity(mention));
+  return codes.some(({ certainty }) => certainty === 'clear') ? mentions : codes;
+}
+
 export function findAirportCodes(tagged: TaggedText, words: TaggedWord[]): AirportCodeMention[] {
   const mentions = words
     .filter(isCodeShaped)
@@ -125,5 +137,5 @@ export function findAirportCodes(tagged: TaggedText, words: TaggedWord[]): Airpo
       code,
       certainty: getCertainty(tagged, word, code),
     }));
-  return [...mentions, ...findCodePairs(tagged, words)];
+  return [...removeCityNames(mentions), ...findCodePairs(tagged, words)];
 }

@@ -8,8 +8,9 @@ import {
   servesSameCity,
 } from '../places/airports';
 import { findPhrases } from '../text/phrases';
-import { excludeSpans, getDistance, removeOverlaps, type Span } from '../text/spans';
+import { containsOffset, excludeSpans, getDistance, removeOverlaps, type Span } from '../text/spans';
 import { findAirportCodes } from './airport-codes';
+import { listKeywords } from './keywords';
 import { findPlaceNames } from './place-names';
 import type { TaggedText } from './tag-text';
 import type { TaggedWord } from './word-classes';
@@ -41,12 +42,20 @@ function findCityTags(tagged: TaggedText, words: TaggedWord[], explicitTags: Air
   const statedCodes = new Set(
     explicitTags.filter(({ score }) => score > CODE_SCORES.unlikely).map(({ code }) => code),
   );
-  return findPlaceNames(tagged, words, memoize(findAirportsNamed)).map((name) => {
+  const names = findPlaceNames(tagged, words, memoize(findAirportsNamed));
+  // "Mackay Airport" shows that a small town stands for its airport throughout the text.
+  const namedAirports = new Set(
+    names
+      .filter(({ end }) => containsOffset(listKeywords(tagged, 'airport'), end + 1))
+      .map(({ values }) => values[0]?.iataCode),
+  );
+  return names.map((name) => {
     const codes = name.values.map(({ iataCode }) => iataCode);
     const candidates = codes.filter((code) => statedCodes.has(code));
     const code = candidates[0] ?? codes[0] ?? '';
     const precision = codes.length === 1 || candidates.length === 1 ? 'airport' : 'city';
-    const cityScore = isMajorAirport(code) ? NAME_SCORES.majorCity : NAME_SCORES.minorCity;
+    const cityScore =
+      isMajorAirport(code) || namedAirports.has(code) ? NAME_SCORES.majorCity : NAME_SCORES.minorCity;
     return createAirportTag(
       name,
       code,

@@ -2,6 +2,7 @@ import { findCitiesByName } from '@business-travel/reference-data/cities';
 import { getText, getTextAfter, matchAt } from '../text/source-text';
 import { listSpansIn, type Span } from '../text/spans';
 import { LETTER } from '../text/words';
+import { findIataCode } from './airlines';
 import { containsDateOrTime, type TaggedText } from './tag-text';
 
 export const RECORD_LOCATOR_LENGTH = 6;
@@ -18,6 +19,7 @@ const WORD_ONSET = '[bcfgkp][lr]|[dt][rw]|[cgkprstw]h|s[ckl-npqtwz]|[cr]z|kn|pf|
 const UNPRONOUNCEABLE = new RegExp(
   String.raw`^(?!${WORD_ONSET})${CONSONANT}{2}|(?!.{0,2}[cgt]h|.str)${CONSONANT}{4}|q[^u]|q$|[jv]${CONSONANT}|(?![cs]q|[bdn]j)${CONSONANT}[xjq]|x[^aeioucpt]|(.)\1\1`,
 );
+const CARRIER_AND_LOCATOR = /^[a-z]{2}-[a-z]{6}$/;
 /** "2nights" and "24-hour". */
 const COUNT_AND_UNIT = /^\d{1,3}-?[a-z]{4,}$/;
 
@@ -29,6 +31,8 @@ export function isPronounceable(letters: string): boolean {
 export function isCode(tagged: TaggedText, span: Span): boolean {
   const text = getText(tagged, span);
   if (text.length < MIN_CODE_LENGTH || text.length > MAX_CODE_LENGTH) return false;
+  if (CARRIER_AND_LOCATOR.test(text))
+    return findIataCode(text.slice(0, 2)) !== undefined && !isPronounceable(text.slice(3));
   if (!/\d|^[a-z]{5,8}$/.test(text) || containsDateOrTime(tagged, span)) return false;
   const isKnownWord = listSpansIn(tagged.words, span).every(({ wordClass }) => wordClass !== 'name');
   if (/\d/.test(text)) return !(isKnownWord && COUNT_AND_UNIT.test(text));

@@ -32,7 +32,7 @@ interface CodeMatch {
 }
 
 const DIRECT_GAP =
-  /^(?:\.? ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/)?$/;
+  /^(?:\.? ?\([^()]{1,30}\))?[\s:#*.°()[\]【】"«=-]*(?:(?:number|code|n\.?o|nr|n|is|ist|lautet|est(?: le)?|es(?: el)?|[èé]|är|to|は|는|为|是|هو)[\s:#*.°-]*){0,2}(?:[a-z\d]{2}\/|(?<=#)\d:?\s)?$/;
 /** A label can have the vendor or a translation before its colon: "Référence SNCF :". */
 const QUALIFIED_LABEL_END = /^[).]?(?:(?:,| \/)? [\p{L}'’]{1,15}){1,2}(?: ?:\s?|[\t\n])$/u;
 const NOUN_AND_NUMBER_SIGN = /^(?: \p{L}{1,15}){1,3} (?:n[or°]\.?|#) ?$/u;
@@ -127,15 +127,18 @@ function createTag(
   return { start: span.start, end: span.end, line: span.line, code, kind, isConfirmation, isDirect };
 }
 
-/** `first` and the codes of its length in the table column below it. */
+/** `first` and the codes in the table column below it. */
 function listColumnCodes(tagged: TaggedText, first: CodeTag): CodeTag[] {
   const cells =
-    getLine(tagged, first).cells.length > 2
+    getLine(tagged, first).cells.length > 1
       ? range(1, MAX_ROW_COUNT).map((rowCount) => findCellInColumn(tagged, first, rowCount))
       : [];
   const codes = takeWhile(
     cells,
-    (cell) => cell !== undefined && cell.end - cell.start === first.code.length && isCode(tagged, cell),
+    (cell) =>
+      cell !== undefined &&
+      findCodeAt(tagged, cell)?.end === cell.end &&
+      (cell.end - cell.start === first.code.length || /\d/.test(getText(tagged, cell))),
   );
   return [first, ...compact(codes).map((span) => createTag(tagged, first.kind, { span, isDirect: true }))];
 }
@@ -155,7 +158,7 @@ function findLabelledCode(tagged: TaggedText, label: Keyword): CodeTag[] {
     match,
     CONFIRMATION.test(getText(tagged, label)),
   );
-  return tag.line > label.line ? listColumnCodes(tagged, tag) : [tag];
+  return tag.isDirect && tag.line > label.line ? listColumnCodes(tagged, tag) : [tag];
 }
 
 /** Reservation systems list each airline's own code after the agency's, as in "LH/X7Q2LM". */

@@ -15,6 +15,9 @@ const SHORT_YEAR = String.raw`(?:[/-]?| ?['’]|,? (?=\d\d(?:[\t\n,)]|$| [-/\d(]
 const NOT_IN_A_CODE = String.raw`(?<!\+)(?!(?<=[a-z])(?!\d\d[a-z]))`;
 /** A calendar tile has its day, month and year on separate lines. */
 const STACKED_DATE_END = String.raw`(?:\s${YEAR}| ?['’](?<shortYear>\d\d))?(?=\n|$)`;
+/** An international train ticket has a date and a time on either side of the route: "17.11 07.34". */
+const DOTTED_PAIR = String.raw`[0-3]\d\.(?:0[1-9]|1[0-2])[ \t]\d\d\.\d\d`;
+const ROUTE = String.raw`[^\d\n]{5,80}`;
 const LAST_DAY = String.raw`(?:${UNTIL}(?:[a-z]{3,7}(?:day|tag|dag|di),? )?(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
 
 /**
@@ -28,6 +31,7 @@ export const NUMBER_FIRST_PATTERNS = [
   String.raw`(?:(?<shortYear>\d\d)[./])?(?<month>\d\d?)[./-](?<day>\d\d?)\.?(?= ?(?:\([月火水木金土日월화수목금토일]\)|\(?(?:周|星期)))`,
   String.raw`(?<day>\d\d?)(?<separator>[-/]|\. ?| / )(?<month>\d\d?)\k<separator>(?:${YEAR}|(?<! )(?<shortYear>\d\d))(?![\d:]|\k<separator>\d\d(?![./-]))`,
   String.raw`(?<!\d,)(?<day>\d\d?)\.(?<month>\d\d?)(?:\.(?!\d)|(?<=\d\d\.\d\d)(?=\s\d\d:\d\d))`,
+  String.raw`(?:(?=${DOTTED_PAIR}${ROUTE}${DOTTED_PAIR})|(?=${DOTTED_PAIR})(?<=${DOTTED_PAIR}${ROUTE}))(?<day>\d\d)\.(?<month>\d\d)`,
   String.raw`(?<day>\d\d?)\. (?<month>\d\d?)\.(?=${UNTIL}\d)`,
   String.raw`(?<day>\d\d)(?<separator>/)(?<month>\d\d)(?![\d/])`,
   String.raw`(?<needsWeekday>(?<=[${LETTER}][.,]{0,2} )(?<day>\d\d?)(?<separator>[/-])(?<month>\d\d?))(?![\d/:-])`,

@@ -40,9 +40,7 @@ const BARE_TIME_AT_END = /,?[ \t]\d\d[0-5]\d$/;
 const ENGLISH_MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 /** Polish and Czech month abbreviations that are airport codes more often, unless the date has a year or weekday. */
 const AIRPORT_CODES = new Set(['dub', 'gru', 'led', 'lis']);
-/** The languages of the weekday abbreviations that are also the codes of large airports. */
-const WEEKDAY_LANGUAGES = new Map(Object.entries({ man: 'daNb', vie: 'es' }));
-const LEADING_CODE = /([a-z]{3})\s/y;
+
 /** "AY 16 - 20 March" is a flight and a date, not a range. */
 const FLIGHT_NUMBER_PREFIX = /\b(?!du|od|de|of|on|am|el|il|em)[a-z][a-z\d] ?$/;
 
@@ -151,19 +149,4 @@ export function findDateMentions(
     .filter((mention) => hasTravelYear(mention, currentYear) || !overlapsAny(travelDates, mention));
   const mentions = removeOverlaps([...monthFirst, ...excludeSpans(numberFirst, monthFirst)]);
   return removeBareTimes(source, mentions, currentYear);
-}
-
-/** In "MAN 21 June", Manchester is no weekday unless the text has the language of that abbreviation. */
-export function removeAirportCodes(
-  source: SourceText,
-  mentions: DateMention[],
-  languages: ReadonlySet<string>,
-): DateMention[] {
-  return mentions.map((mention) => {
-    const [prefix = '', code = ''] = (mention.weekdays && matchAt(source, LEADING_CODE, mention.start)) ?? [];
-    const language = WEEKDAY_LANGUAGES.get(code);
-    return language === undefined || languages.has(language)
-      ? mention
-      : { ...mention, start: mention.start + prefix.length, weekdays: undefined };
-  });
 }

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { differenceBy, minBy } from 'es-toolkit';
 import { isFirstProduct } from '../classify/first-product';
 import { findCellInColumn } from '../text/cells';
 import { createSpan, getLine, getText, getTextAfter, getTextBefore, matchAt } from '../text/source-text';
@@ -27,6 +27,7 @@ export interface FlightNumberTag extends DesignatorMention {
 }
 
 const NUMBER_AFTER_LABEL = new RegExp(String.raw`[\s:#.,-]{0,3}(?:n[or°]\.? ?)?${FLIGHT_NUMBER}(?!-\d)`, 'y');
+const SEAT_AT_LINE_END = /[ \t:-]{1,3}\d\d?[a-l](?=\n|$)/y;
 const COPYRIGHT_NOTICE = /©|copyright/;
 const MAX_TOPIC_DISTANCE = 600;
 const MAX_AIRLINE_DISTANCE = 80;
@@ -46,7 +47,7 @@ function readNumberAt(
   if (!text || !number || !carrierCode) return [];
   const span = createSpan(tagged, offset + text.length - number.length, number.length);
   // A single digit without a colon or number sign is a position, as in "Flight 1 of 2".
-  const isPosition = number.length === 1 && !/^ ?[:#] /.test(text);
+  const isPosition = number.length === 1 && !/^ ?(?::|# )/.test(text);
   const isYear = COPYRIGHT_NOTICE.test(getTextBefore(tagged, span, MAX_AIRLINE_NAME_LENGTH));
   // In "Example SAS, 54 quai Voltaire", a legal form precedes a house number.
   const isHouseNumber = text.startsWith(',') && /^ \p{L}{3}/u.test(getTextAfter(tagged, span, 4));
@@ -99,6 +100,15 @@ function isTrainNumber(tagged: TaggedText, designator: DesignatorMention): boole
   return railCount > flightCount && !(previousTopic && hasKind(previousTopic, 'flight'));
 }
 
+/** "AC103 18C" on a line without a time lists the seat of a flight that the text states elsewhere. */
+function removeSeatListEntries(tagged: TaggedText, numbers: DesignatorMention[]): DesignatorMention[] {
+  const others = numbers.filter(
+    (number) =>
+      !matchAt(tagged, SEAT_AT_LINE_END, number.end) || containsDateOrTime(tagged, getLine(tagged, number)),
+  );
+  return differenceBy(numbers, others, ({ flightNumber }) => flightNumber).length === 0 ? others : numbers;
+}
+
 export function findFlightNumbers(tagged: TaggedText, airlines: AirlineTag[]): FlightNumberTag[] {
   const designators = findDesignators(tagged, airlines).filter(
     (designator) => !isTrainNumber(tagged, designator),
@@ -106,7 +116,7 @@ export function findFlightNumbers(tagged: TaggedText, airlines: AirlineTag[]): F
   // Beside a full designator, a single digit is a count, as in "Flights: 2".
   const minLength = designators.some(({ isCorroborated }) => isCorroborated) ? 2 : 1;
   const bareNumbers = findBareNumbers(tagged, airlines).filter(({ start, end }) => end - start >= minLength);
-  const numbers = removeOverlaps([...designators, ...bareNumbers]);
+  const numbers = removeSeatListEntries(tagged, removeOverlaps([...designators, ...bareNumbers]));
   return numbers.map((number, index) => {
     const { start, end, line, carrierCode, flightNumber, isCorroborated } = number;
     const isOperating =

@@ -43,6 +43,7 @@ const LABEL_KINDS = [
   'predicate',
   'company',
   'companySuffix',
+  'sameDesk',
   'host',
   'person',
   'account',

@@ -1,5 +1,5 @@
 import { findPhrases, type Phrase } from '../text/phrases';
-import type { SourceText } from '../text/source-text';
+import { matchAt, type SourceText } from '../text/source-text';
 import { excludeSpans, findSpanBefore, listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
 import { ROLES, type KeywordKind, type Role } from './keyword-kinds';
@@ -14,6 +14,9 @@ export interface KeywordTags {
 }
 
 const SHORT_WORD = /^\p{LC}{1,8}$/u;
+/** The "NT" of "NT52K8" or "K52NT8", but not that of "2NT". */
+const LETTERS_IN_CODE = /[a-z]+\d{1,6}[a-z]{1,2}\d|(?<=[a-z]\d{1,6})[a-z]/y;
+const MAX_ACCIDENTAL_LENGTH = 2;
 const HEADING_KINDS = ['field', 'flight', 'train', 'journey', 'hotel', 'otherCode', ...ROLES] as const;
 
 /** "New" heads a row of a change mail, alone or as in "Your new trip", but not in "New York". */
@@ -28,6 +31,10 @@ function isPartOfName({ text }: SourceText, keyword: Keyword, keywords: Keyword[
     const neighbour = findSpanBefore(keywords, offset + 1);
     return neighbour && neighbour.end > offset && hasKind(neighbour, ...HEADING_KINDS);
   });
+}
+
+function isPartOfCode(source: SourceText, { start, end }: Span): boolean {
+  return end - start <= MAX_ACCIDENTAL_LENGTH && matchAt(source, LETTERS_IN_CODE, start) !== null;
 }
 
 function groupByKind(keywords: Keyword[]): Map<KeywordKind, Keyword[]> {
@@ -57,7 +64,9 @@ export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): K
     .map(({ start, end, line, values }) => ({ start, end, line, values: listKinds(values, languages) }))
     .filter(
       (keyword, _index, candidates) =>
-        keyword.values.length > 0 && !isPartOfName(source, keyword, candidates),
+        keyword.values.length > 0 &&
+        !isPartOfCode(source, keyword) &&
+        !isPartOfName(source, keyword, candidates),
     );
   return { languages, keywords, keywordsByKind: groupByKind(keywords) };
 }

@@ -33,7 +33,11 @@ function findLeadingRole(
       getRole(keyword) ??
       (hasKind(keyword, 'flight') && !/[:\t]/.test(getTextBetween(source, keyword, value))),
   );
-  return getRole(label);
+  const role = getRole(label);
+  // "Duration 8 h" has its value in its own cell.
+  return label && role === 'unrelated' && /\d.*\t/.test(getTextBetween(source, label, value))
+    ? undefined
+    : role;
 }
 
 /** "ab 09:00" or "09:00発". */

@@ -1,5 +1,5 @@
 import { dropRightWhile, dropWhile, memoize } from 'es-toolkit';
-import { findCitiesNamed, getStationIndex } from '../places/cities';
+import { classifyCityPair, findCitiesNamed, getStationIndex } from '../places/cities';
 import { getCell } from '../text/cells';
 import { findPhrases } from '../text/phrases';
 import { getLine, getText, getTextBetween, matchAt } from '../text/source-text';
@@ -12,10 +12,11 @@ import {
   type Span,
 } from '../text/spans';
 import { CJK_CHARACTER } from '../text/words';
-import { hasKind, listKeywords } from './keywords';
+import { listKeywords } from './keywords';
 import { findPlaceNames } from './place-names';
+import { isStationWord, splitIntoRuns, type CityMention } from './station-runs';
 import type { TaggedText } from './tag-text';
-import { isArticle, isNameWord, isParticle, type TaggedWord } from './word-classes';
+import { isNameWord, type TaggedWord } from './word-classes';
 
 export interface StationTag extends Span {
   /** The name in lower case. */
@@ -24,46 +25,11 @@ export interface StationTag extends Span {
   score: number;
 }
 
-const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
 /** At the end of a name: one word in parentheses, a number such as "1 et 2", a short word or a second spelling. */
 const QUALIFIER =
-  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D)/uy;
+  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?(?: station)?| terminal(?: \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D|(?<! \d) \d\d[.:/]\d\d)/uy;
 const MAX_NAME_LENGTH = 50;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
-
-function isStationWord({ keyword }: TaggedWord): boolean {
-  return keyword !== undefined && hasKind(keyword, 'station', 'stationHint');
-}
-
-function canBeInName(word: TaggedWord): boolean {
-  if (word.keyword && hasKind(word.keyword, 'to', 'hotelName')) return false;
-  return isNameWord(word) || isParticle(word);
-}
-
-function continuesName(tagged: TaggedText, cities: Span[], run: TaggedWord[], word: TaggedWord): boolean {
-  const previous = run.at(-1);
-  if (!previous || /^(?:and|at|by|the|und|et|e|y|i)$/.test(word.key)) return false;
-  const gap = getTextBetween(tagged, previous, word);
-  if (CJK_CHARACTER.test(previous.key + word.key)) return gap === '';
-  // In a table row that has lost its tabs, a city after "Köln Hbf" starts the next station.
-  const startsNextStation =
-    run.length > 1 &&
-    isStationWord(previous) &&
-    previous.key !== 'st' &&
-    listSpansIn(cities, word).length > 0;
-  const startsSentence = gap === '. ' && previous.key.length > 4;
-  return NAME_GAP.test(gap) && !startsNextStation && !startsSentence;
-}
-
-function splitIntoRuns(tagged: TaggedText, words: TaggedWord[], cities: Span[]): TaggedWord[][] {
-  const runs: TaggedWord[][] = [];
-  for (const word of words.filter(canBeInName)) {
-    const run = runs.at(-1);
-    if (run && continuesName(tagged, cities, run, word)) run.push(word);
-    else runs.push([word]);
-  }
-  return runs;
-}
 
 /** Completes "Frankfurt (Main" and "hl.n", and drops a parenthesis that does not close. */
 function findNameEnd(tagged: TaggedText, span: Span): number {
@@ -71,21 +37,26 @@ function findNameEnd(tagged: TaggedText, span: Span): number {
   const nextCharacter = tagged.text.charAt(span.end);
   const parenthesisIndex = name.search(/ ?\([^)]*$/);
   if (parenthesisIndex >= 0) return nextCharacter === ')' ? span.end + 1 : span.start + parenthesisIndex;
-  if (nextCharacter === '.' && /\. ?\p{L}$/u.test(name)) return span.end + 1;
+  if (nextCharacter === '.' && /\. ?\p{L}{1,2}$/u.test(name)) return span.end + 1;
   const end = span.end + (matchAt(tagged, QUALIFIER, span.end)?.[0].length ?? 0);
-  return listSpansBetween(tagged.words, span.end, end).some(({ wordClass }) => wordClass === 'label')
-    ? span.end
-    : end;
+  const endsWithLabel = listSpansBetween(tagged.words, span.end, end).some(
+    ({ key, wordClass }) => wordClass === 'label' && key !== 'terminal',
+  );
+  return endsWithLabel ? span.end : end;
 }
 
 function readStation(tagged: TaggedText, run: TaggedWord[], cities: Span[]): StationTag | undefined {
   const words = dropWhile(
     dropRightWhile(run, (word) => !isNameWord(word) && word.key !== 's'),
-    (word) => !isNameWord(word) && !(isArticle(word) && overlapsAny(cities, word)),
+    (word) => !isNameWord(word) && listSpansIn(cities, word).length === 0,
   );
   const [first, last] = [words[0], words.at(-1)];
   if (!first || !last) return undefined;
-  const { start, line } = first;
+  const { line } = first;
+  // The apostrophe of "'s-Hertogenbosch" belongs to the name.
+  const start = /^['’]s-/.test(tagged.text.slice(first.start - 1, first.end + 1))
+    ? first.start - 1
+    : first.start;
   const end = findNameEnd(tagged, { start, end: last.end, line });
   const key = tagged.text.slice(start, end);
   const namesCity = overlapsAny(cities, { start, end, line });
@@ -98,18 +69,30 @@ function readStation(tagged: TaggedText, run: TaggedWord[], cities: Span[]): Sta
   return { start, end, line, key, score: isRepeated ? SCORES.repeated : SCORES.other };
 }
 
-/** "Lisboa - Oriente" is a city and its station rather than a route, unless the cell has two times. */
-function joinCompoundNames(tagged: TaggedText, stations: StationTag[], cities: Span[]): StationTag[] {
-  const compoundNames = stations.flatMap((city, index) => {
-    const station = stations[index + 1];
-    if (!station || getTextBetween(tagged, city, station) !== ' - ') return [];
-    const timeCount = listSpansIn(tagged.times, getCell(tagged, city)).length;
-    const isPartOfRoute = timeCount === 0 && listSpansIn(cities, getLine(tagged, city)).length > 1;
-    const isCompound =
-      (timeCount === 1 || isPartOfRoute) && overlapsAny(cities, city) && !overlapsAny(cities, station);
-    return isCompound ? { ...city, end: station.end, key: `${city.key} - ${station.key}` } : [];
-  });
-  return removeOverlaps([...compoundNames, ...stations]);
+function statesRoute(cities: CityMention[]): boolean {
+  const [first, ...others] = cities;
+  return others.some(({ values }) => classifyCityPair(first?.values ?? [], values) === 'route');
+}
+
+/** "Lisboa - Oriente" is a city and its station, in a row with one time or as one end of a route. */
+function isCompoundName(tagged: TaggedText, first: Span, second: Span, cities: CityMention[]): boolean {
+  if (getTextBetween(tagged, first, second) !== ' - ' || !overlapsAny(cities, first)) return false;
+  if (statesRoute(listSpansBetween(cities, first.start, second.end))) return false;
+  const line = getLine(tagged, first);
+  const timeCount = listSpansIn(tagged.times, getCell(tagged, first)).length;
+  if (timeCount > 0) return timeCount === 1;
+  return listSpansIn(tagged.times, line).length === 1 || statesRoute(listSpansIn(cities, line));
+}
+
+function joinCompoundNames(tagged: TaggedText, parts: StationTag[], cities: CityMention[]): StationTag[] {
+  const stations: StationTag[] = [];
+  for (const part of parts) {
+    const previous = stations.at(-1);
+    if (previous && isCompoundName(tagged, previous, part, cities))
+      stations[stations.length - 1] = { ...previous, end: part.end, key: `${previous.key} - ${part.key}` };
+    else stations.push(part);
+  }
+  return stations;
 }
 
 /** "towards Malmö" and "via Hannover" name stations at which the traveller stays on the train. */
@@ -117,13 +100,20 @@ function isDirection(tagged: TaggedText, station: Span): boolean {
   return findSpanBefore(listKeywords(tagged, 'direction'), station.start)?.end === station.start - 1;
 }
 
+/** "NDLS" only repeats "New Delhi (NDLS)". */
+function removeAbbreviations(stations: StationTag[]): StationTag[] {
+  const abbreviations = new Set(stations.map(({ key }) => /\(([a-z]{2,4})\)$/.exec(key)?.[1]));
+  return stations.filter(({ key }) => !abbreviations.has(key));
+}
+
 /** No list of stations exists, so every name among `words` is a candidate. */
 export function findStationTags(tagged: TaggedText, words: TaggedWord[]): StationTag[] {
   const cityNames = findPlaceNames(tagged, words, memoize(findCitiesNamed));
-  const cities = removeOverlaps<Span>([...cityNames, ...findPhrases(tagged, words, getStationIndex())]);
+  const knownStations = findPhrases(tagged, words, getStationIndex());
+  const cities = removeOverlaps([...cityNames, ...knownStations]);
   const stations = splitIntoRuns(tagged, words, cities)
     .map((run) => readStation(tagged, run, cities))
     .filter((station) => station !== undefined)
     .filter((station) => !isDirection(tagged, station));
-  return joinCompoundNames(tagged, stations, cityNames);
+  return joinCompoundNames(tagged, removeAbbreviations(stations), cities);
 }

@@ -6,13 +6,14 @@ import { getYear } from '../resolve/year';
 import { createSourceText, type SourceText } from '../text/source-text';
 import { excludeOffsets, overlapsAny, sortSpans, type Span } from '../text/spans';
 import { listNumberOffsets, splitWords } from '../text/words';
-import { findDateMentions, removeAirportCodes } from './dates';
+import { findDateMentions } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
 import { findRole, findTimeRole, listRoles } from './roles';
 import { findSmallPrint, listPartsBetween } from './small-print';
 import { findTimeMentions } from './times';
+import { removeAirportCodes } from './weekday-homonyms';
 import { groupWordsByCell, tagWords, type CellWords, type TaggedWord } from './word-classes';
 
 export interface DateTag extends Span {
@@ -44,6 +45,7 @@ export interface TaggedText extends SourceText, KeywordTags, TextContext {
 
 /** Far more than the most bookings that an import holds can have. It bounds the work of the later stages. */
 const MAX_DATE_AND_TIME_COUNT = 2000;
+const MAX_TRAVEL_AGE_YEARS = 15;
 
 export function tagText(
   originalText: string,
@@ -58,7 +60,7 @@ export function tagText(
   const keywordTags = tagKeywords(source, words, dateMentions);
   const { keywords, keywordsByKind, languages } = keywordTags;
   const { mentions, swappedMentions } = resolveOrder(
-    removeAirportCodes(source, dateMentions, languages),
+    removeAirportCodes(source, dateMentions, languages, referenceDate),
     source.text,
     languages,
     referenceDate,
@@ -74,6 +76,9 @@ export function tagText(
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
   const dateRoles = listRoles(source, keywordTags, dates, findRole);
   const timeRoles = listRoles(source, keywordTags, times, findTimeRole);
+  // Beside a recent date, a much older one is a date of birth or of a law.
+  const minTravelYear = getYear(referenceDate) - MAX_TRAVEL_AGE_YEARS;
+  const hasRecentDate = dates.some(({ date }) => getYear(date) >= minTravelYear);
   const taggedWords = tagWords(words, keywordTags, sortSpans([...dates, ...times]));
   return {
     text: source.text,
@@ -94,7 +99,7 @@ export function tagText(
       end,
       line,
       date,
-      role: dateRoles[index],
+      role: hasRecentDate && getYear(date) < minTravelYear ? 'unrelated' : dateRoles[index],
     })),
     times: times.map(({ start, end, line, time }, index) => ({
       start,

@@ -1,6 +1,7 @@
 import type { IsoTime } from '@business-travel/domain/time';
 import { union } from 'es-toolkit';
 import { isMajorAirport } from '../places/airports';
+import { getDurationMin } from '../resolve/durations';
 import { getCell } from '../text/cells';
 import {
   createSpan,
@@ -98,6 +99,19 @@ function filterByContext(source: SourceText, times: TimeMention[], contexts: Spa
     : clearTimes;
 }
 
+/** "3h06" is a duration where a time is written "05h50", or where it equals the difference of the next two times. */
+function removeDurations(source: SourceText, times: TimeMention[]): TimeMention[] {
+  const hasLeadingZero = times.some(({ start }) => /^0[1-9]/.test(source.text.slice(start, start + 2)));
+  return times.filter((mention, index) => {
+    if (/^\d\d/.test(getText(source, mention))) return true;
+    const [start, end] = times.slice(index + 1, index + 3);
+    return (
+      !hasLeadingZero &&
+      !(start && end && getDurationMin(start.time, end.time) === getDurationMin('00:00', mention.time))
+    );
+  });
+}
+
 /** An ambiguous spelling counts unless it occurs like a duration: without a date, and at most once for two colon times. */
 export function findTimeMentions(
   source: SourceText,
@@ -111,7 +125,10 @@ export function findTimeMentions(
   const [wordedTimes = [], letterTimes = [], bareTimes = []] = [WORDED_TIMES, [LETTER_TIME], [BARE_TIME]].map(
     (patterns) => readTimes(source, listMatchesAt(source, patterns, otherOffsets), dates),
   );
-  const ambiguousSpellings = [letterTimes, filterByContext(source, bareTimes, [dates, ...labels])];
+  const ambiguousSpellings = [
+    removeDurations(source, letterTimes),
+    filterByContext(source, bareTimes, [dates, ...labels]),
+  ];
   return removeOverlaps([
     ...colonTimes,
     ...readTimes(source, /noon|midday/.test(source.text) ? [...source.text.matchAll(NOON)] : [], dates),

@@ -9,13 +9,13 @@ export interface TrainTag extends Span {
 }
 
 const CATEGORIES =
-  'ice|ic|ece?|en(?=\\d| \\d{3}\\b)|nj|rjx?|re|rb|ire?|cnl|tgv(?: inoui| lyria)?|ter|ouigo|intercit(?:y|és)|eurostar|thalys|railjet|nightjet|flx|ave|avlo|alvia|avant|iryo|frecci(?:arossa|argento|abianca)|regionale(?: veloce)?|italo|eip|eic|tlk|snabbtåg|acela|ktx|srt|itx|сапсан|ласточка|のぞみ|ひかり|こだま|はやぶさ|かがやき|さくら|みずほ';
+  'ice|ic|ece?|en(?=\\d| \\d{3}\\b)|nj|rjx?|rex?|rb|ire?|cnl|tgv(?: inoui| lyria)?|ter|ouigo|intercit(?:y|és)|eurostar|thalys|railjet|nightjet|flx|ave|avlo|alvia|avant|iryo|frecci(?:arossa|argento|abianca)|regionale(?: veloce)?|italo|eip|eic|tlk|snabbtåg|acela|ktx|srt|itx|сапсан|ласточка|のぞみ|ひかり|こだま|はやぶさ|かがやき|さくら|みずほ';
 const CATEGORY_AND_NUMBER = new RegExp(
-  String.raw`(?<![a-z\d'’])(?:(?:${CATEGORIES})[ \t]?\d{1,6}(?![a-z\d:])号?|[gdcztk]\d{1,4}(?=次))`,
+  String.raw`(?<![a-z\d'’])(?:(?:${CATEGORIES})[ \t]?\d{1,6}(?![a-z\d]|:\d)号?|[gdcztk]\d{1,4}(?=次))`,
   'y',
 );
 const NUMBER_AFTER_LABEL =
-  /([\s:#.°]{0,3}(?:n[or°]\.? ?)?)((?:\p{Ll}{1,4} ?)?\d{2,5}[а-я]{0,2})(?![\d:a-z]|[.,/]\d)/uy;
+  /([\s:#.°]{0,3}(?:n[or°]\.? ?)?)((?:\p{Ll}{1,4} ?)?\d{2,5}[а-я]{0,2})(?![\da-z]|[:.,/]\d)/uy;
 
 /** "train in 20 minutes" and "avant 30 jours" name no train. */
 function startsWithCommonWord(tagged: TaggedText, train: TrainTag): boolean {
