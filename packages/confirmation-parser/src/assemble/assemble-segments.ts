@@ -10,9 +10,10 @@ import { sortSpans } from '../text/spans';
 import type { Booking } from './booking';
 import { assembleCars } from './cars';
 import { selectConfirmationCodes } from './confirmation-codes';
-import { findSeats, findTotalPrice } from './details';
+import { findSeats } from './details';
 import { assembleFlights } from './flights';
 import { assembleHotels } from './hotels';
+import { findTotalPrice } from './total-price';
 import { assembleTrains } from './trains';
 
 interface Assembly {

@@ -1,19 +1,19 @@
-import { maxBy } from 'es-toolkit';
+import type { ParsedSegment } from '../parsed-segment';
 import type { KeywordKind } from '../tag/keyword-kinds';
 import { listKeywords } from '../tag/keywords';
-import { findPrice, type Price } from '../tag/prices';
 import type { TaggedText } from '../tag/tag-text';
-import { findCellInColumn, getCell } from '../text/cells';
-import { getLine, getText, getTextAfter, matchAt } from '../text/source-text';
+import { findCellInColumn } from '../text/cells';
+import { getTextAfter, matchAt } from '../text/source-text';
 import { listSpansBetween, type Span } from '../text/spans';
 import type { Booking } from './booking';
 
-const MAX_PRICE_DISTANCE = 80;
 export const MAX_DETAIL_DISTANCE = 400;
 const SEAT_PATTERNS = new Map([
   ['flight', /[\s:.)]*0?(\d{1,2}[a-l])\b(?! \d+ ?m)/y],
   ['rail', /[\s:.)]*(\d{1,3}[a-f]?)\b(?![:./,]\d)/y],
 ]);
+const SEAT_LIST_ENTRY = /((?<![\d:.,])\d{2,4}|\b[a-z]{3} ?[-–/] ?[a-z]{3}):?[ \t](\d\d?[a-l])(?=$|[\t\n,])/g;
+const MAX_SEAT_LIST_COUNT = 5;
 const PHONE_NUMBER = /[\s:.】\]]*(\(?\+?\d[\d ()./-]{5,22}\d)/y;
 
 /** The first capture of the sticky `pattern` after or below `label`. */
@@ -36,6 +36,21 @@ function findLabelledMatch(
     .find(Boolean);
 }
 
+/** A list of seats can name each flight by its number or route: "AC611 18F" or "MSN-ORD 11A". */
+function findListedSeat(
+  tagged: TaggedText,
+  { flightNumber, depAirport, arrAirport }: ParsedSegment,
+): string | undefined {
+  if (!flightNumber) return undefined;
+  const entries = listKeywords(tagged, 'seat')
+    .slice(0, MAX_SEAT_LIST_COUNT)
+    .flatMap((label) => [...getTextAfter(tagged, label, MAX_DETAIL_DISTANCE).matchAll(SEAT_LIST_ENTRY)]);
+  const entry = entries.find(([, flight = '']) =>
+    [flightNumber, `${depAirport}${arrAirport}`].includes(flight.replace(/\W/g, '').toUpperCase()),
+  );
+  return entry?.[2]?.toUpperCase();
+}
+
 /** The seat of each of `bookings`. A table of seats after the last one would all be taken for that one's. */
 export function findSeats(tagged: TaggedText, bookings: Booking[]): (string | undefined)[] {
   const seats = bookings.map((booking, index) => {
@@ -46,30 +61,12 @@ export function findSeats(tagged: TaggedText, bookings: Booking[]): (string | un
   });
   const isAmbiguous =
     bookings.at(-2)?.segment.type === bookings.at(-1)?.segment.type && !seats.slice(0, -1).some(Boolean);
-  return isAmbiguous ? [] : seats;
+  return bookings.map(
+    ({ segment }, index) => (isAmbiguous ? undefined : seats[index]) ?? findListedSeat(tagged, segment),
+  );
 }
 
 /** The first labelled phone number in or shortly after `span`. */
 export function findPhoneNumber(tagged: TaggedText, span: Span): string | undefined {
   return findLabelledMatch(tagged, 'phone', PHONE_NUMBER, span.start, span.end + MAX_DETAIL_DISTANCE);
-}
-
-/** The rest of the line of `label` if it has a number, or else the cell below. */
-function readAmountText(tagged: TaggedText, label: Span): string {
-  const line = getLine(tagged, label);
-  const rest = tagged.text.slice(label.end, Math.min(line.end, label.end + MAX_PRICE_DISTANCE));
-  if (/\d/.test(rest) || getCell(tagged, label).end > label.end + MAX_PRICE_DISTANCE / 2) return rest;
-  const nextLine = tagged.lines[label.line + 1];
-  const below =
-    line.cells.length > 1 && nextLine?.cells.length !== 1 ? findCellInColumn(tagged, label, 1) : nextLine;
-  return below ? getText(tagged, below).slice(0, MAX_PRICE_DISTANCE) : '';
-}
-
-/** The largest total in the currency of the first one, since subtotals carry the same label. */
-export function findTotalPrice(tagged: TaggedText): Price | undefined {
-  const prices = listKeywords(tagged, 'total').flatMap(
-    (label) => findPrice(readAmountText(tagged, label)) ?? [],
-  );
-  const comparablePrices = prices.filter(({ priceCurrency }) => priceCurrency === prices[0]?.priceCurrency);
-  return maxBy(comparablePrices, ({ priceMinorUnits = 0 }) => priceMinorUnits);
 }

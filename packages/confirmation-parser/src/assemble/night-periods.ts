@@ -49,7 +49,10 @@ export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[
     const followsFirstDay =
       !start.role && findSpanBefore(nearbyDates, start.start)?.date === addDays(start.date, -count);
     const isEnd =
-      followsFirstDay || start.role === 'checkOut' || /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
+      followsFirstDay ||
+      start.role === 'checkOut' ||
+      start.role === 'departure' ||
+      /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
     const anchor = isEnd ? { ...start, date: addDays(start.date, -count) } : start;
     return createPeriod(joinSpans(start, label), anchor, count, 'countedNights');
   });

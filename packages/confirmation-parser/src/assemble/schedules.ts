@@ -15,7 +15,7 @@ export interface Schedule {
 const SCORES = {
   expectedRole: 1,
   oppositeRole: -3,
-  otherRole: -5,
+  otherRole: -6,
   checkInTime: -5,
   skippedTime: -2,
   noArrival: -3,

@@ -5,7 +5,7 @@ import type { StationTag } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { isSentence } from '../tag/word-classes';
 import { getCellContext } from '../text/cells';
-import { findSpanBefore, getDistance, listSpansIn } from '../text/spans';
+import { findSpanBefore, getDistance, listNeighbours, listSpansIn } from '../text/spans';
 import { selectLegSequence } from './leg-sequence';
 import {
   hasParallelOrder,
@@ -39,7 +39,11 @@ const MAX_DAY_OFFSET = 3;
 /** Takes the dates on the lines of the two times, since a train can run for more than a day. */
 function getDayOffset({ dates }: TaggedText, { departure, arrival }: Schedule): number {
   if (!arrival) return 0;
-  const [departureDate, arrivalDate] = [departure, arrival].map((time) => findSpanBefore(dates, time.start));
+  const [departureDate, arrivalDate] = [departure, arrival].map((time) =>
+    departure.line === arrival.line
+      ? findSpanBefore(dates, time.start)
+      : listNeighbours(dates, time, 1).find(({ line }) => line === time.line),
+  );
   const areStated = departureDate?.line === departure.line && arrivalDate?.line === arrival.line;
   const statedOffset = areStated ? countDaysBetween(departureDate.date, arrivalDate.date) : 0;
   return statedOffset || getArrivalDayOffset(departure.time, arrival.time);

@@ -1,12 +1,12 @@
-import { addDays } from '@business-travel/domain/time';
+import { addDays, type IsoTime } from '@business-travel/domain/time';
 import { minBy, uniqBy } from 'es-toolkit';
-import type { ParsedSegment } from '../parsed-segment';
+import { joinLocal, type ParsedSegment } from '../parsed-segment';
 import { servesSameCity } from '../places/airports';
 import { getCertainCode, isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
 import { listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
-import { getDistance, isNearAny, joinSpans, listSpansNear } from '../text/spans';
+import { getDistance, isNearAny, joinSpans, listSpansNear, type Span } from '../text/spans';
 import { createBooking, type Booking } from './booking';
 import type { Place } from './place-roles';
 import { isTravelRole } from './schedules';
@@ -26,6 +26,14 @@ function findDate(tagged: TaggedText, number: FlightNumberTag): DateTag | undefi
     isTravelRole(role),
   );
   return dates.find(({ line }) => line === number.line) ?? minBy(dates, (date) => getDistance(date, number));
+}
+
+/** A boarding pass can state its departure too far from the airports to form a leg with them. */
+function findOnlyDepartureTime({ times, dates }: TaggedText, number: Span): IsoTime | undefined {
+  const departures = listSpansNear(times, number, MAX_SENTENCE_DISTANCE).filter(
+    ({ role }) => role === 'departure',
+  );
+  return departures.length === 1 && dates.length === 1 ? departures[0]?.time : undefined;
 }
 
 function findRoute(number: FlightNumberTag, airports: Place<AirportTag>[]): (AirportTag | undefined)[] {
@@ -60,7 +68,7 @@ function assembleFlight(
       flightNumber: number.flightNumber,
       depAirport: origin && getCertainCode(origin),
       arrAirport: destination && getCertainCode(destination),
-      startLocal: date.date,
+      startLocal: joinLocal(date.date, findOnlyDepartureTime(tagged, number)),
     }),
   ];
 }

@@ -9,7 +9,7 @@ import { TRAVELPORT } from './travelport';
 const GRAMMARS = [SABRE, AMADEUS, TRAVELPORT];
 /** Every element has a status such as "HK1", and a date such as "15MAR" on the same line. */
 const GDS_LINE = /\d\d[a-z]{3}\b(?:.{1,20}[ \t*][a-z]{2} ?\d\d?\s|(?<=[ \t][a-z]{2} ?\d\d?[ \t].{6,15}))/i;
-const ELEMENT_NUMBER = /^\d{1,2}(?: ?\. ?| )(?=[A-Z\d]{2})/m;
+const ELEMENT_NUMBER = /^\d{1,2}(?: ?\. ?| )(?!\d\d)(?=[A-Z\d]{2})/m;
 const VENDOR_LOCATOR = /\b([A-Z\d]{2})\*([A-Z\d]{5,7})\/\d\d[A-Z]{3}/g;
 const MAX_ELEMENT_LENGTH = 600;
 const CAR_VENDORS = new Map([

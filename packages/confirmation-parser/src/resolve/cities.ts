@@ -115,7 +115,8 @@ export function findCitiesInText(text: string): City[] {
 /** Many hotels share a word of their name with a small town, which counts only as the last word. */
 export function findCityInHotelName(name: string): City | undefined {
   if (ONE_WORD_HOTEL_NAME.test(name)) return undefined;
-  const lastWord = name.slice(name.lastIndexOf(' ') + 1);
+  // "Inn" would be read as an airport code.
+  const lastWord = name.slice(name.lastIndexOf(' ') + 1).replace(/^[a-z]{3}$/i, '');
   return findCitiesInText(name).find(isLargeCity) ?? findCitiesInText(lastWord)[0];
 }
 

@@ -18,7 +18,9 @@ const STACKED_DATE_END = String.raw`(?:\s${YEAR}| ?['’](?<shortYear>\d\d))?(?=
 /** An international train ticket has a date and a time on either side of the route: "17.11 07.34". */
 const DOTTED_PAIR = String.raw`[0-3]\d\.(?:0[1-9]|1[0-2])[ \t]\d\d\.\d\d`;
 const ROUTE = String.raw`[^\d\n]{5,80}`;
-const LAST_DAY = String.raw`(?:${UNTIL}(?:[a-z]{3,7}(?:day|tag|dag|di),? )?(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
+const WEEKDAY =
+  '(?:[a-z]{3,8}(?:day|tag|dag|d[iì])|mittwoch|dimanche|domenica|domingo|s[aá]ba[dt]o|lunes|martes|miércoles|jueves|viernes)';
+const LAST_DAY = String.raw`(?:${UNTIL}(?:${WEEKDAY},? )?(?<lastDay>\d\d?)${NOT_A_TIME}${ORDINAL})?`;
 
 /**
  * Each pattern is tried where a number starts. With `separator`, day and month can be in either order. A match

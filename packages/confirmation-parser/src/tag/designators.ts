@@ -19,7 +19,7 @@ import {
   type Span,
 } from '../text/spans';
 import { LETTER } from '../text/words';
-import { findIataCode, type AirlineTag } from './airlines';
+import { findIataCode } from './airlines';
 import { hasKind, listKeywords } from './keywords';
 import { containsDateOrTime, type TaggedText } from './tag-text';
 import { isSentence, listOffsetsBeforeNumbers } from './word-classes';
@@ -150,8 +150,7 @@ function readDesignator(
 }
 
 /** "LH 400", "LH0400" or, with the ICAO code, "EZY8123". The less usual a spelling, the more support it needs. */
-export function findDesignators(tagged: TaggedText, airlines: AirlineTag[]): DesignatorMention[] {
-  const namedCarriers = new Set(airlines.flatMap(({ values }) => values));
+export function findDesignators(tagged: TaggedText, namedCarriers: Set<string>): DesignatorMention[] {
   return listMatchesAt(tagged, [DESIGNATOR], listOffsetsBeforeNumbers(tagged.words)).flatMap((match) =>
     readDesignator(tagged, match, namedCarriers),
   );

@@ -1,4 +1,4 @@
-import { differenceBy, minBy } from 'es-toolkit';
+import { compact, differenceBy, minBy } from 'es-toolkit';
 import { isFirstProduct } from '../classify/first-product';
 import { findCellInColumn } from '../text/cells';
 import { createSpan, getLine, getText, getTextAfter, getTextBefore, matchAt } from '../text/source-text';
@@ -68,8 +68,11 @@ function listNumberOffsets(tagged: TaggedText, label: Span): number[] {
 }
 
 /** "Air Canada 837", or "Flight 837" of the airline that is named beside it, first or as the sender. */
-function findBareNumbers(tagged: TaggedText, airlines: AirlineTag[]): DesignatorMention[] {
-  const senderCode = findAirlineByName(tagged.senderName ?? '');
+function findBareNumbers(
+  tagged: TaggedText,
+  airlines: AirlineTag[],
+  senderCode: string | undefined,
+): DesignatorMention[] {
   if (airlines.length === 0 && !senderCode) return [];
   const marketingAirlines = airlines.filter((airline) => !followsOperatorLabel(tagged, airline));
   const candidates = marketingAirlines.length > 0 ? marketingAirlines : airlines;
@@ -110,12 +113,16 @@ function removeSeatListEntries(tagged: TaggedText, numbers: DesignatorMention[])
 }
 
 export function findFlightNumbers(tagged: TaggedText, airlines: AirlineTag[]): FlightNumberTag[] {
-  const designators = findDesignators(tagged, airlines).filter(
+  const senderCode = findAirlineByName(tagged.senderName ?? '');
+  const namedCarriers = new Set(compact([senderCode, ...airlines.flatMap(({ values }) => values)]));
+  const designators = findDesignators(tagged, namedCarriers).filter(
     (designator) => !isTrainNumber(tagged, designator),
   );
   // Beside a full designator, a single digit is a count, as in "Flights: 2".
   const minLength = designators.some(({ isCorroborated }) => isCorroborated) ? 2 : 1;
-  const bareNumbers = findBareNumbers(tagged, airlines).filter(({ start, end }) => end - start >= minLength);
+  const bareNumbers = findBareNumbers(tagged, airlines, senderCode).filter(
+    ({ start, end }) => end - start >= minLength,
+  );
   const numbers = removeSeatListEntries(tagged, removeOverlaps([...designators, ...bareNumbers]));
   return numbers.map((number, index) => {
     const { start, end, line, carrierCode, flightNumber, isCorroborated } = number;

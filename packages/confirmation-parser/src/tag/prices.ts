@@ -19,13 +19,15 @@ const CURRENCIES_BY_SYMBOL = new Map(
     원: 'KRW',
     '₩': 'KRW',
     '₹': 'INR',
+    'ر.س': 'SAR',
+    'د.إ': 'AED',
   }),
 );
-const CURRENCY = String.raw`US\$|R\$|(?<![A-Z])[A-Z]{3}(?![A-Z])|ZŁ|РУБ|[€£₽円元원₩₹]`;
+const CURRENCY = String.raw`US\$|R\$|(?<![A-Z])[A-Z]{3}(?![A-Z])|ZŁ|РУБ|ر\.س|د\.إ|[€£₽円元원₩₹]`;
 /** The middle of "1,23,456". */
 const INDIAN_GROUPS = String.raw`(?:,\d\d(?=,\d\d)){0,2}`;
 const PRICE = new RegExp(
-  String.raw`(?:(${CURRENCY})\s?)?(\d{1,9}${INDIAN_GROUPS}(?:[ .,']\d{3}){0,3}(?:[.,]\d\d?)?)(?=\s?(${CURRENCY})|)`,
+  String.raw`(?:(${CURRENCY})(?:\):?)?\s?(?:\$ ?)?)?(\d{1,9}${INDIAN_GROUPS}(?:[ .,']\d{3}){0,3}(?:[.,]\d\d?)?)(?=\s?(${CURRENCY})|)`,
   'g',
 );
 

@@ -1,5 +1,12 @@
 import { getLine, getTextAfter, getTextBetween, type SourceText } from '../text/source-text';
-import { findSpanAfter, findSpanBefore, listSpansBetween, type Span } from '../text/spans';
+import {
+  excludeSpans,
+  findSpanAfter,
+  findSpanBefore,
+  listSpansBetween,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
 import { CJK_CHARACTER } from '../text/words';
 import { findHeadingRole } from './heading-roles';
 import type { Role } from './keyword-kinds';
@@ -82,8 +89,10 @@ export function listRoles(
   values: Span[],
   readRole: typeof findRole,
 ): (Role | undefined)[] {
+  const previousValues = values.filter((value) => isPreviousValue(source, tags, value));
+  const currentValues = excludeSpans(values, previousValues);
   const roles = values.map((value) =>
-    isPreviousValue(source, tags, value) ? 'unrelated' : readRole(source, tags.keywords, value, values),
+    overlapsAny(previousValues, value) ? 'unrelated' : readRole(source, tags.keywords, value, currentValues),
   );
   return values.map((value, index) => {
     const rangeStart = index > 0 && roles[index - 1] === 'unrelated' ? values[index - 1] : undefined;

@@ -27,7 +27,7 @@ export interface StationTag extends Span {
 
 /** At the end of a name: one word in parentheses, a number such as "1 et 2", a short word or a second spelling. */
 const QUALIFIER =
-  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?(?: station)?| terminal(?: \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D|(?<! \d) \d\d[.:/]\d\d)/uy;
+  /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?(?: station|\. sta\.)?| terminal(?: \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D| (?:to|[>→]) |(?<! \d) \d\d[.:/]\d\d)/uy;
 const MAX_NAME_LENGTH = 50;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 
