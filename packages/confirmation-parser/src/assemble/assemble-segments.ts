@@ -10,9 +10,9 @@ import { sortSpans } from '../text/spans';
 import type { Booking } from './booking';
 import { assembleCars } from './cars';
 import { selectConfirmationCodes } from './confirmation-codes';
-import { findSeats } from './details';
 import { assembleFlights } from './flights';
 import { assembleHotels } from './hotels';
+import { findSeats } from './seats';
 import { findTotalPrice } from './total-price';
 import { assembleTrains } from './trains';
 

@@ -1,14 +1,13 @@
 import { maxBy, memoize } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
-import { findAirlineByName } from '../tag/airlines';
 import { isPronounceable } from '../tag/code-shapes';
 import type { CodeTag } from '../tag/codes';
 import type { CodeKind } from '../tag/keyword-kinds';
 import type { TaggedText } from '../tag/tag-text';
-import { getLine, getText } from '../text/source-text';
 import { getDistance, type Span } from '../text/spans';
 import type { Booking } from './booking';
 import { findCodeOwners } from './code-owners';
+import { namesFlight, namesVendor, readCodeRow, type CodeRow } from './code-rows';
 import { MAX_DETAIL_DISTANCE } from './details';
 
 interface Candidate {
@@ -21,11 +20,7 @@ interface Candidate {
   owner: ParsedSegment | undefined;
   /** A code above the first booking or below the last one can apply to all of them. */
   isBetweenBookings: boolean;
-  /** The other cells in the row of the code, which can name its hotel, rental company or airline. */
-  rowCells: string[];
-  carrierCode: string | undefined;
-  /** The matches of `FLIGHT_REFERENCE` on the line of the code. */
-  flightReferences: string[];
+  row: CodeRow;
 }
 
 /** The supplier's own code is the one that the traveller needs at the desk. */
@@ -53,43 +48,12 @@ const OWNER_SCORES = {
 };
 const RECORD_LOCATOR = /^(?!\d+$)[A-Z\d]{5,7}$/;
 const ORDER_NUMBER = /^\d{10,}$/;
-/** A list of codes can have the route or the carrier of each: "FRA-JFK  X7Q2LM" or "LH/X7Q2LM". */
-const FLIGHT_REFERENCE = /[A-Z]{3}(?:-[A-Z]{3})+|[A-Z\d]{2}\/[A-Z\d]+/g;
+
 const MAX_CANDIDATE_COUNT = 1000;
 
-function listRowCells(tagged: TaggedText, code: Span): string[] {
-  const cells = getLine(tagged, code).cells.filter(({ end }) => end < code.start);
-  return cells.slice(-2).map((cell) => getText(tagged, cell));
-}
-
-function listFlightReferences(tagged: TaggedText, code: Span): string[] {
-  const lineText = getText(tagged, getLine(tagged, code)).slice(0, MAX_DETAIL_DISTANCE);
-  return lineText.toUpperCase().match(FLIGHT_REFERENCE) ?? [];
-}
-
-function namesFlight(
-  { tag, flightReferences }: Candidate,
-  { carrierCode, depAirport, arrAirport }: ParsedSegment,
-): boolean {
-  return flightReferences.some(
-    (reference) =>
-      reference.includes(`${depAirport}-${arrAirport}`) || reference === `${carrierCode}/${tag.code}`,
-  );
-}
-
-function namesVendor(
-  { rowCells, carrierCode, isBetweenBookings }: Candidate,
-  segment: ParsedSegment,
-): boolean {
-  if (isBetweenBookings) return false;
-  return segment.type === 'flight'
-    ? carrierCode === segment.carrierCode
-    : rowCells.includes(segment.name?.toLowerCase() ?? '');
-}
-
-function scoreOwner(candidate: Candidate, segment: ParsedSegment): number {
-  const { owner, isBetweenBookings } = candidate;
-  if (namesFlight(candidate, segment) || namesVendor(candidate, segment)) return OWNER_SCORES.namedBooking;
+function scoreOwner({ owner, isBetweenBookings, row }: Candidate, segment: ParsedSegment): number {
+  if (namesFlight(row, segment) || (!isBetweenBookings && namesVendor(row, segment)))
+    return OWNER_SCORES.namedBooking;
   if (!owner) return 0;
   if (segment.type !== owner.type || segment.carrierCode !== owner.carrierCode)
     return isBetweenBookings ? OWNER_SCORES.otherVendorBetweenBookings : OWNER_SCORES.otherVendor;
@@ -148,9 +112,7 @@ export function selectConfirmationCodes(
       (RECORD_LOCATOR.test(tag.code) ? SCORES.recordLocator : 0) +
       (ORDER_NUMBER.test(tag.code) ? SCORES.orderNumber : 0),
     owner: owners[index]?.segment,
-    flightReferences: listFlightReferences(tagged, tag),
-    rowCells: listRowCells(tagged, tag),
-    carrierCode: findAirlineByName(listRowCells(tagged, tag).join('\t')),
+    row: readCodeRow(tagged, tag),
     isBetweenBookings: tag.start > (bookings[0]?.start ?? 0) && tag.start < (bookings.at(-1)?.end ?? 0),
   }));
   const listCandidates = memoize((type: ParsedSegment['type']) =>

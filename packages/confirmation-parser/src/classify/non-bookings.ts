@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@business-travel/domain/time';
 import type { Booking } from '../assemble/booking';
-import { findSeats } from '../assemble/details';
+import { findSeats } from '../assemble/seats';
 import { getDatePart } from '../parsed-segment';
 import { lookUpAirport } from '../places/airports';
 import type { CodeTag } from '../tag/codes';

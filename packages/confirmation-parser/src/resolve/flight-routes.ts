@@ -67,16 +67,14 @@ function isNearClockChange({ timeZones, noon }: Route): boolean {
   );
 }
 
-/** That of `route`, or on the night of a clock change one that differs by an hour, if only that makes the flight possible. */
+/** On the night of a clock change, a flight can seem an hour too short to be possible. */
 export function getOffsetDifferenceMin(route: Route, startTime: IsoTime, endTime: IsoTime): number {
   const { offsetDifferenceMin } = route;
-  if (startTime >= NIGHT_END && endTime >= NIGHT_END) return offsetDifferenceMin;
-  const shiftMin = [0, -CLOCK_CHANGE_MIN].find(
-    (candidate) =>
-      classifyFlightDuration(route, getDurationMin(startTime, endTime, offsetDifferenceMin + candidate)) !==
-      'impossible',
-  );
-  return shiftMin && isNearClockChange(route) ? offsetDifferenceMin + shiftMin : offsetDifferenceMin;
+  const spansClockChange =
+    (startTime < NIGHT_END || endTime < NIGHT_END) &&
+    classifyFlightDuration(route, getDurationMin(startTime, endTime, offsetDifferenceMin)) === 'impossible' &&
+    isNearClockChange(route);
+  return spansClockChange ? offsetDifferenceMin - CLOCK_CHANGE_MIN : offsetDifferenceMin;
 }
 
 export function getFlightDayOffset(route: Route, startTime: IsoTime, endTime: IsoTime): number {

@@ -1,3 +1,5 @@
+import type { IsoDate } from '@business-travel/domain/time';
+import { getYear } from '../resolve/year';
 import { getLine, getTextAfter, getTextBetween, type SourceText } from '../text/source-text';
 import {
   excludeSpans,
@@ -14,6 +16,7 @@ import { getRole, hasKind, type Keyword, type KeywordTags } from './keywords';
 import { isPreviousValue } from './previous-values';
 
 const MAX_LABEL_DISTANCE = 60;
+const MAX_TRAVEL_AGE_YEARS = 15;
 const RANGE_GAP = /^(?: ?[-–~〜] ?| (?:to|bis|à|a|tot|till) )$/;
 
 /** Chinese, Japanese and Korean can put the label after the value: "09:00 출발". */
@@ -100,4 +103,16 @@ export function listRoles(
       ? 'unrelated'
       : roles[index];
   });
+}
+
+/** Beside a recent date, a much older one is a date of birth or of a law. */
+export function listDateRoles(
+  source: SourceText,
+  tags: KeywordTags,
+  dates: (Span & { date: IsoDate })[],
+  referenceDate: IsoDate,
+): (Role | undefined)[] {
+  const roles = listRoles(source, tags, dates, findRole);
+  const areOld = dates.map(({ date }) => getYear(referenceDate) - getYear(date) > MAX_TRAVEL_AGE_YEARS);
+  return areOld.every(Boolean) ? roles : roles.map((role, index) => (areOld[index] ? 'unrelated' : role));
 }

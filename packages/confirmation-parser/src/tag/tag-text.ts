@@ -10,7 +10,7 @@ import { findDateMentions } from './dates';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
-import { findRole, findTimeRole, listRoles } from './roles';
+import { findTimeRole, listDateRoles, listRoles } from './roles';
 import { findSmallPrint, listPartsBetween } from './small-print';
 import { findTimeMentions } from './times';
 import { removeAirportCodes } from './weekday-homonyms';
@@ -45,7 +45,6 @@ export interface TaggedText extends SourceText, KeywordTags, TextContext {
 
 /** Far more than the most bookings that an import holds can have. It bounds the work of the later stages. */
 const MAX_DATE_AND_TIME_COUNT = 2000;
-const MAX_TRAVEL_AGE_YEARS = 15;
 
 export function tagText(
   originalText: string,
@@ -74,11 +73,8 @@ export function tagText(
     findTimeMentions(source, excludeOffsets(numberOffsets, smallPrint), dates, timeLabels),
   );
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
-  const dateRoles = listRoles(source, keywordTags, dates, findRole);
+  const dateRoles = listDateRoles(source, keywordTags, dates, referenceDate);
   const timeRoles = listRoles(source, keywordTags, times, findTimeRole);
-  // Beside a recent date, a much older one is a date of birth or of a law.
-  const minTravelYear = getYear(referenceDate) - MAX_TRAVEL_AGE_YEARS;
-  const hasRecentDate = dates.some(({ date }) => getYear(date) >= minTravelYear);
   const taggedWords = tagWords(words, keywordTags, sortSpans([...dates, ...times]));
   return {
     text: source.text,
@@ -99,7 +95,7 @@ export function tagText(
       end,
       line,
       date,
-      role: hasRecentDate && getYear(date) < minTravelYear ? 'unrelated' : dateRoles[index],
+      role: dateRoles[index],
     })),
     times: times.map(({ start, end, line, time }, index) => ({
       start,
