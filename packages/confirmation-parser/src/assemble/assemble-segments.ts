@@ -45,6 +45,7 @@ export function assembleSegments(tagged: TaggedText): Assembly {
   const cancelledBookings = findCancelledBookings(tagged, bookings);
   // The total of a package cannot be attributed to one of its parts.
   const hasOneType = new Set(bookings.map(({ segment }) => segment.type)).size === 1;
+  // V8 adds properties after a leading spread ten times more slowly, so `booking.segment` follows them.
   const segments = bookings.map((booking, index) => ({
     confirmationCode: confirmationCodes[index],
     seat: seats[index],

@@ -9,6 +9,8 @@ import { getLine, getText } from '../text/source-text';
 import type { Span } from '../text/spans';
 
 const MAX_PRICE_DISTANCE = 80;
+/** It bounds the work of searching the heading above each label. */
+const MAX_LABEL_COUNT = 50;
 
 /** The rest of the line of `label` if it has a number, or else the cell below. */
 function readAmountText(tagged: TaggedText, label: Span): string {
@@ -25,7 +27,7 @@ function readAmountText(tagged: TaggedText, label: Span): string {
 
 /** The largest total in the currency of the first one, since subtotals carry the same label. */
 export function findTotalPrice(tagged: TaggedText): Price | undefined {
-  const labels = listKeywords(tagged, 'total');
+  const labels = listKeywords(tagged, 'total').slice(0, MAX_LABEL_COUNT);
   const currentLabels = labels.filter((label) => !isSuperseded(tagged, label));
   const prices = (currentLabels.length > 0 ? currentLabels : labels).flatMap(
     (label) => findPrice(readAmountText(tagged, label)) ?? [],
