@@ -134,16 +134,21 @@ function findUnlabelledDesks(tagged: TaggedText, period: Span): Span[] {
     .filter((name) => isKnownPlace(tagged, name));
 }
 
-/** The desks at which the rental of `period` starts and ends. */
-export function findDesks(tagged: TaggedText, period: Period): (Span | undefined)[] {
+function listDeskNames(tagged: TaggedText, period: Period): (Span | undefined)[] {
   if (!period.isLabelled && !isNearAny(listKeywords(tagged, 'pickUp'), period, MAX_DESK_NAME_LENGTH))
     return findUnlabelledDesks(tagged, period);
   const startKind = containsOffset(listKeywords(tagged, 'departure'), period.start) ? 'departure' : 'pickUp';
   const desks = findDesksBelowHeadings(tagged, period, startKind);
   if (desks.length > 0) return desks;
-  const hasOneDesk = isNearAny(listKeywords(tagged, 'sameDesk'), period, MAX_DESK_NAME_LENGTH);
+
   return [
     findDesk(tagged, period, startKind, 'dropOff') ?? findDesk(tagged, period, 'address', 'dropOff'),
-    hasOneDesk ? undefined : findDesk(tagged, period, 'dropOff', startKind),
+    findDesk(tagged, period, 'dropOff', startKind),
   ];
+}
+
+/** The desks at which the rental of `period` starts and ends. */
+export function findDesks(tagged: TaggedText, period: Period): (Span | undefined)[] {
+  const hasOneDesk = isNearAny(listKeywords(tagged, 'sameDesk'), period, MAX_DESK_NAME_LENGTH);
+  return listDeskNames(tagged, period).slice(0, hasOneDesk ? 1 : 2);
 }

@@ -24,7 +24,13 @@ export interface AirportTag extends Span {
 }
 
 const CODE_SCORES = { parenthesized: 3, clear: 2, likely: 1, possible: -1, unlikely: -Infinity };
-const NAME_SCORES = { airport: 2.5, cityOfStatedAirport: 1.9, majorCity: 1.5, minorCity: -1 };
+const NAME_SCORES = {
+  airport: 2.5,
+  cityOfStatedAirport: 1.9,
+  majorCity: 1.5,
+  cityOfSeveralAirports: 0.5,
+  minorCity: -1,
+};
 const REPETITION_SCORE = 1;
 const MAX_REPETITION_DISTANCE = 50;
 
@@ -56,12 +62,10 @@ function findCityTags(tagged: TaggedText, words: TaggedWord[], explicitTags: Air
     const precision = codes.length === 1 || candidates.length === 1 ? 'airport' : 'city';
     const cityScore =
       isMajorAirport(code) || namedAirports.has(code) ? NAME_SCORES.majorCity : NAME_SCORES.minorCity;
-    return createAirportTag(
-      name,
-      code,
-      precision,
-      candidates.length > 0 ? NAME_SCORES.cityOfStatedAirport : cityScore,
-    );
+    // The codes of several airports in one city say more than its name.
+    const statedScore =
+      candidates.length === 1 ? NAME_SCORES.cityOfStatedAirport : NAME_SCORES.cityOfSeveralAirports;
+    return createAirportTag(name, code, precision, candidates.length > 0 ? statedScore : cityScore);
   });
 }
 

@@ -21,7 +21,7 @@ export const COLON_TIME = createPattern(
 );
 export const WORDED_TIMES = [
   String.raw`${PREFIX}${HOUR}[時时点시](?![間间간])(?: ?(?<minute>\d\d?)[分분]?)?`,
-  String.raw`(?<![a-z])${HOUR}(?:\.?${MINUTE})?(?:(?<suffix> ?${AM_PM})| ?(?:uhr|uur)\b|(?<=\d\.?\d\d) ?hrs\b)`,
+  String.raw`(?<![a-z])${HOUR}(?:\.?${MINUTE})?(?:(?<suffix> ?${AM_PM})| ?(?:uhr|uur)\b|(?<=\d\.?\d\d) ?hrs\b|(?<=\d{4})h\b)`,
   String.raw`(?<=\b(?:kl\.?|ore|godz\.) ?)(?<hour>\d\d?)\.${MINUTE}`,
   String.raw`(?<=\d,? às? )(?<hour>\d\d?) ?h\b(?! ?\d)`,
 ].map(createPattern);
