@@ -14,6 +14,10 @@ describe('findCitiesInText', () => {
     expect(findCitiesInText(address)[0]?.timeZone).toBe(expected);
   });
 
+  it('does not read the code of an Italian province as a US state', () => {
+    expect(findCitiesInText('Via Dante 4, Milano, MI 20121')[0]?.timeZone).toBe('Europe/Rome');
+  });
+
   it('finds no city in the last part of a hyphenated name', () => {
     expect(findCitiesInText('3 rue Pasteur, 95600 Villiers-Saint-Martin')).toEqual([]);
   });

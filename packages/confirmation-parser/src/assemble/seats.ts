@@ -38,7 +38,7 @@ function findListedSeat(
     ?.seat;
 }
 
-/** The seat of each of `bookings`. A table of seats after the last one would all be taken for that one's. */
+/** The seat of each of `bookings`. A list of seats after the last one counts only where it names their flights. */
 export function findSeats(tagged: TaggedText, bookings: Booking[]): (string | undefined)[] {
   const seats = bookings.map((booking, index) => {
     const start = booking.start - (bookings.length === 1 ? MAX_DETAIL_DISTANCE : 0);

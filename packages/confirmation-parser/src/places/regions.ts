@@ -23,9 +23,8 @@ const POSTAL_CODES = Object.entries({
 const ZIP_CODE = /,? \d{5}(?:-\d{4})?(?:$|[,.]| u)/y;
 const ZIP_CODE_OR_COUNTRY = /,? (?:\d{5}|u)|$/y;
 
-const getStateIndex = once(() =>
-  createPhraseIndex(Object.entries(usStates).map(([code, name]) => [code, `${code}|${name}`] as const)),
-);
+/** It omits the two-letter codes, because "Berlin, DE 10115" and "Milano, MI 20121" have that form too. */
+const getStateIndex = once(() => createPhraseIndex(Object.entries(usStates)));
 
 /** Reads the region of `address` from its country, its US state or the form of its postal code. */
 export function findRegion(address: SourceText, words: Word[]): Region {

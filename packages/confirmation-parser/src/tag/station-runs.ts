@@ -14,6 +14,7 @@ export type CityMention = Phrase<City>;
 const NAME_GAP = /^(?:[ '’/.(-]?|[.,)] | \(|\)|\.-| & )$/;
 const ROUTE_SEPARATOR = /[\t→>›]| [-–—] /;
 const MAX_ROW_DISTANCE = 3;
+const MAX_ROW_LENGTH = 300;
 const STREET_WORD = /^ (?:street|road|rd|lane)\b/;
 
 export function isStationWord({ keyword }: TaggedWord): boolean {
@@ -28,6 +29,7 @@ function canBeInName(word: TaggedWord): boolean {
 /** True if no tab, dash or "to" divides the line of `word`, although two times stand side by side in it or near it. */
 function hasLostColumns(tagged: TaggedText, word: Span): boolean {
   const line = getLine(tagged, word);
+  if (line.end - line.start > MAX_ROW_LENGTH) return false;
   if (ROUTE_SEPARATOR.test(getText(tagged, line)) || overlapsAny(listKeywords(tagged, 'to'), line))
     return false;
   const lines = overlapsAny(tagged.times, line)

@@ -5,6 +5,7 @@ import { findPhrases } from '../text/phrases';
 import { getLine, getText, getTextBetween, matchAt } from '../text/source-text';
 import {
   findSpanBefore,
+  listNeighbours,
   listSpansBetween,
   listSpansIn,
   overlapsAny,
@@ -29,6 +30,7 @@ export interface StationTag extends Span {
 const QUALIFIER =
   /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?(?: station|\. sta\.)?| terminal(?: \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D| (?:to|[>→]) |(?<! \d) \d\d[.:/]\d\d)/uy;
 const MAX_NAME_LENGTH = 50;
+const MAX_NEARBY_CITY_COUNT = 6;
 const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
 
 /** Completes "Frankfurt (Main" and "hl.n", and drops a parenthesis that does not close. */
@@ -81,7 +83,10 @@ function isCompoundName(tagged: TaggedText, first: Span, second: Span, cities: C
   const line = getLine(tagged, first);
   const timeCount = listSpansIn(tagged.times, getCell(tagged, first)).length;
   if (timeCount > 0) return timeCount === 1;
-  return listSpansIn(tagged.times, line).length === 1 || statesRoute(listSpansIn(cities, line));
+  return (
+    listSpansIn(tagged.times, line).length === 1 ||
+    statesRoute(listSpansIn(listNeighbours(cities, first, MAX_NEARBY_CITY_COUNT), line))
+  );
 }
 
 function joinCompoundNames(tagged: TaggedText, parts: StationTag[], cities: CityMention[]): StationTag[] {
