@@ -19,10 +19,10 @@ function readEnd(event: Component): string | undefined {
     : readProperty(event, 'dtend');
 }
 
-function readEndUtc(event: Component): string | undefined {
+function readEndUtc(event: Component, end: string | undefined): string | undefined {
   const property = event.getFirstProperty('dtend') ?? event.getFirstProperty('dtstart');
   const timeZone = property?.getFirstParameter('tzid');
-  const [date, time] = readEnd(event)?.split('T') ?? [];
+  const [date, time] = end?.split('T') ?? [];
   if (!timeZone || !date || !time) return undefined;
   // A zone name that is not in the tz database, such as one of Windows, leaves the time local.
   const [, zonedTime] = attempt(() => resolveLocalTime(date, time, timeZone));
@@ -46,14 +46,12 @@ export function readCalendar(source: string): Block[] {
   return calendar.getAllSubcomponents('vevent').map((event) => {
     const lines = ['summary', 'location', 'description'].map((name) => readText(event, name));
     const start = readProperty(event, 'dtstart');
+    const end = start && readEnd(event);
     const isCancelled =
       readProperty(event, 'status') === 'CANCELLED' || readProperty(calendar, 'method') === 'CANCEL';
     return {
       text: compact(lines).join('\n'),
-      event:
-        start === undefined
-          ? undefined
-          : { start, end: readEnd(event), endUtc: readEndUtc(event), isCancelled },
+      event: start === undefined ? undefined : { start, end, endUtc: readEndUtc(event, end), isCancelled },
     };
   });
 }

@@ -32,7 +32,7 @@ function splitFixedWidthCells(line: string): PositionedCell[] {
 }
 
 function removeDecoration(text: string): string {
-  return joinTerminalLines(normalizeTypedText(stripVTControlCharacters(text)))
+  return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINK_OR_IMAGE, '')
     .replace(EMPHASIS, '$1')
@@ -46,7 +46,7 @@ function splitLines(text: string): string[] {
 
 /** Removes links, decoration and empty lines, rejoins wrapped text, and turns column gaps into tabs. */
 export function normalizeLines(source: string): string {
-  const text = removeDecoration(source);
+  const text = removeDecoration(joinTerminalLines(normalizeTypedText(stripVTControlCharacters(source))));
   const unwrappedText = INDENTED_ROW.test(text)
     ? joinWrappedCells(splitLines(text).map(splitFixedWidthCells)).join('\n')
     : text;

@@ -33,8 +33,7 @@ function readHeading(
   if (!role) return undefined;
   const values = listSpansIn(siblings, getCell(source, value));
   // "Check-in / bag drop closes" heads one deadline.
-  if (roles.length > 1 && values.length === 1 && roles.at(-1) === 'unrelated' && role === 'checkIn')
-    return 'unrelated';
+  if (role === 'checkIn' && roles.at(-1) === 'unrelated' && values.length === 1) return 'unrelated';
   if (roles.length > 1) return matchByOrder(roles, values, value);
   const isLastOfSeveral =
     listRoles(source, keywords, findCellInColumn(source, heading, -1)).includes('departure') &&

@@ -57,11 +57,11 @@ function startsNextStation(
     );
   return (
     firstCity !== undefined &&
-    classifyCityPair(firstCity.values, city.values) === 'route' &&
     getTextBefore(tagged, word, 1) === ' ' &&
     !(isParticle(previous) && previous.key.length > 1) &&
     !STREET_WORD.test(getTextAfter(tagged, city, 8)) &&
-    hasLostColumns(tagged, word)
+    hasLostColumns(tagged, word) &&
+    classifyCityPair(firstCity.values, city.values) === 'route'
   );
 }
 
