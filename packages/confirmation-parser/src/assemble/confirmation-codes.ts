@@ -12,10 +12,8 @@ import { MAX_DETAIL_DISTANCE } from './details';
 
 interface Candidate {
   tag: CodeTag;
-  /** The part of the score that is the same for every booking. */
+  /** The part of the score that is the same for every booking of one type. */
   score: number;
-  /** The part that applies to flights only. */
-  flightScore: number;
   /** The one of several bookings that the code belongs to by its position. */
   owner: ParsedSegment | undefined;
   /** A code above the first booking or below the last one can apply to all of them. */
@@ -67,14 +65,19 @@ function scoreOwner({ owner, isBetweenBookings, row }: Candidate, segment: Parse
 }
 
 function scoreCandidate(candidate: Candidate, booking: Booking): number {
-  const { tag, score, flightScore } = candidate;
-  const { segment } = booking;
   return (
-    score +
-    (KIND_SCORES[segment.type][tag.kind] ?? 0) +
-    (segment.type === 'flight' ? flightScore : 0) +
-    scoreOwner(candidate, segment) +
-    1 / (2 + getDistance(tag, booking))
+    candidate.score + scoreOwner(candidate, booking.segment) + 1 / (2 + getDistance(candidate.tag, booking))
+  );
+}
+
+/** How well the label and the form of a code suit a booking of `type`. */
+function scoreType({ kind, code }: CodeTag, type: ParsedSegment['type']): number {
+  const kindScore = KIND_SCORES[type][kind] ?? -Infinity;
+  if (type !== 'flight') return kindScore;
+  return (
+    kindScore +
+    (RECORD_LOCATOR.test(code) ? SCORES.recordLocator : 0) +
+    (ORDER_NUMBER.test(code) ? SCORES.orderNumber : 0)
   );
 }
 
@@ -108,15 +111,15 @@ export function selectConfirmationCodes(
       (tag.isConfirmation ? SCORES.confirmation : 0) +
       (hasSeveralTypes && tag.start < (bookings[0]?.start ?? 0) ? SCORES.agencyHeader : 0) +
       (isPronounceable(tag.code.toLowerCase()) ? SCORES.possibleWord : 0),
-    flightScore:
-      (RECORD_LOCATOR.test(tag.code) ? SCORES.recordLocator : 0) +
-      (ORDER_NUMBER.test(tag.code) ? SCORES.orderNumber : 0),
+
     owner: owners[index]?.segment,
     row: readCodeRow(tagged, tag),
     isBetweenBookings: tag.start > (bookings[0]?.start ?? 0) && tag.start < (bookings.at(-1)?.end ?? 0),
   }));
   const listCandidates = memoize((type: ParsedSegment['type']) =>
-    candidates.filter(({ tag }) => tag.kind in KIND_SCORES[type]),
+    candidates
+      .map((candidate) => ({ ...candidate, score: candidate.score + scoreType(candidate.tag, type) }))
+      .filter(({ score }) => score > -Infinity),
   );
   return bookings.map(
     (booking) =>

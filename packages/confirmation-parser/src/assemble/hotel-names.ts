@@ -23,6 +23,12 @@ export interface HotelName extends Span {
   score: number;
 }
 
+interface NameMention extends HotelName {
+  sourceScore: number;
+  /** The part of `score` for its source and wording. */
+  ownScore: number;
+}
+
 const SOURCE_SCORES: [NameSource, number][] = [
   ['enclosed', 6],
   ['labelled', 5],
@@ -86,7 +92,7 @@ function readName(
   span: Span,
   sourceScore: number,
   transport: Span[],
-): HotelName | undefined {
+): NameMention | undefined {
   const wordingScore = sourceScore + scoreWording(tagged, span);
   // A private home has a description as its name.
   const isBeforeHost =
@@ -95,20 +101,25 @@ function readName(
   if (ownScore < MIN_OWN_SCORE || matchAt(tagged, GDS_CHECK_OUT, span.end)) return undefined;
   const name = readValue(tagged, span);
   const key = name.toLowerCase();
-  const occurrences = listOccurrences(tagged, key);
-  if (ownScore <= 0 && occurrences.some((offset) => followsPersonLabel(tagged, offset))) return undefined;
-
   const address = findAddressAfter(tagged, span, transport);
   const isBeforeAddress = address !== undefined || precedesAddressLabel(tagged, span);
-  const repetitionCount = sourceScore > 0 || key.includes(' ') ? Math.max(occurrences.length - 1, 0) : 0;
   const score =
     ownScore +
     (isBeforeAddress ? CONTEXT_SCORES.beforeAddress : 0) +
     (isBeforeHost ? CONTEXT_SCORES.beforeHost : 0) +
     (matchAt(tagged, STAR_RATING, span.end) ? CONTEXT_SCORES.starRating : 0) +
-    (tagged.senderName?.toLowerCase().includes(key) && key.includes(' ') ? CONTEXT_SCORES.sender : 0) +
-    repetitionCount * CONTEXT_SCORES.repetition;
-  return { start: span.start, end: span.end, line: span.line, name, key, address, isBeforeAddress, score };
+    (tagged.senderName?.toLowerCase().includes(key) && key.includes(' ') ? CONTEXT_SCORES.sender : 0);
+  const { start, end, line } = span;
+  return { start, end, line, name, key, address, isBeforeAddress, score, sourceScore, ownScore };
+}
+
+/** Adds the score for further occurrences of `mention`. Undefined if one of them shows that it names a person. */
+function applyOccurrences(tagged: TaggedText, mention: NameMention): HotelName | undefined {
+  const { key, score, sourceScore, ownScore } = mention;
+  const occurrences = listOccurrences(tagged, key);
+  if (ownScore <= 0 && occurrences.some((offset) => followsPersonLabel(tagged, offset))) return undefined;
+  const repetitionCount = sourceScore > 0 || key.includes(' ') ? Math.max(occurrences.length - 1, 0) : 0;
+  return { ...mention, score: score + repetitionCount * CONTEXT_SCORES.repetition };
 }
 
 /** A name without other evidence heads the mail, stands directly above the room, code or dates, or has a city. */
@@ -134,27 +145,38 @@ function isConvincingName({ key, score }: HotelName): boolean {
   );
 }
 
-/** The mentions that are convincing as the name of a property. Their position counts only if none is without it. */
-export function findHotelNames(tagged: TaggedText, periods: Span[], transport: Span[]): HotelName[] {
+function listMentions(tagged: TaggedText, periods: Span[], transport: Span[]): NameMention[] {
   const spans = listNameSpans(tagged, periods);
-  const mentions = SOURCE_SCORES.flatMap(([source, score]) =>
+  return SOURCE_SCORES.flatMap(([source, score]) =>
     compact(
       spans[source].map(
         (span) => span && !overlapsAny(transport, span) && readName(tagged, span, score, transport),
       ),
     ),
   );
+}
+
+function listCandidates(tagged: TaggedText, mentions: NameMention[]): HotelName[] {
+  const names = compact(mentions.map((mention) => applyOccurrences(tagged, mention)));
   // The first part of an address is followed by an address too.
-  const addresses = compact(mentions.map(({ address }) => address?.toLowerCase()));
-  const candidates = mentions.filter(
+  const addresses = compact(names.map(({ address }) => address?.toLowerCase()));
+  return names.filter(
     ({ key, address, score }) =>
       !address ||
       score > CONTEXT_SCORES.beforeAddress ||
       !addresses.some((other) => other.startsWith(`${key},`)),
   );
-  const names = candidates.filter(isConvincingName);
+}
+
+/** The mentions that are convincing as the name of a property. Their position counts only if none is without it. */
+export function findHotelNames(tagged: TaggedText, periods: Span[], transport: Span[]): HotelName[] {
+  const mentions = listMentions(tagged, periods, transport);
+  const strongMentions = mentions.filter(
+    ({ score }) => score + MAX_REPETITION_COUNT * CONTEXT_SCORES.repetition >= MIN_SCORE,
+  );
+  const names = listCandidates(tagged, strongMentions).filter(isConvincingName);
   if (names.length > 0) return names;
-  return candidates
+  return listCandidates(tagged, mentions)
     .map((name) => ({ ...name, score: name.score + scorePosition(tagged, name, periods) }))
     .filter(isConvincingName);
 }

@@ -41,9 +41,12 @@ export function insertRanked<TCandidate extends { score: number }>(
   maxCount: number,
 ): void {
   let index = ranking.length;
-  while (index > 0 && (ranking[index - 1]?.score ?? Infinity) < candidate.score) index -= 1;
-  if (index >= maxCount) return;
-  ranking.splice(index, 0, candidate);
+  for (; index > 0; index -= 1) {
+    const previous = ranking[index - 1];
+    if (!previous || previous.score >= candidate.score) break;
+    ranking[index] = previous;
+  }
+  ranking[index] = candidate;
   if (ranking.length > maxCount) ranking.pop();
 }
 

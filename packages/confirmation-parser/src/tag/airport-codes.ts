@@ -24,10 +24,8 @@ const DAY_OFFSET = /\+\d $/;
 const SEPARATOR = /[^ .,;'’!?]/;
 
 function isCodeShaped({ key, wordClass }: TaggedWord): boolean {
-  if (KEYWORD_CODES.has(key)) return true;
-  return (
-    key.length === CODE_LENGTH && (wordClass === 'name' || wordClass === 'common') && /^[a-z]+$/.test(key)
-  );
+  if (key.length !== CODE_LENGTH) return false;
+  return wordClass === 'name' || wordClass === 'common' || KEYWORD_CODES.has(key);
 }
 
 /** True if `neighbour` cannot form a phrase with a word, from which `gap` separates it. */
@@ -114,7 +112,8 @@ function findCodePairs(tagged: TaggedText, words: TaggedWord[]): AirportCodeMent
 }
 
 function namesOtherCity({ code, certainty }: AirportCodeMention): boolean {
-  const [airport] = certainty === 'parenthesized' ? [] : findAirportsNamed(code.toLowerCase());
+  if (certainty === 'parenthesized' || certainty === 'unlikely') return false;
+  const [airport] = findAirportsNamed(code.toLowerCase());
   if (!airport || servesSameCity(airport.iataCode, code)) return false;
   return isMajorAirport(airport.iataCode) || !isMajorAirport(code);
 }

@@ -3,7 +3,7 @@ import { findCellInColumn, findNextCell, getCell } from '../text/cells';
 import { getLine, getText, type Line, type SourceText } from '../text/source-text';
 import { findSpanAfter, listSpansIn, overlapsAny, type Span } from '../text/spans';
 import type { Role } from './keyword-kinds';
-import { getRole, type Keyword } from './keywords';
+import type { Keyword } from './keywords';
 
 const MAX_HEADING_LENGTH = 40;
 const MAX_HEADING_ROW_LENGTH = 200;
@@ -13,7 +13,7 @@ const MAX_TABLE_ROW_COUNT = 8;
 function listRoles(source: SourceText, keywords: Keyword[], heading: Span | undefined): Role[] {
   if (!heading || heading.end - heading.start > MAX_HEADING_ROW_LENGTH) return [];
   if (/(?<!\()\d|:.|[.!]$(?<=\p{L}{4}.)/u.test(getText(source, heading))) return [];
-  return uniq(compact(listSpansIn(keywords, heading).map(getRole)));
+  return uniq(compact(listSpansIn(keywords, heading).map(({ role }) => role)));
 }
 
 /** Where the text has lost the columns of a table, the values take the roles of its headings in their order. */

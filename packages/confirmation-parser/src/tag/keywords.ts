@@ -1,11 +1,16 @@
+import { memoize } from 'es-toolkit';
 import { findPhrases, type Phrase } from '../text/phrases';
 import { matchAt, type SourceText } from '../text/source-text';
 import { excludeSpans, findSpanBefore, listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
-import { ROLES, type KeywordKind, type Role } from './keyword-kinds';
+import { FUNCTION_WORD_KINDS, NAME_PART_KINDS, ROLES, type KeywordKind, type Role } from './keyword-kinds';
 import { detectLanguages, getKeywordIndex, type VocabularyEntry } from './vocabulary';
 
-export type Keyword = Phrase<KeywordKind>;
+export interface Keyword extends Phrase<KeywordKind> {
+  role: Role | undefined;
+  /** The class of its words. */
+  wordClass: 'namePart' | 'common' | 'label';
+}
 
 export interface KeywordTags {
   languages: ReadonlySet<string>;
@@ -49,19 +54,33 @@ function groupByKind(keywords: Keyword[]): Map<KeywordKind, Keyword[]> {
   return groups;
 }
 
-function listKinds(entries: VocabularyEntry[], languages: ReadonlySet<string>): KeywordKind[] {
+function classifyKeyword(kinds: KeywordKind[]): Keyword['wordClass'] {
+  if (NAME_PART_KINDS.some((kind) => kinds.includes(kind))) return 'namePart';
+  return FUNCTION_WORD_KINDS.some((kind) => kinds.includes(kind)) ? 'common' : 'label';
+}
+
+/** What a phrase with `entries` means in a text in `languages`. */
+function readMeaning(entries: VocabularyEntry[], languages: ReadonlySet<string>): Omit<Keyword, keyof Span> {
   const kinds: KeywordKind[] = [];
   for (const { kind, language } of entries) {
     if (!kinds.includes(kind) && languages.has(language)) kinds.push(kind);
   }
-  return kinds;
+  return {
+    values: kinds,
+    role: ROLES.find((role) => kinds.includes(role)),
+    wordClass: classifyKeyword(kinds),
+  };
 }
 
 export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): KeywordTags {
   const phrases = excludeSpans(findPhrases(source, words, getKeywordIndex()), dates);
   const languages = detectLanguages(phrases);
+  const getMeaning = memoize((entries: VocabularyEntry[]) => readMeaning(entries, languages));
   const keywords = phrases
-    .map(({ start, end, line, values }) => ({ start, end, line, values: listKinds(values, languages) }))
+    .map(({ start, end, line, values: entries }) => {
+      const { values, role, wordClass } = getMeaning(entries);
+      return { start, end, line, values, role, wordClass };
+    })
     .filter(
       (keyword, _index, candidates) =>
         keyword.values.length > 0 &&
@@ -90,10 +109,6 @@ export function countKeywordsNear(
 
 export function hasKind({ values }: Keyword, ...kinds: KeywordKind[]): boolean {
   return values.some((kind) => kinds.includes(kind));
-}
-
-export function getRole(keyword: Keyword | undefined): Role | undefined {
-  return keyword && ROLES.find((role) => keyword.values.includes(role));
 }
 
 export function filterKeywords(keywords: Keyword[], ...kinds: KeywordKind[]): Keyword[] {

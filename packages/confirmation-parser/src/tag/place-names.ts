@@ -1,11 +1,11 @@
 import type { Phrase } from '../text/phrases';
 import { getTextBefore, getTextBetween, type SourceText } from '../text/source-text';
 import type { Span } from '../text/spans';
-import { CJK_CHARACTER } from '../text/words';
+import { isCjk } from '../text/words';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from './word-classes';
 
-const MAX_WORD_COUNT = 4;
-const MAX_CJK_CHARACTER_COUNT = 9;
+const NAME_LIMITS = { minLength: 3, maxWordCount: 4 };
+const CJK_NAME_LIMITS = { minLength: 2, maxWordCount: 9 };
 const NAME_GAP = /^(?:[ '’・/.-]?|\. | \()$/;
 /** Polish and Russian decline names after "from" and "to": "z Warszawy", "в Москву". */
 const INFLECTING_PREPOSITION = /(?:^|\s)(?:ze?|do|из|в|до) $/;
@@ -31,33 +31,51 @@ function listSpellings(source: SourceText, span: Span): string[] {
 
 /** "Da Nang" starts with a word that means "from" inside an Italian sentence. */
 function canStartName(source: SourceText, word: TaggedWord): boolean {
-  return (
-    isNameWord(word) ||
-    isArticle(word) ||
-    (isParticle(word) && !/\p{L} $/u.test(getTextBefore(source, word, 2)))
-  );
+  // A label can start a longer name, as in "Tel Aviv".
+  if (isNameWord(word) || word.wordClass === 'label') return true;
+  if (word.wordClass !== 'common' || !isParticle(word)) return false;
+  return isArticle(word) || !/\p{L} $/u.test(getTextBefore(source, word, 2));
 }
 
-/** The runs of name words that start with the word at `firstIndex`, longest first. */
-function listCandidates(source: SourceText, words: TaggedWord[], firstIndex: number): Span[] {
-  const first = words[firstIndex];
-  if (!first) return [];
-  const isCjk = CJK_CHARACTER.test(first.key);
-  const candidates: Span[] = [];
-  let previous: TaggedWord | undefined;
-  for (const word of words.slice(
-    firstIndex,
-    firstIndex + (isCjk ? MAX_CJK_CHARACTER_COUNT : MAX_WORD_COUNT),
-  )) {
-    const isJoined =
-      !previous ||
-      ((isNameWord(word) || isParticle(word)) && NAME_GAP.test(getTextBetween(source, previous, word)));
-    if (!isJoined) break;
-    if (word.wordClass === 'name' && word.end - first.start >= (isCjk ? 2 : 3))
-      candidates.unshift({ start: first.start, end: word.end, line: first.line });
-    previous = word;
+function continuesName(source: SourceText, previous: TaggedWord, word: TaggedWord): boolean {
+  return (isNameWord(word) || isParticle(word)) && NAME_GAP.test(getTextBetween(source, previous, word));
+}
+
+function findPlacesAt<TPlace>(
+  source: SourceText,
+  span: Span,
+  findPlaces: (name: string) => TPlace[],
+): TPlace[] {
+  for (const spelling of listSpellings(source, span)) {
+    const places = findPlaces(spelling);
+    if (places.length > 0) return places;
   }
-  return candidates;
+  return [];
+}
+
+/** The longest name of a place that starts with the word at `firstIndex`. */
+function findLongestName<TPlace>(
+  source: SourceText,
+  words: TaggedWord[],
+  firstIndex: number,
+  findPlaces: (name: string) => TPlace[],
+): Phrase<TPlace> | undefined {
+  let word = words[firstIndex];
+  if (!word || !canStartName(source, word)) return undefined;
+  const { start, line } = word;
+  const { minLength, maxWordCount } = isCjk(word) ? CJK_NAME_LIMITS : NAME_LIMITS;
+  let longest: Phrase<TPlace> | undefined;
+  for (let wordCount = 1; wordCount <= maxWordCount; wordCount += 1) {
+    const { end, wordClass } = word;
+    if (wordClass === 'name' && end - start >= minLength) {
+      const values = findPlacesAt(source, { start, end, line }, findPlaces);
+      if (values.length > 0) longest = { start, end, line, values };
+    }
+    const next = words[firstIndex + wordCount];
+    if (!next || !continuesName(source, word, next)) break;
+    word = next;
+  }
+  return longest;
 }
 
 /** Finds the longest runs of `words` for which `findPlaces` has results. */
@@ -67,18 +85,12 @@ export function findPlaceNames<TPlace>(
   findPlaces: (name: string) => TPlace[],
 ): Phrase<TPlace>[] {
   const names: Phrase<TPlace>[] = [];
+  let previousEnd = 0;
   words.forEach((word, index) => {
-    if (word.start < (names.at(-1)?.end ?? 0)) return;
-    // A label can start a longer name, as in "Tel Aviv".
-    if (!canStartName(source, word) && word.wordClass !== 'label') return;
-    for (const candidate of listCandidates(source, words, index)) {
-      const values = listSpellings(source, candidate)
-        .map((spelling) => findPlaces(spelling))
-        .find((places) => places.length > 0);
-      if (!values) continue;
-      names.push({ start: candidate.start, end: candidate.end, line: candidate.line, values });
-      return;
-    }
+    const name = word.start >= previousEnd && findLongestName(source, words, index, findPlaces);
+    if (!name) return;
+    names.push(name);
+    previousEnd = name.end;
   });
   return names;
 }

@@ -12,7 +12,7 @@ import {
 import { CJK_CHARACTER } from '../text/words';
 import { findHeadingRole } from './heading-roles';
 import type { Role } from './keyword-kinds';
-import { getRole, hasKind, type Keyword, type KeywordTags } from './keywords';
+import { hasKind, type Keyword, type KeywordTags } from './keywords';
 import { isPreviousValue } from './previous-values';
 
 const MAX_LABEL_DISTANCE = 60;
@@ -26,7 +26,7 @@ function findTrailingRole(source: SourceText, keywords: Keyword[], value: Span):
   if (!label || !CJK_CHARACTER.test(source.text.charAt(label.start))) return undefined;
   const isTrailing =
     /^ ?$/.test(getTextBetween(source, value, label)) && !/^ ?[:\d]/.test(getTextAfter(source, label, 2));
-  return isTrailing ? getRole(label) : undefined;
+  return isTrailing ? label.role : undefined;
 }
 
 /** In "Check-in is open for your flight on 2 March", the date is the flight's. */
@@ -40,14 +40,12 @@ function findLeadingRole(
   const searchStart = Math.max(getLine(source, value).start, previousEnd, value.start - MAX_LABEL_DISTANCE);
   const label = listSpansBetween(keywords, searchStart, value.start).findLast(
     (keyword) =>
-      getRole(keyword) ??
-      (hasKind(keyword, 'flight') && !/[:\t]/.test(getTextBetween(source, keyword, value))),
+      keyword.role ?? (hasKind(keyword, 'flight') && !/[:\t]/.test(getTextBetween(source, keyword, value))),
   );
-  const role = getRole(label);
   // "Duration 8 h" has its value in its own cell.
-  return label && role === 'unrelated' && /\d.*\t/.test(getTextBetween(source, label, value))
+  return label?.role === 'unrelated' && /\d.*\t/.test(getTextBetween(source, label, value))
     ? undefined
-    : role;
+    : label?.role;
 }
 
 /** "ab 09:00" or "09:00発". */

@@ -1,7 +1,6 @@
 import { createOverlapFinder, type Span } from '../text/spans';
 import { isNumber, type Word } from '../text/words';
-import { FUNCTION_WORD_KINDS, NAME_PART_KINDS, type KeywordKind } from './keyword-kinds';
-import { type Keyword, type KeywordTags } from './keywords';
+import type { Keyword, KeywordTags } from './keywords';
 import { isCommonWord, UNIVERSAL_LANGUAGES } from './vocabulary';
 
 /** `name` is any word that fits no other class. These classes do the job that capitals have for a reader. */
@@ -25,16 +24,9 @@ const PARTICLES = new Set(
 /** The particles that can start a name, as in "Le Mans". */
 const ARTICLES = new Set('al das den el het il l la las le les los the zum zur'.split(' '));
 
-const NAME_PART_KIND_SET = new Set<KeywordKind>(NAME_PART_KINDS);
-const FUNCTION_WORD_KIND_SET = new Set<KeywordKind>(FUNCTION_WORD_KINDS);
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_SENTENCE_COMMON_WORD_COUNT = 3;
 const MAX_NUMBER_PREFIX_LENGTH = 17;
-
-function classifyKeyword(kinds: KeywordKind[]): WordClass {
-  if (kinds.some((kind) => NAME_PART_KIND_SET.has(kind))) return 'namePart';
-  return kinds.some((kind) => FUNCTION_WORD_KIND_SET.has(kind)) ? 'common' : 'label';
-}
 
 function classifyWord(word: Word, languages: ReadonlySet<string>): WordClass {
   if (isNumber(word)) return 'number';
@@ -52,7 +44,7 @@ export function tagWords(
     const keyword = findKeyword(word.start, word.end);
     const wordClass = findDateOrTime(word.start, word.end)
       ? 'dateOrTime'
-      : ((keyword && classifyKeyword(keyword.values)) ?? classifyWord(word, languages));
+      : (keyword?.wordClass ?? classifyWord(word, languages));
     return { start: word.start, end: word.end, line: word.line, key: word.key, wordClass, keyword };
   });
 }

@@ -1,6 +1,6 @@
 import { createSourceText, type SourceText } from './source-text';
 import type { Span } from './spans';
-import { isAdjacent, splitWords, type Word } from './words';
+import { isAdjacent, isNumber, splitWords, type Word } from './words';
 
 export interface Phrase<TValue> extends Span {
   values: TValue[];
@@ -43,7 +43,7 @@ function findLongestPhrase<TValue>(
     if (node.values.length > 0)
       longest = { start: first.start, end: word.end, line: word.line, values: node.values };
     const next = words[index];
-    node = next && node.children.get(next.key);
+    node = next && node.children.size > 0 ? node.children.get(next.key) : undefined;
     if (node && next && !isAdjacent(source, word, next)) break;
     word = next;
   }
@@ -59,7 +59,10 @@ export function findPhrases<TValue>(
   const phrases: Phrase<TValue>[] = [];
   let previousEnd = 0;
   words.forEach((word, wordIndex) => {
-    const phrase = word.start >= previousEnd && findLongestPhrase(source, words, wordIndex, index);
+    if (word.start < previousEnd) return;
+    // Only a word such as "25hours" starts a phrase with digits.
+    if (isNumber(word) && words.at(wordIndex + 1)?.start !== word.end) return;
+    const phrase = findLongestPhrase(source, words, wordIndex, index);
     if (!phrase) return;
     phrases.push(phrase);
     previousEnd = phrase.end;

@@ -26,7 +26,10 @@ export function sortSpans<TSpan extends Span>(spans: TSpan[]): TSpan[] {
 
 /** The spans that start at or after `start` and before `end`. */
 export function listSpansBetween<TSpan extends Span>(spans: TSpan[], start: number, end: number): TSpan[] {
-  return spans.slice(countSpansBefore(spans, start), countSpansBefore(spans, end));
+  const startIndex = countSpansBefore(spans, start);
+  let endIndex = startIndex;
+  while (endIndex < spans.length && (spans[endIndex]?.start ?? end) < end) endIndex += 1;
+  return spans.slice(startIndex, endIndex);
 }
 
 export function listSpansIn<TSpan extends Span>(spans: TSpan[], container: Span): TSpan[] {
@@ -96,6 +99,7 @@ export function excludeOffsets(offsets: number[], excluded: Span[]): number[] {
 
 /** Sorts `spans`. Of two that overlap, it keeps the earlier one, or the longer one if they start together. */
 export function removeOverlaps<TSpan extends Span>(spans: TSpan[]): TSpan[] {
+  if (spans.length < 2) return spans;
   const disjointSpans: TSpan[] = [];
   for (const span of sortSpans(spans)) {
     if (span.start >= (disjointSpans.at(-1)?.end ?? 0)) disjointSpans.push(span);

@@ -18,6 +18,7 @@ export const LETTER = String.raw`a-zß-öø-ɏа-ӿ\u0621-\u0652`;
 const WORD = new RegExp(String.raw`[${LETTER}]+|\d+|[${CJK}]`, 'g');
 const ACCENTED_LETTER = /[\u064b-\u0652ß-ɏёйأإآ]/;
 const ACCENTED_LETTERS = new RegExp(ACCENTED_LETTER, 'g');
+const FIRST_KANA_CODE = 0x3041;
 const MAX_WORD_GAP = 3;
 
 const removeAccent = memoize((letter: string) => deburr(letter).normalize('NFD').replace(/\p{M}/gu, ''));
@@ -52,6 +53,11 @@ export function listNumberOffsets({ text }: SourceText): number[] {
 
 export function isNumber({ key }: Word): boolean {
   return key.charCodeAt(0) <= '9'.charCodeAt(0);
+}
+
+/** Every other script that has words precedes the kana in Unicode. */
+export function isCjk({ key }: Word): boolean {
+  return key.charCodeAt(0) >= FIRST_KANA_CODE;
 }
 
 /** True if only a space or light punctuation separates the two spans. */
