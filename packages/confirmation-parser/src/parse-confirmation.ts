@@ -55,7 +55,7 @@ function collectEvidence(block: Block, defaults: TextContext): Evidence {
     structured: [
       ...(markup?.segments ?? []),
       ...(barcode ? readBoardingPassSegments(barcode, referenceDate) : []),
-      ...readGdsSegments(text, referenceDate),
+      ...readGdsSegments(tagged),
     ],
     inferred: assembleBestReading(
       readings.map((reading) => (reading === text ? tagged : tagText(reading, tagged))),

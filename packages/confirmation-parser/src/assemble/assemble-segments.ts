@@ -34,11 +34,22 @@ function findBookings(tagged: TaggedText, codes: CodeTag[]): Booking[] {
   return removeSuggestions(tagged, bookings, codes);
 }
 
+/** An old and a new schedule can share one route, which the nearer old one takes unless its times are left out. */
+function findCurrentBookings(tagged: TaggedText, codes: CodeTag[]): Booking[] {
+  const bookings = findBookings(tagged, codes);
+  if (bookings.length === 0 || !bookings.every(({ anchor }) => isSuperseded(tagged, anchor))) return bookings;
+  const times = tagged.times.filter((time) => !isSuperseded(tagged, time));
+  const currentBookings = findBookings({ ...tagged, times }, codes).filter(
+    ({ anchor }) => !isSuperseded(tagged, anchor),
+  );
+  return currentBookings.length > 0 ? currentBookings : bookings;
+}
+
 /** Finds the bookings in free text, whatever its layout. */
 export function assembleSegments(tagged: TaggedText): Assembly {
   if (tagged.dates.length === 0) return { segments: [], score: 0 };
   const codes = findCodeTags(tagged);
-  const bookings = findBookings(tagged, codes);
+  const bookings = findCurrentBookings(tagged, codes);
   const confirmationCodes = selectConfirmationCodes(tagged, codes, bookings);
   const seats = findSeats(tagged, bookings);
   const supersededBookings = bookings.filter(({ anchor }) => isSuperseded(tagged, anchor));

@@ -1,9 +1,13 @@
+import { inRange } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
+import { findPurposePhrases } from '../classify/purposes';
 import { getTimePart } from '../parsed-segment';
 import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
-import type { TaggedText } from '../tag/tag-text';
+import { OPENING_LENGTH } from '../tag/small-print';
+import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
+import { joinSpans, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { findPhoneNumber } from './details';
@@ -13,6 +17,7 @@ import { findDesks } from './rental-desks';
 import { findRentalPeriods } from './rental-periods';
 
 const MIN_EVIDENCE_COUNT = 2;
+const MAX_HEADING_DISTANCE = 150;
 
 /** A transfer and a parcel are picked up and dropped off too. */
 function booksOtherProduct(tagged: TaggedText): boolean {
@@ -23,21 +28,28 @@ function booksOtherProduct(tagged: TaggedText): boolean {
   );
 }
 
+/** True if `company` stands shortly above `period`, with no part of another schedule between them. */
+function isHeading(tagged: TaggedText, company: Span, period: Span): boolean {
+  const gap = { ...company, end: period.start };
+  return inRange(period.start - company.end, MAX_HEADING_DISTANCE) && !containsDateOrTime(tagged, gap);
+}
+
 export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
   if (!hasKeyword(tagged, 'car', 'rentalBrand', 'ambiguousRentalBrand')) return [];
 
   return findRentalPeriods(tagged).flatMap((period) => {
-    const name = findCompany(tagged, period);
+    const company = findCompany(tagged, period);
+    const name = company && readValue(tagged, company);
     // An offer at the end of another booking has dates and a brand too, and that booking's code.
     const startTime = getTimePart(period.startLocal);
     const hasCode =
-      codes.length > 0 &&
+      (codes.length > 0 || findPurposePhrases(tagged, 'confirmation', 0, OPENING_LENGTH).length > 0) &&
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
     if ([name, hasCode, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
     if (!name && booksOtherProduct(tagged)) return [];
     const [pickUpDesk, dropOffDesk] = findDesks(tagged, period);
     return createBooking(
-      period,
+      company && isHeading(tagged, company, period) ? joinSpans(company, period) : period,
       period.anchor,
       [name, pickUpDesk, dropOffDesk, period].filter(Boolean).length,
       {

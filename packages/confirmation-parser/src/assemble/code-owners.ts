@@ -1,18 +1,22 @@
 import { minBy } from 'es-toolkit';
+import { getDatePart } from '../parsed-segment';
 import type { CodeTag } from '../tag/codes';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
-import { getLine } from '../text/source-text';
+import { getLine, matchAt } from '../text/source-text';
 import {
   containsOffset,
   findSpanAfter,
   findSpanBefore,
   getDistance,
   listNeighbours,
+  listSpansBetween,
+  listSpansIn,
   type Span,
 } from '../text/spans';
 import type { Booking } from './booking';
 import { MAX_DETAIL_DISTANCE } from './details';
+import { isTravelRole } from './schedules';
 
 const HEADING_KINDS = {
   flight: ['flight'],
@@ -22,6 +26,10 @@ const HEADING_KINDS = {
 } as const;
 /** Each page or the footer can repeat the code of the header. */
 const MAX_REPETITION_DISTANCE = 80;
+const MAX_HEADING_DISTANCE = 200;
+/** The word is no keyword, because "Car 4" is part of a train. */
+const CAR_HEADING = /car(?:[\t\n]| - )(?!\d\d?\s)/y;
+const LIST_MARKER = /(?:\d\d?[.)]|[-*•■【[])\s?/y;
 
 /** The booking that encloses `code` or starts on its line. */
 function findEnclosingBooking(bookings: Booking[], code: Span): Booking | undefined {
@@ -47,10 +55,36 @@ function areCodesTrailing(codes: CodeTag[], bookings: Booking[], headerCodes: Se
   );
 }
 
-/** True if a word for the type of `booking`, such as "Train", starts the line of `code`. */
-function isInHeading(tagged: TaggedText, code: Span, { segment }: Booking): boolean {
-  const { start } = getLine(tagged, code);
+/** True if `line` starts with a word for the type of `booking`, such as "Train". */
+function namesType(tagged: TaggedText, line: Span, { segment }: Booking): boolean {
+  if (segment.type === 'car' && matchAt(tagged, CAR_HEADING, line.start)) return true;
+  const start = line.start + (matchAt(tagged, LIST_MARKER, line.start)?.[0].length ?? 0);
   return HEADING_KINDS[segment.type].some((kind) => containsOffset(listKeywords(tagged, kind), start));
+}
+
+function hasStartDate(tagged: TaggedText, line: Span, { segment }: Booking): boolean {
+  return listSpansIn(tagged.dates, line).some(
+    ({ date, role }) => isTravelRole(role) && date === getDatePart(segment.startLocal),
+  );
+}
+
+/** The first line between two bookings that has the type or the date of `next`. */
+function findHeading(tagged: TaggedText, previous: Booking, next: Booking): Span | undefined {
+  const start = Math.max(previous.end, next.start - MAX_HEADING_DISTANCE);
+  return listSpansBetween(tagged.lines, start, next.start + 1).find(
+    (line) =>
+      hasStartDate(tagged, line, next) ||
+      (previous.segment.type !== next.segment.type && namesType(tagged, line, next)),
+  );
+}
+
+/** The booking whose heading stands above `code` or on its line. */
+function findHeadedBooking(tagged: TaggedText, bookings: Booking[], code: Span): Booking | undefined {
+  const [previous, next] = [findSpanBefore(bookings, code.start), findSpanAfter(bookings, code.start)];
+  const heading = previous && next && findHeading(tagged, previous, next);
+  if (heading && heading.start <= code.start) return next;
+  // A code can precede the date or the first line of its booking, but not a heading with its type.
+  return heading && heading.line < next.line && namesType(tagged, heading, next) ? previous : undefined;
 }
 
 /** For each of `codes`, the one of several `bookings` in whose section of the text it stands. */
@@ -66,9 +100,18 @@ export function findCodeOwners(
   return codes.map((tag) => {
     const enclosing = findEnclosingBooking(bookings, tag);
     if (enclosing || (tag.start > first.start && headerCodes.has(tag.code))) return enclosing;
-    const neighbours = listNeighbours(bookings, tag, 1);
-    const headedBookings = neighbours.filter((booking) => isInHeading(tagged, tag, booking));
-    if (isTrailing) return headedBookings[0] ?? findSpanBefore(bookings, tag.start);
-    return headedBookings.at(-1) ?? minBy(neighbours, (booking) => getDistance(tag, booking));
+    const [neighbours, line] = [listNeighbours(bookings, tag, 1), getLine(tagged, tag)];
+    const namedBookings = neighbours.filter(
+      (booking) =>
+        namesType(tagged, line, booking) ||
+        (booking.start > tag.start && booking.line - tag.line <= 1 && hasStartDate(tagged, line, booking)),
+    );
+    return (
+      namedBookings.at(isTrailing ? 0 : -1) ??
+      findHeadedBooking(tagged, bookings, tag) ??
+      (isTrailing
+        ? findSpanBefore(bookings, tag.start)
+        : minBy(neighbours, (booking) => getDistance(tag, booking)))
+    );
   });
 }

@@ -34,7 +34,7 @@ const SCORES = {
   recordLocator: 4,
   orderNumber: -3,
   possibleWord: -4,
-  agencyHeader: -1,
+  agencyHeader: -1.5,
 };
 /** By the relation of a booking to the owner of a code. */
 const OWNER_SCORES = {
@@ -42,7 +42,7 @@ const OWNER_SCORES = {
   sameBooking: 2.5,
   sameVendor: 1,
   otherVendor: -3.5,
-  otherVendorBetweenBookings: -7,
+  otherVendorBetweenBookings: -10,
 };
 const RECORD_LOCATOR = /^(?!\d+$)[A-Z\d]{5,7}$/;
 const ORDER_NUMBER = /^\d{10,}$/;

@@ -6,6 +6,7 @@ import { findAirlineTags } from '../tag/airlines';
 import { findAirportTags, getCertainCode, type AirportTag } from '../tag/airports';
 import { findFlightNumbers, type FlightNumberTag } from '../tag/flight-numbers';
 import { listItineraryWords } from '../tag/itinerary-words';
+import { isInPreviousColumn } from '../tag/previous-values';
 import type { TaggedText } from '../tag/tag-text';
 import { excludeSpans, joinSpans, removeOverlaps, type Span } from '../text/spans';
 import { createBooking, type Booking } from './booking';
@@ -92,7 +93,9 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
   const words = excludeSpans(listItineraryWords(tagged, numbers, MAX_NUMBER_DISTANCE), takenSpans);
   const airports = findAirportTags(tagged, words);
   const places = createPlaces(tagged, airports, ({ code }) => code);
-  const marketingNumbers = numbers.filter(({ isOperating }) => !isOperating);
+  const marketingNumbers = numbers.filter(
+    (number) => !number.isOperating && !isInPreviousColumn(tagged, tagged, number),
+  );
   const foundLegs = findFlightLegs(tagged, marketingNumbers, places);
   const isOtherProduct = isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand');
   const legs = foundLegs.filter(

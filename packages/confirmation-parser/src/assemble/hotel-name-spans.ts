@@ -26,18 +26,16 @@ import { listSenderMentions } from './sender-mentions';
 export type NameSource = 'labelled' | 'enclosed' | 'introduced' | 'sender' | 'cell' | 'embedded';
 
 const MAX_PERIOD_DISTANCE = 1500;
-/** An address or a star rating follows the name. */
+/** An address, a star rating, a number of nights or the next label follows the name. */
 const NAME_END =
-  /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\b\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \(?\d ?(?:[*★]|stars?\))| [*★]|$/u;
-const LABEL_PREFIX = /^[^:,\d]{0,80}[:\]】]/;
+  /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\b\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \(\d\d? ?[\p{L}*★]| \d ?[*★]| [*★]| \p{L}+ :$| [([]$|$/u;
+const LABEL_PREFIX = /^[^:,\d]{0,80}(?: \d(?=: ))?[:\]】]|^\d[.)] /;
 const TITLE_SEPARATOR = / [-–—] /;
 
 function trimToName(tagged: TaggedText, { start, end, line }: Span): Span {
-  return {
-    start,
-    end: start + tagged.text.slice(start, Math.min(end, start + 2 * MAX_NAME_LENGTH)).search(NAME_END),
-    line,
-  };
+  const [status] = listSpansBetween(listKeywords(tagged, 'cancelledStatus'), start, end);
+  const text = tagged.text.slice(start, Math.min(status?.start ?? end, start + 2 * MAX_NAME_LENGTH));
+  return { start, end: start + text.search(NAME_END), line };
 }
 
 /** "Hotel" and "Your hotel" label a name, but "Hotel phone" and "Book a hotel" do not. */
@@ -62,10 +60,9 @@ function isTitle(tagged: TaggedText, start: number, end: number): boolean {
 function findCellName(tagged: TaggedText, cell: Span): Span {
   const { end, line } = cell;
   const labelEnd = cell.start + (LABEL_PREFIX.exec(getText(tagged, cell))?.[0].length ?? 0);
-  // "Room type:" stays, since it counts against its value.
-  const start = overlapsAny(listKeywords(tagged, 'hotel'), { ...cell, end: labelEnd })
-    ? cell.start
-    : labelEnd;
+  // "Room type:" and "Address:" stay, since they count against their values.
+  const labels = listSpansBetween(tagged.keywords, cell.start, labelEnd);
+  const start = labels.some((label) => hasKind(label, 'hotel', 'address')) ? cell.start : labelEnd;
   const separator = TITLE_SEPARATOR.exec(tagged.text.slice(start, end));
   if (!separator || !isTitle(tagged, start, end)) return trimToName(tagged, { start, end, line });
   const middle = start + separator.index;

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import { hasKind } from '../tag/keywords';
 import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
-import { isParticle, type TaggedWord } from '../tag/word-classes';
+import { isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getText } from '../text/source-text';
 import { listSpansIn, type Span } from '../text/spans';
 import { isStreet } from './addresses';
@@ -12,6 +12,7 @@ const SCORES = {
   lodgingWord: 3.6,
   roomWord: -4,
   label: -2.5,
+  enclosedLabel: -0.5,
   commonWord: -1,
   houseNumber: -2,
   street: -0.5,
@@ -22,8 +23,7 @@ const SCORES = {
 /** Punctuation, a web address, a code, a single letter, or a phrase such as "Inside the hotel". */
 const NOT_A_NAME =
   /[:@?。]|\.com\b|www\.|\d{6}|\d[ -]star| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|a[nt]?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel\)?$/u;
-/** "Seehotel Adler". */
-const HOTEL_COMPOUND = /^\p{L}+hotel \p{L}/u;
+
 /** "2 apartments". */
 const COUNTED_NOUN = /^\d\d? (?:x )?\S+$/;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
@@ -33,13 +33,16 @@ const COMPANY =
   / (?:hotels|travel|tours|reisen|voyages|viajes)\b| (?:a[/-]s|s\.(?:p\.)?a\.?|sas|a[bg]|oy|gmbh|ltd)$/;
 const SENTENCE_END = /!$|\p{L}{4}\.$/u;
 
-function scoreWord(word: TaggedWord): number {
+function scoreWord(word: TaggedWord, index: number, words: TaggedWord[]): number {
   const { wordClass, keyword, start } = word;
   if (keyword && keyword.start < start) return 0;
   if (wordClass === 'common') return isParticle(word) ? 0 : SCORES.commonWord;
   // "Plaza" and "Place" mean a seat in some languages.
   if (wordClass !== 'label' || !keyword || hasKind(keyword, 'seat')) return 0;
-  return hasKind(keyword, 'hotel') ? SCORES.roomWord : SCORES.label;
+  if (hasKind(keyword, 'hotel')) return SCORES.roomWord;
+  const next = words[index + 1];
+  const isEnclosed = words[index - 1]?.wordClass === 'name' && next !== undefined && isNameWord(next);
+  return isEnclosed ? SCORES.enclosedLabel : SCORES.label;
 }
 
 /** How much the words of `span` read like the name of a property. Unknown words alone score 0. */
@@ -49,11 +52,10 @@ export function scoreWording(tagged: TaggedText, span: Span): number {
   if (isLabel(tagged, span) || NOT_A_NAME.test(text)) return -Infinity;
   if (HOUSE_NUMBER.test(text) && isStreet(text.replace(/^\d+,? | \d+\p{L}?$/u, ''))) return -Infinity;
   const hasLodgingWord =
-    HOTEL_COMPOUND.test(text) ||
-    (words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging')) &&
-      words.some(({ keyword }) => keyword !== words[0]?.keyword));
+    words.some(({ keyword }) => keyword && hasKind(keyword, 'lodging')) &&
+    words.some(({ keyword }) => keyword !== words[0]?.keyword);
   return (
-    sumBy(words, scoreWord) +
+    sum(words.map(scoreWord)) +
     (hasLodgingWord && !COUNTED_NOUN.test(text) ? SCORES.lodgingWord : 0) +
     (ROOM_TYPE.test(text) ? SCORES.roomType : 0) +
     (!hasLodgingWord && HOUSE_NUMBER.test(text) ? SCORES.houseNumber : 0) +

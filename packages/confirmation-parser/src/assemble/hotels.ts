@@ -50,8 +50,8 @@ function findFullName(tagged: TaggedText, names: HotelName[], shortName: HotelNa
 }
 
 /** In an itinerary, a date between a name and a period heads another booking. */
-function isInOtherSection({ dates }: TaggedText, name: Span, period: Span): boolean {
-  return listSpansBetween(dates, name.end, period.start).some(({ role }) => role !== 'unrelated');
+function countDatesBetween({ dates }: TaggedText, name: Span, period: Span): number {
+  return listSpansBetween(dates, name.end, period.start).filter(({ role }) => role !== 'unrelated').length;
 }
 
 function selectName(
@@ -65,7 +65,9 @@ function selectName(
     : DISTANCE_PER_POINT.severalBookings;
   const bestName = maxBy(names, (name) => {
     const factor = name.start > period.end ? LATER_NAME_DISTANCE_FACTOR : 1;
-    const sectionScore = !isSingleBooking && isInOtherSection(tagged, name, period) ? OTHER_SECTION_SCORE : 0;
+    const sectionScore = isSingleBooking
+      ? 0
+      : OTHER_SECTION_SCORE * Math.min(countDatesBetween(tagged, name, period), 2);
     return name.score + sectionScore - (factor * getDistance(name, period.anchor)) / distancePerPoint;
   });
   return bestName && findFullName(tagged, names, bestName);
@@ -93,9 +95,10 @@ function buildHotel(
   };
 }
 
-/** Beside a flight, a stay is more than an offer if it has a code of its own, or states its room and nights. */
+/** Beside a flight with a code, a stay is more than an offer if it has its own code, or states its room and nights. */
 function isPartOfItinerary(tagged: TaggedText, period: Period, codes: CodeTag[]): boolean {
   return (
+    codes.length === 0 ||
     hasSeparateCode(codes, period) ||
     (['hotel', 'nights'] as const).every((kind) =>
       isNearAny(listKeywords(tagged, kind), period, MAX_ROOM_DISTANCE),
@@ -116,7 +119,8 @@ export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: 
   const periods = findStayPeriods(tagged, transport);
 
   const isAdvertisement = codes.length === 0 && hasKeyword(tagged, 'advertisement');
-  if (periods.length === 0 || isAdvertisement || booksOtherProduct(tagged, periods)) return [];
+  if (periods.length === 0 || isAdvertisement) return [];
+  if (transport.length < 2 && booksOtherProduct(tagged, periods)) return [];
   const names = findHotelNames(tagged, periods, transport);
   const mentionsRoom = hasKeyword(tagged, 'hotel', 'nights');
   const isConfirmed =

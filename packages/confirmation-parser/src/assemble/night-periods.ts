@@ -37,7 +37,7 @@ function createPeriod(
 }
 
 /** A date and a count of nights. */
-export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[] {
+export function findCountedNights(tagged: TaggedText, dates: DateTag[], transport: Span[]): Period[] {
   return listNightCounts(tagged).flatMap(({ label, count }) => {
     const nearbyDates = listSpansNear(dates, label, MAX_COUNT_DISTANCE);
     const start =
@@ -54,6 +54,9 @@ export function findCountedNights(tagged: TaggedText, dates: DateTag[]): Period[
       start.role === 'departure' ||
       /\bout[ :-]+$/.test(getTextBefore(tagged, start, 6));
     const anchor = isEnd ? { ...start, date: addDays(start.date, -count) } : start;
+    // The heading of a day applies to the journey below it and to the stay after that.
+    if (listSpansBetween(transport, start.end, label.start).length > 0)
+      return createPeriod(label, { ...label, date: anchor.date, role: undefined }, count, 'countedNights');
     return createPeriod(joinSpans(start, label), anchor, count, 'countedNights');
   });
 }

@@ -3,7 +3,7 @@ import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isNameWord } from '../tag/word-classes';
 import { getText, getTextBetween } from '../text/source-text';
-import { findSpanAfter, findSpanBefore, getDistance, type Span } from '../text/spans';
+import { findSpanAfter, findSpanBefore, getDistance, joinSpans, overlapsAny, type Span } from '../text/spans';
 import { findLabelledValue, readValue } from './labelled-values';
 import { findNameAfter, findNameAround } from './proper-names';
 import { listSenderMentions } from './sender-mentions';
@@ -17,8 +17,17 @@ function standsAlone(tagged: TaggedText, brand: Span): boolean {
   );
 }
 
+/** An unlisted name such as "Bargain" is incomplete without its "Car Rentals". */
+function includeSuffix(tagged: TaggedText, company: Span): Span {
+  const suffix = findSpanAfter(listKeywords(tagged, 'companySuffix'), company.end);
+  const isListed = overlapsAny(tagged.keywords, company);
+  return suffix && !isListed && getTextBetween(tagged, company, suffix) === ' '
+    ? joinSpans(company, suffix)
+    : company;
+}
+
 /** A labelled company comes first, then a known brand, then a name in a sentence. */
-export function findCompany(tagged: TaggedText, period: Span): string | undefined {
+export function findCompany(tagged: TaggedText, period: Span): Span | undefined {
   const labels = listKeywords(tagged, 'company');
   const candidateGroups = [
     labels
@@ -31,7 +40,7 @@ export function findCompany(tagged: TaggedText, period: Span): string | undefine
   const company = candidateGroups
     .map((spans) => minBy(spans, (span) => getDistance(span, period)))
     .find(Boolean);
-  return company && readValue(tagged, company);
+  return company && includeSuffix(tagged, company);
 }
 
 function findCompanyBySuffix(tagged: TaggedText): Span | undefined {
@@ -43,8 +52,14 @@ function findCompanyBySuffix(tagged: TaggedText): Span | undefined {
     .find(Boolean);
 }
 
-/** "Apex Car Rentals", or else the sender. An offer has these too, so they are no evidence of a rental. */
+/** A single name at the very top of a letter or web page. */
+function findLetterhead({ cellWords }: TaggedText): Span | undefined {
+  const [word, ...others] = cellWords[0]?.words ?? [];
+  return word?.wordClass === 'name' && others.length === 0 ? word : undefined;
+}
+
+/** "Apex Car Rentals", or else the sender or letterhead. An offer has these too, so they are no evidence of a rental. */
 export function findUnlabelledCompany(tagged: TaggedText): string | undefined {
-  const company = findCompanyBySuffix(tagged) ?? listSenderMentions(tagged)[0];
+  const company = findCompanyBySuffix(tagged) ?? listSenderMentions(tagged)[0] ?? findLetterhead(tagged);
   return company && readValue(tagged, company);
 }

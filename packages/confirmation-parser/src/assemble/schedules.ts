@@ -19,7 +19,7 @@ const SCORES = {
   checkInTime: -5,
   skippedTime: -2,
   noArrival: -3,
-  superseded: -2,
+  superseded: -3.5,
 };
 /** A reading loses one point for this distance between two of its parts. */
 export const DISTANCE_PER_POINT = 120;

@@ -1,8 +1,16 @@
 import { countDaysBetween } from '@business-travel/domain/time';
 import { getDatePart, getTimePart } from '../parsed-segment';
-import { countKeywordsNear, hasKeyword, listKeywords } from '../tag/keywords';
+import { countKeywordsNear, filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
-import { excludeSpans, isNearAny, listSpansBetween, overlapsAny, type Span } from '../text/spans';
+import { getTextBefore } from '../text/source-text';
+import {
+  excludeSpans,
+  isNearAny,
+  listSpansBetween,
+  listSpansNear,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
 import { findDateRanges } from './date-ranges';
 import { listNightCounts, type NightCount } from './night-counts';
 import { findCountedNights, findListedNights } from './night-periods';
@@ -21,6 +29,7 @@ const MAX_NIGHT_COUNT_DISTANCE = 60;
 const MAX_USUAL_NIGHT_COUNT = 45;
 const LATEST_CHECK_OUT = '12:00';
 const IN_AND_OUT = /\bin:?[ \t].*\sout\b/s;
+const COMBINED_LABEL = /\bin ?\/ ?out:?\s$/;
 const MAX_TOPIC_DISTANCE = 500;
 const MAX_CODE_DISTANCES = { range: 40, withNights: 250 };
 
@@ -52,8 +61,20 @@ function hasEventHours({ startLocal, endLocal }: Period): boolean {
   );
 }
 
-function precedesCode(tagged: TaggedText, period: Period, maxDistance: number): boolean {
-  return listSpansBetween(listKeywords(tagged, 'code'), period.end, period.end + maxDistance).length > 0;
+/** True if the label of a code follows `period` within `maxDistance`, or stands above it beside the property. */
+function hasCodeLabel(tagged: TaggedText, period: Period, maxDistance: number): boolean {
+  const labels = filterKeywords(
+    listSpansNear(tagged.keywords, period, MAX_CODE_DISTANCES.withNights),
+    'code',
+    'supplierCode',
+  );
+  const lineAbove = tagged.lines[period.line - 1];
+  return (
+    listSpansBetween(labels, period.end, period.end + maxDistance).length > 0 ||
+    (lineAbove !== undefined &&
+      overlapsAny(labels, lineAbove) &&
+      overlapsAny(listKeywords(tagged, 'lodging'), lineAbove))
+  );
 }
 
 function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): boolean {
@@ -61,7 +82,7 @@ function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): 
     countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, ...LODGING_TOPICS) -
     countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, 'otherTopic');
   const minTopicCount =
-    transport.length > 0 && !precedesCode(tagged, period, MAX_CODE_DISTANCES.range) ? 2 : 1;
+    transport.length > 0 && !hasCodeLabel(tagged, period, MAX_CODE_DISTANCES.range) ? 2 : 1;
   return topicCount >= minTopicCount;
 }
 
@@ -74,10 +95,11 @@ function findOpenEndedPeriods(dates: DateTag[]): Period[] {
 }
 
 /** "In" and "Out" are too common to be keywords. */
-function applyShortLabels({ text }: TaggedText, range: Period): Period {
-  return IN_AND_OUT.test(text.slice(range.start - ' in: '.length, range.end))
-    ? { ...range, isLabelled: true, score: PERIOD_SCORES.labels }
-    : range;
+function applyShortLabels(tagged: TaggedText, range: Period): Period {
+  const isLabelled =
+    IN_AND_OUT.test(tagged.text.slice(range.start - ' in: '.length, range.end)) ||
+    COMBINED_LABEL.test(getTextBefore(tagged, range, 12));
+  return isLabelled ? { ...range, isLabelled: true, score: PERIOD_SCORES.labels } : range;
 }
 
 /** The ways to state a stay that other products use too. */
@@ -88,7 +110,7 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
     ...findHeadedPeriods(tagged, 'checkIn', 'checkOut'),
     ...findListedNights(tagged),
     ...findDateRanges(tagged, dates).map((range) => applyShortLabels(tagged, range)),
-    ...findCountedNights(tagged, dates),
+    ...findCountedNights(tagged, dates, transport),
     ...(transport.length === 0 && !hasKeyword(tagged, 'otherTopic') ? findOpenEndedPeriods(dates) : []),
   ].filter(
     (period) =>
@@ -105,9 +127,9 @@ export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[]
     .filter((period) => !overlapsAny(transport, period.anchor) && countNights(period) !== 0)
     .map((period) => applyNightCounts(period, nightCounts))
     .filter((period) => !isSeason(period));
-  // A further range of dates is a rate period or a notice, unless a code follows it.
+  // A further range of dates is a rate period or a notice, unless it has a code.
   return selectPeriods(tagged, candidates, (period) =>
-    precedesCode(
+    hasCodeLabel(
       tagged,
       period,
       period.statesNights ? MAX_CODE_DISTANCES.withNights : MAX_CODE_DISTANCES.range,

@@ -5,7 +5,7 @@ import type { StationTag } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { isSentence } from '../tag/word-classes';
 import { getCellContext } from '../text/cells';
-import { findSpanBefore, getDistance, listNeighbours, listSpansIn } from '../text/spans';
+import { findSpanBefore, getDistance, listNeighbours, listSpansIn, type Span } from '../text/spans';
 import { selectLegSequence } from './leg-sequence';
 import {
   hasParallelOrder,
@@ -56,10 +56,11 @@ function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
   return !isValidityPeriod && inRange(getDayOffset(tagged, schedule), MAX_DAY_OFFSET + 1);
 }
 
-/** The notes below a timetable have times too. */
-function isInSentence(tagged: TaggedText, { departure }: Schedule): boolean {
-  const words = listSpansIn(tagged.words, getCellContext(tagged, departure));
-  return departure.role === undefined && isSentence(words.filter((word) => !isNumber(word)));
+/** The notes below a timetable have times and stations too. */
+function isInSentence(tagged: TaggedText, span: Span): boolean {
+  return isSentence(
+    listSpansIn(tagged.words, getCellContext(tagged, span)).filter((word) => !isNumber(word)),
+  );
 }
 
 function scoreDuration(tagged: TaggedText, schedule: Schedule): number {
@@ -126,7 +127,7 @@ function findLegs(
         score:
           schedule.score +
           scoreDuration(tagged, schedule) +
-          (isInSentence(tagged, schedule) ? SCORES.sentence : 0),
+          (!schedule.departure.role && isInSentence(tagged, schedule.departure) ? SCORES.sentence : 0),
       }))
       .flatMap((schedule) => listLegs(schedule, stations, (leg) => scoreLayout(tagged, leg, stations))),
   );
@@ -137,8 +138,13 @@ function findLegs(
 export function findTrainLegs(
   tagged: TaggedText,
   departures: TimeTag[],
-  stations: Place<StationTag>[],
+  places: Place<StationTag>[],
 ): TrainLeg[] {
+  const stations = places.map((place) =>
+    !place.isBesideTime && !place.role && isInSentence(tagged, place)
+      ? { ...place, score: place.score + SCORES.sentence }
+      : place,
+  );
   const groups = departures.map((departure) => listSchedules(tagged, departure));
   const completeLegs = findLegs(
     tagged,

@@ -1,5 +1,5 @@
 import { addDays } from '@business-travel/domain/time';
-import { minBy, uniqBy } from 'es-toolkit';
+import { compact, minBy, uniqBy } from 'es-toolkit';
 import { isFirstProduct } from '../classify/first-product';
 import { joinLocal } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
@@ -15,7 +15,9 @@ import {
   findSpanAfter,
   getDistance,
   isNearAny,
+  joinSpans,
   listSpansBetween,
+  listSpansIn,
   listSpansNear,
   overlapsAny,
   sortSpans,
@@ -46,12 +48,15 @@ function hasCoachAndSeat(tagged: TaggedText, time: TimeTag): boolean {
   );
 }
 
-/** True if a line that starts with a word such as "Train" is the last one before `time` to name a product. */
+/** True if a heading such as "Train 12" or "Western Railway" is the last line before `time` to name a product. */
 function isUnderTrainHeading(tagged: TaggedText, time: TimeTag): boolean {
   const keywords = listSpansBetween(tagged.keywords, time.start - MAX_TRAIN_DISTANCE, time.start);
   const product = filterKeywords(keywords, 'train', ...OTHER_TOPICS).at(-1);
-  return (
-    product !== undefined && containsOffset(listKeywords(tagged, 'train'), getLine(tagged, product).start)
+  if (!product) return false;
+  const line = getLine(tagged, product);
+  const heading = line.cells[0] ?? line;
+  return [heading.start, heading.end - 1].some((offset) =>
+    containsOffset(listKeywords(tagged, 'train'), offset),
   );
 }
 
@@ -67,7 +72,7 @@ function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean
   if (countKeywordsNear(tagged, time, MAX_OTHER_TOPIC_DISTANCE, 'otherTopic') > 0) return false;
   if (isFirstProduct(tagged, 'otherTopic') && !hasRailDetail(tagged)) return false;
   if (isOnlyBooking && time.role && isFirstProduct(tagged, 'train')) return true;
-  if (time.role && isUnderTrainHeading(tagged, time)) return true;
+  if ((time.role || !isOnlyBooking) && isUnderTrainHeading(tagged, time)) return true;
   if (isOnlyBooking && hasCoachAndSeat(tagged, time)) return true;
   // "Outbound" suggests a train only where it cannot refer to a flight.
   const railTopics = isOnlyBooking ? ([...RAIL_TOPICS, 'journey'] as const) : RAIL_TOPICS;
@@ -85,8 +90,10 @@ function hasRailEvidence(tagged: TaggedText, { arrival, origin, destination }: L
   return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;
 }
 
-/** The train of each of `legs`. Unless they pair up in order, a train belongs to the leg that is nearest to it. */
+/** The train of each of `legs`: the one on its line, or else the next in order, or else the nearest. */
 function assignTrains(tagged: TaggedText, trains: TrainTag[], legs: Leg[]): (TrainTag | undefined)[] {
+  const rowTrains = legs.map(({ departure }) => listSpansIn(trains, getLine(tagged, departure))[0]);
+  if (new Set(compact(rowTrains)).size === legs.length) return rowTrains;
   const distinctTrains = uniqBy(trains, (train) => getText(tagged, train));
   if (distinctTrains.length === legs.length) return distinctTrains;
   const departures = legs.map(({ departure }) => departure);
@@ -137,14 +144,20 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   const legTrains = assignTrains(tagged, trains, legs);
   const bookings = legs.map((leg, index) => {
     const date = dates[index];
-    return createBooking(getLegSpan(leg), leg.departure, leg.score, {
-      type: 'rail',
-      name: legTrains[index]?.name,
-      depStation: getOriginalText(tagged, leg.origin),
-      arrStation: getOriginalText(tagged, leg.destination),
-      startLocal: joinLocal(date, leg.departure.time),
-      endLocal: date && leg.arrival && joinLocal(addDays(date, leg.dayOffset), leg.arrival.time),
-    });
+    const [span, train] = [getLegSpan(leg), legTrains[index]];
+    return createBooking(
+      train?.line === span.line - 1 ? joinSpans(train, span) : span,
+      leg.departure,
+      leg.score,
+      {
+        type: 'rail',
+        name: train?.name,
+        depStation: getOriginalText(tagged, leg.origin),
+        arrStation: getOriginalText(tagged, leg.destination),
+        startLocal: joinLocal(date, leg.departure.time),
+        endLocal: date && leg.arrival && joinLocal(addDays(date, leg.dayOffset), leg.arrival.time),
+      },
+    );
   });
   return bookings.filter((booking) => !isSummary(booking, bookings));
 }

@@ -6,7 +6,7 @@ const CURRENCY = String.raw`(?:[€£¥₽₩]|r?\$|(?:eur|usd|gbp|chf|sek|pln|k
 const AMOUNT = String.raw`\d[\d., ]{0,9}`;
 /** A booking has a price, and an offer a lowest price: "from £89", "ab 49,90 €" or "680元起". */
 const LOWEST_PRICE = new RegExp(
-  String.raw`(?<!\S)(?:from(?: only| just)?|as low as|starting at|ab(?: nur)?|dès|[aà] partir de|desde|a partire da|vanaf|från|od|от) (?:${CURRENCY} ?\d|${AMOUNT}${CURRENCY})|\d ?(?:元起|원부터|円から)`,
+  String.raw`(?<!\S)(?:from(?: only| just)?|as low as|starting at|ab(?: nur)?|dès|[aà] partir de|desde|da|vanaf|från|od|от) (?:${CURRENCY} ?\d|${AMOUNT}${CURRENCY})|\d ?(?:元起|원부터|円から)`,
 );
 const WORD_OF_NEXT_SENTENCE = /[.!?。\n]\s*\p{L}/u;
 const MAX_ADVERTISEMENT_DISTANCE = 100;

@@ -6,11 +6,13 @@ import { lookUpAirport } from '../places/airports';
 import type { CodeTag } from '../tag/codes';
 import { filterKeywords, hasKeyword } from '../tag/keywords';
 import { OPENING_LENGTH } from '../tag/small-print';
+import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import { isSentence } from '../tag/word-classes';
 import { getCellContext } from '../text/cells';
 import { getTitle } from '../text/source-text';
-import { listSpansIn } from '../text/spans';
+import { listSpansIn, overlapsAny } from '../text/spans';
+import { splitWords } from '../text/words';
 import { hasLowestPrice, isAdvertised } from './advertisements';
 import { findPurposePhrases, type Purpose } from './purposes';
 
@@ -18,6 +20,9 @@ import { findPurposePhrases, type Purpose } from './purposes';
 const MAX_BAGGAGE_DELAY_DAYS = 2;
 /** Airlines trace a bag under an airport, a carrier and five digits: "FRALH12345". */
 const TRACING_REFERENCE = /\b([a-z]{3})([a-z\d]{2})\d{5}\b/;
+/** A ticket in any language has a long number. */
+const IDENTIFIER = /(?<![+\d])\d{6}/;
+const MAX_EXCERPT_CONTEXT_WORD_COUNT = 40;
 /** The free seats in each booking class, as a GDS lists them: "J9 C9 D4 Y9 B0". */
 const SEAT_AVAILABILITY = /(?:\s[a-z]\d){5}\s/;
 /** A reply that confirms a quote keeps the subject of that quote. */
@@ -71,10 +76,18 @@ function hasCodeLabel(tagged: TaggedText): boolean {
   );
 }
 
+function refersToBooking(tagged: TaggedText, codes: CodeTag[]): boolean {
+  return (
+    codes.length > 0 ||
+    hasCodeLabel(tagged) ||
+    listStatusPhrases(tagged, 'cancellation', 'change', 'rebooking').length > 0
+  );
+}
+
 /** Confirmations advertise too, so the wording below the title counts only if nothing refers to a booking. */
 function hasOfferWording(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boolean {
   if (hasPurposeInTitle(tagged, 'offer') || hasPurposeInTitle(tagged, 'followUp')) return true;
-  if (codes.length > 0 || hasCodeLabel(tagged) || hasKeyword(tagged, 'cancellation', 'change')) return false;
+  if (refersToBooking(tagged, codes)) return false;
   const [subject = ''] = getTitle(tagged).split('\n');
   return (
     hasPurpose(tagged, 'offer', OPENING_LENGTH) ||
@@ -94,10 +107,32 @@ function isOffer(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boo
   );
 }
 
+/** A traveller can paste just the lines of a schedule. */
+function isExcerpt(tagged: TaggedText, bookings: Booking[]): boolean {
+  const otherLines = tagged.lines.filter((line) => !overlapsAny(bookings, line));
+  return (
+    splitWords(tagged, otherLines.slice(0, MAX_EXCERPT_CONTEXT_WORD_COUNT + 1)).length <=
+    MAX_EXCERPT_CONTEXT_WORD_COUNT
+  );
+}
+
+/** News and timetables have schedules too, but nothing that ties one to a traveller. */
+function lacksBookingEvidence(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boolean {
+  return !(
+    refersToBooking(tagged, codes) ||
+    bookings.some(({ segment }) => segment.type !== bookings[0]?.segment.type) ||
+    IDENTIFIER.test(tagged.text) ||
+    hasTicketDetails(tagged, bookings, codes) ||
+    hasPurpose(tagged, 'confirmation', Infinity) ||
+    hasPurpose(tagged, 'ownJourney', Infinity) ||
+    isExcerpt(tagged, bookings)
+  );
+}
+
 /** True for mail that describes `bookings` in full but confirms none, such as a price alert, a quote or a survey. */
 export function isNonBooking(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boolean {
   // These repeat the code of the booking, so only a confirmation in the title overrules them.
   if (isBaggageReport(tagged, bookings) || isFollowUp(tagged, bookings, codes))
     return !hasPurposeInTitle(tagged, 'confirmation');
-  return isOffer(tagged, bookings, codes);
+  return isOffer(tagged, bookings, codes) || lacksBookingEvidence(tagged, bookings, codes);
 }

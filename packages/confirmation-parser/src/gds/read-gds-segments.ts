@@ -1,6 +1,9 @@
 import type { IsoDate } from '@business-travel/domain/time';
 import { uniqBy } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
+import { findCodeTags, type CodeTag } from '../tag/codes';
+import type { TaggedText } from '../tag/tag-text';
+import { getTextBefore } from '../text/source-text';
 import { AMADEUS } from './amadeus';
 import { buildFlight, buildGroundSegment, type Grammar } from './fields';
 import { SABRE } from './sabre';
@@ -49,18 +52,28 @@ function findVendorLocators(display: string): Map<string | undefined, string | u
   return new Map(matches.map(([, carrierCode, locator]) => [carrierCode, locator]));
 }
 
+/** "Airline locator: KL X7Q2LM" gives the carrier and its code. */
+function listLabelledLocators(tagged: TaggedText, codes: CodeTag[]): [string, string][] {
+  return codes
+    .filter(({ kind }) => kind === 'airlineCode')
+    .map((tag) => [getTextBefore(tagged, tag, 3).slice(0, 2).toUpperCase(), tag.code]);
+}
+
 /** Reads the terminal display of a passenger name record, which agencies paste into their mail. */
-export function readGdsSegments(text: string, referenceDate: IsoDate): ParsedSegment[] {
+export function readGdsSegments(tagged: TaggedText): ParsedSegment[] {
+  const { originalText: text, referenceDate } = tagged;
   if (!GDS_LINE.test(text)) return [];
   const display = text.toUpperCase().replaceAll('\t', ' ');
   const recordLocator = GRAMMARS.map((grammar) => grammar.recordLocator.exec(display)?.[1]).find(Boolean);
-  const vendorLocators = findVendorLocators(display);
+  const codes = findCodeTags(tagged);
+  const vendorLocators = new Map([...listLabelledLocators(tagged, codes), ...findVendorLocators(display)]);
+  const agencyCode = recordLocator ?? codes.find(({ kind }) => kind === 'code')?.code;
   return display.split(ELEMENT_NUMBER).flatMap((lines) => {
     const element = lines.replaceAll('\n', ' ').trim();
     const segment = GRAMMARS.map((grammar) => readElement(grammar, element, referenceDate)).find(Boolean);
     if (!segment) return [];
     const confirmationCode =
-      segment.confirmationCode ?? vendorLocators.get(segment.carrierCode) ?? recordLocator;
+      segment.confirmationCode ?? vendorLocators.get(segment.carrierCode) ?? agencyCode;
     return { ...segment, confirmationCode };
   });
 }

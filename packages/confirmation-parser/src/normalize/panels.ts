@@ -1,7 +1,8 @@
 import { chunk, range, takeRightWhile } from 'es-toolkit';
 
-const TABLE = /(?:^[^\t\n]+\t.+$\n?){3,}/gm;
-const FLIGHT_NUMBER_CELL = /^(?:[a-z]{2,3}|[a-z]\d|\d[a-z]) ?\d{2,4}$/i;
+/** A short line between two rows is the rest of a wrapped cell. */
+const TABLE = /(?:^[^\t\n]+\t.+$\n?(?:[^\t\n]{1,12}\n(?=.+\t))?){3,}/gm;
+const FLIGHT_NUMBER_CELL = /^(?:[a-z]{2,3}|[a-z]\d|\d[a-z])[ -]?\d{2,4}$/i;
 const TIME = /\d[:h]\d\d/gi;
 /** Two day numbers above or below the names of their months. */
 const CALENDAR_TILES = /^\d\d?\t\d\d?\n\p{L}{3}|\n(?<=\p{L}{3}\n)\d\d?\t\d\d?$/mu;

@@ -1,5 +1,5 @@
 const FUNCTION_WORDS =
-  'at|on|in|to|from|the|your|you|is|and|for|of|with|will|am|um|von|nach|im|ihr|ihre|und|der|die|le|la|les|du|au|à|de|et|votre|el|en|su|y|las|il|alle|da|per|di|para|às|em|van|naar|om|op|uw|het|från|till|den|kl|och|z|do|o|w|в|из|на|с';
+  'at|on|in|to|from|the|your|you|is|and|for|of|with|will|has|have|been|am|um|von|nach|im|ihr|ihre|und|der|die|le|la|les|du|au|à|de|et|votre|el|en|su|y|las|il|alle|da|per|di|para|às|em|van|naar|om|op|uw|het|från|till|den|kl|och|z|do|o|w|в|из|на|с';
 const FUNCTION_WORD = new RegExp(` (?:${FUNCTION_WORDS})(?= |$)`, 'gi');
 const OPEN_ENDING = new RegExp(String.raw`(?:,| (?:${FUNCTION_WORDS}|\d\d?(?:st|nd|rd|th)?|[a-z]{2}))$`, 'i');
 const CONTINUATION = new RegExp(

@@ -5,6 +5,10 @@ import type { Span } from '../text/spans';
 import { MAX_BOOKING_LEAD_DAYS, MAX_USUAL_GAP_DAYS } from './date-order';
 import { formatDate, getYear, matchesWeekday, resolveYear } from './year';
 
+export interface ResolvedDate extends Span {
+  date: IsoDate;
+}
+
 const MAX_STATED_DATE_COUNT = 50;
 
 function listStatedDates(mentions: DateMention[], referenceDate: IsoDate): IsoDate[] {
@@ -26,7 +30,7 @@ function findDateNear(mention: DateMention, statedDates: IsoDate[]): IsoDate | u
 }
 
 /** Adds the missing years, and drops impossible dates. */
-export function resolveDates(mentions: DateMention[], referenceDate: IsoDate): (Span & { date: IsoDate })[] {
+export function resolveDates(mentions: DateMention[], referenceDate: IsoDate): ResolvedDate[] {
   const getStatedDates = once(() => listStatedDates(mentions, referenceDate));
   const dates = mentions.map((mention) => {
     const nearbyDate = mention.year === undefined ? findDateNear(mention, getStatedDates()) : undefined;

@@ -14,7 +14,7 @@ export function formatDate(year: number, { month, day }: DateParts): IsoDate | u
   return isValid ? `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}` : undefined;
 }
 
-export function matchesWeekday(date: IsoDate, { weekdays }: DateParts): boolean {
+export function matchesWeekday(date: IsoDate, { weekdays }: Pick<DateParts, 'weekdays'>): boolean {
   return weekdays?.includes(new Date(date).getUTCDay()) ?? true;
 }
 

@@ -42,6 +42,7 @@ const CODE_BEFORE_LABEL =
 /** "Confirmation number of the hotel". */
 const SUPPLIER_KINDS = ['hotelName', 'company'] as const;
 const CONFIRMATION = /conf|bestätigung|bevestiging|bekräftelse|potwierdzeni|подтверждени/;
+const PHONE_NUMBER = /^0\d{1,4} [\d ]{6,8}$/;
 const MAX_GAP_LENGTH = 70;
 const MAX_ROW_COUNT = 6;
 
@@ -107,6 +108,7 @@ function findCodeBeforeLabel(tagged: TaggedText, label: Keyword): CodeMatch | un
 /** A code that reads like a word needs two of: a label that is no title, the length of a record locator, a colon. */
 function isConvincingCode(tagged: TaggedText, label: Keyword, { span, isDirect }: CodeMatch): boolean {
   const code = getText(tagged, span);
+  if (isVagueLabel(label) && span.line !== label.line && PHONE_NUMBER.test(code)) return false;
   if (!isPronounceable(code)) return true;
   const evidence = [
     !isVagueLabel(label) && !getText(tagged, label).endsWith('confirmation'),

@@ -36,8 +36,8 @@ export const NUMBER_FIRST_PATTERNS = [
   String.raw`(?:(?=${DOTTED_PAIR}${ROUTE}${DOTTED_PAIR})|(?=${DOTTED_PAIR})(?<=${DOTTED_PAIR}${ROUTE}))(?<day>\d\d)\.(?<month>\d\d)`,
   String.raw`(?<day>\d\d?)\. (?<month>\d\d?)\.(?=${UNTIL}\d)`,
   String.raw`(?<day>\d\d)(?<separator>/)(?<month>\d\d)(?![\d/])`,
-  String.raw`(?<needsWeekday>(?<=[${LETTER}][.,]{0,2} )(?<day>\d\d?)(?<separator>[/-])(?<month>\d\d?))(?![\d/:-])`,
-  String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)[./]${YEAR}(?!\d)`,
+  String.raw`(?<needsWeekday>(?<=[${LETTER}][.,]{0,2} )(?<day>\d\d?)(?<separator>[/-])(?<month>\d\d?))(?![\d/-]|:\d)`,
+  String.raw`(?<day>\d\d?)(?! [-–—])\.?${UNTIL}(?<lastDay>\d\d?)[./](?<month>\d\d?)(?:[./]${YEAR}|(?<=\.\d\d?)\.)(?!\d)`,
   String.raw`(?<=\n)${DAY}\n${MONTH}${STACKED_DATE_END}`,
   String.raw`${NOT_IN_A_CODE}${DAY}${LAST_DAY}(?:[ \t/-]?| de | of )${MONTH}(?!\d[a-z])(?:${LONG_YEAR}|${SHORT_YEAR})?`,
 ].map((pattern) => new RegExp(String.raw`(?<!(?<![\d/]{5})\d/)${pattern}`, 'y'));

@@ -37,6 +37,7 @@ const WEEKDAY_BEFORE = new RegExp(
 const WEEKDAY_AFTER = / ?\((\p{L}{1,12})\.?\)| ?(\p{L}요일|\p{L}曜日|(?:星期|周)\p{L})/uy;
 const BARE_TIME_AFTER = /,?[ \t][0-2]\d[0-5]\d(?!\S)/y;
 const BARE_TIME_AT_END = /,?[ \t]\d\d[0-5]\d$/;
+const YEAR_IN_NEXT_CELL = /(?<=^[^\t]*)\t\d{4}$/;
 const ENGLISH_MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 /** Polish and Czech month abbreviations that are airport codes more often, unless the date has a year or weekday. */
 const AIRPORT_CODES = new Set(['dub', 'gru', 'led', 'lis']);
@@ -120,15 +121,20 @@ function hasTravelYear({ year }: DateParts, currentYear: number): boolean {
   return year !== undefined && Math.abs(year - currentYear) <= 1;
 }
 
-/** Where a text writes "14 Jun 0830", the 2035 of "16 Jun 2035" is a time too. */
-function removeBareTimes(source: SourceText, mentions: DateMention[], currentYear: number): DateMention[] {
-  if (!mentions.some(({ year, end }) => year === undefined && matchAt(source, BARE_TIME_AFTER, end)))
-    return mentions;
+/**
+ * A distant year in the next cell is a house number or an amount. Where a text writes "14 Jun 0830", the 2035 of
+ * "16 Jun 2035" is a time too.
+ */
+function removeFalseYears(source: SourceText, mentions: DateMention[], currentYear: number): DateMention[] {
+  const hasBareTimes = mentions.some(
+    ({ year, end }) => year === undefined && matchAt(source, BARE_TIME_AFTER, end),
+  );
   return mentions.map((mention) => {
-    const [time] = BARE_TIME_AT_END.exec(getText(source, mention)) ?? [];
-    return time && !hasTravelYear(mention, currentYear)
-      ? { ...mention, year: undefined, end: mention.end - time.length }
-      : mention;
+    if (hasTravelYear(mention, currentYear)) return mention;
+    const text = getText(source, mention);
+    const [suffix] =
+      YEAR_IN_NEXT_CELL.exec(text) ?? (hasBareTimes ? BARE_TIME_AT_END.exec(text) : null) ?? [];
+    return suffix ? { ...mention, year: undefined, end: mention.end - suffix.length } : mention;
   });
 }
 
@@ -148,5 +154,5 @@ export function findDateMentions(
     // In "25 Feb 27 2035", 27 is the year and 2035 a time.
     .filter((mention) => hasTravelYear(mention, currentYear) || !overlapsAny(travelDates, mention));
   const mentions = removeOverlaps([...monthFirst, ...excludeSpans(numberFirst, monthFirst)]);
-  return removeBareTimes(source, mentions, currentYear);
+  return removeFalseYears(source, mentions, currentYear);
 }

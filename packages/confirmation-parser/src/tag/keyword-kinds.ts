@@ -58,16 +58,7 @@ const LABEL_KINDS = [
   'total',
   'field',
 ] as const;
-const STATUS_KINDS = [
-  'cancellation',
-  'cancellationTopic',
-  'terms',
-  'advertisement',
-  'cancelledStatus',
-  'change',
-  'previous',
-  'replacement',
-] as const;
+const STATUS_KINDS = ['terms', 'advertisement', 'cancelledStatus', 'previous', 'replacement'] as const;
 
 export const KEYWORD_KINDS = [
   ...ROLES,

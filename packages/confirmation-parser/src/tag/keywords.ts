@@ -1,10 +1,11 @@
 import { memoize } from 'es-toolkit';
-import { findPhrases, type Phrase } from '../text/phrases';
-import { matchAt, type SourceText } from '../text/source-text';
+import type { Phrase } from '../text/phrases';
+import { getText, matchAt, type SourceText } from '../text/source-text';
 import { excludeSpans, findSpanBefore, listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
 import { FUNCTION_WORD_KINDS, NAME_PART_KINDS, ROLES, type KeywordKind, type Role } from './keyword-kinds';
-import { detectLanguages, getKeywordIndex, type VocabularyEntry } from './vocabulary';
+import { findStatusPhrases, type StatusPhrase } from './status-phrases';
+import { detectLanguages, findKeywordPhrases, type VocabularyEntry } from './vocabulary';
 
 export interface Keyword extends Phrase<KeywordKind> {
   role: Role | undefined;
@@ -16,6 +17,7 @@ export interface KeywordTags {
   languages: ReadonlySet<string>;
   keywords: Keyword[];
   keywordsByKind: Map<KeywordKind, Keyword[]>;
+  statusPhrases: StatusPhrase[];
 }
 
 const SHORT_WORD = /^\p{LC}{1,8}$/u;
@@ -40,6 +42,11 @@ function isPartOfName({ text }: SourceText, keyword: Keyword, keywords: Keyword[
 
 function isPartOfCode(source: SourceText, { start, end }: Span): boolean {
   return end - start <= MAX_ACCIDENTAL_LENGTH && matchAt(source, LETTERS_IN_CODE, start) !== null;
+}
+
+/** The Swedish "är" is not the "AR" of an arrival. */
+function isAccentedHomonym(source: SourceText, keyword: Keyword): boolean {
+  return keyword.role === 'arrival' && getText(source, keyword) === 'är';
 }
 
 function groupByKind(keywords: Keyword[]): Map<KeywordKind, Keyword[]> {
@@ -73,7 +80,7 @@ function readMeaning(entries: VocabularyEntry[], languages: ReadonlySet<string>)
 }
 
 export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): KeywordTags {
-  const phrases = excludeSpans(findPhrases(source, words, getKeywordIndex()), dates);
+  const phrases = excludeSpans(findKeywordPhrases(source, words), dates);
   const languages = detectLanguages(phrases);
   const getMeaning = memoize((entries: VocabularyEntry[]) => readMeaning(entries, languages));
   const keywords = phrases
@@ -85,9 +92,15 @@ export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): K
       (keyword, _index, candidates) =>
         keyword.values.length > 0 &&
         !isPartOfCode(source, keyword) &&
+        !isAccentedHomonym(source, keyword) &&
         !isPartOfName(source, keyword, candidates),
     );
-  return { languages, keywords, keywordsByKind: groupByKind(keywords) };
+  return {
+    languages,
+    keywords,
+    keywordsByKind: groupByKind(keywords),
+    statusPhrases: findStatusPhrases(source, words, languages),
+  };
 }
 
 export function listKeywords({ keywordsByKind }: KeywordTags, kind: KeywordKind): Keyword[] {

@@ -1,10 +1,16 @@
+import { inRange } from 'es-toolkit';
 import { getCell } from '../text/cells';
-import { getLine, type SourceText } from '../text/source-text';
-import { findSpanBefore, overlapsAny, type Span } from '../text/spans';
-import { hasKeyword, listKeywords, type KeywordTags } from './keywords';
+import { getLine, getTextBetween, matchAt, type SourceText } from '../text/source-text';
+import { findSpanBefore, listSpansIn, overlapsAny, sortSpans, type Span } from '../text/spans';
+import { listKeywords, type KeywordTags } from './keywords';
+import { listStatusPhrases } from './status-phrases';
 
 const MAX_TABLE_ROW_COUNT = 8;
 const MAX_WORD_DISTANCE = 25;
+/** In "was 08:00, now 07:42" and "moved from 08:00 to 07:42", the word applies to the first time only. */
+const VALUE_END =
+  /:\d\d.{0,3}[,)]|\d.*(?:[→▶⇒]| (?:to|auf|au|al|para|naar|till|на) )|[:h]\d\d (?:[aà]|alle) /;
+const ARROW_BEFORE_VALUE = /[^\n]{0,25}?(?:[→▶⇒➔]|[-=]>)[^\n\d]{0,20}\d/y;
 
 /** The first column of such a table has no heading, so the columns are counted from the right. */
 function countCellsAfter(source: SourceText, span: Span): number {
@@ -13,7 +19,7 @@ function countCellsAfter(source: SourceText, span: Span): number {
 }
 
 /** True for a value in the column "Previous" of a table that also has a column "New". */
-function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
+export function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
   const heading = findSpanBefore(listKeywords(tags, 'previous'), value.start);
   if (!heading || heading.line === value.line || value.line - heading.line > MAX_TABLE_ROW_COUNT)
     return false;
@@ -25,14 +31,29 @@ function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span):
 }
 
 /** "Your flight, originally departing at 07:15, has been rescheduled". */
-function followsPreviousWord(source: SourceText, tags: KeywordTags, value: Span): boolean {
-  const word = hasKeyword(tags, 'change') && findSpanBefore(listKeywords(tags, 'previous'), value.start);
-  return word
-    ? word.start > getCell(source, value).start && value.start - word.end <= MAX_WORD_DISTANCE
-    : false;
+function followsPreviousWord(source: SourceText, previousWords: Span[], value: Span): boolean {
+  const word = findSpanBefore(previousWords, value.start);
+  if (!word || value.start - word.end > MAX_WORD_DISTANCE) return false;
+  return word.start > getCell(source, value).start && !VALUE_END.test(getTextBetween(source, word, value));
 }
 
-/** True for a date or time that a change has replaced. */
-export function isPreviousValue(source: SourceText, tags: KeywordTags, value: Span): boolean {
-  return isInPreviousColumn(source, tags, value) || followsPreviousWord(source, tags, value);
+/** "Departure 10:00 → 12:30". Without a label, or with two, the arrow leads to the arrival. */
+function precedesArrow(source: SourceText, { keywords }: KeywordTags, value: Span): boolean {
+  if (!matchAt(source, ARROW_BEFORE_VALUE, value.end)) return false;
+  const [label, ...others] = listSpansIn(keywords, getLine(source, value)).filter(({ role }) => role);
+  return label !== undefined && others.length === 0 && inRange(value.start - label.end, MAX_WORD_DISTANCE);
+}
+
+/** Those of the dates or times in `values` that a change has replaced. */
+export function listPreviousValues(source: SourceText, tags: KeywordTags, values: Span[]): Span[] {
+  const isChange = listStatusPhrases(tags, 'change', 'changeTopic', 'changedFrom', 'rebooking').length > 0;
+  const previousWords = sortSpans([
+    ...listKeywords(tags, 'previous'),
+    ...listStatusPhrases(tags, 'changedFrom'),
+  ]);
+  return values.filter(
+    (value) =>
+      isInPreviousColumn(source, tags, value) ||
+      (isChange && (followsPreviousWord(source, previousWords, value) || precedesArrow(source, tags, value))),
+  );
 }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@business-travel/domain/time';
+import type { ResolvedDate } from '../resolve/dates';
 import { getYear } from '../resolve/year';
 import { getLine, getTextAfter, getTextBetween, type SourceText } from '../text/source-text';
 import {
@@ -13,11 +14,14 @@ import { CJK_CHARACTER } from '../text/words';
 import { findHeadingRole } from './heading-roles';
 import type { Role } from './keyword-kinds';
 import { hasKind, type Keyword, type KeywordTags } from './keywords';
-import { isPreviousValue } from './previous-values';
+import { listPreviousValues } from './previous-values';
 
 const MAX_LABEL_DISTANCE = 60;
 const MAX_TRAVEL_AGE_YEARS = 15;
 const RANGE_GAP = /^(?: ?[-–~〜] ?| (?:to|bis|à|a|tot|till) )$/;
+
+/** "Departs 19:25 (scheduled 18:10)". */
+const REMARK_START = /^ \(\p{L}[^()\d]{1,20}$/u;
 
 /** Chinese, Japanese and Korean can put the label after the value: "09:00 출발". */
 function findTrailingRole(source: SourceText, keywords: Keyword[], value: Span): Role | undefined {
@@ -90,16 +94,20 @@ export function listRoles(
   values: Span[],
   readRole: typeof findRole,
 ): (Role | undefined)[] {
-  const previousValues = values.filter((value) => isPreviousValue(source, tags, value));
+  const previousValues = listPreviousValues(source, tags, values);
   const currentValues = excludeSpans(values, previousValues);
   const roles = values.map((value) =>
     overlapsAny(previousValues, value) ? 'unrelated' : readRole(source, tags.keywords, value, currentValues),
   );
   return values.map((value, index) => {
-    const rangeStart = index > 0 && roles[index - 1] === 'unrelated' ? values[index - 1] : undefined;
-    return rangeStart && RANGE_GAP.test(getTextBetween(source, rangeStart, value))
-      ? 'unrelated'
-      : roles[index];
+    const previous = index > 0 ? values[index - 1] : undefined;
+    if (previous?.line !== value.line) return roles[index];
+    const gap = getTextBetween(source, previous, value);
+    const isUnrelated =
+      roles[index - 1] === 'unrelated'
+        ? RANGE_GAP.test(gap) && !overlapsAny(previousValues, previous)
+        : roles[index - 1] && !roles[index] && REMARK_START.test(gap);
+    return isUnrelated ? 'unrelated' : roles[index];
   });
 }
 
@@ -107,7 +115,7 @@ export function listRoles(
 export function listDateRoles(
   source: SourceText,
   tags: KeywordTags,
-  dates: (Span & { date: IsoDate })[],
+  dates: ResolvedDate[],
   referenceDate: IsoDate,
 ): (Role | undefined)[] {
   const roles = listRoles(source, tags, dates, findRole);

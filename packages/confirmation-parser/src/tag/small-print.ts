@@ -9,6 +9,11 @@ const TEN_WORDS = /^(?:\S+ ){9}/;
 const POSSIBLE_VALUE =
   /\d(?:(?<=[a-z].)|[a-z]|(?<![\d/+-] ?.)\d{2,}(?![\d/]| \d)|:\d)|\([a-z]{3}[)-]|: ?\S*$/;
 
+/** The opening includes the rest of its last sentence. */
+export function getOpeningEnd({ text }: SourceText): number {
+  return OPENING_LENGTH + text.slice(OPENING_LENGTH, 2 * OPENING_LENGTH).search(/[。!?\n]|\. |$/) + 1;
+}
+
 function isSmallPrint(source: SourceText, cell: Span, dates: Span[]): boolean {
   if (cell.start < OPENING_LENGTH || cell.end - cell.start < MIN_SENTENCE_LENGTH) return false;
   const text = getText(source, cell);

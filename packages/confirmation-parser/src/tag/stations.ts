@@ -31,7 +31,7 @@ const QUALIFIER =
   /(?: ?\(\p{L}{2,12}\)| t?\d(?: (?:et|and|&) \d| tgv)?| \d+th st(?:reet)?(?: station|\. sta\.)?| terminal(?: \d)?| est|['’]l| \/ \p{L}{2,6})(?=[\t\n]|$|, | - \D| (?:to|[>→]) |(?<! \d) \d\d[.:/]\d\d)/uy;
 const MAX_NAME_LENGTH = 50;
 const MAX_NEARBY_CITY_COUNT = 6;
-const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5 };
+const SCORES = { stationWord: 2, city: 2, repeated: 0.5, other: -0.5, wholeCell: 0.8 };
 
 /** Completes "Frankfurt (Main" and "hl.n", and drops a parenthesis that does not close. */
 function findNameEnd(tagged: TaggedText, span: Span): number {
@@ -68,7 +68,9 @@ function readStation(tagged: TaggedText, run: TaggedWord[], cities: Span[]): Sta
   const score = (words.some(isStationWord) ? SCORES.stationWord : 0) + (namesCity ? SCORES.city : 0);
   if (score > 0) return { start, end, line, key, score };
   const isRepeated = tagged.text.indexOf(key) < start || tagged.text.includes(key, end);
-  return { start, end, line, key, score: isRepeated ? SCORES.repeated : SCORES.other };
+  const cell = getCell(tagged, first);
+  const cellScore = cell.start === start && cell.end === end ? SCORES.wholeCell : 0;
+  return { start, end, line, key, score: (isRepeated ? SCORES.repeated : SCORES.other) + cellScore };
 }
 
 function statesRoute(cities: CityMention[]): boolean {

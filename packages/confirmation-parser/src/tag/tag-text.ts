@@ -4,9 +4,10 @@ import { resolveOrder } from '../resolve/date-order';
 import { resolveDates } from '../resolve/dates';
 import { getYear } from '../resolve/year';
 import { createSourceText, type SourceText } from '../text/source-text';
-import { excludeOffsets, overlapsAny, sortSpans, type Span } from '../text/spans';
+import { excludeOffsets, overlapsAny, removeOverlaps, sortSpans, type Span } from '../text/spans';
 import { listNumberOffsets, splitWords } from '../text/words';
 import { findDateMentions } from './dates';
+import { findDayNumbers } from './day-numbers';
 import type { Role } from './keyword-kinds';
 import { listKeywords, tagKeywords, type KeywordTags } from './keywords';
 import { removeOpeningHours } from './opening-hours';
@@ -57,20 +58,26 @@ export function tagText(
   const smallPrint = findSmallPrint(source, dateMentions);
   const words = splitWords(source, listPartsBetween(source, smallPrint));
   const keywordTags = tagKeywords(source, words, dateMentions);
-  const { keywords, keywordsByKind, languages } = keywordTags;
+  const { keywords, keywordsByKind, languages, statusPhrases } = keywordTags;
   const { mentions, swappedMentions } = resolveOrder(
     removeAirportCodes(source, dateMentions, languages, referenceDate),
     source.text,
     languages,
     referenceDate,
   );
-  const dates = resolveDates(swapsDateOrder && swappedMentions ? swappedMentions : mentions, referenceDate);
+  const fullDates = resolveDates(
+    swapsDateOrder && swappedMentions ? swappedMentions : mentions,
+    referenceDate,
+  );
+  const valueOffsets = excludeOffsets(numberOffsets, smallPrint);
+  const dates = removeOverlaps([...fullDates, ...findDayNumbers(source, valueOffsets, fullDates)]);
+  assertWithinLimit('too_many_segments', 'dateCount', dates.length, MAX_DATE_AND_TIME_COUNT);
   const timeLabels = [listKeywords(keywordTags, 'departure'), listKeywords(keywordTags, 'arrival')];
   const times = removeOpeningHours(
     source,
     words,
     dates,
-    findTimeMentions(source, excludeOffsets(numberOffsets, smallPrint), dates, timeLabels),
+    findTimeMentions(source, valueOffsets, dates, timeLabels),
   );
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);
   const dateRoles = listDateRoles(source, keywordTags, dates, referenceDate);
@@ -88,6 +95,7 @@ export function tagText(
     languages,
     keywords,
     keywordsByKind,
+    statusPhrases,
     words: taggedWords,
     cellWords: groupWordsByCell(taggedWords, source.cells),
     dates: dates.map(({ start, end, line, date }, index) => ({

@@ -7,7 +7,8 @@ import type { TaggedText } from './tag-text';
 /** Letters that fill their cell, or a mix that is no flight number and no quantity such as "1x23kg". */
 const RECORD_LOCATOR =
   /(?<=[\t\n])[a-z]{6}|(?<=\s)(?=\w{0,4}\d[a-z])(?!\d+(?:[xh]r?\d|k[gm]\b|[a-z]{3,}\b))[a-z\d]{6}/y;
-const NUMBER_AFTER_SIGN = /(?<=(?:#|\b(?:n[or]\.?|n°)|n[uú]m[bm]?[eé]ro?:?) ?)[a-z]{0,4}\d[a-z\d]{3,15}\b/;
+const NUMBER_AFTER_SIGN =
+  /(?<=(?:#|\b(?:n[or]\.?|n°)|n[uú]m[bm]?[eé]ro?:?) ?)[a-z]{0,4}\d[a-z\d]{3,15}(?:-[a-z\d]{1,10}){0,3}\b/;
 const MAX_LABEL_GAP = 10;
 
 function findRecordLocators(tagged: TaggedText): Span[] {

@@ -20,7 +20,10 @@ import ru from '../../data/keywords/ru.json' with { type: 'json' };
 import sv from '../../data/keywords/sv.json' with { type: 'json' };
 import tr from '../../data/keywords/tr.json' with { type: 'json' };
 import zh from '../../data/keywords/zh.json' with { type: 'json' };
-import { createPhraseIndex, type Phrase } from '../text/phrases';
+import { createPhraseIndex, findPhrases, type Phrase } from '../text/phrases';
+import type { SourceText } from '../text/source-text';
+import { removeOverlaps } from '../text/spans';
+import type { Word } from '../text/words';
 import { KEYWORD_KINDS, type KeywordKind } from './keyword-kinds';
 
 export interface VocabularyEntry {
@@ -39,6 +42,9 @@ export const UNIVERSAL_LANGUAGES: ReadonlySet<string> = new Set([
   'zh',
   'ar',
 ]);
+const HOTEL_SUFFIX = /hotel(?:l|let)?$/;
+const LODGING_ENTRY: VocabularyEntry = { language: 'en', kind: 'lodging' };
+const MIN_COMPOUND_LENGTH = 'seehotel'.length;
 const MIN_SPECIFIC_KEYWORD_LENGTH = 4;
 const MIN_EVIDENCE_LENGTH = 7;
 
@@ -53,6 +59,15 @@ export const getKeywordIndex = once(() =>
 );
 
 const getCommonWordIndex = once(() => createPhraseIndex(Object.entries(commonWords)));
+
+/** The phrases of the keyword lists, and compounds such as "Seehotel" and "Stadshotellet". */
+export function findKeywordPhrases(source: SourceText, words: Word[]): Phrase<VocabularyEntry>[] {
+  const phrases = findPhrases(source, words, getKeywordIndex());
+  const compounds = words
+    .filter(({ key }) => key.length >= MIN_COMPOUND_LENGTH && HOTEL_SUFFIX.test(key))
+    .map(({ start, end, line }) => ({ start, end, line, values: [LODGING_ENTRY] }));
+  return compounds.length > 0 ? removeOverlaps([...phrases, ...compounds]) : phrases;
+}
 
 /** Every language that `phrases` give evidence of, so that "lot" means a flight in Polish mail only. */
 export function detectLanguages(phrases: Phrase<VocabularyEntry>[]): ReadonlySet<string> {

@@ -1,0 +1,121 @@
+import { compact, intersection, maxBy, memoize, range } from 'es-toolkit';
+import { getDatePart, type ParsedSegment } from '../parsed-segment';
+import { servesSameCity } from '../places/airports';
+import { findAirlineTags } from '../tag/airlines';
+import { findAirportTags } from '../tag/airports';
+import { findFlightNumbers } from '../tag/flight-numbers';
+import type { TaggedText } from '../tag/tag-text';
+import { findTrainTags } from '../tag/train-numbers';
+import { getText } from '../text/source-text';
+import { listSpansIn, sortSpans, type Span } from '../text/spans';
+import { hasPhrase, type Statement } from './statements';
+
+/** Returns those of `segments` that `statement` names in one way, such as by their type or date. */
+type Selector = (statement: Statement, segments: ParsedSegment[]) => ParsedSegment[];
+
+const TYPE_KINDS = {
+  flight: ['flight'],
+  rail: ['train'],
+  hotel: ['hotel', 'hotelName', 'nameIntro', 'nights'],
+  car: ['car', 'rentalBrand'],
+} as const;
+
+function getDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+function findNumberTags(tagged: TaggedText): (Span & { number: string })[] {
+  return sortSpans([
+    ...findFlightNumbers(tagged, findAirlineTags(tagged)).map((tag) => ({
+      ...tag,
+      number: tag.flightNumber,
+    })),
+    ...findTrainTags(tagged).map((tag) => ({ ...tag, number: getDigits(tag.name) })),
+  ]);
+}
+
+/** The numbers of the flights and trains that `statements` name. */
+export function listNumbers(statements: Statement[]): string[] {
+  const getTags = memoize(findNumberTags);
+  return statements
+    .flatMap((statement) => listSpansIn(getTags(statement.tagged), statement))
+    .map(({ number }) => number);
+}
+
+export function getNumber({ type, flightNumber, name }: ParsedSegment): string | undefined {
+  return type === 'rail' ? getDigits(name ?? '') : flightNumber;
+}
+
+function selectByType(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  return segments.filter(({ type }) => hasPhrase(statement, ...TYPE_KINDS[type]));
+}
+
+/** The journey home starts after the longest interval between two legs. */
+function selectByDirection(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  const legs = segments.filter(({ type }) => type === 'flight' || type === 'rail');
+  const instants = legs.map(({ startLocal = '' }) => Date.parse(startLocal));
+  const inboundIndex = maxBy(
+    range(1, legs.length),
+    (index) => (instants[index] ?? 0) - (instants[index - 1] ?? 0),
+  );
+  return [
+    ...(hasPhrase(statement, 'outbound') ? legs.slice(0, inboundIndex) : []),
+    ...(hasPhrase(statement, 'inbound') ? legs.slice(inboundIndex) : []),
+  ];
+}
+
+function selectByDate(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  const dates = listSpansIn(statement.tagged.dates, statement);
+  return segments.filter(({ startLocal }) => dates.some(({ date }) => date === getDatePart(startLocal)));
+}
+
+/** A leg is named by its origin and then its destination, and a stay or rental by its name or city. */
+function selectByPlace(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  const { tagged } = statement;
+  const text = getText(tagged, statement);
+  const [origin, destination] = findAirportTags(tagged, listSpansIn(tagged.words, statement)).filter(
+    ({ score }) => score > 0,
+  );
+  return segments.filter(
+    ({ type, depAirport = '', arrAirport = '', depStation, arrStation, name, startCity }) => {
+      if (type === 'flight')
+        return (
+          origin &&
+          destination &&
+          servesSameCity(origin.code, depAirport) &&
+          servesSameCity(destination.code, arrAirport)
+        );
+      if (type !== 'rail')
+        return compact([name, startCity?.name]).some((place) => text.includes(place.toLowerCase()));
+      const [start = -1, end = -1] = [depStation, arrStation].map((station = '') =>
+        text.indexOf(station.toLowerCase().replace(/[ (-].*/, '')),
+      );
+      return start >= 0 && start < end;
+    },
+  );
+}
+
+/**
+ * Those of `segments` that `statements` are about, or undefined if they name none. A place or date names a whole
+ * trip too, so it counts only if the mail `isPartial`.
+ */
+export function findSubjects(
+  statements: Statement[],
+  segments: ParsedSegment[],
+  isPartial: boolean,
+): ParsedSegment[] | undefined {
+  const selectors: Selector[] = [
+    selectByType,
+    selectByDirection,
+    ...(isPartial ? [selectByPlace, selectByDate] : []),
+  ];
+  let subjects: ParsedSegment[] | undefined;
+  for (const select of selectors) {
+    const selected = intersection(
+      subjects ?? segments,
+      statements.flatMap((statement) => select(statement, segments)),
+    );
+    if (selected.length > 0) subjects = selected;
+  }
+  return subjects;
+}
