@@ -30,6 +30,7 @@ describe('the opening of a mail', () => {
     'Your trip\nDear Ann,\nBooking status: Cancelled',
     'Your trip\nDear Ann,\nI have gone ahead and cancelled everything.',
     'Your refund is on its way',
+    'Order AB1234 has been cancelled.',
     'Your booking has been cancelled, so call us if you have questions.',
     'Your trip from Frankfurt to Rome on 21 June 2027 has been cancelled.',
     'Without payment, your booking has been cancelled.',
@@ -77,6 +78,18 @@ describe('the opening of a mail', () => {
 });
 
 describe('a status between two legs', () => {
+  it('applies to the legs below it as the heading of a section', async () => {
+    const itinerary = ROUND_TRIP.replace('Flight LH 235', 'Cancelled services\n$&');
+
+    expect(await listCancelledNames('Your trip', itinerary)).toEqual(['235']);
+  });
+
+  it('applies to no leg as the status of an extra', async () => {
+    const itinerary = ROUND_TRIP.replace('Flight LH 235', 'Meal: cancelled\n$&');
+
+    expect(await listCancelledNames('Your trip', itinerary)).toEqual([]);
+  });
+
   it('applies to the next leg as a heading', async () => {
     const itinerary = ROUND_TRIP.replace('Flight LH 235', 'Ticket 2 - cancelled\n$&');
 

@@ -1,6 +1,7 @@
 import { flatMap, maxBy, sumBy } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
-import { findCancelledBookings, isReplacedBy, isSuperseded } from '../classify/booking-status';
+import { isReplacedBy, isSuperseded } from '../classify/booking-status';
+import { findCancelledBookings } from '../classify/cancelled-bookings';
 import { isNonBooking } from '../classify/non-bookings';
 import { removeDirections, removeSuggestions } from '../classify/suggestions';
 import type { ParsedSegment } from '../parsed-segment';

@@ -6,6 +6,7 @@ import { findAirlineTags } from '../tag/airlines';
 import { findAirportTags, getCertainCode, type AirportTag } from '../tag/airports';
 import { findFlightNumbers, type FlightNumberTag } from '../tag/flight-numbers';
 import { listItineraryWords } from '../tag/itinerary-words';
+import { listKeywords } from '../tag/keywords';
 import { isInPreviousColumn } from '../tag/previous-values';
 import type { TaggedText } from '../tag/tag-text';
 import { excludeSpans, joinSpans, removeOverlaps, type Span } from '../text/spans';
@@ -18,6 +19,8 @@ import { getLegSpan } from './legs';
 import { createPlaces } from './place-roles';
 import { findTerminals } from './terminals';
 import { assembleUntimedFlights, isPastMention } from './untimed-flights';
+
+const MIN_TICKET_DETAIL_COUNT = 3;
 
 /** A flight that is repeated, for its seats or baggage, can pick up unrelated values the second time. */
 function isLowScoreDuplicate(leg: FlightLeg, legs: FlightLeg[]): boolean {
@@ -97,7 +100,10 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
     (number) => !number.isOperating && !isInPreviousColumn(tagged, tagged, number),
   );
   const foundLegs = findFlightLegs(tagged, marketingNumbers, places);
-  const isOtherProduct = isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand');
+  // The menu of an airline can name another product first, but its mail has the details of a ticket.
+  const isOtherProduct =
+    isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand') &&
+    (cars.length > 0 || listKeywords(tagged, 'flightDetail').length < MIN_TICKET_DETAIL_COUNT);
   const legs = foundLegs.filter(
     (leg) => !isLowScoreDuplicate(leg, foundLegs) && (!isOtherProduct || hasItineraryLayout(leg)),
   );

@@ -1,21 +1,15 @@
 import { countDaysBetween } from '@business-travel/domain/time';
 import { getDatePart, getTimePart } from '../parsed-segment';
-import { countKeywordsNear, filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
+import { countKeywordsNear, hasKeyword, hasKind } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
 import { getTextBefore } from '../text/source-text';
-import {
-  excludeSpans,
-  isNearAny,
-  listSpansBetween,
-  listSpansNear,
-  overlapsAny,
-  type Span,
-} from '../text/spans';
+import { excludeSpans, isNearAny, listSpansBetween, overlapsAny, type Span } from '../text/spans';
 import { findDateRanges } from './date-ranges';
 import { listNightCounts, type NightCount } from './night-counts';
 import { findCountedNights, findListedNights } from './night-periods';
 import { selectPeriods } from './period-selection';
 import { findHeadedPeriods, findLabelledPeriods, PERIOD_SCORES, type Period } from './periods';
+import { MAX_NAME_LENGTH } from './proper-names';
 
 /** Journeys use these labels too, in the opposite order. */
 const AMBIGUOUS_LABEL_PAIRS = [
@@ -62,18 +56,16 @@ function hasEventHours({ startLocal, endLocal }: Period): boolean {
 }
 
 /** True if the label of a code follows `period` within `maxDistance`, or stands above it beside the property. */
-function hasCodeLabel(tagged: TaggedText, period: Period, maxDistance: number): boolean {
-  const labels = filterKeywords(
-    listSpansNear(tagged.keywords, period, MAX_CODE_DISTANCES.withNights),
-    'code',
-    'supplierCode',
-  );
-  const lineAbove = tagged.lines[period.line - 1];
+function hasCodeLabel({ keywords, lines }: TaggedText, period: Period, maxDistance: number): boolean {
+  const following = listSpansBetween(keywords, period.end, period.end + maxDistance);
+  const start = Math.max(lines[period.line - 1]?.start ?? 0, period.start - MAX_NAME_LENGTH);
+  const preceding = listSpansBetween(keywords, start, period.start);
   return (
-    listSpansBetween(labels, period.end, period.end + maxDistance).length > 0 ||
-    (lineAbove !== undefined &&
-      overlapsAny(labels, lineAbove) &&
-      overlapsAny(listKeywords(tagged, 'lodging'), lineAbove))
+    following.some((keyword) => hasKind(keyword, 'code', 'supplierCode')) ||
+    (preceding.some((keyword) => hasKind(keyword, 'lodging')) &&
+      preceding.some(
+        (keyword) => keyword.line < period.line && hasKind(keyword, 'code', 'supplierCode', 'otherCode'),
+      ))
   );
 }
 

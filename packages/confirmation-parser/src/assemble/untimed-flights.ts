@@ -4,6 +4,7 @@ import { joinLocal, type ParsedSegment } from '../parsed-segment';
 import { servesSameCity } from '../places/airports';
 import { getCertainCode, isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
+import { listKeywords } from '../tag/keywords';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { DateTag, TaggedText } from '../tag/tag-text';
 import { getDistance, isNearAny, joinSpans, listSpansNear, type Span } from '../text/spans';
@@ -58,7 +59,9 @@ function assembleFlight(
   const [origin, destination] = findRoute(number, airports);
   const isConvincing = number.isCorroborated
     ? (origin && destination) ||
-      isNearAny(listStatusPhrases(tagged, 'cancellation'), number, MAX_SENTENCE_DISTANCE)
+      [listStatusPhrases(tagged, 'cancellation'), listKeywords(tagged, 'cancelledStatus')].some((phrases) =>
+        isNearAny(phrases, number, MAX_SENTENCE_DISTANCE),
+      )
     : [origin, destination].every((airport) => airport && isExplicitAirport(airport));
   if (!isConvincing) return [];
   return [

@@ -1,8 +1,10 @@
 import { difference } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
+import type { StatusKind } from '../tag/status-phrases';
 import { isReplacedBy } from './booking-status';
+import { listCancellations, statesChange } from './statement-effects';
 import { findSubjects, getNumber, listNumbers } from './statement-subjects';
-import { hasPhrase, listCancellations, statesChange, type Statement } from './statements';
+import { hasPhrase, type Statement } from './statements';
 
 export type ConfirmationKind = 'new' | 'change' | 'cancellation' | 'none';
 
@@ -14,25 +16,38 @@ function listRetainedSegments(statements: Statement[], segments: ParsedSegment[]
   return findSubjects(retentions, segments, true) ?? [];
 }
 
-/** A cancellation applies to the segments that it names, or else to all that the mail does not say stand. */
+function hasAnyPhrase(statements: Statement[], kind: StatusKind): boolean {
+  return statements.some((statement) => hasPhrase(statement, kind));
+}
+
+/** The segments that `cancellations` describe, or else all. None if the mail implies a limit that cannot be read. */
+function listDescribedSegments(
+  cancellations: Statement[],
+  statements: Statement[],
+  segments: ParsedSegment[],
+): ParsedSegment[] {
+  const isPartial = hasAnyPhrase(cancellations, 'part');
+  const hasRetention = hasAnyPhrase(statements, 'retention');
+  const subjects = findSubjects(cancellations, segments, isPartial || hasRetention);
+  const unretained = difference(subjects ?? segments, listRetainedSegments(statements, segments));
+  const described = subjects && unretained.length === 0 ? subjects : unretained;
+  const impliesLimit =
+    (isPartial && segments.length > 1) ||
+    (!hasAnyPhrase(cancellations, 'cancellation') && (hasRetention || statements.some(statesChange))) ||
+    hasAnyPhrase(statements, 'change');
+  return impliesLimit && described.length === segments.length ? [] : described;
+}
+
 function listCancelledSegments(statements: Statement[], segments: ParsedSegment[]): ParsedSegment[] {
   const cancellations = listCancellations(statements);
   if (cancellations.length === 0 || segments.some(({ isCancelled }) => isCancelled)) return [];
   const numbers = listNumbers(cancellations);
-  const namesLeg = numbers.length > 0 && segments.some(getNumber);
   // The itinerary of a rebooking is the new one.
-  if (namesLeg || statements.some((statement) => hasPhrase(statement, 'rebooking')))
-    return segments.filter((segment) => numbers.includes(getNumber(segment) ?? ''));
-
-  const isPartial = cancellations.some((statement) => hasPhrase(statement, 'part'));
-  const hasRetention = statements.some((statement) => hasPhrase(statement, 'retention'));
-  const subjects = findSubjects(cancellations, segments, isPartial || hasRetention);
-  const unretained = difference(subjects ?? segments, listRetainedSegments(statements, segments));
-  const cancelledSegments = subjects && unretained.length === 0 ? subjects : unretained;
-  const isDoubtful =
-    cancelledSegments.length === segments.length &&
-    ((isPartial && segments.length > 1) || statements.some(statesChange));
-  return isDoubtful ? [] : cancelledSegments;
+  const needsNumber =
+    hasAnyPhrase(statements, 'rebooking') || (numbers.length > 0 && segments.some(getNumber));
+  return needsNumber
+    ? segments.filter((segment) => numbers.includes(getNumber(segment) ?? ''))
+    : listDescribedSegments(cancellations, statements, segments);
 }
 
 /** Marks cancelled segments, and drops those that another segment replaces, which then shows as a change. */

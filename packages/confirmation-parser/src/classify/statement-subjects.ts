@@ -3,11 +3,12 @@ import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { servesSameCity } from '../places/airports';
 import { findAirlineTags } from '../tag/airlines';
 import { findAirportTags } from '../tag/airports';
+import { findCodeTags } from '../tag/codes';
 import { findFlightNumbers } from '../tag/flight-numbers';
 import type { TaggedText } from '../tag/tag-text';
 import { findTrainTags } from '../tag/train-numbers';
 import { getText } from '../text/source-text';
-import { listSpansIn, sortSpans, type Span } from '../text/spans';
+import { excludeSpans, listSpansIn, sortSpans, type Span } from '../text/spans';
 import { hasPhrase, type Statement } from './statements';
 
 /** Returns those of `segments` that `statement` names in one way, such as by their type or date. */
@@ -25,13 +26,14 @@ function getDigits(text: string): string {
 }
 
 function findNumberTags(tagged: TaggedText): (Span & { number: string })[] {
-  return sortSpans([
+  const tags = sortSpans([
     ...findFlightNumbers(tagged, findAirlineTags(tagged)).map((tag) => ({
       ...tag,
       number: tag.flightNumber,
     })),
     ...findTrainTags(tagged).map((tag) => ({ ...tag, number: getDigits(tag.name) })),
   ]);
+  return excludeSpans(tags, sortSpans(findCodeTags(tagged)));
 }
 
 /** The numbers of the flights and trains that `statements` name. */
@@ -69,30 +71,30 @@ function selectByDate(statement: Statement, segments: ParsedSegment[]): ParsedSe
   return segments.filter(({ startLocal }) => dates.some(({ date }) => date === getDatePart(startLocal)));
 }
 
+/** A sentence names a station by its city, which is the first word. */
+function namesStations(text: string, { depStation = '', arrStation = '' }: ParsedSegment): boolean {
+  const [start = -1, end = -1] = [depStation, arrStation].map((station) =>
+    text.indexOf(station.toLowerCase().replace(/[ (-].*/, '')),
+  );
+  return start >= 0 && start < end;
+}
+
 /** A leg is named by its origin and then its destination, and a stay or rental by its name or city. */
-function selectByPlace(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+function selectByLocation(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
   const { tagged } = statement;
   const text = getText(tagged, statement);
-  const [origin, destination] = findAirportTags(tagged, listSpansIn(tagged.words, statement)).filter(
-    ({ score }) => score > 0,
-  );
-  return segments.filter(
-    ({ type, depAirport = '', arrAirport = '', depStation, arrStation, name, startCity }) => {
-      if (type === 'flight')
-        return (
-          origin &&
-          destination &&
-          servesSameCity(origin.code, depAirport) &&
-          servesSameCity(destination.code, arrAirport)
-        );
-      if (type !== 'rail')
-        return compact([name, startCity?.name]).some((place) => text.includes(place.toLowerCase()));
-      const [start = -1, end = -1] = [depStation, arrStation].map((station = '') =>
-        text.indexOf(station.toLowerCase().replace(/[ (-].*/, '')),
+  const codes = findAirportTags(tagged, listSpansIn(tagged.words, statement))
+    .filter(({ score }) => score > 0)
+    .map(({ code }) => code);
+  return segments.filter((segment) => {
+    const { type, depAirport, arrAirport, name, startCity } = segment;
+    if (type === 'flight')
+      return [depAirport, arrAirport].every(
+        (code, index) => code && servesSameCity(code, codes[index] ?? ''),
       );
-      return start >= 0 && start < end;
-    },
-  );
+    if (type === 'rail') return namesStations(text, segment);
+    return compact([name, startCity?.name]).some((location) => text.includes(location.toLowerCase()));
+  });
 }
 
 /**
@@ -107,7 +109,7 @@ export function findSubjects(
   const selectors: Selector[] = [
     selectByType,
     selectByDirection,
-    ...(isPartial ? [selectByPlace, selectByDate] : []),
+    ...(isPartial ? [selectByLocation, selectByDate] : []),
   ];
   let subjects: ParsedSegment[] | undefined;
   for (const select of selectors) {

@@ -1,12 +1,11 @@
-import { partition } from 'es-toolkit';
-import { CODE_KINDS, type KeywordKind } from '../tag/keyword-kinds';
+import type { KeywordKind } from '../tag/keyword-kinds';
+import { hasKeyword } from '../tag/keywords';
 import { getOpeningEnd } from '../tag/small-print';
-import type { StatusKind } from '../tag/status-phrases';
+import { listStatusPhrases, type StatusKind } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import type { Phrase } from '../text/phrases';
-import { findMatchSpans, getLine, getText } from '../text/source-text';
-import { joinSpans, listSpansBetween, listSpansIn, sortSpans, type Span } from '../text/spans';
-import { findPurposePhrases } from './purposes';
+import { findMatchSpans, getText } from '../text/source-text';
+import { joinSpans, listSpansBetween, sortSpans, type Span } from '../text/spans';
 
 /** A sentence, or the part of one, that states what has happened to a booking. */
 export interface Statement extends Span {
@@ -17,22 +16,8 @@ export interface Statement extends Span {
 
 const SENTENCE = /.+?(?:[。!?]|[\p{L}\d]{3}\. |$)/gmu;
 const CLAUSE = /.+?(?:[,;،]|$)/g;
-const CANCELLATION_KINDS = [
-  'cancellation',
-  'cancelledStatus',
-  'cancellationTopic',
-  'cancellationNoun',
-] as const;
-const OBJECT_KINDS = new Set([
-  'extra',
-  'flight',
-  'train',
-  'lodging',
-  'hotel',
-  'car',
-  'otherCode',
-  'ticketNumber',
-]);
+const CANCELLATION_PHRASE_KINDS = ['cancellation', 'cancellationTopic', 'cancellationNoun'] as const;
+export const CANCELLATION_KINDS = [...CANCELLATION_PHRASE_KINDS, 'cancelledStatus'] as const;
 
 export function hasPhrase({ kinds }: Statement, ...expectedKinds: Statement['kinds']): boolean {
   return kinds.some((kind) => expectedKinds.includes(kind));
@@ -55,7 +40,7 @@ function startsStatement(previous: Statement, clause: Statement): boolean {
   );
 }
 
-function listClauses(tagged: TaggedText, sentence: Span): Statement[] {
+export function listClauses(tagged: TaggedText, sentence: Span): Statement[] {
   return findMatchSpans(tagged, CLAUSE, sentence).map((clause) => createStatement(tagged, clause));
 }
 
@@ -71,73 +56,16 @@ function splitSentence(tagged: TaggedText, sentence: Span): Statement[] {
 
 /** The statements of the opening, without questions and conditions such as "If your flight is cancelled". */
 export function listStatements(tagged: TaggedText): Statement[] {
-  const opening = createStatement(tagged, { start: 0, end: getOpeningEnd(tagged), line: 0 });
-  if (!hasPhrase(opening, 'change', 'changeTopic', 'rebooking', ...CANCELLATION_KINDS)) return [];
-  return findMatchSpans(tagged, SENTENCE, opening)
+  const phrases = listStatusPhrases(
+    tagged,
+    'change',
+    'changeTopic',
+    'rebooking',
+    ...CANCELLATION_PHRASE_KINDS,
+  );
+  if (phrases.length === 0 && !hasKeyword(tagged, 'cancelledStatus')) return [];
+  return findMatchSpans(tagged, SENTENCE, { start: 0, end: getOpeningEnd(tagged), line: 0 })
     .filter((sentence) => !getText(tagged, sentence).endsWith('?'))
     .flatMap((sentence) => splitSentence(tagged, sentence))
     .filter((statement) => !hasPhrase(statement, 'condition'));
-}
-
-function findObjectKind({ kinds }: Statement): string | undefined {
-  return kinds.find((kind) => OBJECT_KINDS.has(kind));
-}
-
-/** "Your seat on flight 12", but neither "Your flight and seat" nor "Without payment, your flight". */
-function isAboutExtra(statement: Statement): boolean {
-  const clause = listClauses(statement.tagged, statement).find((candidate) =>
-    hasPhrase(candidate, ...CANCELLATION_KINDS),
-  );
-  return (findObjectKind(clause ?? statement) ?? findObjectKind(statement)) === 'extra';
-}
-
-/** The first line of the body can be a menu. */
-function isTitle(statement: Statement): boolean {
-  return statement.line <= 1 && getLine(statement.tagged, statement).cells.length === 1;
-}
-
-/** "Your stay is confirmed", but neither the status of one leg nor the label "Confirmation number". */
-function confirmsBooking(statement: Statement): boolean {
-  const { tagged, start, end } = statement;
-  if (hasPhrase(statement, 'retention', ...CANCELLATION_KINDS)) return false;
-  const isSentence =
-    listSpansIn(tagged.words, statement).length > 2 && getLine(tagged, statement).cells.length === 1;
-  return (
-    (statement.line === 0 || (isSentence && !hasPhrase(statement, ...CODE_KINDS))) &&
-    findPurposePhrases(tagged, 'confirmation', start, end).length > 0
-  );
-}
-
-/** The terms of a new booking and a note above a forwarded mail use "cancelled" and "refund" too. */
-function suggestsCancellation(statement: Statement): boolean {
-  if (!hasPhrase(statement, ...CANCELLATION_KINDS) || hasPhrase(statement, 'modal')) return false;
-  if (statement.tagged.dates.length === 0) return false;
-  if (hasPhrase(statement, 'cancelledStatus', 'completion')) return true;
-  return !hasPhrase(statement, 'terms') && (hasPhrase(statement, 'cancellationTopic') || isTitle(statement));
-}
-
-function statesCancellation(statement: Statement): boolean {
-  return (
-    hasPhrase(statement, 'cancellation') ||
-    (statement.line === 0 && hasPhrase(statement, 'cancelledStatus') && !hasPhrase(statement, 'modal'))
-  );
-}
-
-/** Those of `statements` that cancel a booking. After the cancellation of an extra, a refund is that of the extra. */
-export function listCancellations(statements: Statement[]): Statement[] {
-  const isConfirmation = statements.some(confirmsBooking);
-  const [extras, others] = partition(
-    statements.filter(
-      (statement) => statesCancellation(statement) || (!isConfirmation && suggestsCancellation(statement)),
-    ),
-    isAboutExtra,
-  );
-  const cancelsExtra = extras.some((statement) => isTitle(statement) || hasPhrase(statement, 'cancellation'));
-  if (!cancelsExtra) return others;
-  return others.filter((statement) => hasPhrase(statement, 'cancellation') && findObjectKind(statement));
-}
-
-export function statesChange(statement: Statement): boolean {
-  if (hasPhrase(statement, 'rebooking', 'change')) return true;
-  return hasPhrase(statement, 'changeTopic') && isTitle(statement) && !hasPhrase(statement, 'modal', 'terms');
 }

@@ -8,7 +8,7 @@ import { findWeekdays } from './calendar-names';
 
 /** "Friday the 27th", "domingo 18" or "26日(日)", tried where a number starts. */
 const DAY_WITH_WEEKDAY = [
-  String.raw`(?<=(?<![${LETTER}])(?<prefix>(?<weekday>[${LETTER}]{5,12})(?:-feira)?,? (?:the |den |le |dia )?))(?<day>\d\d?)(?:st|nd|rd|th)?(?=[,.:)]?(?:\s|$))(?! ?(?:[-–]|[ap]\.?m\b|h\b|uhr|uur))`,
+  String.raw`(?<= )(?!\d{3})(?<=(?<![${LETTER}])(?<prefix>(?<weekday>[${LETTER}]{5,12})(?:-feira)?,? (?:the |den |le |dia )?))(?<day>\d\d?)(?:st|nd|rd|th)?(?=[,.:)]?(?:\s|$))(?! ?(?:[-–]|[ap]\.?m\b|h\b|uhr|uur))`,
   String.raw`(?<day>\d\d?)[日일] ?\((?<weekday>[月火水木金土日월화수목금토일])\)`,
 ].map((pattern) => new RegExp(pattern, 'y'));
 const MAX_DAY_COUNT = 27;

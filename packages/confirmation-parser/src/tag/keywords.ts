@@ -99,7 +99,7 @@ export function tagKeywords(source: SourceText, words: Word[], dates: Span[]): K
     languages,
     keywords,
     keywordsByKind: groupByKind(keywords),
-    statusPhrases: findStatusPhrases(source, words, languages),
+    statusPhrases: excludeSpans(findStatusPhrases(source, words, languages), dates),
   };
 }
 

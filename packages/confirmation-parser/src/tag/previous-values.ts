@@ -2,6 +2,7 @@ import { inRange } from 'es-toolkit';
 import { getCell } from '../text/cells';
 import { getLine, getTextBetween, matchAt, type SourceText } from '../text/source-text';
 import { findSpanBefore, listSpansIn, overlapsAny, sortSpans, type Span } from '../text/spans';
+import type { Role } from './keyword-kinds';
 import { listKeywords, type KeywordTags } from './keywords';
 import { listStatusPhrases } from './status-phrases';
 
@@ -37,23 +38,30 @@ function followsPreviousWord(source: SourceText, previousWords: Span[], value: S
   return word.start > getCell(source, value).start && !VALUE_END.test(getTextBetween(source, word, value));
 }
 
-/** "Departure 10:00 → 12:30". Without a label, or with two, the arrow leads to the arrival. */
-function precedesArrow(source: SourceText, { keywords }: KeywordTags, value: Span): boolean {
-  if (!matchAt(source, ARROW_BEFORE_VALUE, value.end)) return false;
+/** The role of "Departure 10:00 → 12:30". Without a label, or with two, the arrow leads to the arrival. */
+function findRoleBeforeArrow(source: SourceText, { keywords }: KeywordTags, value: Span): Role | undefined {
+  if (!matchAt(source, ARROW_BEFORE_VALUE, value.end)) return undefined;
   const [label, ...others] = listSpansIn(keywords, getLine(source, value)).filter(({ role }) => role);
-  return label !== undefined && others.length === 0 && inRange(value.start - label.end, MAX_WORD_DISTANCE);
+  return label && others.length === 0 && inRange(value.start - label.end, MAX_WORD_DISTANCE)
+    ? label.role
+    : undefined;
 }
 
 /** Those of the dates or times in `values` that a change has replaced. */
 export function listPreviousValues(source: SourceText, tags: KeywordTags, values: Span[]): Span[] {
-  const isChange = listStatusPhrases(tags, 'change', 'changeTopic', 'changedFrom', 'rebooking').length > 0;
+  const arrowRoles = values.map((value) => findRoleBeforeArrow(source, tags, value));
+  const isChange =
+    listStatusPhrases(tags, 'change', 'changeTopic', 'changedFrom', 'rebooking').length > 0 ||
+    (arrowRoles.includes('departure') && arrowRoles.includes('arrival'));
+  if (!isChange) return values.filter((value) => isInPreviousColumn(source, tags, value));
   const previousWords = sortSpans([
     ...listKeywords(tags, 'previous'),
     ...listStatusPhrases(tags, 'changedFrom'),
   ]);
   return values.filter(
-    (value) =>
+    (value, index) =>
       isInPreviousColumn(source, tags, value) ||
-      (isChange && (followsPreviousWord(source, previousWords, value) || precedesArrow(source, tags, value))),
+      arrowRoles[index] !== undefined ||
+      followsPreviousWord(source, previousWords, value),
   );
 }

@@ -9,7 +9,7 @@ import { getOpeningEnd } from './small-print';
 /**
  * A `cancellation` states one as a fact, a `cancellationTopic` only names it, and a `cancellationNoun` is also usual in
  * the terms of a booking. A `modal` word makes a statement a possibility, and a `retention` says that something stands.
- * An `extra`, such as a seat, can be cancelled without its booking.
+ * An `extra`, such as a seat, can be cancelled without its booking, and `changedFrom` precedes an old value.
  */
 export type StatusKind = keyof typeof phrasesByKind;
 

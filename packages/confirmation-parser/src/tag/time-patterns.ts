@@ -36,7 +36,7 @@ export const BARE_TIME = createPattern(
 /** "605P", "HK1 0800", "PICK UP-0800", two columns of four digits, "07.25", "at 9.30", and "19.30" starting a cell. */
 export const CLEAR_BARE_TIMES = [
   /\d{3,4}[apn]/y,
-  /(?<=\bhk\d\s|up-|\btime:\s)/y,
+  /(?<=\b[hkt]k\d\s|up-|\btime:\s)/y,
   /(?<=\t)\d{4}\t[0-2]\d[0-5]\d(?![^\t\n+])/y,
   /0\d\./y,
   /(?<= (?:at|um|ab|an|à|om|alle|в) )\d\d?\./y,

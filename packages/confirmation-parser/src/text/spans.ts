@@ -21,6 +21,7 @@ function countSpansBefore(spans: Span[], offset: number): number {
 }
 
 export function sortSpans<TSpan extends Span>(spans: TSpan[]): TSpan[] {
+  if (spans.length < 2) return spans;
   return spans.toSorted((first, second) => first.start - second.start || second.end - first.end);
 }
 
@@ -99,7 +100,6 @@ export function excludeOffsets(offsets: number[], excluded: Span[]): number[] {
 
 /** Sorts `spans`. Of two that overlap, it keeps the earlier one, or the longer one if they start together. */
 export function removeOverlaps<TSpan extends Span>(spans: TSpan[]): TSpan[] {
-  if (spans.length < 2) return spans;
   const disjointSpans: TSpan[] = [];
   for (const span of sortSpans(spans)) {
     if (span.start >= (disjointSpans.at(-1)?.end ?? 0)) disjointSpans.push(span);

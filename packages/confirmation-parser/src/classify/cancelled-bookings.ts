@@ -1,0 +1,90 @@
+import type { Booking } from '../assemble/booking';
+import { listKeywords } from '../tag/keywords';
+import { listStatusPhrases } from '../tag/status-phrases';
+import type { TaggedText } from '../tag/tag-text';
+import { createSpan, getLine, getText, getTextBefore, matchAt } from '../text/source-text';
+import {
+  findSpanAfter,
+  findSpanBefore,
+  isNearAny,
+  listSpansBetween,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
+
+const STATUS_LABEL =
+  /(?:status|statut|état|estado|situação|stato|stan|статус|状态|狀態|状況|状態|상태|الحالة)[^\d\t:]{0,20}(?::\s?|\t)$/;
+/** A status without a label stands apart: as a cell, in brackets, or after a dash or bullet. */
+const STATUS_START = /(?<=^|[\t\n]|[([【▶■●•·–—-] ?)/y;
+const STATUS_END = /[)\]】]|[^\t\n]?(?:[\t\n]|$)/y;
+const HEADING = /^[^\d\t?.!:]{1,25}:?$/;
+const MAX_LABEL_LENGTH = 40;
+const MAX_STATUS_DISTANCE = 250;
+const MAX_HEADING_LINE_COUNT = 2;
+
+/** The text before `status` on its line. */
+function getLabel(tagged: TaggedText, status: Span): string {
+  return getTextBefore(
+    tagged,
+    status,
+    Math.min(status.start - getLine(tagged, status).start, MAX_LABEL_LENGTH),
+  );
+}
+
+/** "Breakfast: cancelled" is no status of the booking. */
+function isStatusValue(tagged: TaggedText, status: Span): boolean {
+  return (
+    STATUS_LABEL.test(getLabel(tagged, status)) ||
+    (matchAt(tagged, STATUS_START, status.start) !== null && matchAt(tagged, STATUS_END, status.end) !== null)
+  );
+}
+
+/** The subject, or "Booking status: Cancelled" above all bookings. */
+function isOverallStatus(tagged: TaggedText, status: Span, bookings: Span[]): boolean {
+  return (
+    status.line < (bookings[0]?.line ?? 0) &&
+    (status.line === 0 || overlapsAny(listKeywords(tagged, 'otherCode'), getLine(tagged, status)))
+  );
+}
+
+/** A label such as "Status:" stands on the same side of each booking. A status without one heads the nearer booking. */
+function findStatusOwner(tagged: TaggedText, status: Span, bookings: Booking[]): Booking | undefined {
+  const [previous, next] = [findSpanBefore(bookings, status.start), findSpanAfter(bookings, status.start)];
+  if (!previous || !next) return previous ?? next;
+  const previousEndLine = createSpan(tagged, previous.end - 1, 0).line;
+  const label = getLabel(tagged, status);
+  if (status.line > previousEndLine && status.line < next.line && STATUS_LABEL.test(label))
+    return tagged.text.indexOf(label) < (bookings[0]?.start ?? 0) ? next : previous;
+  return status.line - previousEndLine < next.line - status.line ? previous : next;
+}
+
+/** The bookings under a heading such as "Cancelled flights", if others stand above it or under a later heading. */
+function listBookingsUnderHeading(tagged: TaggedText, status: Span, bookings: Booking[]): Booking[] {
+  const first = findSpanAfter(bookings, status.end);
+  if (
+    !first ||
+    first.line - status.line > MAX_HEADING_LINE_COUNT ||
+    !HEADING.test(getText(tagged, getLine(tagged, status)))
+  )
+    return [];
+  const headings = [listKeywords(tagged, 'replacement'), listStatusPhrases(tagged, 'retention')];
+  const end = Math.min(
+    ...headings.map((phrases: Span[]) => findSpanAfter(phrases, first.start)?.start ?? Infinity),
+  );
+  const section = listSpansBetween(bookings, status.end, end);
+  return section.length < bookings.length ? section : [];
+}
+
+/** Those of `bookings` that the itinerary itself marks as cancelled. */
+export function findCancelledBookings(tagged: TaggedText, bookings: Booking[]): Booking[] {
+  return listKeywords(tagged, 'cancelledStatus')
+    .filter(
+      (status) =>
+        isNearAny(bookings, status, MAX_STATUS_DISTANCE) && !isOverallStatus(tagged, status, bookings),
+    )
+    .flatMap((status) =>
+      isStatusValue(tagged, status)
+        ? (findStatusOwner(tagged, status, bookings) ?? [])
+        : listBookingsUnderHeading(tagged, status, bookings),
+    );
+}
