@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES } from '@business-travel/domain/imports';
 import { getUtcDate, type Instant, type IsoDate } from '@business-travel/domain/time';
 import { compact, isEqual, sumBy, uniq } from 'es-toolkit';
 import { assembleBestReading } from './assemble/assemble-segments';
-import { classifyConfirmation, type ConfirmationKind } from './classify/classify-confirmation';
+import { classifyConfirmation, type Classification } from './classify/classify-confirmation';
 import { listStatements, type Statement } from './classify/statements';
 import { readGdsSegments } from './gds/read-gds-segments';
 import { readBoardingPassSegments } from './markup/boarding-pass';
@@ -19,9 +19,7 @@ import { assertWithinLimit } from './rejected-input-error';
 import { resolveCities } from './resolve/segment-cities';
 import { tagText, type TextContext } from './tag/tag-text';
 
-export interface Confirmation {
-  kind: ConfirmationKind;
-  segments: ParsedSegment[];
+export interface Confirmation extends Classification {
   /** The segments with day and month swapped, if the input allows both readings of a date such as "04/07/2027". */
   swappedSegments?: ParsedSegment[];
   /** The readable text of the input. */
@@ -65,7 +63,7 @@ function collectEvidence(block: Block, defaults: TextContext): Evidence {
   };
 }
 
-function classifyEvidence(evidence: Evidence[]): Pick<Confirmation, 'kind' | 'segments'> {
+function classifyEvidence(evidence: Evidence[]): Classification {
   const segments = mergeEvidence(
     evidence.flatMap(({ structured }) => structured),
     evidence.flatMap(({ inferred }) => inferred),
@@ -92,11 +90,12 @@ function readConfirmation(blocks: Block[], receivedOn: IsoDate): Confirmation {
   const textLength = sumBy(blocks, ({ text }) => text.length);
   assertWithinLimit('too_large', 'textLength', textLength, MAX_TEXT_LENGTH);
   const evidence = blocks.map((block) => collectEvidence(block, { referenceDate: receivedOn }));
-  const { kind, segments } = classifyEvidence(evidence);
+  const { kind, segments, cancelledBooking } = classifyEvidence(evidence);
   const isAmbiguous = evidence.some(({ isDateOrderAmbiguous }) => isDateOrderAmbiguous);
   return {
     kind,
     segments,
+    cancelledBooking,
     swappedSegments: isAmbiguous ? findSwappedSegments(blocks, receivedOn, segments) : undefined,
     text: compact(blocks.map(({ text }) => text)).join('\n\n'),
     issuedAt: blocks.findLast(({ issuedAt }) => issuedAt !== undefined)?.issuedAt ?? null,

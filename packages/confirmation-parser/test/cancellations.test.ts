@@ -108,3 +108,23 @@ describe('a status between two legs', () => {
     expect(await listCancelledNames('Your trip\nStatus: Confirmed', itinerary)).toEqual(['235']);
   });
 });
+
+describe('a mail without an itinerary', () => {
+  it('gives the code of the booking that it cancels', async () => {
+    const { cancelledBooking } = await parseInput('Your booking X7Q2LM has been cancelled.');
+
+    expect(cancelledBooking?.codes).toEqual(['X7Q2LM']);
+  });
+
+  it.each([
+    'Thank you for your payment.',
+    'Your seat has been cancelled.',
+    'Your return flight has been cancelled.',
+    'Flight LH 235 has been cancelled.',
+    'Your flight was cancelled and we have rebooked you.',
+  ])('gives no code with %j', async (sentence) => {
+    const { cancelledBooking } = await parseInput(`Booking reference: X7Q2LM\n${sentence}`);
+
+    expect(cancelledBooking).toBeUndefined();
+  });
+});

@@ -1,12 +1,27 @@
-import { difference } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
+import { findCodeTags } from '../tag/codes';
 import type { StatusKind } from '../tag/status-phrases';
 import { isReplacedBy } from './booking-status';
 import { listCancellations, statesChange } from './statement-effects';
-import { findSubjects, getNumber, listNumbers } from './statement-subjects';
+import { findSubjects, getNumber, listNumbers, listSubjectTypes } from './statement-subjects';
 import { hasPhrase, type Statement } from './statements';
 
-export type ConfirmationKind = 'new' | 'change' | 'cancellation' | 'none';
+/** It consists of the segments with one of `types` and one of the confirmation `codes`. */
+interface CancelledBooking {
+  codes: string[];
+  types: ParsedSegment['type'][];
+}
+
+export interface Classification {
+  /** `none` if the input has no segment. */
+  kind: 'new' | 'change' | 'cancellation' | 'none';
+  segments: ParsedSegment[];
+  /** Present for a cancellation that has no itinerary. */
+  cancelledBooking?: CancelledBooking;
+}
+
+const MAX_CANCELLED_CODE_COUNT = 10;
 
 /** "The rest of your trip is unchanged" names no segment. */
 function listRetainedSegments(statements: Statement[], segments: ParsedSegment[]): ParsedSegment[] {
@@ -16,8 +31,8 @@ function listRetainedSegments(statements: Statement[], segments: ParsedSegment[]
   return findSubjects(retentions, segments, true) ?? [];
 }
 
-function hasAnyPhrase(statements: Statement[], kind: StatusKind): boolean {
-  return statements.some((statement) => hasPhrase(statement, kind));
+function hasAnyPhrase(statements: Statement[], ...kinds: StatusKind[]): boolean {
+  return statements.some((statement) => hasPhrase(statement, ...kinds));
 }
 
 /** The segments that `cancellations` describe, or else all. None if the mail implies a limit that cannot be read. */
@@ -50,12 +65,26 @@ function listCancelledSegments(statements: Statement[], segments: ParsedSegment[
     : listDescribedSegments(cancellations, statements, segments);
 }
 
+/** A code stands for a whole booking, so the result is undefined at any sign that a part of it remains. */
+function findCancelledBooking(statements: Statement[]): CancelledBooking | undefined {
+  const cancellations = listCancellations(statements);
+  const isLimited =
+    hasAnyPhrase(cancellations, 'part', 'outbound', 'inbound') ||
+    hasAnyPhrase(statements, 'retention', 'rebooking', 'change') ||
+    listNumbers(cancellations).length > 0;
+  if (isLimited) return undefined;
+  const tags = uniq(cancellations.map(({ tagged }) => tagged)).flatMap(findCodeTags);
+  const codes = uniq(tags.map(({ code }) => code)).slice(0, MAX_CANCELLED_CODE_COUNT);
+  return codes.length > 0 ? { codes, types: listSubjectTypes(cancellations) } : undefined;
+}
+
 /** Marks cancelled segments, and drops those that another segment replaces, which then shows as a change. */
 export function classifyConfirmation(
   statements: Statement[],
   foundSegments: ParsedSegment[],
-): { kind: ConfirmationKind; segments: ParsedSegment[] } {
-  if (foundSegments.length === 0) return { kind: 'none', segments: [] };
+): Classification {
+  if (foundSegments.length === 0)
+    return { kind: 'none', segments: [], cancelledBooking: findCancelledBooking(statements) };
   const cancelledSegments = listCancelledSegments(statements, foundSegments);
   const markedSegments = foundSegments.map((segment) =>
     cancelledSegments.includes(segment) ? { ...segment, isCancelled: true } : segment,

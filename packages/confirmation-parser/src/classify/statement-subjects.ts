@@ -14,6 +14,7 @@ import { hasPhrase, type Statement } from './statements';
 /** Returns those of `segments` that `statement` names in one way, such as by their type or date. */
 type Selector = (statement: Statement, segments: ParsedSegment[]) => ParsedSegment[];
 
+const TYPES: ParsedSegment['type'][] = ['flight', 'rail', 'hotel', 'car'];
 const TYPE_KINDS = {
   flight: ['flight'],
   rail: ['train'],
@@ -46,6 +47,14 @@ export function listNumbers(statements: Statement[]): string[] {
 
 export function getNumber({ type, flightNumber, name }: ParsedSegment): string | undefined {
   return type === 'rail' ? getDigits(name ?? '') : flightNumber;
+}
+
+/** The types of segments that `statements` name, or else all types. */
+export function listSubjectTypes(statements: Statement[]): ParsedSegment['type'][] {
+  const types = TYPES.filter((type) =>
+    statements.some((statement) => hasPhrase(statement, ...TYPE_KINDS[type])),
+  );
+  return types.length > 0 ? types : TYPES;
 }
 
 function selectByType(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {

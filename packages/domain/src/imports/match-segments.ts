@@ -12,6 +12,10 @@ function normalizeKey(text: string | null): string {
   return normalizeSearchText(text ?? '').replaceAll(' ', '');
 }
 
+export function isSameCode(first: string, second: string | null): boolean {
+  return normalizeKey(first) === normalizeKey(second);
+}
+
 /** Vendors shorten names: "Hotel Adler" is "Hotel Adler Berlin Mitte". */
 function isSameName(first: string | null, second: string | null): boolean {
   const [firstKey, secondKey] = [normalizeKey(first), normalizeKey(second)];
@@ -49,7 +53,7 @@ function isSameBooking(draft: SegmentDraft, stored: SegmentDraft): boolean {
   if (draft.type !== stored.type) return false;
   if (draft.confirmationCode && stored.confirmationCode) {
     const isUnnamed = !isScheduledTransport(draft.type) && draft.title === null;
-    const hasSameCode = normalizeKey(draft.confirmationCode) === normalizeKey(stored.confirmationCode);
+    const hasSameCode = isSameCode(draft.confirmationCode, stored.confirmationCode);
     return hasSameCode && (isUnnamed || hasSameRoute(draft, stored));
   }
   if (!hasSameRoute(draft, stored)) return false;

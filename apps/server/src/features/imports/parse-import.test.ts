@@ -3,8 +3,10 @@ import {
   buildConfirmationText,
   buildParsedImport,
 } from '@business-travel/dev-server/src/builders/imports';
-import { parsedImportsTable } from '@business-travel/domain/imports';
+import { buildFlight, buildHotel, buildTrip } from '@business-travel/dev-server/src/builders/trips';
+import { listProposals, parsedImportsTable } from '@business-travel/domain/imports';
 import { DAY_MS } from '@business-travel/domain/time';
+import { segmentsTable, tripsTable } from '@business-travel/domain/trips';
 import { setUpTestServer } from '@business-travel/test/server';
 import { createDevice } from '@business-travel/test/sync-device';
 import { describe, expect, it } from 'vitest';
@@ -74,6 +76,60 @@ describe('pasted text', () => {
       failureReason: 'no_booking',
       originalText: 'See you at the hotel!',
     });
+  });
+});
+
+describe('a cancellation that has only a code', () => {
+  const confirmationCode = 'X7Q2LM';
+  const trip = buildTrip();
+  const outbound = buildFlight(trip, { confirmationCode });
+  const inbound = buildFlight(trip, {
+    confirmationCode,
+    designator: 'LH 400',
+    from: 'FRA 2027-03-19 10:50',
+    to: 'JFK 2027-03-19 14:40',
+  });
+
+  async function importCancellation(segments, sentence = 'Your booking has been cancelled.') {
+    const pushed = await pushImport({ originalText: `${sentence}\nBooking reference: ${confirmationCode}` });
+    await pushed.device.createRecords(tripsTable, [trip]);
+    await pushed.device.createRecords(segmentsTable, segments);
+    await pushed.device.runSync();
+    return getResult(pushed);
+  }
+
+  it('proposes to cancel each stored segment with that code', async () => {
+    const segments = [inbound, buildHotel(trip, { confirmationCode: '48201937' }), outbound];
+
+    expect(listProposals(await importCancellation(segments), segments)).toMatchObject([
+      { kind: 'cancelled', storedSegment: outbound },
+      { kind: 'cancelled', storedSegment: inbound },
+    ]);
+  });
+
+  it('omits the segments of another type than it names', async () => {
+    const { segments } = await importCancellation(
+      [outbound, buildHotel(trip, { confirmationCode })],
+      'Your stay has been cancelled.',
+    );
+
+    expect(segments).toMatchObject([{ draft: { type: 'hotel' } }]);
+  });
+
+  it('omits a past segment', async () => {
+    const pastFlight = buildFlight(trip, {
+      confirmationCode,
+      from: 'JFK 2027-02-15 15:50',
+      to: 'FRA 2027-02-16 05:20',
+    });
+
+    expect(await importCancellation([pastFlight])).toMatchObject({ failureReason: 'no_booking' });
+  });
+
+  it("omits another user's segment", async () => {
+    await importCancellation([outbound]);
+
+    expect(await importCancellation([])).toMatchObject({ failureReason: 'no_booking' });
   });
 });
 

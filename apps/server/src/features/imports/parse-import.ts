@@ -11,6 +11,7 @@ import { getUserLocale } from '../companies';
 import { enqueueNotifications } from '../notifications';
 import { findImportFile, getBlobKey, type HoldReason } from './import-files';
 import type { ParserInput, ParserOutput } from './parser-worker';
+import { resolveCancelledBooking } from './resolve-cancelled-booking';
 
 const parseInWorker = defineWorkerTask<ParserInput, ParserOutput>({
   moduleUrl: new URL('parser-worker.ts', import.meta.url),
@@ -82,7 +83,13 @@ export const parseImportJob = defineJob(
     const pendingImport = await findRecord(context.database, parsedImportsTable, userId, importId);
     if (pendingImport?.state !== 'pending') return;
     const holdReason = (await findImportFile(context, userId, importId))?.holdReason ?? null;
-    const output = await parseOriginal(context, userId, pendingImport);
+    const parserOutput = await parseOriginal(context, userId, pendingImport);
+    const output = await resolveCancelledBooking(
+      context.database,
+      userId,
+      parserOutput,
+      pendingImport.receivedAt,
+    );
 
     await context.database.transaction().execute(async (transaction) => {
       await lockUsers(transaction, [userId]);

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { convertToDraft, parseConfirmation, RejectedInputError } from '@business-travel/confirmation-parser';
+import {
+  convertToDraft,
+  parseConfirmation,
+  RejectedInputError,
+  type Confirmation,
+} from '@business-travel/confirmation-parser';
 import { MAX_IMPORT_TEXT_LENGTH, type ParsedImport } from '@business-travel/domain/imports';
 import type { IsoDate } from '@business-travel/domain/time';
 import { sanitizeText } from '../../database/sanitize-text';
@@ -10,14 +15,20 @@ export interface ParserInput {
 }
 
 export type ParserOutput = Pick<ParsedImport, 'failureReason'> &
-  Partial<Pick<ParsedImport, 'issuedAt' | 'originalText' | 'segments'>>;
+  Partial<
+    Pick<ParsedImport, 'issuedAt' | 'originalText' | 'segments'> & Pick<Confirmation, 'cancelledBooking'>
+  >;
 
 export default async function parseBytes({ bytes, receivedOn }: ParserInput): Promise<ParserOutput> {
   try {
-    const { kind, segments, swappedSegments, text, issuedAt } = await parseConfirmation(bytes, receivedOn);
+    const { kind, segments, swappedSegments, cancelledBooking, text, issuedAt } = await parseConfirmation(
+      bytes,
+      receivedOn,
+    );
     const swappedDrafts = swappedSegments?.map(convertToDraft);
     return {
       failureReason: kind === 'none' ? 'no_booking' : null,
+      cancelledBooking,
       issuedAt,
       originalText: sanitizeText(text.slice(0, MAX_IMPORT_TEXT_LENGTH)),
       segments: segments.map((segment, index) => ({
