@@ -84,8 +84,8 @@ describe('a status between two legs', () => {
     expect(await listCancelledNames('Your trip', itinerary)).toEqual(['235']);
   });
 
-  it('applies to no leg as the status of an extra', async () => {
-    const itinerary = ROUND_TRIP.replace('Flight LH 235', 'Meal: cancelled\n$&');
+  it.each(['Meal: cancelled', 'Seat - refunded'])('applies to no leg as %j', async (status) => {
+    const itinerary = ROUND_TRIP.replace('Flight LH 235', `${status}\n$&`);
 
     expect(await listCancelledNames('Your trip', itinerary)).toEqual([]);
   });

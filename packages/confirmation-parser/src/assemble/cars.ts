@@ -42,10 +42,10 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
     const name = company && readValue(tagged, company);
     // An offer at the end of another booking has dates and a brand too, and that booking's code.
     const startTime = getTimePart(period.startLocal);
-    const hasCode =
+    const isConfirmed =
       (codes.length > 0 || findPurposePhrases(tagged, 'confirmation', 0, OPENING_LENGTH).length > 0) &&
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
-    if ([name, hasCode, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
+    if ([name, isConfirmed, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
     if (!name && booksOtherProduct(tagged)) return [];
     const [pickUpDesk, dropOffDesk] = findDesks(tagged, period);
     return createBooking(

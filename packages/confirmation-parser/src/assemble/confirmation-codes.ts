@@ -111,7 +111,6 @@ export function selectConfirmationCodes(
       (tag.isConfirmation ? SCORES.confirmation : 0) +
       (hasSeveralTypes && tag.start < (bookings[0]?.start ?? 0) ? SCORES.agencyHeader : 0) +
       (isPronounceable(tag.code.toLowerCase()) ? SCORES.possibleWord : 0),
-
     owner: owners[index]?.segment,
     row: readCodeRow(tagged, tag),
     isBetweenBookings: tag.start > (bookings[0]?.start ?? 0) && tag.start < (bookings.at(-1)?.end ?? 0),

@@ -23,7 +23,6 @@ const SCORES = {
 /** Punctuation, a web address, a code, a single letter, or a phrase such as "Inside the hotel". */
 const NOT_A_NAME =
   /[:@?。]|\.com\b|www\.|\d{6}|\d[ -]star| - \p{L}$|^ ?\(|^\P{L}*\p{L}?\P{L}*$|(?:^| )(?:the|a[nt]?|im|zum|das|el|del|al|do|o|het|l|dell)[ '’]h[oô]tel\)?$/u;
-
 /** "2 apartments". */
 const COUNTED_NOUN = /^\d\d? (?:x )?\S+$/;
 const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;

@@ -21,6 +21,9 @@ import { findStayPeriods } from './stay-periods';
 
 const MIN_EVIDENCE_COUNT = 2;
 const OTHER_SECTION_SCORE = -4;
+const MAX_SECTION_COUNT = 2;
+/** With this many other bookings, the text is a package, whichever product it names first. */
+const MIN_PACKAGE_PART_COUNT = 2;
 const MAX_ROOM_DISTANCE = 100;
 /** A name loses one point for this distance from the dates. It matters more among several bookings. */
 const DISTANCE_PER_POINT = { singleBooking: 1500, severalBookings: 100 };
@@ -67,7 +70,7 @@ function selectName(
     const factor = name.start > period.end ? LATER_NAME_DISTANCE_FACTOR : 1;
     const sectionScore = isSingleBooking
       ? 0
-      : OTHER_SECTION_SCORE * Math.min(countDatesBetween(tagged, name, period), 2);
+      : OTHER_SECTION_SCORE * Math.min(countDatesBetween(tagged, name, period), MAX_SECTION_COUNT);
     return name.score + sectionScore - (factor * getDistance(name, period.anchor)) / distancePerPoint;
   });
   return bestName && findFullName(tagged, names, bestName);
@@ -120,7 +123,7 @@ export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: 
 
   const isAdvertisement = codes.length === 0 && hasKeyword(tagged, 'advertisement');
   if (periods.length === 0 || isAdvertisement) return [];
-  if (transport.length < 2 && booksOtherProduct(tagged, periods)) return [];
+  if (transport.length < MIN_PACKAGE_PART_COUNT && booksOtherProduct(tagged, periods)) return [];
   const names = findHotelNames(tagged, periods, transport);
   const mentionsRoom = hasKeyword(tagged, 'hotel', 'nights');
   const isConfirmed =

@@ -144,20 +144,16 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   const legTrains = assignTrains(tagged, trains, legs);
   const bookings = legs.map((leg, index) => {
     const date = dates[index];
-    const [span, train] = [getLegSpan(leg), legTrains[index]];
-    return createBooking(
-      train?.line === span.line - 1 ? joinSpans(train, span) : span,
-      leg.departure,
-      leg.score,
-      {
-        type: 'rail',
-        name: train?.name,
-        depStation: getOriginalText(tagged, leg.origin),
-        arrStation: getOriginalText(tagged, leg.destination),
-        startLocal: joinLocal(date, leg.departure.time),
-        endLocal: date && leg.arrival && joinLocal(addDays(date, leg.dayOffset), leg.arrival.time),
-      },
-    );
+    const [legSpan, train] = [getLegSpan(leg), legTrains[index]];
+    const span = train?.line === legSpan.line - 1 ? joinSpans(train, legSpan) : legSpan;
+    return createBooking(span, leg.departure, leg.score, {
+      type: 'rail',
+      name: train?.name,
+      depStation: getOriginalText(tagged, leg.origin),
+      arrStation: getOriginalText(tagged, leg.destination),
+      startLocal: joinLocal(date, leg.departure.time),
+      endLocal: date && leg.arrival && joinLocal(addDays(date, leg.dayOffset), leg.arrival.time),
+    });
   });
   return bookings.filter((booking) => !isSummary(booking, bookings));
 }

@@ -1,11 +1,11 @@
 import { addDays, type IsoTime } from '@business-travel/domain/time';
 import { minBy, uniqBy } from 'es-toolkit';
+import { listCancellations } from '../classify/statement-effects';
+import { listStatements } from '../classify/statements';
 import { joinLocal, type ParsedSegment } from '../parsed-segment';
 import { servesSameCity } from '../places/airports';
 import { getCertainCode, isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
-import { listKeywords } from '../tag/keywords';
-import { listStatusPhrases } from '../tag/status-phrases';
 import type { DateTag, TaggedText } from '../tag/tag-text';
 import { getDistance, isNearAny, joinSpans, listSpansNear, type Span } from '../text/spans';
 import { createBooking, type Booking } from './booking';
@@ -53,15 +53,13 @@ function assembleFlight(
   tagged: TaggedText,
   number: FlightNumberTag,
   airports: Place<AirportTag>[],
+  cancellations: Span[],
 ): Booking[] {
   const date = findDate(tagged, number);
   if (!date) return [];
   const [origin, destination] = findRoute(number, airports);
   const isConvincing = number.isCorroborated
-    ? (origin && destination) ||
-      [listStatusPhrases(tagged, 'cancellation'), listKeywords(tagged, 'cancelledStatus')].some((phrases) =>
-        isNearAny(phrases, number, MAX_SENTENCE_DISTANCE),
-      )
+    ? (origin && destination) || isNearAny(cancellations, number, MAX_SENTENCE_DISTANCE)
     : [origin, destination].every((airport) => airport && isExplicitAirport(airport));
   if (!isConvincing) return [];
   return [
@@ -82,9 +80,10 @@ export function assembleUntimedFlights(
   numbers: FlightNumberTag[],
   airports: Place<AirportTag>[],
 ): Booking[] {
+  const cancellations = listCancellations(listStatements(tagged));
   return uniqBy(
     numbers
-      .flatMap((number) => assembleFlight(tagged, number, airports))
+      .flatMap((number) => assembleFlight(tagged, number, airports, cancellations))
       .filter(({ segment }) => !isPastMention(tagged, segment)),
     ({ segment }) => segment.flightNumber,
   );

@@ -4,6 +4,7 @@ import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import { createSpan, getLine, getText, getTextBefore, matchAt } from '../text/source-text';
 import {
+  containsOffset,
   findSpanAfter,
   findSpanBefore,
   isNearAny,
@@ -17,7 +18,7 @@ const STATUS_LABEL =
 /** A status without a label stands apart: as a cell, in brackets, or after a dash or bullet. */
 const STATUS_START = /(?<=^|[\t\n]|[([【▶■●•·–—-] ?)/y;
 const STATUS_END = /[)\]】]|[^\t\n]?(?:[\t\n]|$)/y;
-const HEADING = /^[^\d\t?.!:]{1,25}:?$/;
+const HEADING = /^[^\d\t?.!:–-]{1,25}:?$/;
 const MAX_LABEL_LENGTH = 40;
 const MAX_STATUS_DISTANCE = 250;
 const MAX_HEADING_LINE_COUNT = 2;
@@ -31,11 +32,12 @@ function getLabel(tagged: TaggedText, status: Span): string {
   );
 }
 
-/** "Breakfast: cancelled" is no status of the booking. */
+/** "Breakfast: cancelled" and "Seat - refunded" are no status of the booking. */
 function isStatusValue(tagged: TaggedText, status: Span): boolean {
+  if (STATUS_LABEL.test(getLabel(tagged, status))) return true;
+  if (containsOffset(listStatusPhrases(tagged, 'extra'), getLine(tagged, status).start)) return false;
   return (
-    STATUS_LABEL.test(getLabel(tagged, status)) ||
-    (matchAt(tagged, STATUS_START, status.start) !== null && matchAt(tagged, STATUS_END, status.end) !== null)
+    matchAt(tagged, STATUS_START, status.start) !== null && matchAt(tagged, STATUS_END, status.end) !== null
   );
 }
 

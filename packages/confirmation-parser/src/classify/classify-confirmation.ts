@@ -1,7 +1,6 @@
 import { difference, uniq } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags } from '../tag/codes';
-import type { StatusKind } from '../tag/status-phrases';
 import { isReplacedBy } from './booking-status';
 import { listCancellations, statesChange } from './statement-effects';
 import { findSubjects, getNumber, listNumbers, listSubjectTypes } from './statement-subjects';
@@ -31,7 +30,7 @@ function listRetainedSegments(statements: Statement[], segments: ParsedSegment[]
   return findSubjects(retentions, segments, true) ?? [];
 }
 
-function hasAnyPhrase(statements: Statement[], ...kinds: StatusKind[]): boolean {
+function hasAnyPhrase(statements: Statement[], ...kinds: Statement['kinds']): boolean {
   return statements.some((statement) => hasPhrase(statement, ...kinds));
 }
 
@@ -72,7 +71,9 @@ function findCancelledBooking(statements: Statement[]): CancelledBooking | undef
     hasAnyPhrase(cancellations, 'part', 'outbound', 'inbound') ||
     hasAnyPhrase(statements, 'retention', 'rebooking', 'change') ||
     listNumbers(cancellations).length > 0;
-  if (isLimited) return undefined;
+  // A refund alone can be that of a fee.
+  if (isLimited || !hasAnyPhrase(cancellations, 'cancellation', 'cancelledStatus', 'cancellationTopic'))
+    return undefined;
   const tags = uniq(cancellations.map(({ tagged }) => tagged)).flatMap(findCodeTags);
   const codes = uniq(tags.map(({ code }) => code)).slice(0, MAX_CANCELLED_CODE_COUNT);
   return codes.length > 0 ? { codes, types: listSubjectTypes(cancellations) } : undefined;

@@ -1,13 +1,22 @@
 import { inRange } from 'es-toolkit';
 import { getCell } from '../text/cells';
 import { getLine, getTextBetween, matchAt, type SourceText } from '../text/source-text';
-import { findSpanBefore, listSpansIn, overlapsAny, sortSpans, type Span } from '../text/spans';
+import { findSpanBefore, listSpansNear, overlapsAny, sortSpans, type Span } from '../text/spans';
 import type { Role } from './keyword-kinds';
 import { listKeywords, type KeywordTags } from './keywords';
 import { listStatusPhrases } from './status-phrases';
 
 const MAX_TABLE_ROW_COUNT = 8;
 const MAX_WORD_DISTANCE = 25;
+const MAX_LABEL_DISTANCE = 120;
+const OPPOSITE_ROLES: Partial<Record<Role, Role>> = {
+  departure: 'arrival',
+  arrival: 'departure',
+  checkIn: 'checkOut',
+  checkOut: 'checkIn',
+  pickUp: 'dropOff',
+  dropOff: 'pickUp',
+};
 /** In "was 08:00, now 07:42" and "moved from 08:00 to 07:42", the word applies to the first time only. */
 const VALUE_END =
   /:\d\d.{0,3}[,)]|\d.*(?:[→▶⇒]| (?:to|auf|au|al|para|naar|till|на) )|[:h]\d\d (?:[aà]|alle) /;
@@ -38,13 +47,15 @@ function followsPreviousWord(source: SourceText, previousWords: Span[], value: S
   return word.start > getCell(source, value).start && !VALUE_END.test(getTextBetween(source, word, value));
 }
 
-/** The role of "Departure 10:00 → 12:30". Without a label, or with two, the arrow leads to the arrival. */
+/** The role of "Departure 10:00 → 12:30". The arrow leads to the arrival, unless a nearby line has that label. */
 function findRoleBeforeArrow(source: SourceText, { keywords }: KeywordTags, value: Span): Role | undefined {
   if (!matchAt(source, ARROW_BEFORE_VALUE, value.end)) return undefined;
-  const [label, ...others] = listSpansIn(keywords, getLine(source, value)).filter(({ role }) => role);
-  return label && others.length === 0 && inRange(value.start - label.end, MAX_WORD_DISTANCE)
-    ? label.role
-    : undefined;
+  const labels = listSpansNear(keywords, value, MAX_LABEL_DISTANCE).filter(({ role }) => role);
+  const [label, ...others] = labels.filter(({ line }) => line === value.line);
+  if (!label?.role || others.length > 0 || !inRange(value.start - label.end, MAX_WORD_DISTANCE))
+    return undefined;
+  const oppositeRole = OPPOSITE_ROLES[label.role];
+  return labels.some(({ role }) => role === oppositeRole) ? label.role : undefined;
 }
 
 /** Those of the dates or times in `values` that a change has replaced. */

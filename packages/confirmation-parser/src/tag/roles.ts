@@ -19,7 +19,6 @@ import { listPreviousValues } from './previous-values';
 const MAX_LABEL_DISTANCE = 60;
 const MAX_TRAVEL_AGE_YEARS = 15;
 const RANGE_GAP = /^(?: ?[-–~〜] ?| (?:to|bis|à|a|tot|till) )$/;
-
 /** "Departs 19:25 (scheduled 18:10)". */
 const REMARK_START = /^ \(\p{L}[^()\d]{1,20}$/u;
 
@@ -103,11 +102,11 @@ export function listRoles(
     const previous = index > 0 ? values[index - 1] : undefined;
     if (previous?.line !== value.line) return roles[index];
     const gap = getTextBetween(source, previous, value);
-    const isUnrelated =
-      roles[index - 1] === 'unrelated'
-        ? RANGE_GAP.test(gap) && !overlapsAny(previousValues, previous)
-        : roles[index - 1] && !roles[index] && REMARK_START.test(gap);
-    return isUnrelated ? 'unrelated' : roles[index];
+    // In "moved from 13:05 to 13:35", the word leads to the new time.
+    const isReplacement = overlapsAny(previousValues, previous) && /\p{L}/u.test(gap);
+    const endsUnrelatedRange = roles[index - 1] === 'unrelated' && RANGE_GAP.test(gap) && !isReplacement;
+    const isRemark = roles[index - 1] !== undefined && roles[index] === undefined && REMARK_START.test(gap);
+    return endsUnrelatedRange || isRemark ? 'unrelated' : roles[index];
   });
 }
 
