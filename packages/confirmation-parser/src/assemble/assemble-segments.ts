@@ -8,7 +8,7 @@ import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags, type CodeTag } from '../tag/codes';
 import type { TaggedText } from '../tag/tag-text';
 import { sortSpans } from '../text/spans';
-import type { Booking } from './booking';
+import { hasSeveralTypes, type Booking } from './booking';
 import { assembleCars } from './cars';
 import { selectConfirmationCodes } from './confirmation-codes';
 import { assembleFlights } from './flights';
@@ -56,7 +56,7 @@ export function assembleSegments(tagged: TaggedText): Assembly {
   const supersededBookings = bookings.filter(({ anchor }) => isSuperseded(tagged, anchor));
   const cancelledBookings = findCancelledBookings(tagged, bookings);
   // The total of a package cannot be attributed to one of its parts.
-  const hasOneType = new Set(bookings.map(({ segment }) => segment.type)).size === 1;
+  const hasOneType = !hasSeveralTypes(bookings);
   // V8 adds properties after a leading spread ten times more slowly, so `booking.segment` follows them.
   const segments = bookings.map((booking, index) => ({
     confirmationCode: confirmationCodes[index],

@@ -18,3 +18,7 @@ export function createBooking(
 ): Booking {
   return { start, end, line, anchor, score, segment };
 }
+
+export function hasSeveralTypes(bookings: Booking[]): boolean {
+  return bookings.some(({ segment }) => segment.type !== bookings[0]?.segment.type);
+}

@@ -1,11 +1,10 @@
 import { inRange } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
-import { findPurposePhrases } from '../classify/purposes';
+import { hasConfirmationInOpening } from '../classify/purposes';
 import { getTimePart } from '../parsed-segment';
 import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
-import { OPENING_LENGTH } from '../tag/small-print';
 import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
 import { joinSpans, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
@@ -43,7 +42,7 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
     // An offer at the end of another booking has dates and a brand too, and that booking's code.
     const startTime = getTimePart(period.startLocal);
     const isConfirmed =
-      (codes.length > 0 || findPurposePhrases(tagged, 'confirmation', 0, OPENING_LENGTH).length > 0) &&
+      (codes.length > 0 || hasConfirmationInOpening(tagged)) &&
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
     if ([name, isConfirmed, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
     if (!name && booksOtherProduct(tagged)) return [];

@@ -1,12 +1,11 @@
 import { maxBy } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
-import { findPurposePhrases } from '../classify/purposes';
+import { hasConfirmationInOpening } from '../classify/purposes';
 import type { ParsedSegment } from '../parsed-segment';
 import { findCityInHotelName } from '../resolve/cities';
 import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
-import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
 import { isNameWord } from '../tag/word-classes';
 import { getDistance, isNearAny, joinSpans, listSpansBetween, type Span } from '../text/spans';
@@ -126,9 +125,7 @@ export function assembleHotels(tagged: TaggedText, codes: CodeTag[], transport: 
   if (transport.length < MIN_PACKAGE_PART_COUNT && booksOtherProduct(tagged, periods)) return [];
   const names = findHotelNames(tagged, periods, transport);
   const mentionsRoom = hasKeyword(tagged, 'hotel', 'nights');
-  const isConfirmed =
-    codes.length > 0 ||
-    (mentionsRoom && findPurposePhrases(tagged, 'confirmation', 0, OPENING_LENGTH).length > 0);
+  const isConfirmed = codes.length > 0 || (mentionsRoom && hasConfirmationInOpening(tagged));
   const isSingleBooking = periods.length + transport.length === 1;
 
   return periods.flatMap((period) => {

@@ -56,7 +56,7 @@ function hasEventHours({ startLocal, endLocal }: Period): boolean {
 }
 
 /** True if the label of a code follows `period` within `maxDistance`, or stands above it beside the property. */
-function hasCodeLabel({ keywords, lines }: TaggedText, period: Period, maxDistance: number): boolean {
+function hasNearbyCodeLabel({ keywords, lines }: TaggedText, period: Period, maxDistance: number): boolean {
   const following = listSpansBetween(keywords, period.end, period.end + maxDistance);
   const start = Math.max(lines[period.line - 1]?.start ?? 0, period.start - MAX_NAME_LENGTH);
   const preceding = listSpansBetween(keywords, start, period.start);
@@ -74,7 +74,7 @@ function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): 
     countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, ...LODGING_TOPICS) -
     countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, 'otherTopic');
   const minTopicCount =
-    transport.length > 0 && !hasCodeLabel(tagged, period, MAX_CODE_DISTANCES.range) ? 2 : 1;
+    transport.length > 0 && !hasNearbyCodeLabel(tagged, period, MAX_CODE_DISTANCES.range) ? 2 : 1;
   return topicCount >= minTopicCount;
 }
 
@@ -121,7 +121,7 @@ export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[]
     .filter((period) => !isSeason(period));
   // A further range of dates is a rate period or a notice, unless it has a code.
   return selectPeriods(tagged, candidates, (period) =>
-    hasCodeLabel(
+    hasNearbyCodeLabel(
       tagged,
       period,
       period.statesNights ? MAX_CODE_DISTANCES.withNights : MAX_CODE_DISTANCES.range,

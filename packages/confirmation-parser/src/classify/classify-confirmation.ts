@@ -65,15 +65,15 @@ function listCancelledSegments(statements: Statement[], segments: ParsedSegment[
 }
 
 /** A code stands for a whole booking, so the result is undefined at any sign that a part of it remains. */
-function findCancelledBooking(statements: Statement[]): CancelledBooking | undefined {
+function findCancellationByCode(statements: Statement[]): CancelledBooking | undefined {
   const cancellations = listCancellations(statements);
+  // A refund alone can be that of a fee.
+  if (!hasAnyPhrase(cancellations, 'cancellation', 'cancelledStatus', 'cancellationTopic')) return undefined;
   const isLimited =
     hasAnyPhrase(cancellations, 'part', 'outbound', 'inbound') ||
     hasAnyPhrase(statements, 'retention', 'rebooking', 'change') ||
     listNumbers(cancellations).length > 0;
-  // A refund alone can be that of a fee.
-  if (isLimited || !hasAnyPhrase(cancellations, 'cancellation', 'cancelledStatus', 'cancellationTopic'))
-    return undefined;
+  if (isLimited) return undefined;
   const tags = uniq(cancellations.map(({ tagged }) => tagged)).flatMap(findCodeTags);
   const codes = uniq(tags.map(({ code }) => code)).slice(0, MAX_CANCELLED_CODE_COUNT);
   return codes.length > 0 ? { codes, types: listSubjectTypes(cancellations) } : undefined;
@@ -85,7 +85,7 @@ export function classifyConfirmation(
   foundSegments: ParsedSegment[],
 ): Classification {
   if (foundSegments.length === 0)
-    return { kind: 'none', segments: [], cancelledBooking: findCancelledBooking(statements) };
+    return { kind: 'none', segments: [], cancelledBooking: findCancellationByCode(statements) };
   const cancelledSegments = listCancelledSegments(statements, foundSegments);
   const markedSegments = foundSegments.map((segment) =>
     cancelledSegments.includes(segment) ? { ...segment, isCancelled: true } : segment,

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import type { Booking } from '../assemble/booking';
+import { hasSeveralTypes, type Booking } from '../assemble/booking';
 import { findSeats } from '../assemble/seats';
 import { getDatePart } from '../parsed-segment';
 import { lookUpAirport } from '../places/airports';
@@ -14,7 +14,7 @@ import { getTitle } from '../text/source-text';
 import { listSpansIn, overlapsAny } from '../text/spans';
 import { splitWords } from '../text/words';
 import { hasLowestPrice, isAdvertised } from './advertisements';
-import { findPurposePhrases, type Purpose } from './purposes';
+import { findPurposePhrases, hasConfirmationInOpening, type Purpose } from './purposes';
 
 /** A delayed bag follows on a flight of the next days. */
 const MAX_BAGGAGE_DELAY_DAYS = 2;
@@ -102,7 +102,7 @@ function isOffer(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boo
   return (
     !hasLabelledCode &&
     hasOfferWording(tagged, bookings, codes) &&
-    !hasPurpose(tagged, 'confirmation', OPENING_LENGTH) &&
+    !hasConfirmationInOpening(tagged) &&
     !hasTicketDetails(tagged, bookings, codes)
   );
 }
@@ -120,7 +120,7 @@ function isExcerpt(tagged: TaggedText, bookings: Booking[]): boolean {
 function lacksBookingEvidence(tagged: TaggedText, bookings: Booking[], codes: CodeTag[]): boolean {
   return !(
     refersToBooking(tagged, codes) ||
-    bookings.some(({ segment }) => segment.type !== bookings[0]?.segment.type) ||
+    hasSeveralTypes(bookings) ||
     IDENTIFIER.test(tagged.text) ||
     hasTicketDetails(tagged, bookings, codes) ||
     hasPurpose(tagged, 'confirmation', Infinity) ||

@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import phrasesByPurpose from '../../data/purposes.json' with { type: 'json' };
+import { OPENING_LENGTH } from '../tag/small-print';
 import type { TaggedText } from '../tag/tag-text';
 import { createPhraseIndex, findPhrases } from '../text/phrases';
 import { listSpansBetween, type Span } from '../text/spans';
@@ -20,4 +21,8 @@ export function findPurposePhrases(tagged: TaggedText, purpose: Purpose, start: 
   return findPhrases(tagged, listSpansBetween(tagged.words, start, end), getPurposeIndex()).filter(
     ({ values }) => values.includes(purpose),
   );
+}
+
+export function hasConfirmationInOpening(tagged: TaggedText): boolean {
+  return findPurposePhrases(tagged, 'confirmation', 0, OPENING_LENGTH).length > 0;
 }

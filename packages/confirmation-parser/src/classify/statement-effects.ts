@@ -38,10 +38,10 @@ function confirmsBooking(statement: Statement): boolean {
   const { tagged, start, end } = statement;
   if (statement.line === 0 && hasPhrase(statement, 'cancellationNoun')) return hasPhrase(statement, 'terms');
   if (hasPhrase(statement, 'retention', ...CANCELLATION_KINDS)) return false;
-  const isSentence =
+  const isProseLine =
     listSpansIn(tagged.words, statement).length > 2 && getLine(tagged, statement).cells.length === 1;
   return (
-    (statement.line === 0 || (isSentence && !hasPhrase(statement, ...CODE_KINDS))) &&
+    (statement.line === 0 || (isProseLine && !hasPhrase(statement, ...CODE_KINDS))) &&
     findPurposePhrases(tagged, 'confirmation', start, end).length > 0
   );
 }

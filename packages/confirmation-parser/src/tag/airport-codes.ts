@@ -1,7 +1,7 @@
 import { findAirportsNamed, isMajorAirport, lookUpAirport, servesSameCity } from '../places/airports';
 import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, type Span } from '../text/spans';
-import { CJK_CHARACTER } from '../text/words';
+import { isCjk } from '../text/words';
 import { hasKind } from './keywords';
 import type { TaggedText } from './tag-text';
 import type { TaggedWord } from './word-classes';
@@ -30,12 +30,7 @@ function isCodeShaped({ key, wordClass }: TaggedWord): boolean {
 
 /** True if `neighbour` cannot form a phrase with a word, from which `gap` separates it. */
 function isSeparated(neighbour: TaggedWord | undefined, gap: string): boolean {
-  return (
-    !neighbour ||
-    SEPARATOR.test(gap) ||
-    neighbour.wordClass === 'dateOrTime' ||
-    CJK_CHARACTER.test(neighbour.key)
-  );
+  return !neighbour || SEPARATOR.test(gap) || neighbour.wordClass === 'dateOrTime' || isCjk(neighbour);
 }
 
 /** True for what an itinerary puts beside a code: "from", a label, a number, a terminal or another code. */

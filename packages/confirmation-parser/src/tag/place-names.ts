@@ -1,4 +1,4 @@
-import type { Phrase } from '../text/phrases';
+import { collectPhrases, type Phrase } from '../text/phrases';
 import { getTextBefore, getTextBetween, type SourceText } from '../text/source-text';
 import type { Span } from '../text/spans';
 import { isCjk } from '../text/words';
@@ -84,13 +84,5 @@ export function findPlaceNames<TPlace>(
   words: TaggedWord[],
   findPlaces: (name: string) => TPlace[],
 ): Phrase<TPlace>[] {
-  const names: Phrase<TPlace>[] = [];
-  let previousEnd = 0;
-  words.forEach((word, index) => {
-    const name = word.start >= previousEnd && findLongestName(source, words, index, findPlaces);
-    if (!name) return;
-    names.push(name);
-    previousEnd = name.end;
-  });
-  return names;
+  return collectPhrases(words, (_word, index) => findLongestName(source, words, index, findPlaces));
 }

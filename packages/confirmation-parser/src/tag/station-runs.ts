@@ -3,7 +3,7 @@ import { classifyCityPair, isLargeCity } from '../places/cities';
 import type { Phrase } from '../text/phrases';
 import { getLine, getText, getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import { listNeighbours, listSpansBetween, listSpansIn, overlapsAny, type Span } from '../text/spans';
-import { CJK_CHARACTER } from '../text/words';
+import { isCjk } from '../text/words';
 import { hasKind, listKeywords } from './keywords';
 import type { TaggedText } from './tag-text';
 import { isNameWord, isParticle, type TaggedWord } from './word-classes';
@@ -68,7 +68,7 @@ function startsNextStation(
 function continuesName(tagged: TaggedText, previous: TaggedWord | undefined, word: TaggedWord): boolean {
   if (!previous || /^(?:and|at|by|the|und|et|e|y|i)$/.test(word.key)) return false;
   const gap = getTextBetween(tagged, previous, word);
-  if (CJK_CHARACTER.test(previous.key + word.key)) return gap === '';
+  if (isCjk(previous) || isCjk(word)) return gap === '';
   const startsSentence = gap === '. ' && previous.key.length > 4;
   return NAME_GAP.test(gap) && !startsSentence;
 }
