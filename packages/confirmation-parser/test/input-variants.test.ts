@@ -1,3 +1,5 @@
+import { LOCALES } from '@business-travel/domain/locales';
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { FIXTURE_NAMES, parseSegments, readFixture } from './fixtures';
 
@@ -30,6 +32,7 @@ describe.each(['text-overnight-flight', 'fr-flight-return', 'gds-amadeus'])('the
 
   it.each([
     ['CR line endings', input.replaceAll('\n', '\r')],
+    ['NEL line endings', input.replaceAll('\n', '\u0085')],
     ['a byte order mark', `\ufeff${input}`],
     ['Latin-1', Buffer.from(input, 'latin1')],
     ['quote marks', input.replace(/^/gm, '> > ')],
@@ -74,6 +77,7 @@ describe('date spellings', () => {
     'Wed 04/07/2027',
     'Wed 04.07.2027',
     'onsdag 7/4',
+    '7:e april 2027',
     '7 de abril de 2027',
     'abril 7, 2027',
     '7 kwi 2027',
@@ -84,6 +88,29 @@ describe('date spellings', () => {
     '٧ أبريل ٢٠٢٧',
   ])('reads %s', async (spelling) => {
     expect(await parseSegments(input.replace('Wednesday, 7 April 2027', spelling))).toEqual(expected);
+  });
+});
+
+describe('month names', () => {
+  const DATES = range(1, 13).map((month) => `2028-${String(month).padStart(2, '0')}-21`);
+
+  it.each(
+    LOCALES.flatMap((locale) => [
+      [locale, 'long'],
+      [locale, 'medium'],
+    ]),
+  )('reads all months of %s in the %s format', async (locale, dateStyle) => {
+    const format = new Intl.DateTimeFormat(locale, { dateStyle, timeZone: 'UTC' });
+
+    const segments = await Promise.all(
+      DATES.map((date) =>
+        parseSegments(
+          `Flight AI 883\n${format.format(new Date(date))}\n09:00 Delhi (DEL)\n11:10 Mumbai (BOM)`,
+        ),
+      ),
+    );
+
+    expect(segments.flat()).toMatchObject(DATES.map((date) => ({ startLocal: `${date}T09:00` })));
   });
 });
 

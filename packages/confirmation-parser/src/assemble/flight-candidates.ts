@@ -3,9 +3,10 @@ import { servesSameCity } from '../places/airports';
 import { getDurationMin } from '../resolve/durations';
 import {
   classifyFlightDuration,
-  createRouteLookup,
   getFlightDayOffset,
   getOffsetDifferenceMin,
+  getRoute,
+  getUtcNoon,
   type Route,
 } from '../resolve/flight-routes';
 import { createAirportTag, isExplicitAirport, type AirportTag } from '../tag/airports';
@@ -21,7 +22,7 @@ import {
   type Leg,
 } from './legs';
 import type { Place } from './place-roles';
-import { isTravelRole, listSchedules } from './schedules';
+import { isTravelRole, listSchedules, type Schedule } from './schedules';
 
 const DURATION_SCORES = { plausible: 3, unknown: 1, tooLong: -1, impossible: -Infinity };
 const UNKNOWN_AIRPORT_SCORE = -2;
@@ -87,28 +88,35 @@ function scoreLayout(tagged: TaggedText, leg: Leg<AirportTag>, airports: Place<A
   );
 }
 
+function listFlights(
+  tagged: TaggedText,
+  schedule: Schedule,
+  places: Place<AirportTag>[],
+  airports: Place<AirportTag>[],
+): DatedLeg<AirportTag>[] {
+  const { departure, arrival } = schedule;
+  const nearbyDate = findSpanBefore(tagged.dates, (arrival ?? departure).start) ?? tagged.dates[0];
+  const noon = getUtcNoon(nearbyDate?.date ?? tagged.referenceDate);
+  const legs = listLegs(schedule, places, (leg) =>
+    scoreRoute(leg, getRoute(leg.origin.key, leg.destination.key, noon)),
+  );
+  return legs.map((leg) => {
+    const { origin, destination } = leg;
+    const route = getRoute(origin.key, destination.key, noon);
+    const dayOffset = arrival ? getFlightDayOffset(route, departure.time, arrival.time) : 0;
+    const score = leg.score + scoreLayout(tagged, leg, airports);
+    return { departure, arrival, origin, destination, score, dayOffset };
+  });
+}
+
 /** Returns a function that lists the physically possible flights that depart at one of the times of `tagged`. */
 export function createFlightCandidateLookup(
   tagged: TaggedText,
   airports: Place<AirportTag>[],
 ): (departure: TimeTag) => DatedLeg<AirportTag>[] {
-  const places = sortSpans([...airports, ...tagged.times.map(createUnknownAirport)]);
-  const getRouteLookup = memoize(createRouteLookup);
+  const travelTimes = tagged.times.filter(({ role }) => isTravelRole(role));
+  const places = sortSpans([...airports, ...travelTimes.map(createUnknownAirport)]);
   return memoize((departure: TimeTag) =>
-    flatMap(listSchedules(tagged, departure), (schedule) => {
-      const nearbyDate =
-        findSpanBefore(tagged.dates, (schedule.arrival ?? departure).start) ?? tagged.dates[0];
-      const getRoute = getRouteLookup(nearbyDate?.date ?? tagged.referenceDate);
-      const legs = listLegs(schedule, places, (leg) =>
-        scoreRoute(leg, getRoute(leg.origin.tag.code, leg.destination.tag.code)),
-      );
-      return legs.map((leg) => {
-        const { arrival, origin, destination } = leg;
-        const route = getRoute(origin.tag.code, destination.tag.code);
-        const dayOffset = arrival ? getFlightDayOffset(route, departure.time, arrival.time) : 0;
-        const score = leg.score + scoreLayout(tagged, leg, airports);
-        return { departure, arrival, origin, destination, score, dayOffset };
-      });
-    }),
+    flatMap(listSchedules(tagged, departure), (schedule) => listFlights(tagged, schedule, places, airports)),
   );
 }

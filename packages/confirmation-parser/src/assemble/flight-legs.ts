@@ -2,9 +2,9 @@ import { flatMap, uniqBy } from 'es-toolkit';
 import { isExplicitAirport, type AirportTag } from '../tag/airports';
 import type { FlightNumberTag } from '../tag/flight-numbers';
 import { hasKeyword } from '../tag/keywords';
-import type { TaggedText } from '../tag/tag-text';
+import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { getLine } from '../text/source-text';
-import { getDistance, joinSpans, listNeighbours, listSpansIn, listSpansNear } from '../text/spans';
+import { getDistance, joinSpans, listNeighbours, listSpansIn, listSpansNear, type Span } from '../text/spans';
 import { createFlightCandidateLookup } from './flight-candidates';
 import { selectLegSequence } from './leg-sequence';
 import type { DatedLeg, Leg } from './legs';
@@ -77,6 +77,15 @@ function addNumber(
   return { departure, arrival, origin, destination, score, dayOffset, number };
 }
 
+/** The times around `number`. One with a label such as "Check-in" counts only if none has that of a departure. */
+function listDepartures(tagged: TaggedText, number: Span): TimeTag[] {
+  const nearbyTimes = listSpansNear(tagged.times, number, MAX_NUMBER_DISTANCE);
+  const times = listNeighbours(nearbyTimes, number, MAX_TIME_COUNT_PER_SIDE);
+  return times.some(({ role }) => role === 'departure')
+    ? times.filter(({ role }) => isTravelRole(role))
+    : times;
+}
+
 /** Gives each flight number the most convincing of the flights that the times and airports around it make. */
 export function findFlightLegs(
   tagged: TaggedText,
@@ -86,12 +95,11 @@ export function findFlightLegs(
   const listCandidates = createFlightCandidateLookup(tagged, airports);
   const isAboutTravel = hasKeyword(tagged, 'flight', 'departure', 'terminal', 'code', 'airlineCode');
   const firstMentions = new Set(uniqBy(numbers, ({ flightNumber }) => flightNumber));
-  const groups = numbers.map((number, index) => {
-    const nearbyTimes = listSpansNear(tagged.times, number, MAX_NUMBER_DISTANCE);
-    return flatMap(listNeighbours(nearbyTimes, number, MAX_TIME_COUNT_PER_SIDE), listCandidates)
+  const groups = numbers.map((number, index) =>
+    flatMap(listDepartures(tagged, number), listCandidates)
       .filter((leg) => number.isCorroborated || hasFlightEvidence(leg, isAboutTravel))
       .map((leg) => addNumber(leg, number, numbers[index + 1], !firstMentions.has(number)))
-      .filter((leg) => leg.score > 0 && !enclosesOtherFlight(tagged, leg, number, numbers));
-  });
+      .filter((leg) => leg.score > 0 && !enclosesOtherFlight(tagged, leg, number, numbers)),
+  );
   return selectLegSequence(groups);
 }

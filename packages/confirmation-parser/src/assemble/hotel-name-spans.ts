@@ -5,6 +5,7 @@ import { isNameWord, isSentence, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
 import { getText } from '../text/source-text';
 import {
+  containsOffset,
   findSpanAfter,
   isNearAny,
   listSpansBetween,
@@ -87,7 +88,11 @@ function isAboutBooking(tagged: TaggedText, keyword: Span, periods: Span[]): boo
 }
 
 /** The parts of the text that can be the name of a property where one of `periods` is spent. */
-export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameSource, (Span | undefined)[]> {
+export function listNameSpans(
+  tagged: TaggedText,
+  periods: Span[],
+  transport: Span[],
+): Record<NameSource, (Span | undefined)[]> {
   const lodgingWords = listKeywords(tagged, 'lodging');
   const cells = uniq([
     ...lodgingWords.map((keyword) => getCell(tagged, keyword)),
@@ -96,7 +101,7 @@ export function listNameSpans(tagged: TaggedText, periods: Span[]): Record<NameS
       .filter(({ words }) => canHoldName(words))
       .map(({ cell }) => cell)
       .filter((cell) => cell.line === 0 || isNearAny(periods, cell, MAX_PERIOD_DISTANCE)),
-  ]);
+  ]).filter(({ start }) => !containsOffset(transport, start));
   return {
     labelled: listKeywords(tagged, 'hotelName').map((label) => findLabelledName(tagged, label)),
     enclosed: listKeywords(tagged, 'nameIntro').map((intro) => findEnclosedName(tagged, intro)),

@@ -146,7 +146,7 @@ function isConvincingName({ key, score }: HotelName): boolean {
 }
 
 function listMentions(tagged: TaggedText, periods: Span[], transport: Span[]): NameMention[] {
-  const spans = listNameSpans(tagged, periods);
+  const spans = listNameSpans(tagged, periods, transport);
   return SOURCE_SCORES.flatMap(([source, score]) =>
     compact(
       spans[source].map(

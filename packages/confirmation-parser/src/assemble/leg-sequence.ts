@@ -33,6 +33,8 @@ function findBestExtension<TLeg extends Leg>(sequences: Sequence<TLeg>[], leg: T
   const bonus = Math.min(SAME_LAYOUT_SCORE, leg.score);
   let best: Sequence<TLeg> = { leg, layout, previous: undefined, score: leg.score };
   for (const previous of sequences) {
+    // The best of `sequences` come first.
+    if (previous.score + leg.score + bonus <= best.score) break;
     const score = previous.score + leg.score + (previous.layout === layout ? bonus : 0);
     if (score > best.score && canFollow(previous.leg, leg)) best = { leg, layout, previous, score };
   }

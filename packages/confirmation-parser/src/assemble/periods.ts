@@ -1,17 +1,19 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import { inRange } from 'es-toolkit';
+import { flatMap, inRange } from 'es-toolkit';
 import { joinLocal } from '../parsed-segment';
 import type { Role } from '../tag/keyword-kinds';
 import { listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText, TimeTag } from '../tag/tag-text';
 import { getCell } from '../text/cells';
 import {
+  excludeSpans,
   findSpanAfter,
   findSpanBefore,
   getDistance,
   isNearAny,
   joinSpans,
   listSpansBetween,
+  overlapsAny,
   type Span,
 } from '../text/spans';
 import { findPeriodTimes, type PeriodEnd } from './period-times';
@@ -105,15 +107,23 @@ function readPeriod(tagged: TaggedText, start: PeriodEnd, end: PeriodEnd): Perio
   };
 }
 
-/** The periods that a label of `startRole` and the next label of `endRole` introduce. */
-export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole: Role): Period[] {
+/** The periods that a label of `startRole` and the next label of `endRole` introduce, both outside `transport`. */
+export function findLabelledPeriods(
+  tagged: TaggedText,
+  startRole: Role,
+  endRole: Role,
+  transport: Span[] = [],
+): Period[] {
+  const startLabels = excludeSpans(listKeywords(tagged, startRole), transport);
+  if (startLabels.length === 0) return [];
   const endLabels = listKeywords(tagged, endRole).filter(
     (label) =>
       listDatesAfter(tagged, label).length > 0 || isNearAny(tagged.dates, label, MAX_CAPTION_GAP + 1),
   );
-  return listKeywords(tagged, startRole).flatMap((startLabel) => {
+  return flatMap(startLabels, (startLabel) => {
     const endLabel = findSpanAfter(endLabels, startLabel.end);
-    if (!endLabel || endLabel.start - startLabel.end > MAX_SECTION_LENGTH) return [];
+    if (!endLabel || endLabel.start - startLabel.end > MAX_SECTION_LENGTH || overlapsAny(transport, endLabel))
+      return [];
     const [startDate, endDate] = findDates(tagged, startLabel, endLabel);
     if (!startDate || !endDate) return [];
     const period = readPeriod(
@@ -121,7 +131,7 @@ export function findLabelledPeriods(tagged: TaggedText, startRole: Role, endRole
       { role: startRole, label: startLabel, date: startDate },
       { role: endRole, label: endLabel, date: endDate },
     );
-    return period ?? [];
+    return period ? [period] : [];
   });
 }
 
@@ -135,7 +145,7 @@ function findHeadedStart(tagged: TaggedText, role: Role, heading: DateTag, endLa
 
 /** An itinerary lists each booking under the day on which it starts, and gives only its end a date. */
 export function findHeadedPeriods(tagged: TaggedText, startRole: Role, endRole: Role): Period[] {
-  return tagged.dates.flatMap((endDate, index) => {
+  return flatMap(tagged.dates, (endDate, index) => {
     const heading = tagged.dates[index - 1];
     const endLabel = endDate.role === endRole && findSpanBefore(listKeywords(tagged, endRole), endDate.start);
     if (!endLabel || !heading || heading.role) return [];
@@ -145,6 +155,6 @@ export function findHeadedPeriods(tagged: TaggedText, startRole: Role, endRole: 
       start.label.start > heading.start && endLabel.start - start.label.end <= MAX_COLUMN_HEADING_GAP;
     if (isTable || getDistance(start.label, endLabel) > MAX_HEADING_DISTANCE) return [];
     const period = readPeriod(tagged, start, { role: endRole, label: endLabel, date: endDate });
-    return period ? { ...period, score: PERIOD_SCORES.heading } : [];
+    return period ? [{ ...period, score: PERIOD_SCORES.heading }] : [];
   });
 }

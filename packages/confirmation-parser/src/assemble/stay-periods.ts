@@ -98,7 +98,7 @@ function applyShortLabels(tagged: TaggedText, range: Period): Period {
 function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
   const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
   return [
-    ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) => findLabelledPeriods(tagged, start, end)),
+    ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) => findLabelledPeriods(tagged, start, end, transport)),
     ...findHeadedPeriods(tagged, 'checkIn', 'checkOut'),
     ...findListedNights(tagged),
     ...findDateRanges(tagged, dates).map((range) => applyShortLabels(tagged, range)),

@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ParsedSegment } from '../parsed-segment';
 import type { AirportTag } from '../tag/airports';
 import { hasKind, listKeywords } from '../tag/keywords';
@@ -33,7 +33,7 @@ interface TerminalMention extends Span {
 const NAME_AFTER_LABEL = /[ \t:]*(t?\d{1,2}[a-z]?|[a-z](?! \p{L}{2}))(?![\p{L}\d]|[:.]\d)/uy;
 /** "T2", "North Terminal" and "第2ターミナル". */
 const OTHER_NAME =
-  /\bt[1-9][a-z]?\b(?!:)|\b(?:north|south)(?= terminal)|(?<=第|제)\d(?=ターミナル|航|터미널|여객)/gu;
+  /\bt[1-9][a-z]?\b(?!:)|\b(?:north|south)(?= terminal)|(?<=第|제)\d(?=ターミナル|航|터미널|여객)/g;
 const MAX_LINE_DISTANCE = 2;
 
 function listTerminals(tagged: TaggedText, section: Span): TerminalMention[] {
@@ -59,8 +59,8 @@ function listEndMentions(
 }
 
 function findOnlyField(mentions: EndMention[]): Field | undefined {
-  const fields = uniq(mentions.map(({ field }) => field));
-  return fields.length === 1 ? fields[0] : undefined;
+  const firstField = mentions[0]?.field;
+  return mentions.every(({ field }) => field === firstField) ? firstField : undefined;
 }
 
 /** "Arrival terminal: 2". */

@@ -1,17 +1,14 @@
 import { isUtf8 } from 'node:buffer';
 import { stripVTControlCharacters } from 'node:util';
 import { normalizeTypedText } from '@business-travel/domain/text';
+import { removeDecoration } from './decoration';
 import { joinTerminalLines } from './terminal-lines';
 import { joinWrappedCells, type PositionedCell } from './wrapped-cells';
 import { joinWrappedLines } from './wrapped-lines';
 
-const LINK_OR_IMAGE =
-  /[<[(]?(?:https?:\/\/|mailto:)\S+|\[(?:image|cid):[^\]\n]{0,200}\]|<tel:[^>\s]{0,50}>/gi;
-/** Mail programs put asterisks around bold text. */
-const EMPHASIS = /\*(?<![^\s(]\*)([^*\n]{1,200})\*(?![\p{L}\d])/gu;
-/** The dots between a label and its value. */
-const DOT_LEADER = /(?: \.{3,40}:?|\.{2,40}:) /g;
-const LINE_BREAKS = /[\r\n\f\v\u0085\u2028\u2029]+/;
+/** Text with only printable ASCII, Western European letters, tabs and line feeds is normalized already. */
+const SPECIAL_CHARACTER = /[^\t\n -~À-ÿ]/;
+const LINE_BREAK = /\r\n?|[\f\v\u0085\u2028\u2029]/g;
 /** U+0307 is the dot that "İ" leaves behind in lower case. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|\u034f|\u0307/gu;
 const QUOTE_PREFIX = /^[>\s]+/;
@@ -31,25 +28,35 @@ function splitFixedWidthCells(line: string): PositionedCell[] {
   return Array.from(line.matchAll(FIXED_WIDTH_CELL), ({ 0: text, index }) => ({ text, position: index }));
 }
 
-function removeDecoration(text: string): string {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(LINK_OR_IMAGE, '')
-    .replace(EMPHASIS, '$1')
-    .replace(DOT_LEADER, ': ')
-    .replace(/[‐‑‒−]/g, '-');
+/** Every line of the result ends in a line feed. */
+function normalizeCharacters(text: string): string {
+  if (!SPECIAL_CHARACTER.test(text)) return text;
+  return normalizeTypedText(stripVTControlCharacters(text))
+    .replace(LINE_BREAK, '\n')
+    .replace(INVISIBLE_CHARACTERS, '');
 }
 
 function splitLines(text: string): string[] {
-  return text.split(LINE_BREAKS).filter((line) => CONTENT.test(line));
+  return text.split('\n').filter((line) => CONTENT.test(line));
+}
+
+function trimLine(line: string): string {
+  const trimmedLine = line.trim();
+  return trimmedLine.startsWith('>') ? trimmedLine.replace(QUOTE_PREFIX, '') : trimmedLine;
+}
+
+function separateCells(text: string): string {
+  const hasColumnGap = text.search(COLUMN_GAP) >= 0;
+  if (!hasColumnGap && !text.includes('|')) return text;
+  const unwrappedText = INDENTED_ROW.test(text)
+    ? joinWrappedCells(splitLines(text).map(splitFixedWidthCells)).join('\n')
+    : text;
+  return unwrappedText.replaceAll('|', '\t').replace(COLUMN_GAP, '\t');
 }
 
 /** Removes links, decoration and empty lines, rejoins wrapped text, and turns column gaps into tabs. */
 export function normalizeLines(source: string): string {
-  const text = removeDecoration(joinTerminalLines(normalizeTypedText(stripVTControlCharacters(source))));
-  const unwrappedText = INDENTED_ROW.test(text)
-    ? joinWrappedCells(splitLines(text).map(splitFixedWidthCells)).join('\n')
-    : text;
-  const tabbedText = unwrappedText.replaceAll('|', '\t').replace(COLUMN_GAP, '\t').replaceAll('\t:', ':');
-  return joinWrappedLines(splitLines(tabbedText).map((line) => line.replace(QUOTE_PREFIX, '').trimEnd()));
+  const text = removeDecoration(joinTerminalLines(normalizeCharacters(source)));
+  const tabbedText = separateCells(text).replaceAll('\t:', ':');
+  return joinWrappedLines(splitLines(tabbedText).map(trimLine));
 }

@@ -34,8 +34,9 @@ function createDocument(blocks: Block[], attachmentErrors: RejectedInputError[] 
   return { blocks, plainTextBodies: [], attachmentErrors };
 }
 
-function isMimeMessage(content: string): boolean {
-  const [headerSection = ''] = content.slice(0, MAX_HEADER_SECTION_LENGTH).split(/\r?\n\r?\n/, 1);
+function isMimeMessage(bytes: Uint8Array): boolean {
+  const head = decodeText(bytes.subarray(0, MAX_HEADER_SECTION_LENGTH));
+  const [headerSection = ''] = head.split(/\r?\n\r?\n/, 1);
   return HEADER_LINE.test(headerSection) && MIME_HEADER.test(headerSection);
 }
 
@@ -83,7 +84,8 @@ async function readMessage(bytes: Uint8Array, depth: number): Promise<Normalized
   return document;
 }
 
-async function readFile(bytes: Uint8Array, content: string): Promise<Block[]> {
+async function readFile(bytes: Uint8Array): Promise<Block[]> {
+  const content = decodeText(bytes).trimStart();
   if (content.startsWith('%PDF-')) return [await readPdf(bytes)];
   if (content.startsWith('PK\x03\x04')) return [readPkpass(bytes)];
   if (content.slice(0, MAX_FILE_SIGNATURE_LENGTH).includes('\0'))
@@ -93,11 +95,10 @@ async function readFile(bytes: Uint8Array, content: string): Promise<Block[]> {
 }
 
 async function readContent(bytes: Uint8Array, depth: number): Promise<NormalizedDocument> {
-  const content = decodeText(bytes);
-  if (!isMimeMessage(content)) return createDocument(await readFile(bytes, content.trimStart()));
+  if (!isMimeMessage(bytes)) return createDocument(await readFile(bytes));
   // An editor can save a mail as UTF-16, which a MIME parser does not read.
   return readMessage(
-    bytes.subarray(0, MAX_FILE_SIGNATURE_LENGTH).includes(0) ? Buffer.from(content) : bytes,
+    bytes.subarray(0, MAX_FILE_SIGNATURE_LENGTH).includes(0) ? Buffer.from(decodeText(bytes)) : bytes,
     depth,
   );
 }

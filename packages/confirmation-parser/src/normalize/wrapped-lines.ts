@@ -23,8 +23,11 @@ function isWrapped(line: string, nextLine: string): boolean {
 
 /** Joins `lines` into one text, in which a wrapped sentence is one line again. */
 export function joinWrappedLines(lines: string[]): string {
-  return lines
-    .map((line, index) => line + (isWrapped(line, lines[index + 1] ?? '') ? ' ' : '\n'))
-    .join('')
-    .trimEnd();
+  const joinedLines: string[] = [];
+  let previousLine = '';
+  for (const line of lines) {
+    joinedLines.push(isWrapped(previousLine, line) ? `${joinedLines.pop()} ${line}` : line);
+    previousLine = line;
+  }
+  return joinedLines.join('\n');
 }

@@ -29,7 +29,8 @@ export const MULTI_AIRPORT_CITIES = new Map(
 
 /** The reference data ranks a smaller airport of the same city, or of a namesake, above these. */
 const MAIN_AIRPORTS = new Set(['BES', 'CMH', 'GOI', 'KUL', 'LAX', 'NCL', 'TPE', 'VCP']);
-const SUCCESSOR_CODES = new Map(Object.entries({ SXF: 'BER', TSE: 'NQZ', TXL: 'BER' }));
+const SUCCESSOR_CODES = { SXF: 'BER', TSE: 'NQZ', TXL: 'BER' };
+export const AIRPORT_CODE_LENGTH = 3;
 const MAJOR_AIRPORT_COUNT = 1200;
 /** The reference data ranks these below `MAJOR_AIRPORT_COUNT`, although they have many flights. */
 const OTHER_MAJOR_CODES =
@@ -38,7 +39,14 @@ const OTHER_MAJOR_CODES =
   );
 const MAX_SAME_CITY_DISTANCE_M = 90_000;
 
-const getAirportsByCode = once(() => new Map(listAirports().map((airport) => [airport.iataCode, airport])));
+const getAirportsByCode = once(() => {
+  const airports = new Map<string, Airport | undefined>(
+    listAirports().map((airport) => [airport.iataCode, airport]),
+  );
+  for (const [code, successorCode] of Object.entries(SUCCESSOR_CODES))
+    airports.set(code, airports.get(successorCode));
+  return airports;
+});
 const getMajorCodes = once(
   () =>
     new Set([
@@ -53,26 +61,37 @@ export const getAirportNameIndex = once(() => createPhraseIndex(Object.entries(a
 
 /** Like `findAirport` of the reference data, in constant time. A closed airport gives its successor. */
 export function lookUpAirport(code = ''): Airport | undefined {
-  return getAirportsByCode().get(SUCCESSOR_CODES.get(code) ?? code);
+  return getAirportsByCode().get(code);
 }
 
 export function isMajorAirport(code: string): boolean {
   return getMajorCodes().has(code);
 }
 
+/** The index of the reference data holds the codes as names too. */
+const findAirportsByNameOrCode = cacheKnownNames((name) =>
+  flatten(
+    partition(findAirportsByName(resolveCityAlias(name)), ({ iataCode }) => MAIN_AIRPORTS.has(iataCode)),
+  ),
+);
+
 /** The airports with `name`, in lower case, as their own or their city's name. The main airport comes first. */
-export const findAirportsNamed = cacheKnownNames((name): Airport[] => {
-  // The index of the reference data holds the codes as names too.
-  const airports = findAirportsByName(resolveCityAlias(name)).filter(
+export function findAirportsNamed(name: string): Airport[] {
+  const airports = findAirportsByNameOrCode(name);
+  if (name.length !== AIRPORT_CODE_LENGTH) return airports;
+  return airports.filter(
     ({ iataCode, city }) => iataCode.toLowerCase() !== name || city.name.toLowerCase() === name,
   );
+}
 
-  return flatten(partition(airports, ({ iataCode }) => MAIN_AIRPORTS.has(iataCode)));
-});
+export function isSameCity(first: Airport, second: Airport, distanceM: number): boolean {
+  return distanceM < MAX_SAME_CITY_DISTANCE_M || first.city.name === second.city.name;
+}
 
 export function servesSameCity(firstCode: string, secondCode: string): boolean {
   if (firstCode === secondCode) return true;
   const [first, second] = [lookUpAirport(firstCode), lookUpAirport(secondCode)];
-  if (!first || !second) return false;
-  return first.city.name === second.city.name || getDistanceM(first, second) < MAX_SAME_CITY_DISTANCE_M;
+  return (
+    first !== undefined && second !== undefined && isSameCity(first, second, getDistanceM(first, second))
+  );
 }

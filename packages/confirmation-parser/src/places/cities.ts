@@ -1,6 +1,6 @@
 import { getDistanceM, isSameMetropolitanArea, type City } from '@business-travel/domain/places';
 import { findCitiesByName } from '@business-travel/reference-data/cities';
-import { once, partition } from 'es-toolkit';
+import { flatMap, once, partition } from 'es-toolkit';
 import stationCities from '../../data/station-cities.json' with { type: 'json' };
 import { createPhraseIndex } from '../text/phrases';
 import { findAirportsNamed, isMajorAirport } from './airports';
@@ -28,7 +28,7 @@ function listSpellings(name: string): string[] {
 
 /** `name` must be in lower case. Of several namesakes, the one with the largest airport comes first. */
 export const findCitiesNamed = cacheKnownNames((name): City[] => {
-  const cities = listSpellings(resolveCityAlias(name)).flatMap(findCitiesByName);
+  const cities = flatMap(listSpellings(resolveCityAlias(name)), findCitiesByName);
   if (cities.length < 2) return cities;
   const airport = findAirportsNamed(name).find(({ iataCode }) => isMajorAirport(iataCode));
   if (!airport) return cities;

@@ -2,8 +2,11 @@
 export function cacheKnownNames<TPlace>(findPlaces: (name: string) => TPlace[]): (name: string) => TPlace[] {
   const placesByName = new Map<string, TPlace[]>();
   return (name) => {
-    const places = placesByName.get(name) ?? findPlaces(name);
-    if (places.length > 0) placesByName.set(name, places);
+    const knownPlaces = placesByName.get(name);
+    if (knownPlaces) return knownPlaces;
+    const places = findPlaces(name);
+    // `name` is a slice of a mail, all of which would stay in memory with it.
+    if (places.length > 0) placesByName.set(structuredClone(name), places);
     return places;
   };
 }

@@ -1,6 +1,6 @@
 import type { City } from '@business-travel/domain/places';
 import { searchCities } from '@business-travel/reference-data/cities';
-import { isEqual } from 'es-toolkit';
+import { compact, flatMap, isEqual } from 'es-toolkit';
 import { findAirportsNamed, getAirportNameIndex, isMajorAirport, lookUpAirport } from '../places/airports';
 import { findCitiesNamed, getStationIndex, isLargeCity } from '../places/cities';
 import { findRegion, type Region } from '../places/regions';
@@ -82,8 +82,9 @@ function scoreCity(
 }
 
 function rankCities(names: Phrase<City>[], text: string, region: Region): City[] {
-  return names
-    .flatMap((name) => name.values.map((city) => ({ city, score: scoreCity(city, name, text, region) })))
+  return flatMap(names, (name) =>
+    name.values.map((city) => ({ city, score: scoreCity(city, name, text, region) })),
+  )
     .filter(({ score }) => score >= (region.countryCodes.length > 0 ? SCORES.statedCountry : 0))
     .sort((first, second) => second.score - first.score)
     .map(({ city }) => city);
@@ -94,7 +95,7 @@ function findAirportCities(source: SourceText, words: Word[]): City[] {
     .map((code) => code.toUpperCase())
     .filter(isMajorAirport);
   const namedCodes = findPhrases(source, words, getAirportNameIndex()).map(({ values }) => values[0]);
-  return [...statedCodes, ...namedCodes].flatMap((code) => lookUpAirport(code)?.city ?? []);
+  return compact([...statedCodes, ...namedCodes].map((code) => lookUpAirport(code)?.city));
 }
 
 /** The cities that an address or the name of a station, hotel or rental desk can refer to, most likely first. */

@@ -1,8 +1,7 @@
 import { getDistanceM } from '@business-travel/domain/places';
 import { addDays, DAY_MS, type Instant, type IsoDate, type IsoTime } from '@business-travel/domain/time';
-import { memoize } from 'es-toolkit';
 import { getDatePart, getTimePart, joinLocal, type ParsedSegment } from '../parsed-segment';
-import { lookUpAirport, servesSameCity } from '../places/airports';
+import { isSameCity, lookUpAirport } from '../places/airports';
 import { getArrivalDayOffset, getDurationMin } from './durations';
 import { getUtcOffsetMin } from './utc-offset';
 
@@ -26,28 +25,27 @@ const MAX_UNKNOWN_ROUTE_DURATION_MIN = 18 * 60;
 const CLOCK_CHANGE_MIN = 60;
 const NIGHT_END = '05:00';
 
-/** Returns a function that describes the route between two airports on `date`, and computes each only once. */
-export function createRouteLookup(date: IsoDate): (originCode: string, destinationCode: string) => Route {
-  const noon = Date.parse(`${date}T12:00Z`);
-  const getOffsetMin = memoize((timeZone: string) => getUtcOffsetMin(noon, timeZone));
-  const getRoutesFrom = memoize((originCode: string) =>
-    memoize((destinationCode: string): Route => {
-      const [origin, destination] = [lookUpAirport(originCode), lookUpAirport(destinationCode)];
-      const isWithinCity = servesSameCity(originCode, destinationCode);
-      if (!origin || !destination)
-        return { isWithinCity, distanceM: undefined, offsetDifferenceMin: 0, timeZones: [], noon };
-      const [startZone, endZone] = [origin.city.timeZone, destination.city.timeZone];
-      const offsetDifferenceMin = startZone === endZone ? 0 : getOffsetMin(endZone) - getOffsetMin(startZone);
-      return {
-        isWithinCity,
-        distanceM: getDistanceM(origin, destination),
-        offsetDifferenceMin,
-        timeZones: [startZone, endZone],
-        noon,
-      };
-    }),
-  );
-  return (originCode, destinationCode) => getRoutesFrom(originCode)(destinationCode);
+/** The route between two airports on the day of `noon`. */
+export function getRoute(originCode: string, destinationCode: string, noon: Instant): Route {
+  const origin = lookUpAirport(originCode);
+  const destination = lookUpAirport(destinationCode);
+  if (!origin || !destination) {
+    const isWithinCity = originCode === destinationCode;
+    return { isWithinCity, distanceM: undefined, offsetDifferenceMin: 0, timeZones: [], noon };
+  }
+  const distanceM = getDistanceM(origin, destination);
+  const [startZone, endZone] = [origin.city.timeZone, destination.city.timeZone];
+  return {
+    isWithinCity: isSameCity(origin, destination, distanceM),
+    distanceM,
+    offsetDifferenceMin: getUtcOffsetMin(noon, endZone) - getUtcOffsetMin(noon, startZone),
+    timeZones: [startZone, endZone],
+    noon,
+  };
+}
+
+export function getUtcNoon(date: IsoDate): Instant {
+  return Date.parse(date) + DAY_MS / 2;
 }
 
 export function classifyFlightDuration(
@@ -85,6 +83,6 @@ export function getFlightDayOffset(route: Route, startTime: IsoTime, endTime: Is
 export function resolveFlightEnd(flight: ParsedSegment, endTime: IsoTime | undefined): string | undefined {
   const [date, startTime] = [getDatePart(flight.startLocal), getTimePart(flight.startLocal)];
   if (!date || !startTime || !endTime) return undefined;
-  const route = createRouteLookup(date)(flight.depAirport ?? '', flight.arrAirport ?? '');
+  const route = getRoute(flight.depAirport ?? '', flight.arrAirport ?? '', getUtcNoon(date));
   return joinLocal(addDays(date, getFlightDayOffset(route, startTime, endTime)), endTime);
 }

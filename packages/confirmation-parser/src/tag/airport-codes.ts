@@ -1,4 +1,10 @@
-import { findAirportsNamed, isMajorAirport, lookUpAirport, servesSameCity } from '../places/airports';
+import {
+  AIRPORT_CODE_LENGTH,
+  findAirportsNamed,
+  isMajorAirport,
+  lookUpAirport,
+  servesSameCity,
+} from '../places/airports';
 import { getTextAfter, getTextBefore, getTextBetween } from '../text/source-text';
 import { findSpanAfter, findSpanBefore, type Span } from '../text/spans';
 import { isCjk } from '../text/words';
@@ -19,12 +25,11 @@ const ABBREVIATIONS = new Set(
 );
 /** Innsbruck and Marseille. */
 const KEYWORD_CODES = new Set(['inn', 'mrs']);
-const CODE_LENGTH = 3;
 const DAY_OFFSET = /\+\d $/;
 const SEPARATOR = /[^ .,;'’!?]/;
 
 function isCodeShaped({ key, wordClass }: TaggedWord): boolean {
-  if (key.length !== CODE_LENGTH) return false;
+  if (key.length !== AIRPORT_CODE_LENGTH) return false;
   return wordClass === 'name' || wordClass === 'common' || KEYWORD_CODES.has(key);
 }
 
@@ -61,12 +66,14 @@ function isCityOfCode(city: TaggedWord, code: TaggedWord): boolean {
 /** Letter case is unknown, so the neighbours tell the code in "MAN – SEA" from the words in "man at sea". */
 function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): AirportCodeMention['certainty'] {
   const isMajor = isMajorAirport(code);
-  const isWord = word.wordClass === 'common' || ABBREVIATIONS.has(code);
   const surroundings = tagged.text.charAt(word.start - 1) + tagged.text.charAt(word.end);
+  const isParenthesized = surroundings === '()' || surroundings === '[]';
+  if (isParenthesized && isMajor) return 'parenthesized';
+
+  const isWord = word.wordClass === 'common' || ABBREVIATIONS.has(code);
   const [before, after] = [findSpanBefore(tagged.words, word.start), findSpanAfter(tagged.words, word.end)];
   const followsName = before?.wordClass === 'name' && !ABBREVIATIONS.has(code);
-  if ((surroundings === '()' || surroundings === '[]') && (isMajor || !isWord || followsName))
-    return 'parenthesized';
+  if (isParenthesized && (!isWord || followsName)) return 'parenthesized';
   if (/\d/.test(surroundings) || ABBREVIATIONS.has(code)) return 'unlikely';
 
   const gapBefore = before ? getTextBetween(tagged, before, word) : '';
@@ -90,14 +97,14 @@ function getCertainty(tagged: TaggedText, word: TaggedWord, code: string): Airpo
 /** Agents write a route as one word before its times: "ZRHLHR 0945 1030". */
 function findCodePairs(tagged: TaggedText, words: TaggedWord[]): AirportCodeMention[] {
   return words
-    .filter(({ key, wordClass }) => key.length === 2 * CODE_LENGTH && wordClass === 'name')
+    .filter(({ key, wordClass }) => key.length === 2 * AIRPORT_CODE_LENGTH && wordClass === 'name')
     .filter((word) => /^\s(?:[a-z]{2}\d\s)?\d\d:?\d\d/.test(getTextAfter(tagged, word, 10)))
     .flatMap(({ start, line, key }) => {
-      const mentions = [0, CODE_LENGTH].map((offset): AirportCodeMention => ({
+      const mentions = [0, AIRPORT_CODE_LENGTH].map((offset): AirportCodeMention => ({
         start: start + offset,
-        end: start + offset + CODE_LENGTH,
+        end: start + offset + AIRPORT_CODE_LENGTH,
         line,
-        code: key.slice(offset, offset + CODE_LENGTH).toUpperCase(),
+        code: key.slice(offset, offset + AIRPORT_CODE_LENGTH).toUpperCase(),
         certainty: 'clear',
       }));
       return mentions.every(({ code }) => isMajorAirport(code)) && findAirportsNamed(key).length === 0
@@ -120,16 +127,13 @@ function removeCityNames(mentions: AirportCodeMention[]): AirportCodeMention[] {
 }
 
 export function findAirportCodes(tagged: TaggedText, words: TaggedWord[]): AirportCodeMention[] {
-  const mentions = words
-    .filter(isCodeShaped)
-    .map((word) => ({ word, code: tagged.text.slice(word.start, word.end).toUpperCase() }))
-    .filter(({ code }) => lookUpAirport(code))
-    .map(({ word, code }) => ({
-      start: word.start,
-      end: word.end,
-      line: word.line,
-      code,
-      certainty: getCertainty(tagged, word, code),
-    }));
+  const mentions: AirportCodeMention[] = [];
+  for (const word of words) {
+    if (!isCodeShaped(word)) continue;
+    const { start, end, line } = word;
+    const code = tagged.text.slice(start, end).toUpperCase();
+    if (lookUpAirport(code))
+      mentions.push({ start, end, line, code, certainty: getCertainty(tagged, word, code) });
+  }
   return [...removeCityNames(mentions), ...findCodePairs(tagged, words)];
 }

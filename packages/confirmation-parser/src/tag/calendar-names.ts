@@ -1,6 +1,6 @@
 import { LOCALES } from '@business-travel/domain/locales';
-import { once, range } from 'es-toolkit';
-import { getWordKey } from '../text/words';
+import { isNumber, once, range } from 'es-toolkit';
+import { getWordKey, type Word } from '../text/words';
 
 /** Dates need no keyword list, so they are read in further languages that travellers get mail in. */
 const MONTH_LOCALES = [...LOCALES, 'en-GB', 'de-AT', 'ar-SY', 'da', 'nb', 'fi', 'tr', 'cs'];
@@ -51,6 +51,10 @@ const getWeekdaysByName = once(() => {
   return weekdaysByName;
 });
 
+export function listMonthKeys(): string[] {
+  return [...getMonthsByName().keys()];
+}
+
 /** January is 1. */
 export function findMonth(wordKey: string): number | undefined {
   return getMonthsByName().get(wordKey);
@@ -59,4 +63,9 @@ export function findMonth(wordKey: string): number | undefined {
 /** Sunday is 0. An abbreviation can mean different days in different languages. */
 export function findWeekdays(wordKey: string): number[] | undefined {
   return getWeekdaysByName().get(wordKey);
+}
+
+export function filterWeekdays(words: Word[]): Word[] {
+  const weekdaysByName = getWeekdaysByName();
+  return words.filter((word) => !isNumber(word) && weekdaysByName.has(word.key));
 }

@@ -1,4 +1,4 @@
-import { compact, range, takeWhile } from 'es-toolkit';
+import { compact, flatMap, range, takeWhile } from 'es-toolkit';
 import { findCellInColumn, getCell } from '../text/cells';
 import {
   createSpan,
@@ -9,7 +9,7 @@ import {
   getTextBetween,
   matchAt,
 } from '../text/source-text';
-import { listSpansBetween, type Span } from '../text/spans';
+import { listSpansBetween, sortSpans, type Span } from '../text/spans';
 import { findCodeAt, isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { CODE_KINDS, type CodeKind } from './keyword-kinds';
 import { filterKeywords, hasKind, type Keyword } from './keywords';
@@ -51,10 +51,11 @@ function isVagueLabel(label: Keyword): boolean {
 }
 
 function findNextCode(tagged: TaggedText, label: Keyword): Span | undefined {
-  const word = listSpansBetween(tagged.words, label.end, label.end + MAX_GAP_LENGTH).find((candidate) =>
-    findCodeAt(tagged, candidate),
-  );
-  return word && findCodeAt(tagged, word);
+  for (const word of listSpansBetween(tagged.words, label.end, label.end + MAX_GAP_LENGTH)) {
+    const code = findCodeAt(tagged, word);
+    if (code) return code;
+  }
+  return undefined;
 }
 
 /** With other words after its label, a code must look like one, end a phrase and have no nearer label. */
@@ -172,11 +173,15 @@ function findCarrierPrefixedCodes(tagged: TaggedText, label: Keyword): CodeTag[]
 }
 
 export function findCodeTags(tagged: TaggedText): CodeTag[] {
+  const labels = filterKeywords(tagged.keywords, ...CODE_KINDS);
+  const labelledCodes = flatMap(labels, (label) => findLabelledCode(tagged, label));
   return [
-    ...filterKeywords(tagged.keywords, ...CODE_KINDS).flatMap((label) => findLabelledCode(tagged, label)),
-    ...filterKeywords(tagged.keywords, 'code', 'airlineCode').flatMap((label) =>
+    ...labelledCodes,
+    ...flatMap(filterKeywords(labels, 'code', 'airlineCode'), (label) =>
       findCarrierPrefixedCodes(tagged, label),
     ),
-    ...findUnlabelledCodes(tagged).map((span) => createTag(tagged, 'otherCode', { span, isDirect: false })),
+    ...findUnlabelledCodes(tagged, sortSpans(labelledCodes)).map((span) =>
+      createTag(tagged, 'otherCode', { span, isDirect: false }),
+    ),
   ];
 }

@@ -10,12 +10,8 @@ import {
 import { excludeSpans, overlapsAny, removeOverlaps, type Span } from '../text/spans';
 import { getWordKey, LETTER } from '../text/words';
 import { findMonth, findWeekdays } from './calendar-names';
-import {
-  MONTH_FIRST_PATTERNS,
-  NUMBER_FIRST_PATTERNS,
-  NUMBER_FIRST_START,
-  WORD_BEFORE_NUMBER,
-} from './date-patterns';
+import { listCandidateOffsets, selectDatePatterns } from './date-candidates';
+import { MONTH_FIRST_PATTERNS, WORD_BEFORE_NUMBER } from './date-patterns';
 
 export interface DateParts {
   year?: number;
@@ -109,10 +105,9 @@ function listMonthOffsets(source: SourceText, numberOffsets: number[]): number[]
 function findNumberFirstMentions(source: SourceText, numberOffsets: number[]): DateMention[] {
   const mentions: DateMention[] = [];
   for (const offset of numberOffsets) {
-    if (offset < (mentions.at(-1)?.end ?? 0) || !matchAt(source, NUMBER_FIRST_START, offset)) continue;
-    const matches = listMatchesAt(source, NUMBER_FIRST_PATTERNS, [offset]);
-    if (matches.length > 0)
-      mentions.push(...removeOverlaps(flatMap(matches, (match) => readMentions(source, match))));
+    if (offset < (mentions.at(-1)?.end ?? 0)) continue;
+    const matches = listMatchesAt(source, selectDatePatterns(source, offset), [offset]);
+    mentions.push(...removeOverlaps(flatMap(matches, (match) => readMentions(source, match))));
   }
   return removeOverlaps(mentions);
 }
@@ -139,11 +134,8 @@ function removeFalseYears(source: SourceText, mentions: DateMention[], currentYe
 }
 
 /** A range such as "12–15 March" gives two mentions. */
-export function findDateMentions(
-  source: SourceText,
-  numberOffsets: number[],
-  currentYear: number,
-): DateMention[] {
+export function findDateMentions(source: SourceText, currentYear: number): DateMention[] {
+  const numberOffsets = listCandidateOffsets(source);
   const numberFirst = findNumberFirstMentions(source, numberOffsets);
   const travelDates = numberFirst.filter((mention) => hasTravelYear(mention, currentYear));
   const monthFirst = listMatchesAt(source, MONTH_FIRST_PATTERNS, listMonthOffsets(source, numberOffsets))

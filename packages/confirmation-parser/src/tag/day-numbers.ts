@@ -2,8 +2,8 @@ import { addDays } from '@business-travel/domain/time';
 import type { ResolvedDate } from '../resolve/dates';
 import { formatDate, getYear, matchesWeekday } from '../resolve/year';
 import { createSpan, listMatchesAt, type SourceText } from '../text/source-text';
-import { excludeOffsets, findSpanBefore } from '../text/spans';
-import { getWordKey, LETTER } from '../text/words';
+import { createOverlapFinder, excludeOffsets, findSpanBefore } from '../text/spans';
+import { getWordKey, LETTER, type Word } from '../text/words';
 import { findWeekdays } from './calendar-names';
 
 /** "Friday the 27th", "domingo 18" or "26日(日)", tried where a number starts. */
@@ -11,6 +11,7 @@ const DAY_WITH_WEEKDAY = [
   String.raw`(?<= )(?!\d{3})(?<=(?<![${LETTER}])(?<prefix>(?<weekday>[${LETTER}]{5,12})(?:-feira)?,? (?:the |den |le |dia )?))(?<day>\d\d?)(?:st|nd|rd|th)?(?=[,.:)]?(?:\s|$))(?! ?(?:[-–]|[ap]\.?m\b|h\b|uhr|uur))`,
   String.raw`(?<day>\d\d?)[日일] ?\((?<weekday>[月火水木金土日월화수목금토일])\)`,
 ].map((pattern) => new RegExp(pattern, 'y'));
+const MAX_WEEKDAY_GAP = 15;
 const MAX_DAY_COUNT = 27;
 const MAX_DATE_DISTANCE = 400;
 
@@ -18,9 +19,14 @@ const MAX_DATE_DISTANCE = 400;
 export function findDayNumbers(
   source: SourceText,
   numberOffsets: number[],
+  weekdayWords: Word[],
   dates: ResolvedDate[],
 ): ResolvedDate[] {
-  return listMatchesAt(source, DAY_WITH_WEEKDAY, excludeOffsets(numberOffsets, dates)).flatMap((match) => {
+  const findWeekday = createOverlapFinder(weekdayWords);
+  const offsets = numberOffsets.filter((offset) =>
+    findWeekday(offset - MAX_WEEKDAY_GAP, offset + MAX_WEEKDAY_GAP),
+  );
+  return listMatchesAt(source, DAY_WITH_WEEKDAY, excludeOffsets(offsets, dates)).flatMap((match) => {
     const { prefix = '', weekday = '', day } = match.groups ?? {};
     const [previous, weekdays] = [findSpanBefore(dates, match.index), findWeekdays(getWordKey(weekday))];
     if (!previous || !weekdays || match.index - previous.end > MAX_DATE_DISTANCE) return [];

@@ -1,4 +1,5 @@
 import { parseFlightDesignator, type FlightDesignator } from '@business-travel/domain/trips';
+import { flatMap } from 'es-toolkit';
 import { isMajorAirport } from '../places/airports';
 import { findCellInColumn, getCell } from '../text/cells';
 import {
@@ -40,6 +41,7 @@ const DURATION = /^\d[hu] ?\d\d$/;
 /** The rest of a phone, tax or account number. */
 const FURTHER_DIGIT_GROUPS = /^[ -]\d{3,4}[ -]\d{2,3}\b(?![:-]\d\d\b)/;
 const FIELD_END = /[\t\n]|$| [-–·(]/y;
+const MAX_PREFIX_LENGTH = 'EZY - '.length;
 const MAX_DATE_GAP = 5;
 const MAX_ROW_NUMBER_LENGTH = 3;
 const MAX_ROUTE_DISTANCE = 60;
@@ -151,7 +153,8 @@ function readDesignator(
 
 /** "LH 400", "LH0400" or, with the ICAO code, "EZY8123". The less usual a spelling, the more support it needs. */
 export function findDesignators(tagged: TaggedText, namedCarriers: Set<string>): DesignatorMention[] {
-  return listMatchesAt(tagged, [DESIGNATOR], listOffsetsBeforeNumbers(tagged.words)).flatMap((match) =>
+  const offsets = listOffsetsBeforeNumbers(tagged.words, MAX_PREFIX_LENGTH);
+  return flatMap(listMatchesAt(tagged, [DESIGNATOR], offsets), (match) =>
     readDesignator(tagged, match, namedCarriers),
   );
 }

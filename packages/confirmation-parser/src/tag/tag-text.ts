@@ -4,8 +4,9 @@ import { resolveOrder } from '../resolve/date-order';
 import { resolveDates } from '../resolve/dates';
 import { getYear } from '../resolve/year';
 import { createSourceText, type SourceText } from '../text/source-text';
-import { excludeOffsets, overlapsAny, removeOverlaps, sortSpans, type Span } from '../text/spans';
+import { excludeSpans, overlapsAny, removeOverlaps, sortSpans, type Span } from '../text/spans';
 import { listNumberOffsets, splitWords } from '../text/words';
+import { filterWeekdays } from './calendar-names';
 import { findDateMentions } from './dates';
 import { findDayNumbers } from './day-numbers';
 import type { Role } from './keyword-kinds';
@@ -52,8 +53,7 @@ export function tagText(
   { referenceDate, swapsDateOrder, senderName }: TextContext,
 ): TaggedText {
   const source = createSourceText(originalText);
-  const numberOffsets = listNumberOffsets(source);
-  const dateMentions = findDateMentions(source, numberOffsets, getYear(referenceDate));
+  const dateMentions = findDateMentions(source, getYear(referenceDate));
   assertWithinLimit('too_many_segments', 'dateCount', dateMentions.length, MAX_DATE_AND_TIME_COUNT);
   const smallPrint = findSmallPrint(source, dateMentions);
   const words = splitWords(source, listPartsBetween(source, smallPrint));
@@ -69,14 +69,14 @@ export function tagText(
     swapsDateOrder && swappedMentions ? swappedMentions : mentions,
     referenceDate,
   );
-  const valueOffsets = excludeOffsets(numberOffsets, smallPrint);
-  const dates = removeOverlaps([...fullDates, ...findDayNumbers(source, valueOffsets, fullDates)]);
+  const valueOffsets = listNumberOffsets(source, words);
+  const weekdays = filterWeekdays(words);
+  const dates = removeOverlaps([...fullDates, ...findDayNumbers(source, valueOffsets, weekdays, fullDates)]);
   assertWithinLimit('too_many_segments', 'dateCount', dates.length, MAX_DATE_AND_TIME_COUNT);
   const timeLabels = [listKeywords(keywordTags, 'departure'), listKeywords(keywordTags, 'arrival')];
   const times = removeOpeningHours(
     source,
-    words,
-    dates,
+    excludeSpans(weekdays, dates),
     findTimeMentions(source, valueOffsets, dates, timeLabels),
   );
   assertWithinLimit('too_many_segments', 'timeCount', times.length, MAX_DATE_AND_TIME_COUNT);

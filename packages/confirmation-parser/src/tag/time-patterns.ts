@@ -19,6 +19,9 @@ function createPattern(source: string): RegExp {
 export const COLON_TIME = createPattern(
   String.raw`(?=\d\d?:)${PREFIX}${NOT_AN_OFFSET}${HOUR}:${MINUTE}(?::\d\d)?${MERIDIEM}?${UNIT_OR_ZONE}?`,
 );
+/** What `WORDED_TIMES`, `LETTER_TIME` and `BARE_TIME` start with. */
+export const OTHER_TIME_START = /\d\d?(?:\.?[0-5]\d| ?[aphu時时点시])/y;
+
 export const WORDED_TIMES = [
   String.raw`${PREFIX}${HOUR}[時时点시](?![間间간])(?: ?(?<minute>\d\d?)[分분]?)?`,
   String.raw`(?<![a-z])${HOUR}(?:\.?${MINUTE})?(?:(?<suffix> ?${AM_PM})| ?(?:uhr|uur)\b|(?<=\d\.?\d\d) ?hrs\b|(?<=\d{4})h\b)`,

@@ -10,6 +10,7 @@ import {
   getTextBefore,
   listMatchesAt,
   matchAt,
+  matchesAt,
   type SourceText,
 } from '../text/source-text';
 import {
@@ -27,6 +28,7 @@ import {
   COLON_TIME,
   LETTER_TIME,
   NOON,
+  OTHER_TIME_START,
   WORDED_TIMES,
 } from './time-patterns';
 
@@ -48,12 +50,16 @@ export function formatTime(hour: number, minute: number, meridiem?: 'am' | 'pm')
   return `${String(hourOfDay).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
 }
 
+function readMeridiem(marker: string): 'am' | 'pm' | undefined {
+  if (marker === '') return undefined;
+  return AFTERNOON.test(marker) ? 'pm' : 'am';
+}
+
 /** A match without an `hour` group is one of `NOON`. */
 function readTime(source: SourceText, match: RegExpExecArray): TimeMention | undefined {
   const { hour = 12, minute = 0, prefix = '', suffix = '' } = match.groups ?? {};
   const marker = prefix + suffix;
-  const meridiem = AFTERNOON.test(marker) ? 'pm' : 'am';
-  const time = formatTime(Number(hour), Number(minute), marker ? meridiem : undefined);
+  const time = formatTime(Number(hour), Number(minute), readMeridiem(marker));
   const { start, end, line } = createSpan(source, match.index, match[0].length);
   return time === undefined ? undefined : { start: start - prefix.length, end, line, time };
 }
@@ -121,7 +127,10 @@ export function findTimeMentions(
 ): TimeMention[] {
   const offsets = excludeOffsets(numberOffsets, dates);
   const colonTimes = readTimes(source, listMatchesAt(source, [COLON_TIME], offsets), dates);
-  const otherOffsets = excludeOffsets(offsets, colonTimes);
+  const otherOffsets = excludeOffsets(offsets, colonTimes).filter((offset) =>
+    matchesAt(source, OTHER_TIME_START, offset),
+  );
+  const noonMatches = /noon|midday/.test(source.text) ? [...source.text.matchAll(NOON)] : [];
   const [wordedTimes = [], letterTimes = [], bareTimes = []] = [WORDED_TIMES, [LETTER_TIME], [BARE_TIME]].map(
     (patterns) => readTimes(source, listMatchesAt(source, patterns, otherOffsets), dates),
   );
@@ -131,7 +140,7 @@ export function findTimeMentions(
   ];
   return removeOverlaps([
     ...colonTimes,
-    ...readTimes(source, /noon|midday/.test(source.text) ? [...source.text.matchAll(NOON)] : [], dates),
+    ...readTimes(source, noonMatches, dates),
     ...wordedTimes,
     ...ambiguousSpellings.flatMap((times) =>
       2 * times.length > colonTimes.length

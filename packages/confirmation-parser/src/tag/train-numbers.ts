@@ -16,6 +16,7 @@ const CATEGORY_AND_NUMBER = new RegExp(
 );
 const NUMBER_AFTER_LABEL =
   /([\s:#.°]{0,3}(?:n[or°]\.? ?)?)((?:\p{Ll}{1,4} ?)?\d{2,5}[а-я]{0,2})(?![\da-z]|[:.,/]\d)/uy;
+const MAX_PREFIX_LENGTH = 'regionale veloce '.length;
 
 /** "train in 20 minutes" and "avant 30 jours" name no train. */
 function startsWithCommonWord(tagged: TaggedText, train: TrainTag): boolean {
@@ -30,7 +31,7 @@ export function findTrainTags(tagged: TaggedText): TrainTag[] {
   const categorized = listMatchesAt(
     tagged,
     [CATEGORY_AND_NUMBER],
-    listOffsetsBeforeNumbers(tagged.words),
+    listOffsetsBeforeNumbers(tagged.words, MAX_PREFIX_LENGTH),
   ).map((match) => createSpan(tagged, match.index, match[0].length));
   const labelled = listKeywords(tagged, 'train').flatMap(({ end }) => {
     const [, gap = '', number] = matchAt(tagged, NUMBER_AFTER_LABEL, end) ?? [];

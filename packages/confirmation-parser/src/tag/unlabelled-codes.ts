@@ -1,5 +1,5 @@
 import { createSpan, getText, getTitle, listMatchesAt } from '../text/source-text';
-import { listSpansBetween, type Span } from '../text/spans';
+import { listSpansBetween, overlapsAny, type Span } from '../text/spans';
 import { isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { hasKind } from './keywords';
 import type { TaggedText } from './tag-text';
@@ -12,7 +12,7 @@ const NUMBER_AFTER_SIGN =
 const MAX_LABEL_GAP = 10;
 
 function findRecordLocators(tagged: TaggedText): Span[] {
-  const offsets = tagged.cells.map(({ end }) => end - RECORD_LOCATOR_LENGTH);
+  const offsets = tagged.cellWords.map(({ cell }) => cell.end - RECORD_LOCATOR_LENGTH);
   return listMatchesAt(tagged, [RECORD_LOCATOR], offsets)
     .map(({ index }) => createSpan(tagged, index, RECORD_LOCATOR_LENGTH))
     .filter((span) => !isPronounceable(getText(tagged, span)));
@@ -32,6 +32,8 @@ function findTitleNumber(tagged: TaggedText): Span[] {
 }
 
 /** For labels that the keyword lists lack: a record locator that ends a cell, or the first number of the title. */
-export function findUnlabelledCodes(tagged: TaggedText): Span[] {
-  return [...findRecordLocators(tagged), ...findTitleNumber(tagged)].filter((span) => isCode(tagged, span));
+export function findUnlabelledCodes(tagged: TaggedText, labelledCodes: Span[]): Span[] {
+  return [...findRecordLocators(tagged), ...findTitleNumber(tagged)].filter(
+    (span) => !overlapsAny(labelledCodes, span) && isCode(tagged, span),
+  );
 }

@@ -26,7 +26,6 @@ const ARTICLES = new Set('al das den el het il l la las le les los the zum zur'.
 
 const MIN_SENTENCE_WORD_COUNT = 7;
 const MIN_SENTENCE_COMMON_WORD_COUNT = 3;
-const MAX_NUMBER_PREFIX_LENGTH = 17;
 
 function classifyWord(word: Word, languages: ReadonlySet<string>): WordClass {
   if (isNumber(word)) return 'number';
@@ -67,11 +66,11 @@ export function tagNameWords(words: Word[]): TaggedWord[] {
 }
 
 /** The offsets of the words shortly before a number, where the name of a flight or train can start. */
-export function listOffsetsBeforeNumbers(words: TaggedWord[]): number[] {
+export function listOffsetsBeforeNumbers(words: TaggedWord[], maxPrefixLength: number): number[] {
   const offsets: number[] = [];
   let numberStart = Infinity;
   for (const { start, wordClass } of words.toReversed()) {
-    if (numberStart - start <= MAX_NUMBER_PREFIX_LENGTH && wordClass !== 'dateOrTime') offsets.push(start);
+    if (numberStart - start <= maxPrefixLength && wordClass !== 'dateOrTime') offsets.push(start);
     if (wordClass === 'number') numberStart = start;
   }
   return offsets.reverse();

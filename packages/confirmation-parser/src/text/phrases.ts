@@ -50,34 +50,23 @@ function findLongestPhrase<TValue>(
   return longest;
 }
 
-/** Calls `findPhraseAt` for each of `words` that is not part of the phrase before it. */
-export function collectPhrases<TValue>(
-  words: Word[],
-  findPhraseAt: (word: Word, wordIndex: number) => Phrase<TValue> | undefined,
-): Phrase<TValue>[] {
-  const phrases: Phrase<TValue>[] = [];
-  let previousEnd = 0;
-  words.forEach((word, wordIndex) => {
-    if (word.start < previousEnd) return;
-    const phrase = findPhraseAt(word, wordIndex);
-    if (!phrase) return;
-    phrases.push(phrase);
-    previousEnd = phrase.end;
-  });
-  return phrases;
-}
-
 /** The longest phrases of `index` in `words`, without overlaps. */
 export function findPhrases<TValue>(
   source: SourceText,
   words: Word[],
   index: PhraseIndex<TValue>,
 ): Phrase<TValue>[] {
-  return collectPhrases(words, (word, wordIndex) => {
+  const phrases: Phrase<TValue>[] = [];
+  let previousEnd = 0;
+  for (const [wordIndex, word] of words.entries()) {
     // Only a word such as "25hours" starts a phrase with digits.
-    if (isNumber(word) && words.at(wordIndex + 1)?.start !== word.end) return undefined;
-    return findLongestPhrase(source, words, wordIndex, index);
-  });
+    if (word.start < previousEnd || (isNumber(word) && words.at(wordIndex + 1)?.start !== word.end)) continue;
+    const phrase = findLongestPhrase(source, words, wordIndex, index);
+    if (!phrase) continue;
+    phrases.push(phrase);
+    previousEnd = phrase.end;
+  }
+  return phrases;
 }
 
 export function findPhrasesInText<TValue>(text: string, index: PhraseIndex<TValue>): Phrase<TValue>[] {

@@ -14,23 +14,32 @@ export interface SourceText {
   cells: Span[];
 }
 
+/** The offset of the first `separator` at or after `start`, or else the end of `text`. */
+function findSeparator(text: string, separator: string, start: number): number {
+  const offset = text.indexOf(separator, start);
+  return offset < 0 ? text.length : offset;
+}
+
 export function createSourceText(originalText: string): SourceText {
   // "İ" is the only letter whose lower-case form is longer.
   const text = originalText.replaceAll('İ', 'I').toLowerCase();
-  const source: SourceText = { text, originalText, lines: [], cells: [] };
-  let offset = 0;
-  for (const lineText of text.split('\n')) {
-    const line: Line = { start: offset, end: offset + lineText.length, line: source.lines.length, cells: [] };
-    while (offset <= line.end) {
-      const tabIndex = lineText.indexOf('\t', offset - line.start);
-      const cell = { start: offset, end: tabIndex < 0 ? line.end : line.start + tabIndex, line: line.line };
-      line.cells.push(cell);
-      source.cells.push(cell);
-      offset = cell.end + 1;
+  const lines: Line[] = [];
+  const cells: Span[] = [];
+  let start = 0;
+  let tabOffset = findSeparator(text, '\t', 0);
+  while (start <= text.length) {
+    const [lineStart, line, firstCellIndex] = [start, lines.length, cells.length];
+    const end = findSeparator(text, '\n', start);
+    while (tabOffset < end) {
+      cells.push({ start, end: tabOffset, line });
+      start = tabOffset + 1;
+      tabOffset = findSeparator(text, '\t', start);
     }
-    source.lines.push(line);
+    cells.push({ start, end, line });
+    lines.push({ start: lineStart, end, line, cells: cells.slice(firstCellIndex) });
+    start = end + 1;
   }
-  return source;
+  return { text, originalText, lines, cells };
 }
 
 export function createSpan({ lines }: SourceText, start: number, length: number): Span {
@@ -70,6 +79,12 @@ export function getTextBetween({ text }: SourceText, first: Span, second: Span):
 export function matchAt({ text }: SourceText, pattern: RegExp, offset: number): RegExpExecArray | null {
   pattern.lastIndex = offset;
   return pattern.exec(text);
+}
+
+/** `pattern` must have the sticky flag. */
+export function matchesAt({ text }: SourceText, pattern: RegExp, offset: number): boolean {
+  pattern.lastIndex = offset;
+  return pattern.test(text);
 }
 
 /** The matches of the sticky `patterns` that start at one of `offsets`. */

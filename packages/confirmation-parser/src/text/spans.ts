@@ -20,8 +20,17 @@ function countSpansBefore(spans: Span[], offset: number): number {
   return low;
 }
 
+function isSorted(spans: Span[]): boolean {
+  let previousStart = -1;
+  for (const { start } of spans) {
+    if (start <= previousStart) return false;
+    previousStart = start;
+  }
+  return true;
+}
+
 export function sortSpans<TSpan extends Span>(spans: TSpan[]): TSpan[] {
-  if (spans.length < 2) return spans;
+  if (isSorted(spans)) return spans;
   return spans.toSorted((first, second) => first.start - second.start || second.end - first.end);
 }
 
@@ -30,7 +39,7 @@ export function listSpansBetween<TSpan extends Span>(spans: TSpan[], start: numb
   const startIndex = countSpansBefore(spans, start);
   let endIndex = startIndex;
   while (endIndex < spans.length && (spans[endIndex]?.start ?? end) < end) endIndex += 1;
-  return spans.slice(startIndex, endIndex);
+  return startIndex === endIndex ? [] : spans.slice(startIndex, endIndex);
 }
 
 export function listSpansIn<TSpan extends Span>(spans: TSpan[], container: Span): TSpan[] {
@@ -89,7 +98,11 @@ export function createOverlapFinder<TSpan extends Span>(
 export function excludeSpans<TSpan extends Span>(spans: TSpan[], excluded: Span[]): TSpan[] {
   if (excluded.length === 0) return spans;
   const findOverlap = createOverlapFinder(excluded);
-  return spans.filter(({ start, end }) => !findOverlap(start, end));
+  const remainingSpans: TSpan[] = [];
+  for (const span of spans) {
+    if (!findOverlap(span.start, span.end)) remainingSpans.push(span);
+  }
+  return remainingSpans;
 }
 
 /** Those of the ascending `offsets` that lie in none of `excluded`. */
@@ -101,8 +114,11 @@ export function excludeOffsets(offsets: number[], excluded: Span[]): number[] {
 /** Sorts `spans`. Of two that overlap, it keeps the earlier one, or the longer one if they start together. */
 export function removeOverlaps<TSpan extends Span>(spans: TSpan[]): TSpan[] {
   const disjointSpans: TSpan[] = [];
+  let previousEnd = 0;
   for (const span of sortSpans(spans)) {
-    if (span.start >= (disjointSpans.at(-1)?.end ?? 0)) disjointSpans.push(span);
+    if (span.start < previousEnd) continue;
+    disjointSpans.push(span);
+    previousEnd = span.end;
   }
   return disjointSpans;
 }
@@ -113,12 +129,11 @@ export function getDistance(first: Span, second: Span): number {
 }
 
 export function joinSpans(first: Span, ...others: Span[]): Span {
-  return others.reduce(
-    (joined, span) => ({
-      start: Math.min(joined.start, span.start),
-      end: Math.max(joined.end, span.end),
-      line: Math.min(joined.line, span.line),
-    }),
-    first,
-  );
+  let { start, end, line } = first;
+  for (const span of others) {
+    start = Math.min(start, span.start);
+    end = Math.max(end, span.end);
+    line = Math.min(line, span.line);
+  }
+  return { start, end, line };
 }
