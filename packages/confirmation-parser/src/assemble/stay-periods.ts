@@ -103,7 +103,9 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
     ...findListedNights(tagged),
     ...findDateRanges(tagged, dates).map((range) => applyShortLabels(tagged, range)),
     ...findCountedNights(tagged, dates, transport),
-    ...(transport.length === 0 && !hasKeyword(tagged, 'otherTopic') ? findOpenEndedPeriods(dates) : []),
+    ...(transport.length === 0 && !hasKeyword(tagged, 'otherTopic', 'terminal')
+      ? findOpenEndedPeriods(dates)
+      : []),
   ].filter(
     (period) =>
       !overlapsAny(transport, period) && !hasEventHours(period) && isAboutLodging(tagged, period, transport),
@@ -112,8 +114,11 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
 
 /** `transport` holds dates that are taken. */
 export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[] {
-  const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut');
-  const others = hasKeyword(tagged, ...LODGING_TOPICS) ? listAmbiguousPeriods(tagged, transport) : [];
+  const mentionsLodging = hasKeyword(tagged, ...LODGING_TOPICS);
+  const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut').filter(
+    (period) => mentionsLodging || !hasEventHours(period),
+  );
+  const others = mentionsLodging ? listAmbiguousPeriods(tagged, transport) : [];
   const nightCounts = listNightCounts(tagged);
   const candidates = [...checkIns, ...others]
     .filter((period) => !overlapsAny(transport, period.anchor) && countNights(period) !== 0)

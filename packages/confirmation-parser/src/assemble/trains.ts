@@ -8,7 +8,7 @@ import { countKeywordsNear, filterKeywords, hasKeyword, listKeywords } from '../
 import { findStationTags } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findTrainTags, type TrainTag } from '../tag/train-numbers';
-import { getLine, getOriginalText, getText } from '../text/source-text';
+import { getLine, getOriginalText, getText, getTextBetween } from '../text/source-text';
 import {
   containsOffset,
   excludeSpans,
@@ -31,6 +31,7 @@ import { findTrainLegs } from './train-legs';
 
 const RAIL_TOPICS = ['train', 'railDetail', 'station'] as const;
 const OTHER_TOPICS = ['flight', 'hotel', 'nights', 'checkOut', 'car', 'pickUp', 'otherTopic'] as const;
+const RANGE_GAP = /^(?: ?[-–~〜] ?| \p{L}{1,4} )$/u;
 const MAX_TOPIC_DISTANCE = 800;
 const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
@@ -82,9 +83,22 @@ function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean
   );
 }
 
+/** "07:45 – 08:30" with no route and no label of a journey is an appointment, such as one beside a station. */
+function isTimeSlot(tagged: TaggedText, leg: Leg): boolean {
+  const { departure, arrival = departure, origin, destination } = leg;
+  return (
+    RANGE_GAP.test(getTextBetween(tagged, departure, arrival)) &&
+    origin.line !== destination.line &&
+    [departure, origin].every(({ role }) => role !== 'departure') &&
+    !isFirstProduct(tagged, 'train') &&
+    !hasKeyword(tagged, 'journey')
+  );
+}
+
 /** Without a train number, a leg needs an arrival time, and a word about trains or else no airline's name. */
-function hasRailEvidence(tagged: TaggedText, { arrival, origin, destination }: Leg): boolean {
-  if (!arrival || isFirstProduct(tagged, 'car', 'rentalBrand')) return false;
+function hasRailEvidence(tagged: TaggedText, leg: Leg): boolean {
+  const { arrival, origin, destination } = leg;
+  if (!arrival || isFirstProduct(tagged, 'car', 'rentalBrand') || isTimeSlot(tagged, leg)) return false;
   if (hasKeyword(tagged, 'train', 'railDetail')) return true;
   const hasStations = origin.score > 0 && destination.score > 0;
   return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;

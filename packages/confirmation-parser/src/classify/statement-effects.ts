@@ -5,8 +5,9 @@ import { listSpansIn } from '../text/spans';
 import { findPurposePhrases } from './purposes';
 import { CANCELLATION_KINDS, hasPhrase, listClauses, type Statement } from './statements';
 
+const EXTRA_KINDS = new Set(['extra', 'airportService']);
 const OBJECT_KINDS = new Set([
-  'extra',
+  ...EXTRA_KINDS,
   'flight',
   'train',
   'lodging',
@@ -25,7 +26,7 @@ function isAboutExtra(statement: Statement): boolean {
   const clause = listClauses(statement.tagged, statement).find((candidate) =>
     hasPhrase(candidate, ...CANCELLATION_KINDS),
   );
-  return (findObjectKind(clause ?? statement) ?? findObjectKind(statement)) === 'extra';
+  return EXTRA_KINDS.has(findObjectKind(clause ?? statement) ?? findObjectKind(statement) ?? '');
 }
 
 /** The first line of the body can be a menu. */

@@ -58,15 +58,16 @@ function findNextCode(tagged: TaggedText, label: Keyword): Span | undefined {
   return undefined;
 }
 
-/** With other words after its label, a code must look like one, end a phrase and have no nearer label. */
+/** With other words after its label, a code must look like one, follow "No." or end a phrase, and have no nearer label. */
 function isIndirectCode(tagged: TaggedText, label: Keyword, code: Span): boolean {
-  if (isVagueLabel(label) && !NOUN_AND_NUMBER_SIGN.test(getTextBetween(tagged, label, code))) return false;
+  const hasNumberSign = NOUN_AND_NUMBER_SIGN.test(getTextBetween(tagged, label, code));
+  if (isVagueLabel(label) && !hasNumberSign) return false;
   const line = getLine(tagged, label);
   const labelsBetween = listSpansBetween(tagged.keywords, label.end, code.start);
   const endsPhrase = /^[\n\t.,*)]?$/.test(tagged.text.charAt(code.end));
   const isInFirstColumn = label.start === line.start && code.start === line.end + 1;
   return (
-    (endsPhrase || isInFirstColumn) &&
+    (hasNumberSign || endsPhrase || isInFirstColumn) &&
     /^(?=.*\d).{5}|^.{6}$/.test(getText(tagged, code)) &&
     filterKeywords(labelsBetween, 'phone', 'total', 'address', 'ticketNumber').length === 0 &&
     !(/^\d+$/.test(getText(tagged, code)) && filterKeywords(labelsBetween, 'train').length > 0)
