@@ -51,7 +51,7 @@ describe('the opening of a mail', () => {
     'Your booking is confirmed\nCancellation and refund',
     'Your seat on flight LH 230 has been cancelled\nWe have refunded EUR 20.',
     'Your trip\nYour city tour has been cancelled. Your flights are not affected.',
-    'Your chauffeur has been cancelled.',
+    'Your flights\nYour chauffeur has been cancelled.',
     'Pay today to avoid cancellation',
     'Flight LH 228 was cancelled.',
     'Your return flight was cancelled and we have rebooked you.',
@@ -85,6 +85,15 @@ describe('a status between two legs', () => {
     const itinerary = ROUND_TRIP.replace('Flight LH 235', 'Cancelled services\n$&');
 
     expect(await listCancelledNames('Your trip', itinerary)).toEqual(['235']);
+  });
+
+  it('ends at the heading of the remaining legs', async () => {
+    const itinerary = ROUND_TRIP.replace('Flight LH 230', 'Cancelled flight\n$&').replace(
+      'Flight LH 235',
+      'Your remaining flight\n$&',
+    );
+
+    expect(await listCancelledNames('A flight has been cancelled', itinerary)).toEqual(['230']);
   });
 
   it.each(['Meal: cancelled', 'Seat - refunded'])('applies to no leg as %j', async (status) => {

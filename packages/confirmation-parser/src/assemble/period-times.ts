@@ -25,7 +25,8 @@ function belongsToFlight(tagged: TaggedText, time: TimeTag): boolean {
 /** A line without a date that is about breakfast, the room or a train, and has no check-in or check-out label. */
 function belongsToOtherTopic(tagged: TaggedText, time: TimeTag): boolean {
   const line = getLine(tagged, time);
-  const keywords = listSpansBetween(tagged.keywords, line.start, time.start);
+  const start = Math.max(line.start, time.start - MAX_LABELLED_TIME_DISTANCE);
+  const keywords = listSpansBetween(tagged.keywords, start, time.start);
   return (
     !overlapsAny(tagged.dates, line) &&
     filterKeywords(keywords, 'hotel', 'train').length > 0 &&
