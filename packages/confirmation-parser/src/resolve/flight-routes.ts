@@ -38,7 +38,8 @@ export function getRoute(originCode: string, destinationCode: string, noon: Inst
   return {
     isWithinCity: isSameCity(origin, destination, distanceM),
     distanceM,
-    offsetDifferenceMin: getUtcOffsetMin(noon, endZone) - getUtcOffsetMin(noon, startZone),
+    offsetDifferenceMin:
+      startZone === endZone ? 0 : getUtcOffsetMin(noon, endZone) - getUtcOffsetMin(noon, startZone),
     timeZones: [startZone, endZone],
     noon,
   };

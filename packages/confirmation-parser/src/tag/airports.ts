@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import {
   findAirportsNamed,
   getAirportNameIndex,
@@ -48,7 +48,7 @@ function findCityTags(tagged: TaggedText, words: TaggedWord[], explicitTags: Air
   const statedCodes = new Set(
     explicitTags.filter(({ score }) => score > CODE_SCORES.unlikely).map(({ code }) => code),
   );
-  const names = findPlaceNames(tagged, words, findAirportsNamed);
+  const names = findPlaceNames(tagged, words, memoize(findAirportsNamed));
   // "Mackay Airport" shows that a small town stands for its airport throughout the text.
   const namedAirports = new Set(
     names
