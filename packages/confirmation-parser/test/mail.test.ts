@@ -2,9 +2,15 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { buildMail, buildPdf, FLIGHT_TEXT } from './builders';
-import { parseSegments } from './fixtures';
+import { parseInput, parseSegments } from './fixtures';
 
 describe('a mail', () => {
+  it('has no mailto link without an address in its text', async () => {
+    const { text } = await parseInput('Share this trip mailto:?subject=Rome');
+
+    expect(text).toBe('Share this trip');
+  });
+
   it('gives one segment for a flight that its attachment repeats', async () => {
     const mail = buildMail('mixed', [
       ['text/plain', FLIGHT_TEXT],

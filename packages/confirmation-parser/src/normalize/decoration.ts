@@ -8,7 +8,7 @@ interface Decoration {
 const DECORATIONS: Decoration[] = [
   // Links and images.
   {
-    markers: ['//', '@', '[', '<'],
+    markers: [':'],
     pattern: /[<[(]?(?:https?:\/\/|mailto:)\S+|\[(?:image|cid):[^\]\n]{0,200}\]|<tel:[^>\s]{0,50}>/gi,
     replacement: '',
   },
