@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@business-travel/domain/time';
-import { clamp, inRange, isNumber } from 'es-toolkit';
+import { clamp, inRange } from 'es-toolkit';
 import { getArrivalDayOffset, getDurationMin } from '../resolve/durations';
 import type { StationTag } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
@@ -58,9 +58,7 @@ function isValidSchedule(tagged: TaggedText, schedule: Schedule): boolean {
 
 /** The notes below a timetable have times and stations too. */
 function isInSentence(tagged: TaggedText, span: Span): boolean {
-  return isSentence(
-    listSpansIn(tagged.words, getCellContext(tagged, span)).filter((word) => !isNumber(word)),
-  );
+  return isSentence(listSpansIn(tagged.words, getCellContext(tagged, span)));
 }
 
 function scoreDuration(tagged: TaggedText, schedule: Schedule): number {

@@ -2,7 +2,7 @@ import type { Booking } from '../assemble/booking';
 import { listKeywords } from '../tag/keywords';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
-import { createSpan, getLine, getText, getTextBefore, matchAt } from '../text/source-text';
+import { createSpan, getLine, getText, getTextBefore, matchesAt } from '../text/source-text';
 import {
   containsOffset,
   findSpanAfter,
@@ -36,9 +36,7 @@ function getLabel(tagged: TaggedText, status: Span): string {
 function isStatusValue(tagged: TaggedText, status: Span): boolean {
   if (STATUS_LABEL.test(getLabel(tagged, status))) return true;
   if (containsOffset(listStatusPhrases(tagged, 'extra'), getLine(tagged, status).start)) return false;
-  return (
-    matchAt(tagged, STATUS_START, status.start) !== null && matchAt(tagged, STATUS_END, status.end) !== null
-  );
+  return matchesAt(tagged, STATUS_START, status.start) && matchesAt(tagged, STATUS_END, status.end);
 }
 
 /** The subject, or "Booking status: Cancelled" above all bookings. */

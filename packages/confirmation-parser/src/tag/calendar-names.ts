@@ -1,5 +1,5 @@
 import { LOCALES } from '@business-travel/domain/locales';
-import { isNumber, once, range } from 'es-toolkit';
+import { once, range } from 'es-toolkit';
 import { getWordKey, type Word } from '../text/words';
 
 /** Dates need no keyword list, so they are read in further languages that travellers get mail in. */
@@ -66,6 +66,5 @@ export function findWeekdays(wordKey: string): number[] | undefined {
 }
 
 export function filterWeekdays(words: Word[]): Word[] {
-  const weekdaysByName = getWeekdaysByName();
-  return words.filter((word) => !isNumber(word) && weekdaysByName.has(word.key));
+  return words.filter(({ key }) => findWeekdays(key));
 }

@@ -1,6 +1,6 @@
 import { parseFlightDesignator, type FlightDesignator } from '@business-travel/domain/trips';
 import { flatMap } from 'es-toolkit';
-import { isMajorAirport } from '../places/airports';
+import { AIRPORT_CODE_LENGTH, isMajorAirport } from '../places/airports';
 import { findCellInColumn, getCell } from '../text/cells';
 import {
   createSpan,
@@ -9,7 +9,7 @@ import {
   getTextAfter,
   getTextBefore,
   listMatchesAt,
-  matchAt,
+  matchesAt,
 } from '../text/source-text';
 import {
   findSpanAfter,
@@ -71,7 +71,8 @@ function startsRouteRow(tagged: TaggedText, span: Span): boolean {
     span.end,
     Math.min(line.end, span.end + MAX_ROUTE_DISTANCE),
   ).filter(
-    ({ key, wordClass }) => key.length === 3 && wordClass === 'name' && isMajorAirport(key.toUpperCase()),
+    ({ key, wordClass }) =>
+      key.length === AIRPORT_CODE_LENGTH && wordClass === 'name' && isMajorAirport(key.toUpperCase()),
   );
   return codes.length >= 2;
 }
@@ -80,7 +81,7 @@ function startsRouteRow(tagged: TaggedText, span: Span): boolean {
 function isLabelledField(tagged: TaggedText, span: Span): boolean {
   const precedesDate = listSpansBetween(tagged.dates, span.end, span.end + MAX_DATE_GAP).length > 0;
   return (
-    (precedesDate || matchAt(tagged, FIELD_END, span.end) !== null) &&
+    (precedesDate || matchesAt(tagged, FIELD_END, span.end)) &&
     hasFlightLabel(tagged, span) &&
     !getText(tagged, span).startsWith('at ')
   );

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import type { Phrase } from '../text/phrases';
-import { getText, matchAt, type SourceText } from '../text/source-text';
+import { getText, matchesAt, type SourceText } from '../text/source-text';
 import { excludeSpans, findSpanBefore, listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
 import { FUNCTION_WORD_KINDS, NAME_PART_KINDS, ROLES, type KeywordKind, type Role } from './keyword-kinds';
@@ -41,7 +41,7 @@ function isPartOfName({ text }: SourceText, keyword: Keyword, keywords: Keyword[
 }
 
 function isPartOfCode(source: SourceText, { start, end }: Span): boolean {
-  return end - start <= MAX_ACCIDENTAL_LENGTH && matchAt(source, LETTERS_IN_CODE, start) !== null;
+  return end - start <= MAX_ACCIDENTAL_LENGTH && matchesAt(source, LETTERS_IN_CODE, start);
 }
 
 /** The Swedish "är" is not the "AR" of an arrival. */

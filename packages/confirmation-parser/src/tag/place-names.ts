@@ -1,4 +1,4 @@
-import type { Phrase } from '../text/phrases';
+import { collectPhrases, type Phrase } from '../text/phrases';
 import { getTextBefore, getTextBetween, type SourceText } from '../text/source-text';
 import type { Span } from '../text/spans';
 import { isCjk } from '../text/words';
@@ -61,7 +61,7 @@ function findLongestName<TPlace>(
   findPlaces: (name: string) => TPlace[],
 ): Phrase<TPlace> | undefined {
   let word = words[firstIndex];
-  if (!word) return undefined;
+  if (!word || !canStartName(source, word)) return undefined;
   const { start, line } = word;
   const { minLength, maxWordCount } = isCjk(word) ? CJK_NAME_LIMITS : NAME_LIMITS;
   let longest: Phrase<TPlace> | undefined;
@@ -84,11 +84,5 @@ export function findPlaceNames<TPlace>(
   words: TaggedWord[],
   findPlaces: (name: string) => TPlace[],
 ): Phrase<TPlace>[] {
-  const names: Phrase<TPlace>[] = [];
-  for (const [index, word] of words.entries()) {
-    if (!canStartName(source, word) || word.start < (names.at(-1)?.end ?? 0)) continue;
-    const name = findLongestName(source, words, index, findPlaces);
-    if (name) names.push(name);
-  }
-  return names;
+  return collectPhrases(words, (_word, index) => findLongestName(source, words, index, findPlaces));
 }

@@ -1,4 +1,4 @@
-import { createSpan, getOriginalText, listMatchesAt, matchAt } from '../text/source-text';
+import { createSpan, getOriginalText, listMatchesAt, matchAt, matchesAt } from '../text/source-text';
 import { findSpanAfter, removeOverlaps, type Span } from '../text/spans';
 import { listKeywords } from './keywords';
 import { containsDateOrTime, type TaggedText } from './tag-text';
@@ -24,7 +24,7 @@ function startsWithCommonWord(tagged: TaggedText, train: TrainTag): boolean {
 }
 
 export function startsWithTrainCategory(tagged: TaggedText, { start }: Span): boolean {
-  return matchAt(tagged, CATEGORY_AND_NUMBER, start) !== null;
+  return matchesAt(tagged, CATEGORY_AND_NUMBER, start);
 }
 
 export function findTrainTags(tagged: TaggedText): TrainTag[] {

@@ -50,23 +50,34 @@ function findLongestPhrase<TValue>(
   return longest;
 }
 
+/** Calls `findPhraseAt` for each of `words` that is not part of the phrase before it. */
+export function collectPhrases<TValue>(
+  words: Word[],
+  findPhraseAt: (word: Word, wordIndex: number) => Phrase<TValue> | undefined,
+): Phrase<TValue>[] {
+  const phrases: Phrase<TValue>[] = [];
+  let previousEnd = 0;
+  words.forEach((word, wordIndex) => {
+    if (word.start < previousEnd) return;
+    const phrase = findPhraseAt(word, wordIndex);
+    if (!phrase) return;
+    phrases.push(phrase);
+    previousEnd = phrase.end;
+  });
+  return phrases;
+}
+
 /** The longest phrases of `index` in `words`, without overlaps. */
 export function findPhrases<TValue>(
   source: SourceText,
   words: Word[],
   index: PhraseIndex<TValue>,
 ): Phrase<TValue>[] {
-  const phrases: Phrase<TValue>[] = [];
-  let previousEnd = 0;
-  for (const [wordIndex, word] of words.entries()) {
+  return collectPhrases(words, (word, wordIndex) => {
     // Only a word such as "25hours" starts a phrase with digits.
-    if (word.start < previousEnd || (isNumber(word) && words.at(wordIndex + 1)?.start !== word.end)) continue;
-    const phrase = findLongestPhrase(source, words, wordIndex, index);
-    if (!phrase) continue;
-    phrases.push(phrase);
-    previousEnd = phrase.end;
-  }
-  return phrases;
+    if (isNumber(word) && words.at(wordIndex + 1)?.start !== word.end) return undefined;
+    return findLongestPhrase(source, words, wordIndex, index);
+  });
 }
 
 export function findPhrasesInText<TValue>(text: string, index: PhraseIndex<TValue>): Phrase<TValue>[] {
