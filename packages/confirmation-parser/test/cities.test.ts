@@ -18,6 +18,25 @@ describe('findCitiesInText', () => {
     expect(findCitiesInText('Via Dante 4, Milano, MI 20121')[0]?.timeZone).toBe('Europe/Rome');
   });
 
+  it.each(['12 Sheridan Street, Ely, MN 55731', 'Ely, MN, US'])(
+    'does not take a namesake abroad for the unlisted US town in %j',
+    (address) => {
+      expect(findCitiesInText(address)).toEqual([]);
+    },
+  );
+
+  it('does not take a large city abroad for a district in the stated country', () => {
+    expect(findCitiesInText('5 Derb Jdid, Médina, 45122 Aït Benhaddou, Maroc')).toEqual([]);
+  });
+
+  it('finds a city that has the name of a country', () => {
+    expect(findCitiesInText('Calle Elvira 3, 18010 Granada')[0]?.timeZone).toBe('Europe/Madrid');
+  });
+
+  it('finds Hong Kong in an address that ends with China', () => {
+    expect(findCitiesInText('20 Tak Fung Street, Hong Kong, China')[0]?.timeZone).toBe('Asia/Hong_Kong');
+  });
+
   it('finds no city in the last part of a hyphenated name', () => {
     expect(findCitiesInText('3 rue Pasteur, 95600 Villiers-Saint-Martin')).toEqual([]);
   });

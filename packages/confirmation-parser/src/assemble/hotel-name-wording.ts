@@ -4,7 +4,7 @@ import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
 import { isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getText } from '../text/source-text';
 import { listSpansIn, type Span } from '../text/spans';
-import { isStreet } from './addresses';
+import { isStreet } from './address-lines';
 import { isLabel } from './labelled-values';
 import { MAX_NAME_LENGTH } from './proper-names';
 

@@ -67,7 +67,7 @@ function listOccurrences({ text }: TaggedText, key: string): number[] {
   return offsets;
 }
 
-function followsPersonLabel(tagged: TaggedText, offset: number): boolean {
+export function followsPersonLabel(tagged: TaggedText, offset: number): boolean {
   const label = findSpanBefore(listKeywords(tagged, 'person'), offset);
   if (!label || offset - label.end > MAX_PERSON_LABEL_GAP) return false;
   // In "DOE/JANE MS", the title ends the name.

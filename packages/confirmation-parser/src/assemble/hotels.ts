@@ -3,7 +3,6 @@ import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
 import { hasConfirmationInOpening } from '../classify/purposes';
 import type { ParsedSegment } from '../parsed-segment';
-import { findCityInHotelName } from '../resolve/cities';
 import type { CodeTag } from '../tag/codes';
 import { hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
@@ -13,8 +12,8 @@ import { findLabelledAddress, findPostalLine } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { hasSeparateCode } from './confirmation-codes';
 import { findPhoneNumber, MAX_DETAIL_DISTANCE } from './details';
+import { findHotelCity } from './hotel-cities';
 import { findHotelNames, type HotelName } from './hotel-names';
-import { findOnlyCity } from './only-city';
 import type { Period } from './periods';
 import { findStayPeriods } from './stay-periods';
 
@@ -93,7 +92,7 @@ function buildHotel(
     endLocal: period.endLocal,
     address,
     phoneNumber: findPhoneNumber(tagged, center),
-    startCity: address ? undefined : (findCityInHotelName(name?.name ?? '') ?? findOnlyCity(tagged, center)),
+    startCity: address ? undefined : findHotelCity(tagged, name?.name ?? '', center),
   };
 }
 

@@ -44,7 +44,7 @@ export function findLabelledValue(tagged: TaggedText, label: Span): Span | undef
 /** The text of `span`, as the input spells it, without the decoration around it. */
 export function readValue(tagged: TaggedText, span: Span): string {
   const value = getOriginalText(tagged, span).replace(
-    /^[\s*"«“「■●•:,–-]+|[\s*★☆"»”」,;:!.。–-]{1,20}$/g,
+    /^[\s*"«“「■●•:,–-]+|[\s*★☆"»”」,;:!.。·•–-]{1,20}$/g,
     '',
   );
   return /«[^»]*$/.test(value) ? `${value}»` : value;

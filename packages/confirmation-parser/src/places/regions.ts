@@ -23,7 +23,9 @@ const POSTAL_CODES = Object.entries({
 const ZIP_CODE = /,? \d{5}(?:-\d{4})?(?:$|[,.]| u)/y;
 const ZIP_CODE_OR_COUNTRY = /,? (?:\d{5}|u)|$/y;
 
-/** It omits the two-letter codes, because "Berlin, DE 10115" and "Milano, MI 20121" have that form too. */
+/** "Berlin, DE 10115" and "Milano, MI 20121" have this form too. */
+const STATE_CODE_AND_ZIP_CODE = / ([a-z]{2}),? \d{5}(?:-\d{4})?$/;
+
 const getStateIndex = once(() => createPhraseIndex(Object.entries(usStates)));
 
 /** Reads the region of `address` from its country, its US state or the form of its postal code. */
@@ -37,6 +39,8 @@ export function findRegion(address: SourceText, words: Word[]): Region {
   if (state && countryCodes.every((code) => code === 'US' || code === 'GE'))
     return { countryCodes: ['US'], usStateCode: state.values[0] };
   if (countryCodes.length > 0) return { countryCodes };
+  const stateCode = STATE_CODE_AND_ZIP_CODE.exec(address.text)?.[1]?.toUpperCase();
+  if (stateCode && stateCode in usStates) return { countryCodes: ['US', 'IT', stateCode] };
   return {
     countryCodes: POSTAL_CODES.filter(([, pattern]) => pattern.test(address.text)).map(([code]) => code),
   };

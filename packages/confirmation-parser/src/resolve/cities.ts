@@ -32,7 +32,7 @@ const HOUSE_NUMBER_AFTER = /^ \d{1,4}, /;
 const GENERIC_WORD =
   /^(?:central|centro|union|marina|victoria|plaza|university|airport|imperial|metro|bay|lakeside|riverside|hampton|fairfield|fairmont|la quinta|pullman|van|alamo|enterprise|toyota)$/;
 /** A "Hotel Bristol" can be anywhere. */
-const ONE_WORD_HOTEL_NAME = /^(?:grand )?h[oô]tel \S+$/i;
+const ONE_WORD_HOTEL_NAME = /^(?:the|(?:grand )?h[oô]tel) \S+$/i;
 const AIRPORT_CODE = /(?<=^|[(,] ?)[a-z]{3}(?=$| ?[),])|\b[a-z]{3}(?= airport)/g;
 
 /** The airport list knows other spellings of some cities. */
@@ -57,6 +57,9 @@ function scoreCity(
 ): number {
   const [before, after] = [text.slice(0, name.start), text.slice(name.end)];
   const regionCode = /^[\s,\d-]+([a-z]{2})(?=$|,| \d| [a-z]{2,3}$)/.exec(after)?.[1]?.toUpperCase();
+  const isInStatedCountry = countryCodes.includes(city.countryCode) || regionCode === city.countryCode;
+  // The last name can be both a city and a country: Grenada is "Granada" in Spanish.
+  if (countryCodes.length > 0 && !isInStatedCountry && /\p{L}/u.test(after)) return -Infinity;
   const isWholePart =
     /(?:^|[,\d(-]|\d [a-z]{2})\s?$/.test(before) && /^\s?(?:$|[,\d()/-]|[a-z]{1,2} ?\d)/.test(after);
   const isStreetName =
@@ -69,7 +72,7 @@ function scoreCity(
   const hasEuropeanForm =
     POSTAL_CODE_BEFORE.test(before) && after === '' && city.timeZone.startsWith('Europe/');
   return (
-    (countryCodes.includes(city.countryCode) || regionCode === city.countryCode ? SCORES.statedCountry : 0) +
+    (isInStatedCountry ? SCORES.statedCountry : 0) +
     (isInState(city, usStateCode ?? regionCode) ? SCORES.statedState : 0) +
     (hasEuropeanForm ? SCORES.europeanPostalCode : 0) +
     (isLarge ? SCORES.largeCity : 0) +
@@ -113,12 +116,24 @@ export function findCitiesInText(text: string): City[] {
   ];
 }
 
-/** Many hotels share a word of their name with a small town, which counts only as the last word. */
+/** Many hotels share a word of their name with a small town anywhere in the world, so only a large city counts. */
 export function findCityInHotelName(name: string): City | undefined {
+  return ONE_WORD_HOTEL_NAME.test(name) ? undefined : findCitiesInText(name).find(isLargeCity);
+}
+
+function getMainLanguage(countryCode: string): string {
+  return new Intl.Locale(`und-${countryCode}`).maximize().language;
+}
+
+/** The town that ends `name`, if the countries with one of `languages` have it in exactly one time zone. */
+export function findTownInHotelName(name: string, languages: string[]): City | undefined {
   if (ONE_WORD_HOTEL_NAME.test(name)) return undefined;
   // "Inn" would be read as an airport code.
   const lastWord = name.slice(name.lastIndexOf(' ') + 1).replace(/^[a-z]{3}$/i, '');
-  return findCitiesInText(name).find(isLargeCity) ?? findCitiesInText(lastWord)[0];
+  const towns = findCitiesInText(lastWord).filter(({ countryCode }) =>
+    languages.includes(getMainLanguage(countryCode)),
+  );
+  return towns.every(({ timeZone }) => timeZone === towns[0]?.timeZone) ? towns[0] : undefined;
 }
 
 export function findStationCities(name: string): City[] {
