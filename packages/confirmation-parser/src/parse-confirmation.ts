@@ -17,6 +17,7 @@ import { pairStackedLabels } from './normalize/stacked-labels';
 import type { ParsedSegment } from './parsed-segment';
 import { assertWithinLimit } from './rejected-input-error';
 import { resolveCities } from './resolve/segment-cities';
+import { precedesReplacementColumn } from './tag/previous-values';
 import { tagText, type TextContext } from './tag/tag-text';
 
 export interface Confirmation extends Classification {
@@ -47,7 +48,9 @@ function collectEvidence(block: Block, defaults: TextContext): Evidence {
 
   const tagged = tagText(text, { referenceDate, swapsDateOrder: defaults.swapsDateOrder, senderName });
   const pairedText = pairStackedLabels(tagged);
-  const readings = compact(uniq([pairedText, separatePanels(pairedText), alternativeText]));
+  // The columns of a table that compares old and new times are not two bookings.
+  const comparesTimes = tagged.times.some((time) => precedesReplacementColumn(tagged, tagged, time));
+  const readings = compact(uniq([pairedText, !comparesTimes && separatePanels(pairedText), alternativeText]));
   const markup = html && readSchemaOrgSegments(html, tagged);
   return {
     structured: [

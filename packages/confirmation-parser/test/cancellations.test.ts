@@ -66,6 +66,7 @@ describe('the opening of a mail', () => {
     'Your return flight has been cancelled.',
     'Your flight from Rome to Frankfurt has been cancelled. The rest is unchanged.',
     'The leg on 24 June 2027 has been cancelled.',
+    'Leg 2 has been cancelled.',
     'A flight has been cancelled, but your outbound flight is not affected.',
   ])('cancels one leg with %j', async (opening) => {
     expect(await listCancelledNames(opening)).toEqual(['235']);
@@ -73,6 +74,7 @@ describe('the opening of a mail', () => {
 
   it.each([
     ['Your stay has been cancelled.', ['Albergo Monti']],
+    ['I have cancelled the first night of your stay.', []],
     ['Your flights have been cancelled.', ['230', '235']],
     ['Your trip has been cancelled.', ['230', 'Albergo Monti', '235']],
   ])('cancels the part of a package that %j names', async (opening, expectedNames) => {

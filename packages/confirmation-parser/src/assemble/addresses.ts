@@ -5,7 +5,7 @@ import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn, findNextCell, getCell } from '../text/cells';
 import { getLine, getText } from '../text/source-text';
-import { getDistance, listSpansNear, overlapsAny, type Span } from '../text/spans';
+import { getDistance, listSpansIn, listSpansNear, overlapsAny, type Span } from '../text/spans';
 import {
   continuesAddress,
   isAddressLine,
@@ -71,11 +71,11 @@ export function findAddressAfter(tagged: TaggedText, name: Span, transport: Span
     .find(Boolean);
 }
 
-/** The first cell shortly after `name` that has a postal code and a city. */
-export function findPostalLine(tagged: TaggedText, name: Span, transport: Span[]): string | undefined {
+/** The first cell of `section` shortly after `name` that has a postal code and a city. */
+export function findPostalLine(tagged: TaggedText, name: Span, section: Span): string | undefined {
   return tagged.lines
     .slice(name.line + 1, name.line + 2 * MAX_LINE_COUNT)
-    .filter((line) => !overlapsAny(transport, line))
+    .filter((line) => line.end <= section.end)
     .flatMap(({ cells }) => cells)
     .map((cell) => trimAddressLine(tagged, cell))
     .filter((line) => isAddressLine(tagged, line) && POSTAL_CODE.test(getText(tagged, line)))
@@ -83,9 +83,13 @@ export function findPostalLine(tagged: TaggedText, name: Span, transport: Span[]
     .find((text) => findCitiesInText(text).length > 0);
 }
 
-/** The value of the address label nearest to `name`. */
-export function findLabelledAddress(tagged: TaggedText, name: Span): string | undefined {
-  const values = listSpansNear(listKeywords(tagged, 'address'), name, MAX_LABEL_DISTANCE)
+/** The value of the address label in `section` that is nearest to `name`. */
+export function findLabelledAddress(tagged: TaggedText, name: Span, section: Span): string | undefined {
+  const values = listSpansNear(
+    listSpansIn(listKeywords(tagged, 'address'), section),
+    name,
+    MAX_LABEL_DISTANCE,
+  )
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
     .filter((value) => !getText(tagged, value).includes('@') && findCodeAt(tagged, value)?.end !== value.end);
   const value =

@@ -1,15 +1,16 @@
-import { inRange } from 'es-toolkit';
+import { inRange, without } from 'es-toolkit';
 import { isAirportService } from '../classify/airport-services';
 import { isFirstProduct } from '../classify/first-product';
 import { hasConfirmationInOpening } from '../classify/purposes';
 import { getTimePart } from '../parsed-segment';
 import type { CodeTag } from '../tag/codes';
-import { hasKeyword, listKeywords } from '../tag/keywords';
+import { filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
 import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
-import { joinSpans, type Span } from '../text/spans';
+import { getLine } from '../text/source-text';
+import { excludeSpans, joinSpans, sortSpans, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { createBooking, type Booking } from './booking';
-import { findPhoneNumber } from './details';
+import { findPhoneNumber, getSection } from './details';
 import { readValue } from './labelled-values';
 import { findCompany, findUnlabelledCompany } from './rental-companies';
 import { findDesks } from './rental-desks';
@@ -33,10 +34,25 @@ function isHeading(tagged: TaggedText, company: Span, period: Span): boolean {
   return inRange(period.start - company.end, MAX_HEADING_DISTANCE) && !containsDateOrTime(tagged, gap);
 }
 
+/** Rentals are assembled first, so the labels of the other bookings stand in for them. */
+function listOtherBookingLabels(tagged: TaggedText, period: Span): Span[] {
+  const labels = filterKeywords(
+    tagged.keywords,
+    'hotelName',
+    'checkIn',
+    'departure',
+    'train',
+    'flight',
+  ).filter((label) => label.start === getLine(tagged, label).start);
+  const hotelNames = hasKeyword(tagged, 'checkOut') ? listKeywords(tagged, 'lodging') : [];
+  return excludeSpans(sortSpans([...labels, ...hotelNames]), [period]);
+}
+
 export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
   if (!hasKeyword(tagged, 'car', 'rentalBrand', 'ambiguousRentalBrand')) return [];
 
-  return findRentalPeriods(tagged).flatMap((period) => {
+  const periods = findRentalPeriods(tagged);
+  return periods.flatMap((period) => {
     const company = findCompany(tagged, period);
     const name = company && readValue(tagged, company);
     // An offer at the end of another booking has dates and a brand too, and that booking's code.
@@ -46,7 +62,13 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
       (startTime !== undefined || !isFirstProduct(tagged, 'flight', 'train', 'hotel', 'lodging'));
     if ([name, isConfirmed, startTime].filter(Boolean).length < MIN_EVIDENCE_COUNT) return [];
     if (!name && booksOtherProduct(tagged)) return [];
-    const [pickUpDesk, dropOffDesk] = findDesks(tagged, period);
+    const otherPeriods = without(periods, period);
+    const section = getSection(
+      tagged,
+      period,
+      sortSpans([...otherPeriods, ...listOtherBookingLabels(tagged, period)]),
+    );
+    const [pickUpDesk, dropOffDesk] = findDesks(tagged, period, otherPeriods);
     return createBooking(
       company && isHeading(tagged, company, period) ? joinSpans(company, period) : period,
       period.anchor,
@@ -59,7 +81,7 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
         startLocal: period.startLocal,
         endLocal: period.endLocal,
         address: pickUpDesk && findAddressAfter(tagged, pickUpDesk),
-        phoneNumber: findPhoneNumber(tagged, period),
+        phoneNumber: findPhoneNumber(tagged, period, section.end),
       },
     );
   });

@@ -27,27 +27,33 @@ const HEADING_KINDS = {
 /** Each page or the footer can repeat the code of the header. */
 const MAX_REPETITION_DISTANCE = 80;
 const MAX_HEADING_DISTANCE = 200;
+const MAX_HEADING_LINE_COUNT = 3;
 /** The word is no keyword, because "Car 4" is part of a train. */
 const CAR_HEADING = /car(?:[\t\n]| - )(?!\d\d?\s)/y;
 const LIST_MARKER = /(?:\d\d?[.)]|[-*•■【[])\s?/y;
 
-/** The booking that encloses `code` or starts on its line. */
-function findEnclosingBooking(bookings: Booking[], code: Span): Booking | undefined {
+/** The booking that encloses `code`, or that starts or ends on its line. */
+function findEnclosingBooking(tagged: TaggedText, bookings: Booking[], code: Span): Booking | undefined {
   const [before, after] = [findSpanBefore(bookings, code.start), findSpanAfter(bookings, code.start)];
-  if (before && (before.end > code.start || before.line === code.line)) return before;
+  if (before && before.end > getLine(tagged, code).start) return before;
   return after?.line === code.line ? after : undefined;
 }
 
 /** The codes between bookings follow them if the last booking that encloses no code has one below it. */
-function areCodesTrailing(codes: CodeTag[], bookings: Booking[], headerCodes: Set<string>): boolean {
+function areCodesTrailing(
+  tagged: TaggedText,
+  codes: CodeTag[],
+  bookings: Booking[],
+  headerCodes: Set<string>,
+): boolean {
   const directCodes = codes.filter(({ isDirect, kind }) => isDirect && kind !== 'ticketNumber');
-  const enclosingBookings = new Set(directCodes.map((code) => findEnclosingBooking(bookings, code)));
+  const enclosingBookings = new Set(directCodes.map((code) => findEnclosingBooking(tagged, bookings, code)));
   const last = bookings.findLast((booking) => !enclosingBookings.has(booking));
   return directCodes.some(
     (tag) =>
       last !== undefined &&
       findSpanBefore(bookings, tag.start) === last &&
-      !findEnclosingBooking(bookings, tag) &&
+      !findEnclosingBooking(tagged, bookings, tag) &&
       getDistance(tag, last) <=
         (headerCodes.has(tag.code) && tag.kind !== 'airlineCode'
           ? MAX_REPETITION_DISTANCE
@@ -78,13 +84,23 @@ function findHeading(tagged: TaggedText, previous: Booking, next: Booking): Span
   );
 }
 
+/** The line shortly above `booking` that names its type. The subject is no heading. */
+export function findTypeHeading(tagged: TaggedText, booking: Booking): Span | undefined {
+  return tagged.lines
+    .slice(Math.max(booking.line - MAX_HEADING_LINE_COUNT, 1), booking.line)
+    .find((line) => namesType(tagged, line, booking));
+}
+
 /** The booking whose heading stands above `code` or on its line. */
 function findHeadedBooking(tagged: TaggedText, bookings: Booking[], code: Span): Booking | undefined {
   const [previous, next] = [findSpanBefore(bookings, code.start), findSpanAfter(bookings, code.start)];
-  const heading = previous && next && findHeading(tagged, previous, next);
+  if (!next) return undefined;
+  const heading = previous ? findHeading(tagged, previous, next) : findTypeHeading(tagged, next);
   if (heading && heading.start <= code.start) return next;
   // A code can precede the date or the first line of its booking, but not a heading with its type.
-  return heading && heading.line < next.line && namesType(tagged, heading, next) ? previous : undefined;
+  const headingLines =
+    heading && heading.line < next.line ? tagged.lines.slice(heading.line, next.line + 1) : [];
+  return headingLines.some((line) => namesType(tagged, line, next)) ? previous : undefined;
 }
 
 /** For each of `codes`, the one of several `bookings` in whose section of the text it stands. */
@@ -96,9 +112,9 @@ export function findCodeOwners(
   const [first, second] = bookings;
   if (!first || !second) return [];
   const headerCodes = new Set(codes.filter(({ start }) => start < first.start).map(({ code }) => code));
-  const isTrailing = areCodesTrailing(codes, bookings, headerCodes);
+  const isTrailing = areCodesTrailing(tagged, codes, bookings, headerCodes);
   return codes.map((tag) => {
-    const enclosing = findEnclosingBooking(bookings, tag);
+    const enclosing = findEnclosingBooking(tagged, bookings, tag);
     if (enclosing || (tag.start > first.start && headerCodes.has(tag.code))) return enclosing;
     const [neighbours, line] = [listNeighbours(bookings, tag, 1), getLine(tagged, tag)];
     const namedBookings = neighbours.filter(

@@ -6,7 +6,7 @@ import type { CodeKind } from '../tag/keyword-kinds';
 import type { TaggedText } from '../tag/tag-text';
 import { getDistance, type Span } from '../text/spans';
 import { hasSeveralTypes, type Booking } from './booking';
-import { findCodeOwners } from './code-owners';
+import { findCodeOwners, findTypeHeading } from './code-owners';
 import { namesFlight, namesVendor, readCodeRow, type CodeRow } from './code-rows';
 import { MAX_DETAIL_DISTANCE } from './details';
 
@@ -103,13 +103,14 @@ export function selectConfirmationCodes(
     .filter(({ code }) => !designators.has(code.replace(/(?<=^..)0+/, '')))
     .slice(0, MAX_CANDIDATE_COUNT);
   const owners = findCodeOwners(tagged, codes, bookings);
-  const headerScore = hasSeveralTypes(bookings) ? SCORES.agencyHeader : 0;
+  const [first] = bookings;
+  const headerEnd = first && hasSeveralTypes(bookings) ? (findTypeHeading(tagged, first) ?? first).start : 0;
   const candidates = codes.map((tag, index) => ({
     tag,
     score:
       (tag.isDirect ? SCORES.direct : 0) +
       (tag.isConfirmation ? SCORES.confirmation : 0) +
-      (tag.start < (bookings[0]?.start ?? 0) ? headerScore : 0) +
+      (tag.start < headerEnd ? SCORES.agencyHeader : 0) +
       (isPronounceable(tag.code.toLowerCase()) ? SCORES.possibleWord : 0),
     owner: owners[index]?.segment,
     row: readCodeRow(tagged, tag),

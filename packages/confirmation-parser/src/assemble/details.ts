@@ -2,8 +2,8 @@ import type { KeywordKind } from '../tag/keyword-kinds';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn } from '../text/cells';
-import { getTextAfter, matchAt } from '../text/source-text';
-import { listSpansBetween, type Span } from '../text/spans';
+import { createSpan, getLine, getTextAfter, matchAt } from '../text/source-text';
+import { findSpanAfter, findSpanBefore, listSpansBetween, sortSpans, type Span } from '../text/spans';
 
 export const MAX_DETAIL_DISTANCE = 400;
 const PHONE_NUMBER = /[\s:.】\]]*(\(?\+?\d[\d ()./-]{5,22}\d)/y;
@@ -28,7 +28,20 @@ export function findLabelledMatch(
     .find(Boolean);
 }
 
-/** The first labelled phone number in or shortly after `span`. */
-export function findPhoneNumber(tagged: TaggedText, span: Span): string | undefined {
-  return findLabelledMatch(tagged, 'phone', PHONE_NUMBER, span.start, span.end + MAX_DETAIL_DISTANCE);
+/** The first labelled phone number in or shortly after `span`, before the offset `sectionEnd`. */
+export function findPhoneNumber(tagged: TaggedText, span: Span, sectionEnd: number): string | undefined {
+  const end = Math.min(span.end + MAX_DETAIL_DISTANCE, sectionEnd);
+  return findLabelledMatch(tagged, 'phone', PHONE_NUMBER, span.start, end);
+}
+
+/**
+ * The text that can hold details of the booking at `center`: all of it without `otherBookings`. In an itinerary, it
+ * ends at the next booking or at the agent's signature.
+ */
+export function getSection(tagged: TaggedText, center: Span, otherBookings: Span[]): Span {
+  const start = findSpanBefore(otherBookings, center.start) ? getLine(tagged, center).start : 0;
+  const signOffs = otherBookings.length > 0 ? listKeywords(tagged, 'signOff') : [];
+  const end =
+    findSpanAfter(sortSpans([...otherBookings, ...signOffs]), center.end)?.start ?? tagged.text.length;
+  return createSpan(tagged, start, end - start);
 }

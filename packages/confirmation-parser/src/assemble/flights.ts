@@ -7,7 +7,7 @@ import { findAirportTags, getCertainCode, type AirportTag } from '../tag/airport
 import { findFlightNumbers, type FlightNumberTag } from '../tag/flight-numbers';
 import { listItineraryWords } from '../tag/itinerary-words';
 import { listKeywords } from '../tag/keywords';
-import { isInPreviousColumn } from '../tag/previous-values';
+import { isMarkedAsPrevious } from '../tag/previous-values';
 import type { TaggedText } from '../tag/tag-text';
 import { excludeSpans, joinSpans, removeOverlaps, type Span } from '../text/spans';
 import { createBooking, type Booking } from './booking';
@@ -97,7 +97,7 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
   const airports = findAirportTags(tagged, words);
   const places = createPlaces(tagged, airports, ({ code }) => code);
   const marketingNumbers = numbers.filter(
-    (number) => !number.isOperating && !isInPreviousColumn(tagged, tagged, number),
+    (number) => !number.isOperating && !isMarkedAsPrevious(tagged, tagged, number),
   );
   const foundLegs = findFlightLegs(tagged, marketingNumbers, places);
   // The menu of an airline can name another product first, but its mail has the details of a ticket.

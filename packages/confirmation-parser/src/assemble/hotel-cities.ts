@@ -6,15 +6,15 @@ import { findPlaceNames } from '../tag/place-names';
 import type { TaggedText } from '../tag/tag-text';
 import { UNIVERSAL_LANGUAGES } from '../tag/vocabulary';
 import { getTextBefore } from '../text/source-text';
-import { listSpansNear, type Span } from '../text/spans';
+import { listSpansIn, listSpansNear, type Span } from '../text/spans';
 import { followsPersonLabel } from './hotel-names';
 
 const HOTEL_PREFIX = /h[oô]tel $/;
 const MAX_CITY_DISTANCE = 900;
 
-/** The large city that the text around `span` names, if there is only one. */
-function findOnlyCity(tagged: TaggedText, span: Span): City | undefined {
-  const words = listSpansNear(tagged.words, span, MAX_CITY_DISTANCE);
+/** The large city that `section` names near `span`, if there is only one. */
+function findOnlyCity(tagged: TaggedText, span: Span, section: Span): City | undefined {
+  const words = listSpansNear(listSpansIn(tagged.words, section), span, MAX_CITY_DISTANCE);
   const cities = findPlaceNames(tagged, words, memoize(findCitiesNamed))
     .filter(
       (name) => !HOTEL_PREFIX.test(getTextBefore(tagged, name, 6)) && !followsPersonLabel(tagged, name.start),
@@ -25,9 +25,11 @@ function findOnlyCity(tagged: TaggedText, span: Span): City | undefined {
 }
 
 /** The city of a hotel that has no address, and that `span` states. */
-export function findHotelCity(tagged: TaggedText, name: string, span: Span): City | undefined {
+export function findHotelCity(tagged: TaggedText, name: string, span: Span, section: Span): City | undefined {
   // Every text counts as English too.
   const isEnglish = tagged.languages.size === UNIVERSAL_LANGUAGES.size;
   const languages = [...tagged.languages].filter((language) => isEnglish || language !== 'en');
-  return findCityInHotelName(name) ?? findTownInHotelName(name, languages) ?? findOnlyCity(tagged, span);
+  return (
+    findCityInHotelName(name) ?? findTownInHotelName(name, languages) ?? findOnlyCity(tagged, span, section)
+  );
 }

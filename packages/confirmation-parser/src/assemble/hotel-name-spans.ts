@@ -31,7 +31,7 @@ const MAX_PERIOD_DISTANCE = 1500;
 const NAME_END =
   /[;،•·]|,(?! [\p{L} ]{1,12}$)| [-–] (?=[^-–;]*\b\d)| \d+ (?:\p{L}+ ){1,2}(?:street|road|avenue)\b| \(\d\d? ?[\p{L}*★]| \d ?[*★]| [*★]| \p{L}+ :$| [([]$|$/u;
 const LABEL_PREFIX = /^[^:,\d]{0,80}(?: \d(?=: ))?[:\]】]|^\d[.)] /;
-const TITLE_SEPARATOR = / [-–—] /;
+export const TITLE_SEPARATOR = / [-–—] /;
 
 function trimToName(tagged: TaggedText, { start, end, line }: Span): Span {
   const [status] = listSpansBetween(listKeywords(tagged, 'cancelledStatus'), start, end);

@@ -29,7 +29,7 @@ const HOUSE_NUMBER = /^\d+\p{L}?\b|\d\p{L}?$/u;
 const ROOM_TYPE = /\b(?:loft|studio|apartment)\b/;
 /** The chain, the agency and the company in the footer have an address too. */
 const COMPANY =
-  / (?:hotels|travel|tours|reisen|voyages|viajes)\b| (?:a[/-]s|s\.(?:p\.)?a\.?|sas|a[bg]|oy|gmbh|ltd)$/;
+  / (?:hotels|travel|tours|reisen|voyages|viajes)\b| (?:a[/-]s|s\.(?:p\.)?a\.?|sas|a[bg]|oy|gmbh|ltd|limited|group|inc\.?|llc)$/;
 const SENTENCE_END = /!$|\p{L}{4}\.$/u;
 
 function scoreWord(word: TaggedWord, index: number, words: TaggedWord[]): number {

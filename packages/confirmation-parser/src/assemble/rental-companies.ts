@@ -8,6 +8,9 @@ import { findLabelledValue, readValue } from './labelled-values';
 import { findNameAfter, findNameAround } from './proper-names';
 import { listSenderMentions } from './sender-mentions';
 
+/** A company usually heads its rental. */
+const LATER_COMPANY_DISTANCE_FACTOR = 3;
+
 /** "National" is a brand on its own, and not in "national holidays" or "Washington National". */
 function standsAlone(tagged: TaggedText, brand: Span): boolean {
   const [before, after] = [findSpanBefore(tagged.words, brand.start), findSpanAfter(tagged.words, brand.end)];
@@ -38,7 +41,12 @@ export function findCompany(tagged: TaggedText, period: Span): Span | undefined 
     [...labels, ...listKeywords(tagged, 'nameIntro')].flatMap((label) => findNameAfter(tagged, label) ?? []),
   ];
   const company = candidateGroups
-    .map((spans) => minBy(spans, (span) => getDistance(span, period)))
+    .map((spans) =>
+      minBy(
+        spans,
+        (span) => getDistance(span, period) * (span.start > period.end ? LATER_COMPANY_DISTANCE_FACTOR : 1),
+      ),
+    )
     .find(Boolean);
   return company && includeSuffix(tagged, company);
 }

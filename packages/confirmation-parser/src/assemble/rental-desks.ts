@@ -1,18 +1,20 @@
 import { dropRightWhile, dropWhile, takeWhile } from 'es-toolkit';
 import { findStationCities } from '../resolve/cities';
 import type { KeywordKind } from '../tag/keyword-kinds';
-import { hasKind, listKeywords } from '../tag/keywords';
+import { hasKeyword, hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
-import { createSpan, findMatchSpans, getLine, getText, getTextBetween } from '../text/source-text';
+import { createSpan, findMatchSpans, getText, getTextBetween } from '../text/source-text';
 import {
   containsOffset,
+  excludeSpans,
   findSpanAfter,
   isNearAny,
   listSpansBetween,
   listSpansIn,
   listSpansNear,
+  overlapsAny,
   sortSpans,
   type Span,
 } from '../text/spans';
@@ -22,6 +24,8 @@ import type { Period } from './periods';
 
 const MAX_SECTION_LINE_COUNT = 3;
 const MAX_DESK_NAME_LENGTH = 120;
+/** A shorter word before a full stop can be an abbreviation, such as "Intl.". */
+const NAME_SEPARATOR = /;|(?<=\p{L}{5})(?<!str)\. /gu;
 
 function splitAt({ start, end, line }: Span, boundaries: Span[]): Span[] {
   return [start, ...boundaries.map((boundary) => boundary.end)].map((partStart, index) => ({
@@ -58,10 +62,19 @@ function findDeskName(tagged: TaggedText, part: Span): Span[] {
   return /\p{L}{2}/u.test(getText(tagged, span)) && !isLabel(tagged, span) ? [span] : [];
 }
 
-/** The names in `cell` between its dates, times and semicolons. */
+/** The names in `cell` between its dates, times, sentences and phone numbers. */
 function listNames(tagged: TaggedText, cell: Span): Span[] {
-  const semicolons = findMatchSpans(tagged, /;/g, cell);
-  const boundaries = [...listSpansIn(tagged.dates, cell), ...listSpansIn(tagged.times, cell), ...semicolons];
+  const separators = findMatchSpans(tagged, NAME_SEPARATOR, cell);
+  const phoneNumbers = listSpansIn(listKeywords(tagged, 'phone'), cell).map((label) => ({
+    ...label,
+    end: cell.end,
+  }));
+  const boundaries = [
+    ...listSpansIn(tagged.dates, cell),
+    ...listSpansIn(tagged.times, cell),
+    ...separators,
+    ...phoneNumbers,
+  ];
   return splitAt(cell, sortSpans(boundaries)).flatMap((part) => findDeskName(tagged, part));
 }
 
@@ -84,23 +97,24 @@ function isKnownPlace(tagged: TaggedText, span: Span): boolean {
   );
 }
 
-/** In an itinerary, a line that starts with a date or with "Hotel" heads the next booking. */
-function findNextHeading(tagged: TaggedText, period: Span): Span | undefined {
-  const spans = [tagged.dates, listKeywords(tagged, 'hotelName')].flatMap((tags: Span[]) =>
-    listSpansBetween(tags, period.end, period.end + MAX_DETAIL_DISTANCE),
+/** In an itinerary, the desks of a rental precede its code, and the date or hotel that heads the next booking. */
+function findSectionEnd(tagged: TaggedText, period: Span): Span | undefined {
+  const tagLists = [tagged.dates, listKeywords(tagged, 'hotelName'), listKeywords(tagged, 'code')];
+  return listSpansBetween(tagged.lines, period.end, period.end + MAX_DETAIL_DISTANCE).find(
+    (line) =>
+      tagLists.some((tags) => containsOffset(tags, line.start)) ||
+      (hasKeyword(tagged, 'checkOut') && overlapsAny(listKeywords(tagged, 'lodging'), line)),
   );
-  return sortSpans(spans).find((span) => getLine(tagged, span).start === span.start);
 }
 
-/** The first name after a label of `kind` that is a known place, or else the value of such a label. */
+/** The first name after one of `labels` that is a known place, or else the value of such a label. */
 function findDesk(
   tagged: TaggedText,
   period: Span,
-  kind: KeywordKind,
+  labels: Span[],
   otherKind: KeywordKind,
 ): Span | undefined {
-  const labels = listSpansNear(listKeywords(tagged, kind), period, MAX_DETAIL_DISTANCE);
-  const sectionEnd = findNextHeading(tagged, period)?.start ?? Infinity;
+  const sectionEnd = findSectionEnd(tagged, period)?.start ?? Infinity;
   const labelledNames = labels
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
     .flatMap((value) => listNames(tagged, value));
@@ -134,21 +148,24 @@ function findUnlabelledDesks(tagged: TaggedText, period: Span): Span[] {
     .filter((name) => isKnownPlace(tagged, name));
 }
 
-function listDeskNames(tagged: TaggedText, period: Period): (Span | undefined)[] {
+function listDeskNames(tagged: TaggedText, period: Period, otherPeriods: Span[]): (Span | undefined)[] {
   if (!period.isLabelled && !isNearAny(listKeywords(tagged, 'pickUp'), period, MAX_DESK_NAME_LENGTH))
     return findUnlabelledDesks(tagged, period);
   const startKind = containsOffset(listKeywords(tagged, 'departure'), period.start) ? 'departure' : 'pickUp';
   const desks = findDesksBelowHeadings(tagged, period, startKind);
   if (desks.length > 0) return desks;
 
+  const listLabels = (kind: KeywordKind): Span[] =>
+    excludeSpans(listSpansNear(listKeywords(tagged, kind), period, MAX_DETAIL_DISTANCE), otherPeriods);
   return [
-    findDesk(tagged, period, startKind, 'dropOff') ?? findDesk(tagged, period, 'address', 'dropOff'),
-    findDesk(tagged, period, 'dropOff', startKind),
+    findDesk(tagged, period, listLabels(startKind), 'dropOff') ??
+      findDesk(tagged, period, listLabels('address'), 'dropOff'),
+    findDesk(tagged, period, listLabels('dropOff'), startKind),
   ];
 }
 
 /** The desks at which the rental of `period` starts and ends. */
-export function findDesks(tagged: TaggedText, period: Period): (Span | undefined)[] {
+export function findDesks(tagged: TaggedText, period: Period, otherPeriods: Span[]): (Span | undefined)[] {
   const hasOneDesk = isNearAny(listKeywords(tagged, 'sameDesk'), period, MAX_DESK_NAME_LENGTH);
-  return listDeskNames(tagged, period).slice(0, hasOneDesk ? 1 : 2);
+  return listDeskNames(tagged, period, otherPeriods).slice(0, hasOneDesk ? 1 : 2);
 }

@@ -34,11 +34,11 @@ function listUnusualPeriods(tagged: TaggedText): Period[] {
   const datePairs = findTimedDatePairs(tagged, dates).filter(
     (period) => listSpansIn(tagged.times, period).filter(({ role }) => role !== 'unrelated').length === 2,
   );
+  if (dates.some(({ role }) => role === 'pickUp')) return datePairs;
   // The Spanish "entrega" labels the start if no other word does, and otherwise the end.
-  const hasPickUpDate = dates.some(({ role }) => role === 'pickUp');
   return [
     ...findLabelledPeriods(tagged, 'checkOut', 'checkIn'),
-    ...(hasPickUpDate ? [] : findLabelledPeriods(tagged, 'dropOff', 'dropOff')),
+    ...findLabelledPeriods(tagged, 'dropOff', 'dropOff'),
     ...datePairs,
   ];
 }

@@ -3,7 +3,8 @@ import { isSuperseded } from '../classify/booking-status';
 import { getDurationMin } from '../resolve/durations';
 import type { Role } from '../tag/keyword-kinds';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
-import { findSpanBefore, getDistance, listSpansBetween } from '../text/spans';
+import { getLine } from '../text/source-text';
+import { findSpanBefore, getDistance, listSpansBetween, listSpansIn } from '../text/spans';
 
 /** One way to read a time as a departure. */
 export interface Schedule {
@@ -18,6 +19,7 @@ const SCORES = {
   otherRole: -6,
   checkInTime: -5,
   skippedTime: -2,
+  splitRow: -2,
   noArrival: -3,
   superseded: -3.5,
 };
@@ -71,6 +73,15 @@ function listArrivals(tagged: TaggedText, departure: TimeTag): [TimeTag, number]
   return arrivals;
 }
 
+/** True if `arrival` starts a later row that has two times of its own. */
+function splitsRow(tagged: TaggedText, departure: TimeTag, arrival: TimeTag): boolean {
+  if (arrival.line === departure.line || arrival.role) return false;
+  const rowTimes = listSpansIn(tagged.times, getLine(tagged, arrival)).filter(({ role }) =>
+    isTravelRole(role),
+  );
+  return rowTimes.length === 2 && rowTimes[0] === arrival;
+}
+
 /** The readings of `departure`: with one of the next times as the arrival, or alone. */
 export function listSchedules(tagged: TaggedText, departure: TimeTag): Schedule[] {
   const previous = findSpanBefore(tagged.times, departure.start);
@@ -81,10 +92,11 @@ export function listSchedules(tagged: TaggedText, departure: TimeTag): Schedule[
     (isSuperseded(tagged, departure) ? SCORES.superseded : 0);
   const schedules = listArrivals(tagged, departure).map(([arrival, skipScore]): Schedule => {
     const distanceScore = -getDistance(departure, arrival) / (2 * DISTANCE_PER_POINT);
+    const rowScore = splitsRow(tagged, departure, arrival) ? SCORES.splitRow : 0;
     return {
       departure,
       arrival,
-      score: score + skipScore + scoreRole(arrival.role, 'arrival') + distanceScore,
+      score: score + skipScore + rowScore + scoreRole(arrival.role, 'arrival') + distanceScore,
     };
   });
   const hasLabelledArrival = departure.role === 'departure' && schedules[0]?.arrival?.role === 'arrival';

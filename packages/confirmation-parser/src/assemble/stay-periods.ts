@@ -1,9 +1,16 @@
 import { countDaysBetween } from '@business-travel/domain/time';
 import { getDatePart, getTimePart } from '../parsed-segment';
-import { countKeywordsNear, hasKeyword, hasKind } from '../tag/keywords';
+import { countKeywordsNear, hasKeyword, hasKind, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
 import { getTextBefore } from '../text/source-text';
-import { excludeSpans, isNearAny, listSpansBetween, overlapsAny, type Span } from '../text/spans';
+import {
+  excludeSpans,
+  isNearAny,
+  listSpansBetween,
+  listSpansIn,
+  overlapsAny,
+  type Span,
+} from '../text/spans';
 import { findDateRanges } from './date-ranges';
 import { listNightCounts, type NightCount } from './night-counts';
 import { findCountedNights, findListedNights } from './night-periods';
@@ -25,7 +32,7 @@ const LATEST_CHECK_OUT = '12:00';
 const IN_AND_OUT = /\bin:?[ \t].*\sout\b/s;
 const COMBINED_LABEL = /\bin ?\/ ?out:?\s$/;
 const MAX_TOPIC_DISTANCE = 500;
-const MAX_CODE_DISTANCES = { range: 40, withNights: 250 };
+const MAX_CODE_DISTANCES = { range: 40, stay: 250 };
 
 function countNights({ anchor, endLocal }: Period): number | undefined {
   const endDate = getDatePart(endLocal);
@@ -55,16 +62,19 @@ function hasEventHours({ startLocal, endLocal }: Period): boolean {
   );
 }
 
-/** True if the label of a code follows `period` within `maxDistance`, or stands above it beside the property. */
-function hasNearbyCodeLabel({ keywords, lines }: TaggedText, period: Period, maxDistance: number): boolean {
+/** True if the label of a code follows `period`, or stands above it beside the property. */
+function hasNearbyCodeLabel({ keywords, lines }: TaggedText, period: Period): boolean {
+  const maxDistance =
+    period.isLabelled || period.statesNights ? MAX_CODE_DISTANCES.stay : MAX_CODE_DISTANCES.range;
   const following = listSpansBetween(keywords, period.end, period.end + maxDistance);
-  const start = Math.max(lines[period.line - 1]?.start ?? 0, period.start - MAX_NAME_LENGTH);
+  const start = Math.max(lines[period.line - 2]?.start ?? 0, period.start - MAX_NAME_LENGTH);
   const preceding = listSpansBetween(keywords, start, period.start);
   return (
     following.some((keyword) => hasKind(keyword, 'code', 'supplierCode')) ||
     (preceding.some((keyword) => hasKind(keyword, 'lodging')) &&
       preceding.some(
-        (keyword) => keyword.line < period.line && hasKind(keyword, 'code', 'supplierCode', 'otherCode'),
+        (keyword) =>
+          keyword.line === period.line - 1 && hasKind(keyword, 'code', 'supplierCode', 'otherCode'),
       ))
   );
 }
@@ -73,14 +83,16 @@ function isAboutLodging(tagged: TaggedText, period: Period, transport: Span[]): 
   const topicCount =
     countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, ...LODGING_TOPICS) -
     countKeywordsNear(tagged, period, MAX_TOPIC_DISTANCE, 'otherTopic');
-  const minTopicCount =
-    transport.length > 0 && !hasNearbyCodeLabel(tagged, period, MAX_CODE_DISTANCES.range) ? 2 : 1;
+  const hasHotelLabel =
+    period.isLabelled && isNearAny(listKeywords(tagged, 'hotelName'), period, MAX_TOPIC_DISTANCE);
+  const minTopicCount = transport.length > 0 && !hasHotelLabel && !hasNearbyCodeLabel(tagged, period) ? 2 : 1;
   return topicCount >= minTopicCount;
 }
 
-function findOpenEndedPeriods(dates: DateTag[]): Period[] {
+/** A check-in without a check-out. That of an event or at a terminal starts no stay. */
+function findOpenEndedPeriods(tagged: TaggedText, dates: DateTag[]): Period[] {
   const anchor = dates.find(({ role }) => role === 'checkIn');
-  if (!anchor) return [];
+  if (!anchor || hasKeyword(tagged, 'otherTopic', 'terminal')) return [];
   return [
     { ...anchor, anchor, startLocal: anchor.date, endLocal: undefined, isLabelled: false, score: -Infinity },
   ];
@@ -94,18 +106,24 @@ function applyShortLabels(tagged: TaggedText, range: Period): Period {
   return isLabelled ? { ...range, isLabelled: true, score: PERIOD_SCORES.labels } : range;
 }
 
+/** The "Departure" after a check-in and a check-out date is that of the next journey. */
+function enclosesStay({ dates }: TaggedText, period: Period): boolean {
+  const roles = listSpansIn(dates, period).map(({ role }) => role);
+  return roles.includes('checkIn') && roles.includes('checkOut');
+}
+
 /** The ways to state a stay that other products use too. */
 function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
   const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
   return [
-    ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) => findLabelledPeriods(tagged, start, end, transport)),
+    ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) =>
+      findLabelledPeriods(tagged, start, end, transport),
+    ).filter((period) => !enclosesStay(tagged, period)),
     ...findHeadedPeriods(tagged, 'checkIn', 'checkOut'),
     ...findListedNights(tagged),
     ...findDateRanges(tagged, dates).map((range) => applyShortLabels(tagged, range)),
     ...findCountedNights(tagged, dates, transport),
-    ...(transport.length === 0 && !hasKeyword(tagged, 'otherTopic', 'terminal')
-      ? findOpenEndedPeriods(dates)
-      : []),
+    ...(transport.length === 0 ? findOpenEndedPeriods(tagged, dates) : []),
   ].filter(
     (period) =>
       !overlapsAny(transport, period) && !hasEventHours(period) && isAboutLodging(tagged, period, transport),
@@ -125,11 +143,5 @@ export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[]
     .map((period) => applyNightCounts(period, nightCounts))
     .filter((period) => !isSeason(period));
   // A further range of dates is a rate period or a notice, unless it has a code.
-  return selectPeriods(tagged, candidates, (period) =>
-    hasNearbyCodeLabel(
-      tagged,
-      period,
-      period.statesNights ? MAX_CODE_DISTANCES.withNights : MAX_CODE_DISTANCES.range,
-    ),
-  );
+  return selectPeriods(tagged, candidates, (period) => hasNearbyCodeLabel(tagged, period));
 }

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { isSuperseded } from '../classify/booking-status';
 import { listKeywords } from '../tag/keywords';
-import { isInPreviousColumn } from '../tag/previous-values';
+import { isMarkedAsPrevious } from '../tag/previous-values';
 import { findPrice, type Price } from '../tag/prices';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn, findNextCell, getCell } from '../text/cells';
@@ -16,7 +16,7 @@ const MAX_LABEL_COUNT = 50;
 function readAmountText(tagged: TaggedText, label: Span): string {
   const line = getLine(tagged, label);
   const nextCell = findNextCell(tagged, label);
-  const start = nextCell && isInPreviousColumn(tagged, tagged, nextCell) ? nextCell.end : label.end;
+  const start = nextCell && isMarkedAsPrevious(tagged, tagged, nextCell) ? nextCell.end : label.end;
   const rest = tagged.text.slice(start, Math.min(line.end, start + MAX_PRICE_DISTANCE));
   if (/\d/.test(rest) || getCell(tagged, label).end > label.end + MAX_PRICE_DISTANCE / 2) return rest;
   const nextLine = tagged.lines[label.line + 1];

@@ -8,7 +8,8 @@ import { countKeywordsNear, filterKeywords, hasKeyword, listKeywords } from '../
 import { findStationTags } from '../tag/stations';
 import type { TaggedText, TimeTag } from '../tag/tag-text';
 import { findTrainTags, type TrainTag } from '../tag/train-numbers';
-import { getLine, getOriginalText, getText, getTextBetween } from '../text/source-text';
+import { isRange } from '../text/ranges';
+import { getLine, getOriginalText, getText } from '../text/source-text';
 import {
   containsOffset,
   excludeSpans,
@@ -31,7 +32,6 @@ import { findTrainLegs } from './train-legs';
 
 const RAIL_TOPICS = ['train', 'railDetail', 'station'] as const;
 const OTHER_TOPICS = ['flight', 'hotel', 'nights', 'checkOut', 'car', 'pickUp', 'otherTopic'] as const;
-const RANGE_GAP = /^(?: ?[-–~〜] ?| \p{L}{1,4} )$/u;
 const MAX_TOPIC_DISTANCE = 800;
 const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
@@ -87,7 +87,7 @@ function isAboutTrains(tagged: TaggedText, time: TimeTag, isOnlyBooking: boolean
 function isTimeSlot(tagged: TaggedText, leg: Leg): boolean {
   const { departure, arrival = departure, origin, destination } = leg;
   return (
-    RANGE_GAP.test(getTextBetween(tagged, departure, arrival)) &&
+    isRange(tagged, departure, arrival) &&
     origin.line !== destination.line &&
     [departure, origin].every(({ role }) => role !== 'departure') &&
     !isFirstProduct(tagged, 'train') &&
@@ -100,6 +100,8 @@ function hasRailEvidence(tagged: TaggedText, leg: Leg): boolean {
   const { arrival, origin, destination } = leg;
   if (!arrival || isFirstProduct(tagged, 'car', 'rentalBrand') || isTimeSlot(tagged, leg)) return false;
   if (hasKeyword(tagged, 'train', 'railDetail')) return true;
+  // The departure from one hotel and the arrival at the next read like a journey.
+  if (isFirstProduct(tagged, 'hotel', 'lodging')) return false;
   const hasStations = origin.score > 0 && destination.score > 0;
   return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;
 }

@@ -2,18 +2,21 @@ import type { ParsedSegment } from '../parsed-segment';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
-import { getTextAfter } from '../text/source-text';
+import { getTextAfter, matchesAt } from '../text/source-text';
 import type { Span } from '../text/spans';
 
 const MAX_HEADING_PREFIX_LENGTH = 15;
 /** "Was $200" heads no flight. */
 const PRICE = /^[: ]*(?:[$€£]|[\d.,]+ ?[$€£]|(?:usd|eur|gbp)\b)/;
 const MAX_PRICE_LENGTH = 12;
+/** "(was LH 230)" applies only up to its closing parenthesis. */
+const REMARK_START = /(?<=\()\p{L}+ /uy;
 
 function findHeadingOffset(tagged: TaggedText, kind: 'previous' | 'replacement', end: number): number {
   const heading = listKeywords(tagged, kind).findLast(
     (keyword) =>
       keyword.start < end &&
+      !matchesAt(tagged, REMARK_START, keyword.start) &&
       !PRICE.test(getTextAfter(tagged, keyword, MAX_PRICE_LENGTH)) &&
       keyword.start - getCell(tagged, keyword).start <= MAX_HEADING_PREFIX_LENGTH,
   );

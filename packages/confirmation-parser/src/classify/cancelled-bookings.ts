@@ -1,5 +1,5 @@
 import type { Booking } from '../assemble/booking';
-import { listKeywords } from '../tag/keywords';
+import { filterKeywords, listKeywords } from '../tag/keywords';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import { createSpan, getLine, getText, getTextBefore, matchesAt } from '../text/source-text';
@@ -32,11 +32,24 @@ function getLabel(tagged: TaggedText, status: Span): string {
   );
 }
 
+/** "4 to 6 June - cancelled by the hotel" in the row of a booking, but not "- refunded if you cancel". */
+function isExplainedStatus(tagged: TaggedText, status: Span, bookings: Booking[]): boolean {
+  const line = getLine(tagged, status);
+  const explanation = listSpansBetween(tagged.keywords, status.end, line.end);
+  return (
+    overlapsAny(bookings, { ...line, end: status.start }) &&
+    filterKeywords(explanation, 'condition', 'terms').length === 0
+  );
+}
+
 /** "Breakfast: cancelled" and "Seat - refunded" are no status of the booking. */
-function isStatusValue(tagged: TaggedText, status: Span): boolean {
+function isStatusValue(tagged: TaggedText, status: Span, bookings: Booking[]): boolean {
   if (STATUS_LABEL.test(getLabel(tagged, status))) return true;
   if (containsOffset(listStatusPhrases(tagged, 'extra'), getLine(tagged, status).start)) return false;
-  return matchesAt(tagged, STATUS_START, status.start) && matchesAt(tagged, STATUS_END, status.end);
+  return (
+    matchesAt(tagged, STATUS_START, status.start) &&
+    (matchesAt(tagged, STATUS_END, status.end) || isExplainedStatus(tagged, status, bookings))
+  );
 }
 
 /** The subject, or "Booking status: Cancelled" above all bookings. */
@@ -83,7 +96,7 @@ export function findCancelledBookings(tagged: TaggedText, bookings: Booking[]): 
         isNearAny(bookings, status, MAX_STATUS_DISTANCE) && !isOverallStatus(tagged, status, bookings),
     )
     .flatMap((status) =>
-      isStatusValue(tagged, status)
+      isStatusValue(tagged, status, bookings)
         ? (findStatusOwner(tagged, status, bookings) ?? [])
         : listBookingsUnderHeading(tagged, status, bookings),
     );

@@ -5,9 +5,10 @@ import { findAirlineTags } from '../tag/airlines';
 import { findAirportTags } from '../tag/airports';
 import { findCodeTags } from '../tag/codes';
 import { findFlightNumbers } from '../tag/flight-numbers';
+import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import { findTrainTags } from '../tag/train-numbers';
-import { getText } from '../text/source-text';
+import { getText, matchAt } from '../text/source-text';
 import { excludeSpans, listSpansIn, sortSpans, type Span } from '../text/spans';
 import { hasPhrase, type Statement } from './statements';
 
@@ -21,6 +22,8 @@ const TYPE_KINDS = {
   hotel: ['hotel', 'hotelName', 'nameIntro', 'nights'],
   car: ['car', 'rentalBrand'],
 } as const;
+
+const POSITION = / \d(?![\d:/-]|\.\d)/y;
 
 function getDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -75,6 +78,15 @@ function selectByDirection(statement: Statement, segments: ParsedSegment[]): Par
   ];
 }
 
+/** "Leg 3". */
+function selectByPosition(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  const { tagged } = statement;
+  const positions = listSpansIn(listStatusPhrases(tagged, 'part'), statement).map(({ end }) =>
+    Number(matchAt(tagged, POSITION, end)?.[0]),
+  );
+  return segments.filter((_segment, index) => positions.includes(index + 1));
+}
+
 function selectByDate(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
   const dates = listSpansIn(statement.tagged.dates, statement);
   return segments.filter(({ startLocal }) => dates.some(({ date }) => date === getDatePart(startLocal)));
@@ -118,7 +130,7 @@ export function findSubjects(
   const selectors: Selector[] = [
     selectByType,
     selectByDirection,
-    ...(isPartial ? [selectByLocation, selectByDate] : []),
+    ...(isPartial ? [selectByLocation, selectByDate, selectByPosition] : []),
   ];
   let subjects: ParsedSegment[] | undefined;
   for (const select of selectors) {

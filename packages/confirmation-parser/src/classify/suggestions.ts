@@ -7,11 +7,13 @@ import type { CodeTag } from '../tag/codes';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
+import { getLine } from '../text/source-text';
 import {
   getDistance,
   isNearAny,
   listNeighbours,
   listSpansBetween,
+  listSpansIn,
   overlapsAny,
   type Span,
 } from '../text/spans';
@@ -73,6 +75,7 @@ export function removeDirections(tagged: TaggedText, trains: Booking[]): Booking
     return (
       !date ||
       !overlapsAny(periods, date) ||
+      listSpansIn(tagged.dates, getLine(tagged, train.anchor)).some(({ role }) => role === 'departure') ||
       isNearAny(listKeywords(tagged, 'seat'), train, MAX_SEAT_DISTANCE)
     );
   });

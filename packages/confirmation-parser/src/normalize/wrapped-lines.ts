@@ -8,7 +8,7 @@ const CONTINUATION = new RegExp(
 );
 /** The "AM" of a time is no German preposition. */
 const ROW_OR_CLOSED_ENDING = /\t|[.:!?]$|\d am.*\d am$/i;
-const LABEL_OR_ROW = /^\D{1,25}:|\t/;
+const LABEL_OR_ROW = /^\D{1,25}:|\t|^\d\d?\) /;
 const MIN_WRAP_WIDTH = 40;
 const MAX_WRAP_WIDTH = 80;
 const MIN_FUNCTION_WORD_COUNT = 2;

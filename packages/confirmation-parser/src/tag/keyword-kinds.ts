@@ -46,6 +46,7 @@ const LABEL_KINDS = [
   'sameDesk',
   'host',
   'person',
+  'signOff',
   'account',
   'nights',
   'nightsOf',

@@ -30,6 +30,7 @@ const HEADING_KINDS = ['field', 'flight', 'train', 'journey', 'hotel', 'otherCod
 function isPartOfName({ text }: SourceText, keyword: Keyword, keywords: Keyword[]): boolean {
   const { start, end } = keyword;
   if (!hasKind(keyword, 'previous', 'replacement') || !SHORT_WORD.test(text.slice(start, end))) return false;
+  if (hasKind(keyword, 'previous') && text[start - 1] === '(') return false;
   const neighbourOffsets = [
     ...(/^\p{L}[ -]$/u.test(text.slice(start - 2, start)) ? [start - 2] : []),
     ...(/^[ -]\p{L}$/u.test(text.slice(end, end + 2)) ? [end + 1] : []),

@@ -1,8 +1,8 @@
-import { getTextBetween, type SourceText } from '../text/source-text';
+import { isRange } from '../text/ranges';
+import type { SourceText } from '../text/source-text';
 import { listSpansNear, type Span } from '../text/spans';
 import type { Word } from '../text/words';
 
-const RANGE_GAP = /^\.?(?: ?[-–~〜] ?| (?:to|through|bis|au|al?|à|t\/m|tot|till|do|по) )$/;
 const MAX_WEEKDAY_DISTANCE = 50;
 
 /** Omits the times beside a range of weekdays, as in "Mon–Fri 09:00–17:30". No date contains one of `weekdayWords`. */
@@ -17,7 +17,7 @@ export function removeOpeningHours<TTime extends Span>(
     );
     return !weekdays.some((first, index) => {
       const last = weekdays[index + 1];
-      return last && RANGE_GAP.test(getTextBetween(source, first, last));
+      return last && isRange(source, first, last);
     });
   });
 }

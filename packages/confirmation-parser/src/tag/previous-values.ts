@@ -1,7 +1,14 @@
 import { inRange } from 'es-toolkit';
 import { getCell } from '../text/cells';
-import { getLine, getTextBetween, matchAt, type SourceText } from '../text/source-text';
-import { findSpanBefore, listSpansNear, overlapsAny, sortSpans, type Span } from '../text/spans';
+import { getLine, getText, getTextBetween, matchAt, type SourceText } from '../text/source-text';
+import {
+  findSpanBefore,
+  listSpansBetween,
+  listSpansNear,
+  overlapsAny,
+  sortSpans,
+  type Span,
+} from '../text/spans';
 import type { Role } from './keyword-kinds';
 import { listKeywords, type KeywordTags } from './keywords';
 import { listStatusPhrases } from './status-phrases';
@@ -28,15 +35,57 @@ function countCellsAfter(source: SourceText, span: Span): number {
   return cells.length - cells.indexOf(getCell(source, span));
 }
 
+function isInTableOf({ lines }: SourceText, heading: Span, value: Span): boolean {
+  return (
+    inRange(value.line - heading.line, 1, MAX_TABLE_ROW_COUNT + 1) &&
+    lines.slice(heading.line, value.line + 1).every(({ cells }) => cells.length > 1)
+  );
+}
+
 /** True for a value in the column "Previous" of a table that also has a column "New". */
-export function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
+function isInPreviousColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
   const heading = findSpanBefore(listKeywords(tags, 'previous'), value.start);
-  if (!heading || heading.line === value.line || value.line - heading.line > MAX_TABLE_ROW_COUNT)
-    return false;
+  if (!heading || !isInTableOf(source, heading, value)) return false;
   return (
     overlapsAny(listKeywords(tags, 'replacement'), getLine(source, heading)) &&
-    source.lines.slice(heading.line, value.line + 1).every(({ cells }) => cells.length > 1) &&
     countCellsAfter(source, heading) === countCellsAfter(source, value)
+  );
+}
+
+/** A row can compare two values under "New" and any heading before it, such as "Booked". */
+export function precedesReplacementColumn(source: SourceText, tags: KeywordTags, value: Span): boolean {
+  const heading = findSpanBefore(listKeywords(tags, 'replacement'), value.start);
+  if (!heading || !isInTableOf(source, heading, value)) return false;
+  const [, oldCell, newCell, ...otherCells] = getLine(source, value).cells;
+  const lastHeading = getLine(source, heading).cells.at(-1);
+  return (
+    lastHeading?.start === heading.start &&
+    lastHeading.end === heading.end &&
+    oldCell === getCell(source, value) &&
+    newCell !== undefined &&
+    otherCells.length === 0 &&
+    /\d/.test(getText(source, newCell))
+  );
+}
+
+/** "(was LH 230 on 21 June at 09:00)". */
+function isInPreviousRemark(source: SourceText, tags: KeywordTags, value: Span): boolean {
+  const word = findSpanBefore(listKeywords(tags, 'previous'), value.start);
+  return (
+    word?.line === value.line &&
+    source.text[word.start - 1] === '(' &&
+    value.start - word.end <= MAX_LABEL_DISTANCE &&
+    !getTextBetween(source, word, value).includes(')') &&
+    listSpansBetween(listKeywords(tags, 'replacement'), word.end, value.start).length === 0
+  );
+}
+
+/** True if the layout marks `value` as replaced, whether or not the text announces a change. */
+export function isMarkedAsPrevious(source: SourceText, tags: KeywordTags, value: Span): boolean {
+  return (
+    isInPreviousColumn(source, tags, value) ||
+    precedesReplacementColumn(source, tags, value) ||
+    isInPreviousRemark(source, tags, value)
   );
 }
 
@@ -64,14 +113,14 @@ export function listPreviousValues(source: SourceText, tags: KeywordTags, values
   const isChange =
     listStatusPhrases(tags, 'change', 'changeTopic', 'changedFrom', 'rebooking').length > 0 ||
     (arrowRoles.includes('departure') && arrowRoles.includes('arrival'));
-  if (!isChange) return values.filter((value) => isInPreviousColumn(source, tags, value));
+  if (!isChange) return values.filter((value) => isMarkedAsPrevious(source, tags, value));
   const previousWords = sortSpans([
     ...listKeywords(tags, 'previous'),
     ...listStatusPhrases(tags, 'changedFrom'),
   ]);
   return values.filter(
     (value, index) =>
-      isInPreviousColumn(source, tags, value) ||
+      isMarkedAsPrevious(source, tags, value) ||
       arrowRoles[index] !== undefined ||
       followsPreviousWord(source, previousWords, value),
   );

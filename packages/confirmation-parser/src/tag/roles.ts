@@ -1,6 +1,7 @@
 import type { IsoDate } from '@business-travel/domain/time';
 import type { ResolvedDate } from '../resolve/dates';
 import { getYear } from '../resolve/year';
+import { isRange } from '../text/ranges';
 import { getLine, getTextAfter, getTextBetween, type SourceText } from '../text/source-text';
 import {
   excludeSpans,
@@ -18,7 +19,6 @@ import { listPreviousValues } from './previous-values';
 
 const MAX_LABEL_DISTANCE = 60;
 const MAX_TRAVEL_AGE_YEARS = 15;
-const RANGE_GAP = /^(?: ?[-–~〜] ?| (?:to|bis|à|a|tot|till) )$/;
 /** "Departs 19:25 (scheduled 18:10)". */
 const REMARK_START = /^ \(\p{L}[^()\d]{1,20}$/u;
 
@@ -104,7 +104,8 @@ export function listRoles(
     const gap = getTextBetween(source, previous, value);
     // In "moved from 13:05 to 13:35", the word leads to the new time.
     const isReplacement = overlapsAny(previousValues, previous) && /\p{L}/u.test(gap);
-    const endsUnrelatedRange = roles[index - 1] === 'unrelated' && RANGE_GAP.test(gap) && !isReplacement;
+    const endsUnrelatedRange =
+      roles[index - 1] === 'unrelated' && isRange(source, previous, value) && !isReplacement;
     const isRemark = roles[index - 1] !== undefined && roles[index] === undefined && REMARK_START.test(gap);
     return endsUnrelatedRange || isRemark ? 'unrelated' : roles[index];
   });
