@@ -11,8 +11,16 @@ function hasSameStartTime(first: ParsedSegment, second: ParsedSegment): boolean 
   return getTimePart(first.startLocal) !== undefined && first.startLocal === second.startLocal;
 }
 
+/** A schedule change lists a flight twice: as cancelled at its old time, and at its new time. */
+function isRescheduled(first: ParsedSegment, second: ParsedSegment): boolean {
+  return (
+    Boolean(first.isCancelled) !== Boolean(second.isCancelled) &&
+    !isCompatible(getTimePart(first.startLocal), getTimePart(second.startLocal))
+  );
+}
+
 function isSameSegment(first: ParsedSegment, second: ParsedSegment): boolean {
-  if (first.type !== second.type) return false;
+  if (first.type !== second.type || isRescheduled(first, second)) return false;
   if (!isCompatible(getDatePart(first.startLocal), getDatePart(second.startLocal))) return false;
   switch (first.type) {
     case 'flight':

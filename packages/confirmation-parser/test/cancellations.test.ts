@@ -67,6 +67,7 @@ describe('the opening of a mail', () => {
     'Your flight from Rome to Frankfurt has been cancelled. The rest is unchanged.',
     'The leg on 24 June 2027 has been cancelled.',
     'Leg 2 has been cancelled.',
+    'We have cancelled only the flight on 24 June 2027.',
     'A flight has been cancelled, but your outbound flight is not affected.',
   ])('cancels one leg with %j', async (opening) => {
     expect(await listCancelledNames(opening)).toEqual(['235']);
@@ -74,6 +75,7 @@ describe('the opening of a mail', () => {
 
   it.each([
     ['Your stay has been cancelled.', ['Albergo Monti']],
+    ['You cancelled one item of your Rome trip.', []],
     ['I have cancelled the first night of your stay.', []],
     ['Your flights have been cancelled.', ['230', '235']],
     ['Your trip has been cancelled.', ['230', 'Albergo Monti', '235']],
@@ -108,6 +110,18 @@ describe('a status between two legs', () => {
     const itinerary = ROUND_TRIP.replace('Flight LH 235', 'Ticket 2 - cancelled\n$&');
 
     expect(await listCancelledNames('Your trip', itinerary)).toEqual(['235']);
+  });
+
+  it('applies to the previous leg if the next one starts with its number', async () => {
+    const itinerary = ROUND_TRIP.replace('Flight LH 235', 'CANCELLED\n2) $&');
+
+    expect(await listCancelledNames('Your trip', itinerary)).toEqual(['230']);
+  });
+
+  it('applies as a heading only to the type that it names', async () => {
+    const itinerary = ROUND_TRIP.replace('Flight LH 235', `Cancelled hotel\n${STAY}\n$&`);
+
+    expect(await listCancelledNames('Your trip', itinerary)).toEqual(['Albergo Monti']);
   });
 
   it('applies to the previous leg if each leg ends with one', async () => {

@@ -5,7 +5,7 @@ import { findCellInColumn, findNextCell, getCell } from '../text/cells';
 import { getOriginalText } from '../text/source-text';
 import { listSpansBetween, type Span } from '../text/spans';
 
-const LABEL_END = /^[^:】\]\d]{0,20}[:】\]][ *]*/;
+const LABEL_END = /^[^:】\]\d]{0,20}[:】\]][ *]*|^ [·•] /;
 const MAX_LABEL_LENGTH = 60;
 
 function isLabelWord({ wordClass, keyword }: TaggedWord): boolean {

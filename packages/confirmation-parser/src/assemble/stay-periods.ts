@@ -2,8 +2,9 @@ import { countDaysBetween } from '@business-travel/domain/time';
 import { getDatePart, getTimePart } from '../parsed-segment';
 import { countKeywordsNear, hasKeyword, hasKind, listKeywords } from '../tag/keywords';
 import type { DateTag, TaggedText } from '../tag/tag-text';
-import { getTextBefore } from '../text/source-text';
+import { getLine, getTextBefore } from '../text/source-text';
 import {
+  containsOffset,
   excludeSpans,
   isNearAny,
   listSpansBetween,
@@ -114,7 +115,11 @@ function enclosesStay({ dates }: TaggedText, period: Period): boolean {
 
 /** The ways to state a stay that other products use too. */
 function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
-  const dates = excludeSpans(tagged.dates, transport).filter(({ role }) => role !== 'unrelated');
+  // The subject of an itinerary has the dates of the whole trip.
+  const firstLine = transport.length > 1 ? 1 : 0;
+  const dates = excludeSpans(tagged.dates, transport).filter(
+    ({ role, line }) => role !== 'unrelated' && line >= firstLine,
+  );
   return [
     ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) =>
       findLabelledPeriods(tagged, start, end, transport),
@@ -142,6 +147,12 @@ export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[]
     .filter((period) => !overlapsAny(transport, period.anchor) && countNights(period) !== 0)
     .map((period) => applyNightCounts(period, nightCounts))
     .filter((period) => !isSeason(period));
-  // A further range of dates is a rate period or a notice, unless it has a code.
-  return selectPeriods(tagged, candidates, (period) => hasNearbyCodeLabel(tagged, period));
+  // A further range of dates is a rate period or a notice, unless it has a code or a row of its own.
+  return selectPeriods(
+    tagged,
+    candidates,
+    (period) =>
+      hasNearbyCodeLabel(tagged, period) ||
+      containsOffset(listKeywords(tagged, 'hotelName'), getLine(tagged, period).start),
+  );
 }

@@ -1,9 +1,9 @@
 import type { ParsedSegment } from '../parsed-segment';
 import { listKeywords } from '../tag/keywords';
-import type { TaggedText } from '../tag/tag-text';
+import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
 import { getCell } from '../text/cells';
-import { getTextAfter, matchesAt } from '../text/source-text';
-import type { Span } from '../text/spans';
+import { getLine, getTextAfter, matchesAt } from '../text/source-text';
+import { findSpanBefore, type Span } from '../text/spans';
 
 const MAX_HEADING_PREFIX_LENGTH = 15;
 /** "Was $200" heads no flight. */
@@ -12,10 +12,17 @@ const MAX_PRICE_LENGTH = 12;
 /** "(was LH 230)" applies only up to its closing parenthesis. */
 const REMARK_START = /(?<=\()\p{L}+ /uy;
 
+/** "New" and "Previous" side by side apply to their columns, and not to all that follows. */
+function isColumnHeading(tagged: TaggedText, keyword: Span): boolean {
+  const before = findSpanBefore(listKeywords(tagged, 'replacement'), getCell(tagged, keyword).start);
+  return before?.line === keyword.line && !containsDateOrTime(tagged, getLine(tagged, keyword));
+}
+
 function findHeadingOffset(tagged: TaggedText, kind: 'previous' | 'replacement', end: number): number {
   const heading = listKeywords(tagged, kind).findLast(
     (keyword) =>
       keyword.start < end &&
+      !isColumnHeading(tagged, keyword) &&
       !matchesAt(tagged, REMARK_START, keyword.start) &&
       !PRICE.test(getTextAfter(tagged, keyword, MAX_PRICE_LENGTH)) &&
       keyword.start - getCell(tagged, keyword).start <= MAX_HEADING_PREFIX_LENGTH,

@@ -9,9 +9,11 @@ import {
   findSpanBefore,
   isNearAny,
   listSpansBetween,
+  listSpansIn,
   overlapsAny,
   type Span,
 } from '../text/spans';
+import { listNamedTypes } from './statement-subjects';
 
 const STATUS_LABEL =
   /(?:status|statut|état|estado|situação|stato|stan|статус|状态|狀態|状況|状態|상태|الحالة)[^\d\t:]{0,20}(?::\s?|\t)$/;
@@ -19,6 +21,7 @@ const STATUS_LABEL =
 const STATUS_START = /(?<=^|[\t\n]|[([【▶■●•·–—-] ?)/y;
 const STATUS_END = /[)\]】]|[^\t\n]?(?:[\t\n]|$)/y;
 const HEADING = /^[^\d\t?.!:–-]{1,25}:?$/;
+const ITEM_NUMBER = /[2-9][.)] /y;
 const MAX_LABEL_LENGTH = 40;
 const MAX_STATUS_DISTANCE = 250;
 const MAX_HEADING_LINE_COUNT = 2;
@@ -68,6 +71,9 @@ function findStatusOwner(tagged: TaggedText, status: Span, bookings: Booking[]):
   const label = getLabel(tagged, status);
   if (status.line > previousEndLine && status.line < next.line && STATUS_LABEL.test(label))
     return tagged.text.indexOf(label) < (bookings[0]?.start ?? 0) ? next : previous;
+  // The number of a list item is the first thing in its section.
+  if (status.line < next.line && matchesAt(tagged, ITEM_NUMBER, getLine(tagged, status).end + 1))
+    return previous;
   return status.line - previousEndLine < next.line - status.line ? previous : next;
 }
 
@@ -84,7 +90,12 @@ function listBookingsUnderHeading(tagged: TaggedText, status: Span, bookings: Bo
   const end = Math.min(
     ...headings.map((phrases: Span[]) => findSpanAfter(phrases, first.start)?.start ?? Infinity),
   );
-  const section = listSpansBetween(bookings, status.end, end);
+  const types = listNamedTypes(
+    listSpansIn(tagged.keywords, getLine(tagged, status)).flatMap(({ values }) => values),
+  );
+  const section = listSpansBetween(bookings, status.end, end).filter(({ segment }) =>
+    types.includes(segment.type),
+  );
   return section.length < bookings.length ? section : [];
 }
 

@@ -3,7 +3,7 @@ import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags } from '../tag/codes';
 import { isReplacedBy } from './booking-status';
 import { listCancellations, statesChange } from './statement-effects';
-import { findSubjects, getNumber, listNumbers, listSubjectTypes } from './statement-subjects';
+import { findSubjects, getNumber, listNamedTypes, listNumbers } from './statement-subjects';
 import { hasPhrase, type Statement } from './statements';
 
 /** It consists of the segments with one of `types` and one of the confirmation `codes`. */
@@ -76,7 +76,9 @@ function findCancellationByCode(statements: Statement[]): CancelledBooking | und
   if (isLimited) return undefined;
   const tags = uniq(cancellations.map(({ tagged }) => tagged)).flatMap(findCodeTags);
   const codes = uniq(tags.map(({ code }) => code)).slice(0, MAX_CANCELLED_CODE_COUNT);
-  return codes.length > 0 ? { codes, types: listSubjectTypes(cancellations) } : undefined;
+  return codes.length > 0
+    ? { codes, types: listNamedTypes(cancellations.flatMap(({ kinds }) => kinds)) }
+    : undefined;
 }
 
 /** Marks cancelled segments, and drops those that another segment replaces, which then shows as a change. */

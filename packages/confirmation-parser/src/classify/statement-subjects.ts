@@ -52,11 +52,9 @@ export function getNumber({ type, flightNumber, name }: ParsedSegment): string |
   return type === 'rail' ? getDigits(name ?? '') : flightNumber;
 }
 
-/** The types of segments that `statements` name, or else all types. */
-export function listSubjectTypes(statements: Statement[]): ParsedSegment['type'][] {
-  const types = TYPES.filter((type) =>
-    statements.some((statement) => hasPhrase(statement, ...TYPE_KINDS[type])),
-  );
+/** The types of segments that phrases of `kinds` name, or else all types. */
+export function listNamedTypes(kinds: Statement['kinds']): ParsedSegment['type'][] {
+  const types = TYPES.filter((type) => TYPE_KINDS[type].some((kind) => kinds.includes(kind)));
   return types.length > 0 ? types : TYPES;
 }
 
@@ -114,7 +112,9 @@ function selectByLocation(statement: Statement, segments: ParsedSegment[]): Pars
         (code, index) => code && servesSameCity(code, codes[index] ?? ''),
       );
     if (type === 'rail') return namesStations(text, segment);
-    return compact([name, startCity?.name]).some((location) => text.includes(location.toLowerCase()));
+    // "Your Leeds trip" names no hotel.
+    const cityName = hasPhrase(statement, ...TYPE_KINDS[type]) && startCity?.name;
+    return compact([name, cityName]).some((location) => text.includes(location.toLowerCase()));
   });
 }
 

@@ -14,6 +14,8 @@ const DECORATIONS: Decoration[] = [
   },
   // Mail programs put asterisks around bold text.
   { markers: ['*'], pattern: /\*(?<![^\s(]\*)([^*\n]{1,200})\*(?![\p{L}\d])/gu, replacement: '$1' },
+  // And underscores around underlined text.
+  { markers: ['_'], pattern: /(?<![^\s(])_([^_\n]{1,200})_(?![\p{L}\d_])/gu, replacement: '$1' },
   // The dots between a label and its value.
   { markers: ['..'], pattern: /(?: \.{3,40}:?|\.{2,40}:) /g, replacement: ': ' },
   { markers: ['‐', '‑', '‒', '−'], pattern: /[‐‑‒−]/g, replacement: '-' },

@@ -56,8 +56,8 @@ function getDatePenalty(
   referenceDate: IsoDate,
 ): number {
   const date = resolveYear(mention, referenceDate);
-  // Without a year, "12/28" can as well be a card's expiry date.
-  if (!date) return mention.year === undefined ? PENALTIES.unusualOrder : PENALTIES.impossibleDate;
+  // Without a year or a weekday, "12/28" can as well be a card's expiry date.
+  if (!date) return (mention.year ?? mention.weekdays) ? PENALTIES.impossibleDate : PENALTIES.unusualOrder;
   if (!matchesWeekday(date, mention)) return PENALTIES.wrongWeekday;
   const leadDays = countDaysBetween(referenceDate, date);
   if (leadDays < -1) return PENALTIES.pastDate;

@@ -4,7 +4,7 @@ export const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|°|:[ae]|\.)?`;
 const DAY = String.raw`(?<day>\d\d?)${ORDINAL}`;
 const MONTH = String.raw`(?<monthName>[${LETTER}]{3,12})(?![${LETTER}])\.?`;
 const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
-const NOT_A_TIME = String.raw`(?![\d:]|[.h]\d\d| ?[ap]m\b)`;
+const NOT_A_TIME = String.raw`(?!\d|[.:h]\d\d| ?[ap]m\b)`;
 /** In "11JUL 2015 0600", as tickets print it, 2015 is a time. */
 const NOT_A_TICKET_TIME = String.raw`(?!(?<=\d[a-z]{3})(?:\t| \d{4}\s\d{4}\b))`;
 const LONG_YEAR = String.raw`${NOT_A_TICKET_TIME}(?:[,،]?[ \t/-]?|,\n| del? )${YEAR}(?!\d|:\d)`;
@@ -41,7 +41,7 @@ export const YEAR_FIRST_PATTERNS = [
 export const MONTH_NUMBER_PATTERNS = [
   CJK_DATE,
   String.raw`(?:(?<shortYear>\d\d)[./])?(?<month>\d\d?)[./-](?<day>\d\d?)\.?(?= ?(?:\([月火水木金土日월화수목금토일]\)|\(?(?:周|星期)))`,
-  String.raw`(?<day>\d\d?)(?<separator>[-/]|\. ?| / )(?<month>\d\d?)\k<separator>(?:${YEAR}|(?<! )(?<shortYear>\d\d))(?![\d:]|\k<separator>\d\d(?![./-]))`,
+  String.raw`(?<day>\d\d?)(?<separator>[-/]|\. ?| / )(?<month>\d\d?)\k<separator>(?:${YEAR}|(?<! )(?<shortYear>\d\d))(?!:?\d|\k<separator>\d\d(?![./-]))`,
   String.raw`(?<!\d,)(?<day>\d\d?)\.(?<month>\d\d?)(?:\.(?!\d)|(?<=\d\d\.\d\d)(?=\s\d\d:\d\d))`,
   String.raw`(?:(?=${DOTTED_PAIR}${ROUTE}${DOTTED_PAIR})|(?=${DOTTED_PAIR})(?<=${DOTTED_PAIR}${ROUTE}))(?<day>\d\d)\.(?<month>\d\d)`,
   String.raw`(?<day>\d\d?)\. (?<month>\d\d?)\.(?=${UNTIL}\d)`,

@@ -38,8 +38,8 @@ const ENGLISH_MONTH = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/;
 /** Polish and Czech month abbreviations that are airport codes more often, unless the date has a year or weekday. */
 const AIRPORT_CODES = new Set(['dub', 'gru', 'led', 'lis']);
 
-/** "AY 16 - 20 March" is a flight and a date, not a range. */
-const FLIGHT_NUMBER_PREFIX = /\b(?!du|od|de|of|on|am|el|il|em)[a-z][a-z\d] ?$/;
+/** "AY 16 - 20 March" and "Day 2 - 20 March" have one date, and no range. */
+const NUMBER_PREFIX = /\b(?:(?!du|od|de|of|on|am|el|il|em)[a-z][a-z\d]|day|tag|jour|giorno|dag) ?$/;
 
 function includeWeekday(source: SourceText, mention: DateMention): DateMention {
   const after = matchAt(source, WEEKDAY_AFTER, mention.end);
@@ -85,7 +85,7 @@ function readMentions(source: SourceText, match: RegExpExecArray): DateMention[]
   if (
     isAmbiguous ||
     Number(lastDay) <= mention.day ||
-    FLIGHT_NUMBER_PREFIX.test(getTextBefore(source, mention, 4))
+    NUMBER_PREFIX.test(getTextBefore(source, mention, ' giorno '.length))
   )
     return [];
   const middle = start + match[0].indexOf(lastDay, day.length);

@@ -91,6 +91,9 @@ function findBareNumbers(
 
 /** "IC 2311" has the form of a flight number, so the words around it decide. */
 function isTrainNumber(tagged: TaggedText, designator: DesignatorMention): boolean {
+  // "次" counts Chinese trains, as in "G8609次".
+  if (getTextAfter(tagged, designator, 1) === '次' && startsWithTrainCategory(tagged, designator))
+    return true;
   if (designator.isCorroborated) return false;
   if (overlapsAny(listKeywords(tagged, 'train'), designator)) return true;
   if (isFirstProduct(tagged, 'train') && !hasKeyword(tagged, 'flight', 'airport', 'terminal')) return true;
