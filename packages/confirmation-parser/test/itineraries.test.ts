@@ -30,6 +30,11 @@ const itineraries = fc
     ),
   );
 
+async function listCancelledIndexes(sections) {
+  const { segments } = await parseInput(['Your itinerary', ...sections].join('\n'));
+  return segments.flatMap(({ isCancelled }, index) => (isCancelled ? index : []));
+}
+
 describe('an itinerary', () => {
   it('gives each booking the fields that it has alone', async () => {
     const property = fc.asyncProperty(itineraries, async (bookings) => {
@@ -41,5 +46,35 @@ describe('an itinerary', () => {
     });
 
     await fc.assert(property, { seed: 3, numRuns: 200 });
+  });
+
+  it.each([
+    ['a status below it', (booking) => `${booking}\nStatus: Cancelled`],
+    ['a status before its heading', (booking) => `CANCELLED - ${booking}`],
+    ['a status in brackets', (booking) => `[Cancelled] ${booking}`],
+    ['a status after its heading', (booking) => booking.replace('\n', ' (cancelled)\n')],
+    ['a banner above it', (booking) => `*** CANCELLED ***\n${booking}`],
+    ['a section of its own', (booking) => `Cancelled services\n${booking}\nActive services`],
+  ])('cancels only the booking with %s', async (_description, markCancelled) => {
+    const property = fc.asyncProperty(itineraries, fc.nat(1), async (bookings, cancelledIndex) => {
+      const markedBookings = bookings.with(cancelledIndex, markCancelled(bookings[cancelledIndex]));
+
+      expect(await listCancelledIndexes(markedBookings)).toEqual([cancelledIndex]);
+    });
+
+    await fc.assert(property, { seed: 3, numRuns: 50 });
+  });
+
+  it.each([
+    ['name', (booking) => booking.match(/: (.+)/)[1]],
+    ['code', (booking) => `booking ${booking.split(' ').at(-1)}`],
+  ])('cancels only the booking whose %s the opening has', async (_description, identifyBooking) => {
+    const property = fc.asyncProperty(itineraries, fc.nat(1), async (bookings, cancelledIndex) => {
+      const opening = `Dear Ann,\nI have cancelled ${identifyBooking(bookings[cancelledIndex])}.\nAgency reference: TR461574`;
+
+      expect(await listCancelledIndexes([opening, ...bookings])).toEqual([cancelledIndex]);
+    });
+
+    await fc.assert(property, { seed: 3, numRuns: 50 });
   });
 });

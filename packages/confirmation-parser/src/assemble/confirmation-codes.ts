@@ -3,8 +3,10 @@ import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { isPronounceable } from '../tag/code-shapes';
 import type { CodeTag } from '../tag/codes';
 import type { CodeKind } from '../tag/keyword-kinds';
+import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
-import { getDistance, type Span } from '../text/spans';
+import { getLine } from '../text/source-text';
+import { getDistance, overlapsAny, type Span } from '../text/spans';
 import { hasSeveralTypes, type Booking } from './booking';
 import { findCodeOwners, findTypeHeading } from './code-owners';
 import { namesFlight, namesVendor, readCodeRow, type CodeRow } from './code-rows';
@@ -49,11 +51,15 @@ const ORDER_NUMBER = /^\d{10,}$/;
 
 const MAX_CANDIDATE_COUNT = 1000;
 
+function getVendor({ type, carrierCode, name }: ParsedSegment): string | undefined {
+  return type === 'hotel' || type === 'car' ? name?.toLowerCase() : carrierCode;
+}
+
 function scoreOwner({ owner, isBetweenBookings, row }: Candidate, segment: ParsedSegment): number {
   if (namesFlight(row, segment) || (!isBetweenBookings && namesVendor(row, segment)))
     return OWNER_SCORES.namedBooking;
   if (!owner) return 0;
-  if (segment.type !== owner.type || segment.carrierCode !== owner.carrierCode)
+  if (segment.type !== owner.type || getVendor(segment) !== getVendor(owner))
     return isBetweenBookings ? OWNER_SCORES.otherVendorBetweenBookings : OWNER_SCORES.otherVendor;
   // The owner can be another mention of the booking, such as a row of a summary.
   const isSameBooking =
@@ -92,6 +98,14 @@ export function hasSeparateCode(codes: CodeTag[], span: Span): boolean {
   );
 }
 
+/** In "Booking 12345 has been cancelled", the code refers to the booking below that has it. */
+function isCancellationReference(tagged: TaggedText, tag: CodeTag, codes: CodeTag[]): boolean {
+  return (
+    overlapsAny(listStatusPhrases(tagged, 'cancellation'), getLine(tagged, tag)) &&
+    codes.some(({ code, line }) => code === tag.code && line > tag.line)
+  );
+}
+
 /** The code of each of `bookings`. */
 export function selectConfirmationCodes(
   tagged: TaggedText,
@@ -101,7 +115,8 @@ export function selectConfirmationCodes(
   const designators = new Set(bookings.map(({ segment }) => `${segment.carrierCode}${segment.flightNumber}`));
   const codes = allCodes
     .filter(({ code }) => !designators.has(code.replace(/(?<=^..)0+/, '')))
-    .slice(0, MAX_CANDIDATE_COUNT);
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter((tag, _index, tags) => !isCancellationReference(tagged, tag, tags));
   const owners = findCodeOwners(tagged, codes, bookings);
   const [first] = bookings;
   const headerEnd = first && hasSeveralTypes(bookings) ? (findTypeHeading(tagged, first) ?? first).start : 0;

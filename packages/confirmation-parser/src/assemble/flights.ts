@@ -9,7 +9,8 @@ import { listItineraryWords } from '../tag/itinerary-words';
 import { listKeywords } from '../tag/keywords';
 import { isMarkedAsPrevious } from '../tag/previous-values';
 import type { TaggedText } from '../tag/tag-text';
-import { excludeSpans, joinSpans, removeOverlaps, type Span } from '../text/spans';
+import { findTrainTags } from '../tag/train-numbers';
+import { excludeSpans, joinSpans, listSpansBetween, removeOverlaps, type Span } from '../text/spans';
 import { createBooking, type Booking } from './booking';
 import { MAX_DETAIL_DISTANCE } from './details';
 import { findFlightLegs, MAX_NUMBER_DISTANCE, type FlightLeg } from './flight-legs';
@@ -26,6 +27,15 @@ const MIN_TICKET_DETAIL_COUNT = 3;
 function isLowScoreDuplicate(leg: FlightLeg, legs: FlightLeg[]): boolean {
   return legs.some(
     (other) => other.number.flightNumber === leg.number.flightNumber && other.score > 2 * leg.score,
+  );
+}
+
+/** A sentence can mention a flight above a train, whose times are not those of the flight. */
+function hasTimesOfTrain(tagged: TaggedText, leg: FlightLeg, legs: FlightLeg[]): boolean {
+  const { number, departure } = leg;
+  return (
+    legs.some((other) => other !== leg && other.number.flightNumber === number.flightNumber) &&
+    listSpansBetween(findTrainTags(tagged), number.end, departure.start).length > 0
   );
 }
 
@@ -105,7 +115,10 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
     isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand') &&
     (cars.length > 0 || listKeywords(tagged, 'flightDetail').length < MIN_TICKET_DETAIL_COUNT);
   const legs = foundLegs.filter(
-    (leg) => !isLowScoreDuplicate(leg, foundLegs) && (!isOtherProduct || hasItineraryLayout(leg)),
+    (leg) =>
+      !isLowScoreDuplicate(leg, foundLegs) &&
+      !hasTimesOfTrain(tagged, leg, foundLegs) &&
+      (!isOtherProduct || hasItineraryLayout(leg)),
   );
   if (legs.length === 0 && cars.length === 0 && !isOtherProduct)
     return assembleUntimedFlights(tagged, marketingNumbers, places);

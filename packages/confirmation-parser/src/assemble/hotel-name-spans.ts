@@ -46,14 +46,14 @@ function findLabelledName(tagged: TaggedText, label: Keyword): Span | undefined 
   if (!value) return undefined;
   const labelStart = value.start < cell.end ? label.start : cell.start;
   const isNameLabel = listSpansBetween(tagged.words, labelStart, Math.min(cell.end, value.start)).every(
-    ({ keyword }) => keyword && hasKind(keyword, 'field', 'hotelName'),
+    ({ keyword }) => keyword && hasKind(keyword, 'field', 'hotelName', 'cancelledStatus'),
   );
   return isNameLabel ? trimToName(tagged, value) : undefined;
 }
 
 function isTitle(tagged: TaggedText, start: number, end: number): boolean {
   return listSpansBetween(tagged.keywords, start, end).some((keyword) =>
-    hasKind(keyword, 'code', 'otherCode'),
+    hasKind(keyword, 'code', 'otherCode', 'cancelledStatus'),
   );
 }
 

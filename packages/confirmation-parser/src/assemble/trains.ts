@@ -1,5 +1,5 @@
 import { addDays } from '@business-travel/domain/time';
-import { compact, minBy, uniqBy } from 'es-toolkit';
+import { compact, inRange, minBy, uniqBy } from 'es-toolkit';
 import { isFirstProduct } from '../classify/first-product';
 import { joinLocal } from '../parsed-segment';
 import { findAirlineTags } from '../tag/airlines';
@@ -14,6 +14,7 @@ import {
   containsOffset,
   excludeSpans,
   findSpanAfter,
+  findSpanBefore,
   getDistance,
   isNearAny,
   joinSpans,
@@ -22,6 +23,7 @@ import {
   listSpansNear,
   overlapsAny,
   sortSpans,
+  type Span,
 } from '../text/spans';
 import { createBooking, type Booking } from './booking';
 import { findDepartureDates } from './leg-dates';
@@ -36,6 +38,7 @@ const MAX_TOPIC_DISTANCE = 800;
 const MAX_OTHER_TOPIC_DISTANCE = 60;
 const MAX_TRAIN_DISTANCE = 250;
 const MAX_SEAT_DISTANCE = 60;
+const MAX_HEADING_LINE_COUNT = 3;
 const LATER_MENTION_SCORE = 4;
 const MIN_SCORE_DIFFERENCE = 1;
 
@@ -106,10 +109,19 @@ function hasRailEvidence(tagged: TaggedText, leg: Leg): boolean {
   return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;
 }
 
-/** The train of each of `legs`: the one on its line, or else the next in order, or else the nearest. */
+function findHeadingTrain(trains: TrainTag[], leg: Span): TrainTag | undefined {
+  const train = findSpanBefore(trains, leg.start);
+  return train && inRange(leg.line - train.line, 1, MAX_HEADING_LINE_COUNT + 1) ? train : undefined;
+}
+
+/** The train of each of `legs`: the one on its line or shortly above it, or else the next in order, or else the nearest. */
 function assignTrains(tagged: TaggedText, trains: TrainTag[], legs: Leg[]): (TrainTag | undefined)[] {
   const rowTrains = legs.map(({ departure }) => listSpansIn(trains, getLine(tagged, departure))[0]);
-  if (new Set(compact(rowTrains)).size === legs.length) return rowTrains;
+  const headingTrains = legs.map((leg) => findHeadingTrain(trains, getLegSpan(leg)));
+  const ownTrains = [rowTrains, headingTrains].find(
+    (candidates) => new Set(compact(candidates)).size === legs.length,
+  );
+  if (ownTrains) return ownTrains;
   const distinctTrains = uniqBy(trains, (train) => getText(tagged, train));
   if (distinctTrains.length === legs.length) return distinctTrains;
   const departures = legs.map(({ departure }) => departure);
@@ -161,7 +173,7 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   const bookings = legs.map((leg, index) => {
     const date = dates[index];
     const [legSpan, train] = [getLegSpan(leg), legTrains[index]];
-    const span = train?.line === legSpan.line - 1 ? joinSpans(train, legSpan) : legSpan;
+    const span = joinSpans(findHeadingTrain(compact([train]), legSpan) ?? legSpan, legSpan);
     return createBooking(span, leg.departure, leg.score, {
       type: 'rail',
       name: train?.name,

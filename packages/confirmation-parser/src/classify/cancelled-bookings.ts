@@ -1,10 +1,12 @@
+import { isSubset } from 'es-toolkit';
 import type { Booking } from '../assemble/booking';
 import { filterKeywords, listKeywords } from '../tag/keywords';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
-import { createSpan, getLine, getText, getTextBefore, matchesAt } from '../text/source-text';
+import { createSpan, getLine, getText, getTextAfter, getTextBefore, matchesAt } from '../text/source-text';
 import {
   containsOffset,
+  excludeSpans,
   findSpanAfter,
   findSpanBefore,
   isNearAny,
@@ -18,8 +20,8 @@ import { listNamedTypes } from './statement-subjects';
 const STATUS_LABEL =
   /(?:status|statut|état|estado|situação|stato|stan|статус|状态|狀態|状況|状態|상태|الحالة)[^\d\t:]{0,20}(?::\s?|\t)$/;
 /** A status without a label stands apart: as a cell, in brackets, or after a dash or bullet. */
-const STATUS_START = /(?<=^|[\t\n]|[([【▶■●•·–—-] ?)/y;
-const STATUS_END = /[)\]】]|[^\t\n]?(?:[\t\n]|$)/y;
+const STATUS_START = /(?<=^|[\t\n]|[([【▶■●•·*–—-] ?)/y;
+const STATUS_END = / ?[)\]】*]|[^\t\n]?(?:[\t\n]|$)/y;
 const HEADING = /^[^\d\t?.!:–-]{1,25}:?$/;
 const ITEM_NUMBER = /[2-9][.)] /y;
 const MAX_LABEL_LENGTH = 40;
@@ -35,12 +37,13 @@ function getLabel(tagged: TaggedText, status: Span): string {
   );
 }
 
-/** "4 to 6 June - cancelled by the hotel" in the row of a booking, but not "- refunded if you cancel". */
+/** "Cancelled - LH 230" or "4 to 6 June - cancelled by the hotel" in the row of a booking, but not "- refunded if you cancel". */
 function isExplainedStatus(tagged: TaggedText, status: Span, bookings: Booking[]): boolean {
   const line = getLine(tagged, status);
   const explanation = listSpansBetween(tagged.keywords, status.end, line.end);
   return (
-    overlapsAny(bookings, { ...line, end: status.start }) &&
+    overlapsAny(bookings, line) &&
+    (status.start > line.start || /^ ?[:–-] /.test(getTextAfter(tagged, status, 3))) &&
     filterKeywords(explanation, 'condition', 'terms').length === 0
   );
 }
@@ -77,6 +80,24 @@ function findStatusOwner(tagged: TaggedText, status: Span, bookings: Booking[]):
   return status.line - previousEndLine < next.line - status.line ? previous : next;
 }
 
+/** The later headings that repeat the noun beside `status` without it: "Confirmed services" after "Cancelled services". */
+function listParallelHeadings(tagged: TaggedText, status: Span): Span[] {
+  const headingWords = listSpansIn(tagged.words, getLine(tagged, status));
+  const keys = excludeSpans(headingWords, [status]).map(({ key }) => key);
+  const headings = tagged.cellWords
+    .filter(
+      ({ words }) =>
+        words.length === headingWords.length &&
+        isSubset(
+          words.map(({ key }) => key),
+          keys,
+        ),
+    )
+    .map(({ cell }) => getLine(tagged, cell))
+    .filter((line) => HEADING.test(getText(tagged, line)));
+  return excludeSpans(headings, listKeywords(tagged, 'cancelledStatus'));
+}
+
 /** The bookings under a heading such as "Cancelled flights", if others stand above it or under a later heading. */
 function listBookingsUnderHeading(tagged: TaggedText, status: Span, bookings: Booking[]): Booking[] {
   const first = findSpanAfter(bookings, status.end);
@@ -86,7 +107,11 @@ function listBookingsUnderHeading(tagged: TaggedText, status: Span, bookings: Bo
     !HEADING.test(getText(tagged, getLine(tagged, status)))
   )
     return [];
-  const headings = [listKeywords(tagged, 'replacement'), listStatusPhrases(tagged, 'retention')];
+  const headings = [
+    listKeywords(tagged, 'replacement'),
+    listStatusPhrases(tagged, 'retention'),
+    listParallelHeadings(tagged, status),
+  ];
   const end = Math.min(
     ...headings.map((phrases: Span[]) => findSpanAfter(phrases, first.start)?.start ?? Infinity),
   );

@@ -8,8 +8,9 @@ import { findFlightNumbers } from '../tag/flight-numbers';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import { findTrainTags } from '../tag/train-numbers';
+import { createPhraseIndex, findPhrases } from '../text/phrases';
 import { getText, matchAt } from '../text/source-text';
-import { excludeSpans, listSpansIn, sortSpans, type Span } from '../text/spans';
+import { excludeSpans, findSpanAfter, listSpansIn, sortSpans, type Span } from '../text/spans';
 import { hasPhrase, type Statement } from './statements';
 
 /** Returns those of `segments` that `statement` names in one way, such as by their type or date. */
@@ -98,7 +99,29 @@ function namesStations(text: string, { depStation = '', arrStation = '' }: Parse
   return start >= 0 && start < end;
 }
 
-/** A leg is named by its origin and then its destination, and a stay or rental by its name or city. */
+/** The code of a flight is also the record locator of the whole trip, unless the itinerary starts with another code. */
+function selectByCode(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  const text = getText(statement.tagged, statement).toUpperCase();
+  const namedSegments = segments.filter(
+    ({ confirmationCode }) => confirmationCode && text.includes(confirmationCode),
+  );
+  if (!namedSegments.some(({ type }) => type === 'flight')) return namedSegments;
+  const firstCode = findSpanAfter(sortSpans(findCodeTags(statement.tagged)), statement.end)?.code;
+  return namedSegments.filter(({ confirmationCode }) => firstCode && confirmationCode !== firstCode);
+}
+
+function selectByName(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
+  const { tagged } = statement;
+  const index = createPhraseIndex(
+    segments.map(
+      (segment) =>
+        [segment, segment.name ?? compact([segment.carrierCode, segment.flightNumber]).join(' ')] as const,
+    ),
+  );
+  return findPhrases(tagged, listSpansIn(tagged.words, statement), index).flatMap(({ values }) => values);
+}
+
+/** A leg is named by its origin and then its destination, and a stay or rental by its city. */
 function selectByLocation(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
   const { tagged } = statement;
   const text = getText(tagged, statement);
@@ -106,15 +129,16 @@ function selectByLocation(statement: Statement, segments: ParsedSegment[]): Pars
     .filter(({ score }) => score > 0)
     .map(({ code }) => code);
   return segments.filter((segment) => {
-    const { type, depAirport, arrAirport, name, startCity } = segment;
+    const { type, depAirport, arrAirport, startCity } = segment;
     if (type === 'flight')
       return [depAirport, arrAirport].every(
         (code, index) => code && servesSameCity(code, codes[index] ?? ''),
       );
     if (type === 'rail') return namesStations(text, segment);
     // "Your Leeds trip" names no hotel.
-    const cityName = hasPhrase(statement, ...TYPE_KINDS[type]) && startCity?.name;
-    return compact([name, cityName]).some((location) => text.includes(location.toLowerCase()));
+    return (
+      hasPhrase(statement, ...TYPE_KINDS[type]) && startCity && text.includes(startCity.name.toLowerCase())
+    );
   });
 }
 
@@ -128,6 +152,8 @@ export function findSubjects(
   isPartial: boolean,
 ): ParsedSegment[] | undefined {
   const selectors: Selector[] = [
+    selectByCode,
+    selectByName,
     selectByType,
     selectByDirection,
     ...(isPartial ? [selectByLocation, selectByDate, selectByPosition] : []),
