@@ -67,6 +67,7 @@ describe('the opening of a mail', () => {
     'Your flight from Rome to Frankfurt has been cancelled. The rest is unchanged.',
     'The leg on 24 June 2027 has been cancelled.',
     'Leg 2 has been cancelled.',
+    'We have cancelled your return flight (no fee). Your outbound flight is confirmed.',
     'We have cancelled only the flight on 24 June 2027.',
     'A flight has been cancelled, but your outbound flight is not affected.',
   ])('cancels one leg with %j', async (opening) => {
@@ -81,6 +82,17 @@ describe('the opening of a mail', () => {
     ['Your trip has been cancelled.', ['230', 'Albergo Monti', '235']],
   ])('cancels the part of a package that %j names', async (opening, expectedNames) => {
     expect(await listCancelledNames(opening, `${ROUND_TRIP}\n${STAY}`)).toEqual(expectedNames);
+  });
+});
+
+describe('a cancellation that fits several bookings', () => {
+  it('cancels none of them', async () => {
+    const secondStay =
+      'Hotel Ambra\nHotel confirmation number: 77120456\nCheck-in: 24 June 2027\nCheck-out: 25 June 2027';
+
+    expect(
+      await listCancelledNames('Your stay has been cancelled.', `${ROUND_TRIP}\n${STAY}\n${secondStay}`),
+    ).toEqual([]);
   });
 });
 

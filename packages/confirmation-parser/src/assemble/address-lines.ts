@@ -11,8 +11,8 @@ export const POSTAL_CODE =
 const STREET =
   /^(?:rue|avenue|via|viale|corso|piazza|calle|avenida|paseo|rua|ul\.|ул\.) | (?:street|road|avenue|lane|drive|square|way)$|(?:stra(?:ß|ss)e|platz|gasse|straat|gatan|vägen)$/;
 const PHONE_OR_TAX_NUMBER = /^[a-z]{1,4}\.?[ -]\+?(?:[ ()-]{0,3}\d){10}/;
-/** A label, a price, a footer, or the next item of a list. */
-const NOT_AN_ADDRESS = /[:@€$£¥%!?©]|^\d\d?\) /;
+/** A label, a price, a footer, a GDS field such as "/RG-", or the next item of a list. */
+const NOT_AN_ADDRESS = /[:@€$£¥%!?©>]|\/[a-z]{2}-|^\d\d?\) /;
 const RATING = /^\d(?:[.,]\d | (?:stars?|sterne|étoiles|estrellas|estrelas|stelle|sterren)$)/;
 /** An unlabelled phone number, or the end of the line. */
 const LINE_END = /\(?\+\d|\(\d{3}\) \d|$/;

@@ -94,7 +94,9 @@ function findNearestDate(
   const after = findSpanAfter(dates, departure.end);
   if (before?.line === departure.line && after?.line !== departure.line) return before;
   const isAfterOnOwnLine =
-    after?.line === departure.line && before?.line !== departure.line && arrival?.line !== departure.line;
+    after?.line === departure.line &&
+    before?.line !== departure.line &&
+    (arrival?.line !== departure.line || after.role === 'departure');
   return isTrailing || isAfterOnOwnLine ? (after ?? before) : (before ?? after);
 }
 

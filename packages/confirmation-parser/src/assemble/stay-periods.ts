@@ -139,7 +139,9 @@ function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
 export function findStayPeriods(tagged: TaggedText, transport: Span[]): Period[] {
   const mentionsLodging = hasKeyword(tagged, ...LODGING_TOPICS);
   const checkIns = findLabelledPeriods(tagged, 'checkIn', 'checkOut').filter(
-    (period) => mentionsLodging || !hasEventHours(period),
+    (period) =>
+      (mentionsLodging || !hasEventHours(period)) &&
+      (period.anchor.role === 'checkIn' || !overlapsAny(transport, period)),
   );
   const others = mentionsLodging ? listAmbiguousPeriods(tagged, transport) : [];
   const nightCounts = listNightCounts(tagged);

@@ -3,7 +3,13 @@ import type { ParsedSegment } from '../parsed-segment';
 import { findCodeTags } from '../tag/codes';
 import { isReplacedBy } from './booking-status';
 import { listCancellations, statesChange } from './statement-effects';
-import { findSubjects, getNumber, listNamedTypes, listNumbers } from './statement-subjects';
+import {
+  findSubjects,
+  getNumber,
+  isAmbiguousSubject,
+  listNamedTypes,
+  listNumbers,
+} from './statement-subjects';
 import { hasPhrase, type Statement } from './statements';
 
 /** It consists of the segments with one of `types` and one of the confirmation `codes`. */
@@ -43,6 +49,7 @@ function listDescribedSegments(
   const isPartial = hasAnyPhrase(cancellations, 'part');
   const hasRetention = hasAnyPhrase(statements, 'retention');
   const subjects = findSubjects(cancellations, segments, isPartial || hasRetention);
+  if (subjects && isAmbiguousSubject(subjects, segments, isPartial || hasRetention)) return [];
   const unretained = difference(subjects ?? segments, listRetainedSegments(statements, segments));
   const described = subjects && unretained.length === 0 ? subjects : unretained;
   const impliesLimit =

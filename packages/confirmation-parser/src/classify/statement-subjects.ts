@@ -1,4 +1,4 @@
-import { compact, intersection, maxBy, memoize, range } from 'es-toolkit';
+import { compact, intersection, isEqual, maxBy, memoize, range, uniqBy } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { servesSameCity } from '../places/airports';
 import { findAirlineTags } from '../tag/airlines';
@@ -140,6 +140,24 @@ function selectByLocation(statement: Statement, segments: ParsedSegment[]): Pars
       hasPhrase(statement, ...TYPE_KINDS[type]) && startCity && text.includes(startCity.name.toLowerCase())
     );
   });
+}
+
+/** "The hotel" does not tell which of several is meant, nor does "the flight" where another part of the trip stands. */
+export function isAmbiguousSubject(
+  subjects: ParsedSegment[],
+  segments: ParsedSegment[],
+  isPartial: boolean,
+): boolean {
+  const type = subjects[0]?.type;
+  return (
+    (type === 'hotel' || isPartial) &&
+    subjects.length < segments.length &&
+    isEqual(
+      subjects,
+      segments.filter((segment) => segment.type === type),
+    ) &&
+    uniqBy(subjects, ({ confirmationCode }) => confirmationCode).length > 1
+  );
 }
 
 /**

@@ -14,7 +14,7 @@ export interface Statement extends Span {
   kinds: (KeywordKind | StatusKind)[];
 }
 
-const SENTENCE = /.+?(?:[。!?]|[\p{L}\d]{3}\. |$)/gmu;
+const SENTENCE = /.+?(?:[。!?]|[\p{L}\d]{3}\)?\. |$)/gmu;
 const CLAUSE = /.+?(?:[,;،]|$)/g;
 const CANCELLATION_PHRASE_KINDS = ['cancellation', 'cancellationTopic', 'cancellationNoun'] as const;
 export const CANCELLATION_KINDS = [...CANCELLATION_PHRASE_KINDS, 'cancelledStatus'] as const;

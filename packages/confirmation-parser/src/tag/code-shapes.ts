@@ -8,9 +8,9 @@ import { containsDateOrTime, type TaggedText } from './tag-text';
 export const RECORD_LOCATOR_LENGTH = 6;
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 24;
-/** "0412 8871 33", "PK/48120/27", or groups of letters and digits such as "X7Q2LM" and "AMS-FX881". */
+/** "0412 8871 33", "PK/48120/27", or groups of letters and digits such as "X7Q2LM" and "AMS-FX881". "CF-" is a label. */
 const CODE = new RegExp(
-  String.raw`(?<![\d${LETTER}+_@]|(?<![a-z]{4})[\d${LETTER}]-)(?:\d{3,4}(?: \d{2,4}){1,4}|\d\d?(?: \d{3}){2,4}|[a-z\d]{1,10}(?:/\d{1,10}){2}|[a-z\d]{1,25}(?:-[a-z\d]{1,25}|(?<=\d)(?:\.\d|/)\d{2,24}){0,5})(?![\d${LETTER}_@]|[.,:]\d)`,
+  String.raw`(?<![\d${LETTER}+_@]|(?<![a-z]{4}|\bc(?=f))[\d${LETTER}]-)(?:\d{3,4}(?: \d{2,4}){1,4}|\d\d?(?: \d{3}){2,4}|[a-z\d]{1,10}(?:/\d{1,10}){2}|[a-z\d]{1,25}(?:-[a-z\d]{1,25}|(?<=\d)(?:\.\d|/)\d{2,24}){0,5})(?![\d${LETTER}_@]|[.,:]\d)`,
   'y',
 );
 const CONSONANT = '[b-df-hj-np-tv-xz]';

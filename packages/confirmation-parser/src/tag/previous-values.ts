@@ -1,9 +1,11 @@
-import { inRange } from 'es-toolkit';
+import { compact, inRange, isEqual } from 'es-toolkit';
 import { getCell } from '../text/cells';
 import { getLine, getText, getTextBetween, matchAt, type SourceText } from '../text/source-text';
 import {
+  containsOffset,
   findSpanBefore,
   listSpansBetween,
+  listSpansIn,
   listSpansNear,
   overlapsAny,
   sortSpans,
@@ -80,12 +82,27 @@ function isInPreviousRemark(source: SourceText, tags: KeywordTags, value: Span):
   );
 }
 
+/** "Previous arrival: 21:50" directly above "New arrival: 22:35". */
+function isInPreviousField(source: SourceText, tags: KeywordTags, value: Span): boolean {
+  const [line, nextLine] = [getLine(source, value), source.lines[value.line + 1]];
+  if (!nextLine || !containsOffset(listKeywords(tags, 'previous'), line.start)) return false;
+  const [roles, nextRoles] = [line, nextLine].map((row) =>
+    compact(listSpansIn(tags.keywords, row).map(({ role }) => role)),
+  );
+  return (
+    containsOffset(listKeywords(tags, 'replacement'), nextLine.start) &&
+    roles?.length === 1 &&
+    isEqual(roles, nextRoles)
+  );
+}
+
 /** True if the layout marks `value` as replaced, whether or not the text announces a change. */
 export function isMarkedAsPrevious(source: SourceText, tags: KeywordTags, value: Span): boolean {
   return (
     isInPreviousColumn(source, tags, value) ||
     precedesReplacementColumn(source, tags, value) ||
-    isInPreviousRemark(source, tags, value)
+    isInPreviousRemark(source, tags, value) ||
+    isInPreviousField(source, tags, value)
   );
 }
 

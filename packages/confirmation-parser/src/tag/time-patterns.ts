@@ -3,7 +3,7 @@ import { LETTER } from '../text/words';
 const PREFIX = '(?<=(?<prefix>(?:午前|午後|上午|下午|中午|晚上|凌晨|早上|오전|오후) ?)|)';
 /** In "09:00 am 12.04.", "am" is German. */
 const AM_PM = String.raw`(?:p\.? ?m|a\.? ?m(?! \d\d?\.))\b\.?`;
-const MERIDIEM = String.raw`(?<suffix>[ \t]?${AM_PM}|\n[ap]m(?=(?: [a-z]{3})?(?:[\t\n]|$))|[ap]\b| ?(?:صباح|مساء)[\u0627\u064b]{0,2}| ?[صم](?![${LETTER}]))`;
+const MERIDIEM = String.raw`(?<suffix>[ \t]?${AM_PM}|\n[ap]m(?=(?: [a-z]{3})?(?:[\t\n]|$))|[ap]\b| ?(?:صباح|مساء|ظهر|عصر)[\u0627\u064b]{0,2}| ?[صم](?![${LETTER}]))`;
 const UNIT_OR_ZONE = String.raw`(?: ?(?:h|hrs|hs|uhr|uur|[cew]es?t|[cemp][ds]t|bst|gmt|jst|msk|lt)(?![${LETTER}]))`;
 const HOUR = String.raw`(?<hour>\d\d?)`;
 const MINUTE = String.raw`(?<minute>[0-5]\d)(?!\d)`;
