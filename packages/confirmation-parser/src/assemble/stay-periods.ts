@@ -113,12 +113,15 @@ function enclosesStay({ dates }: TaggedText, period: Period): boolean {
   return roles.includes('checkIn') && roles.includes('checkOut');
 }
 
+/** The first line of an itinerary has the dates of the whole trip, unless it names a property. */
+function isTripDate(tagged: TaggedText, date: DateTag): boolean {
+  return date.line === 0 && !overlapsAny(listKeywords(tagged, 'lodging'), getLine(tagged, date));
+}
+
 /** The ways to state a stay that other products use too. */
 function listAmbiguousPeriods(tagged: TaggedText, transport: Span[]): Period[] {
-  // The subject of an itinerary has the dates of the whole trip.
-  const firstLine = transport.length > 1 ? 1 : 0;
   const dates = excludeSpans(tagged.dates, transport).filter(
-    ({ role, line }) => role !== 'unrelated' && line >= firstLine,
+    (date) => date.role !== 'unrelated' && !(transport.length > 1 && isTripDate(tagged, date)),
   );
   return [
     ...AMBIGUOUS_LABEL_PAIRS.flatMap(([start, end]) =>

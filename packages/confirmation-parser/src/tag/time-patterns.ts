@@ -9,7 +9,7 @@ const HOUR = String.raw`(?<hour>\d\d?)`;
 const MINUTE = String.raw`(?<minute>[0-5]\d)(?!\d)`;
 const NOT_AN_OFFSET = String.raw`(?<!\+|(?:gmt|utc) ?-|t[\d:.]{5,12}-)`;
 const CURRENCY = '(?:eur|usd|gbp|chf|sek|pln|rub)';
-export const AFTERNOON = /p|午後|下午|中午|晚上|오후|^ ?م/;
+export const AFTERNOON = /p|午後|下午|中午|晚上|오후|^ ?م|ظهر|عصر/;
 
 /** The pattern is tried where a number starts. */
 function createPattern(source: string): RegExp {
