@@ -79,9 +79,21 @@ describe('the opening of a mail', () => {
     ['You cancelled one item of your Rome trip.', []],
     ['I have cancelled the first night of your stay.', []],
     ['Your flights have been cancelled.', ['230', '235']],
+    ['Your flights and Albergo Monti have been cancelled.', ['230', 'Albergo Monti', '235']],
     ['Your trip has been cancelled.', ['230', 'Albergo Monti', '235']],
   ])('cancels the part of a package that %j names', async (opening, expectedNames) => {
     expect(await listCancelledNames(opening, `${ROUND_TRIP}\n${STAY}`)).toEqual(expectedNames);
+  });
+});
+
+describe("a cancellation with the agency's code", () => {
+  it('also cancels the bookings that have their own codes', async () => {
+    const itinerary = `Agency reference: TR461574\nICE 154, 20 June 2027, Köln Hbf 09:10 - Leipzig Hbf 13:40\n${STAY}`;
+
+    expect(await listCancelledNames('Order TR461574 has been cancelled.', itinerary)).toEqual([
+      'ICE 154',
+      'Albergo Monti',
+    ]);
   });
 });
 

@@ -85,11 +85,8 @@ export function findPostalLine(tagged: TaggedText, name: Span, section: Span): s
 
 /** The value of the address label in `section` that is nearest to `name`. */
 export function findLabelledAddress(tagged: TaggedText, name: Span, section: Span): string | undefined {
-  const values = listSpansNear(
-    listSpansIn(listKeywords(tagged, 'address'), section),
-    name,
-    MAX_LABEL_DISTANCE,
-  )
+  const labels = listSpansNear(listKeywords(tagged, 'address'), name, MAX_LABEL_DISTANCE);
+  const values = listSpansIn(labels, section)
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
     .filter((value) => !getText(tagged, value).includes('@') && findCodeAt(tagged, value)?.end !== value.end);
   const value =

@@ -7,7 +7,7 @@ import type { CodeTag } from '../tag/codes';
 import { filterKeywords, hasKeyword, listKeywords } from '../tag/keywords';
 import { containsDateOrTime, type TaggedText } from '../tag/tag-text';
 import { getLine } from '../text/source-text';
-import { excludeSpans, joinSpans, sortSpans, type Span } from '../text/spans';
+import { excludeSpans, joinSpans, listNeighbours, sortSpans, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { createBooking, type Booking } from './booking';
 import { findPhoneNumber, getSection } from './details';
@@ -18,6 +18,7 @@ import { findRentalPeriods } from './rental-periods';
 
 const MIN_EVIDENCE_COUNT = 2;
 const MAX_HEADING_DISTANCE = 150;
+const OTHER_BOOKING_KINDS = ['hotelName', 'checkIn', 'departure', 'train', 'flight'] as const;
 
 /** A transfer and a parcel are picked up and dropped off too. */
 function booksOtherProduct(tagged: TaggedText): boolean {
@@ -35,23 +36,19 @@ function isHeading(tagged: TaggedText, company: Span, period: Span): boolean {
 }
 
 /** Rentals are assembled first, so the labels of the other bookings stand in for them. */
-function listOtherBookingLabels(tagged: TaggedText, period: Span): Span[] {
-  const labels = filterKeywords(
-    tagged.keywords,
-    'hotelName',
-    'checkIn',
-    'departure',
-    'train',
-    'flight',
-  ).filter((label) => label.start === getLine(tagged, label).start);
+function listOtherBookingLabels(tagged: TaggedText): Span[] {
+  const labels = filterKeywords(tagged.keywords, ...OTHER_BOOKING_KINDS).filter(
+    (label) => label.start === getLine(tagged, label).start,
+  );
   const hotelNames = hasKeyword(tagged, 'checkOut') ? listKeywords(tagged, 'lodging') : [];
-  return excludeSpans(sortSpans([...labels, ...hotelNames]), [period]);
+  return sortSpans([...labels, ...hotelNames]);
 }
 
 export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
   if (!hasKeyword(tagged, 'car', 'rentalBrand', 'ambiguousRentalBrand')) return [];
 
   const periods = findRentalPeriods(tagged);
+  const otherLabels = excludeSpans(listOtherBookingLabels(tagged), periods);
   return periods.flatMap((period) => {
     const company = findCompany(tagged, period);
     const name = company && readValue(tagged, company);
@@ -66,7 +63,7 @@ export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {
     const section = getSection(
       tagged,
       period,
-      sortSpans([...otherPeriods, ...listOtherBookingLabels(tagged, period)]),
+      sortSpans([...otherPeriods, ...listNeighbours(otherLabels, period, 1)]),
     );
     const [pickUpDesk, dropOffDesk] = findDesks(tagged, period, otherPeriods);
     return createBooking(

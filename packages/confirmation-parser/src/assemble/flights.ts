@@ -1,4 +1,5 @@
 import { addDays } from '@business-travel/domain/time';
+import { once } from 'es-toolkit';
 import { isSuperseded } from '../classify/booking-status';
 import { isFirstProduct } from '../classify/first-product';
 import { joinLocal } from '../parsed-segment';
@@ -31,11 +32,11 @@ function isLowScoreDuplicate(leg: FlightLeg, legs: FlightLeg[]): boolean {
 }
 
 /** A sentence can mention a flight above a train, whose times are not those of the flight. */
-function hasTimesOfTrain(tagged: TaggedText, leg: FlightLeg, legs: FlightLeg[]): boolean {
+function hasTimesOfTrain(leg: FlightLeg, legs: FlightLeg[], getTrains: () => Span[]): boolean {
   const { number, departure } = leg;
   return (
     legs.some((other) => other !== leg && other.number.flightNumber === number.flightNumber) &&
-    listSpansBetween(findTrainTags(tagged), number.end, departure.start).length > 0
+    listSpansBetween(getTrains(), number.end, departure.start).length > 0
   );
 }
 
@@ -114,10 +115,11 @@ export function assembleFlights(fullText: TaggedText, cars: Booking[]): Booking[
   const isOtherProduct =
     isFirstProduct(tagged, 'airportService', 'car', 'rentalBrand') &&
     (cars.length > 0 || listKeywords(tagged, 'flightDetail').length < MIN_TICKET_DETAIL_COUNT);
+  const getTrains = once(() => findTrainTags(tagged));
   const legs = foundLegs.filter(
     (leg) =>
       !isLowScoreDuplicate(leg, foundLegs) &&
-      !hasTimesOfTrain(tagged, leg, foundLegs) &&
+      !hasTimesOfTrain(leg, foundLegs, getTrains) &&
       (!isOtherProduct || hasItineraryLayout(leg)),
   );
   if (legs.length === 0 && cars.length === 0 && !isOtherProduct)

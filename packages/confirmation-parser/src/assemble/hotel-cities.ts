@@ -14,7 +14,7 @@ const MAX_CITY_DISTANCE = 900;
 
 /** The large city that `section` names near `span`, if there is only one. */
 function findOnlyCity(tagged: TaggedText, span: Span, section: Span): City | undefined {
-  const words = listSpansNear(listSpansIn(tagged.words, section), span, MAX_CITY_DISTANCE);
+  const words = listSpansIn(listSpansNear(tagged.words, span, MAX_CITY_DISTANCE), section);
   const cities = findPlaceNames(tagged, words, memoize(findCitiesNamed))
     .filter(
       (name) => !HOTEL_PREFIX.test(getTextBefore(tagged, name, 6)) && !followsPersonLabel(tagged, name.start),

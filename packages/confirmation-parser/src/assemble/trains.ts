@@ -114,7 +114,7 @@ function findHeadingTrain(trains: TrainTag[], leg: Span): TrainTag | undefined {
   return train && inRange(leg.line - train.line, 1, MAX_HEADING_LINE_COUNT + 1) ? train : undefined;
 }
 
-/** The train of each of `legs`: the one on its line or shortly above it, or else the next in order, or else the nearest. */
+/** The train of each of `legs`: the one on or above its line, or else the next in order, or else the nearest. */
 function assignTrains(tagged: TaggedText, trains: TrainTag[], legs: Leg[]): (TrainTag | undefined)[] {
   const rowTrains = legs.map(({ departure }) => listSpansIn(trains, getLine(tagged, departure))[0]);
   const headingTrains = legs.map((leg) => findHeadingTrain(trains, getLegSpan(leg)));

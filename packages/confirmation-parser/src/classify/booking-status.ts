@@ -42,7 +42,7 @@ export function isSuperseded(tagged: TaggedText, { start }: Span): boolean {
 
 export function isReplacedBy(cancelled: ParsedSegment, other: ParsedSegment): boolean {
   const fields = ['type', 'depAirport', 'arrAirport', 'depStation', 'arrStation'] as const;
-  const identityFields = cancelled.type !== 'rail' ? ([...fields, 'name'] as const) : fields;
+  const identityFields = cancelled.type === 'rail' ? fields : ([...fields, 'name'] as const);
   return (
     !other.isCancelled &&
     identityFields.every((field) => cancelled[field]?.toLowerCase() === other[field]?.toLowerCase())

@@ -1,8 +1,8 @@
-import { isSubset } from 'es-toolkit';
 import type { Booking } from '../assemble/booking';
 import { filterKeywords, listKeywords } from '../tag/keywords';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
+import { getCellContext } from '../text/cells';
 import { createSpan, getLine, getText, getTextAfter, getTextBefore, matchesAt } from '../text/source-text';
 import {
   containsOffset,
@@ -37,10 +37,10 @@ function getLabel(tagged: TaggedText, status: Span): string {
   );
 }
 
-/** "Cancelled - LH 230" or "4 to 6 June - cancelled by the hotel" in the row of a booking, but not "- refunded if you cancel". */
+/** "Cancelled - LH 230" or "4 to 6 June - cancelled by the hotel", but not "- refunded if you cancel". */
 function isExplainedStatus(tagged: TaggedText, status: Span, bookings: Booking[]): boolean {
   const line = getLine(tagged, status);
-  const explanation = listSpansBetween(tagged.keywords, status.end, line.end);
+  const explanation = listSpansBetween(tagged.keywords, status.end, getCellContext(tagged, status).end);
   return (
     overlapsAny(bookings, line) &&
     (status.start > line.start || /^ ?[:–-] /.test(getTextAfter(tagged, status, 3))) &&
@@ -80,19 +80,13 @@ function findStatusOwner(tagged: TaggedText, status: Span, bookings: Booking[]):
   return status.line - previousEndLine < next.line - status.line ? previous : next;
 }
 
-/** The later headings that repeat the noun beside `status` without it: "Confirmed services" after "Cancelled services". */
+/** The headings that differ from that of `status` in one word: "Active services" after "Cancelled services". */
 function listParallelHeadings(tagged: TaggedText, status: Span): Span[] {
   const headingWords = listSpansIn(tagged.words, getLine(tagged, status));
   const keys = excludeSpans(headingWords, [status]).map(({ key }) => key);
   const headings = tagged.cellWords
-    .filter(
-      ({ words }) =>
-        words.length === headingWords.length &&
-        isSubset(
-          words.map(({ key }) => key),
-          keys,
-        ),
-    )
+    .filter(({ words }) => words.length === headingWords.length)
+    .filter(({ words }) => keys.every((key) => words.some((word) => word.key === key)))
     .map(({ cell }) => getLine(tagged, cell))
     .filter((line) => HEADING.test(getText(tagged, line)));
   return excludeSpans(headings, listKeywords(tagged, 'cancelledStatus'));

@@ -1,16 +1,16 @@
-import { compact, intersection, isEqual, maxBy, memoize, range, uniqBy } from 'es-toolkit';
+import { differenceBy, intersection, isEqual, maxBy, memoize, range, uniqBy } from 'es-toolkit';
 import { getDatePart, type ParsedSegment } from '../parsed-segment';
 import { servesSameCity } from '../places/airports';
 import { findAirlineTags } from '../tag/airlines';
 import { findAirportTags } from '../tag/airports';
-import { findCodeTags } from '../tag/codes';
+import { findCodeTags, type CodeTag } from '../tag/codes';
 import { findFlightNumbers } from '../tag/flight-numbers';
 import { listStatusPhrases } from '../tag/status-phrases';
 import type { TaggedText } from '../tag/tag-text';
 import { findTrainTags } from '../tag/train-numbers';
-import { createPhraseIndex, findPhrases } from '../text/phrases';
 import { getText, matchAt } from '../text/source-text';
-import { excludeSpans, findSpanAfter, listSpansIn, sortSpans, type Span } from '../text/spans';
+import { excludeSpans, listSpansIn, sortSpans, type Span } from '../text/spans';
+import { listIdentifiedSegments } from './identified-segments';
 import { hasPhrase, type Statement } from './statements';
 
 /** Returns those of `segments` that `statement` names in one way, such as by their type or date. */
@@ -99,26 +99,17 @@ function namesStations(text: string, { depStation = '', arrStation = '' }: Parse
   return start >= 0 && start < end;
 }
 
-/** The code of a flight is also the record locator of the whole trip, unless the itinerary starts with another code. */
-function selectByCode(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
-  const text = getText(statement.tagged, statement).toUpperCase();
-  const namedSegments = segments.filter(
-    ({ confirmationCode }) => confirmationCode && text.includes(confirmationCode),
-  );
-  if (!namedSegments.some(({ type }) => type === 'flight')) return namedSegments;
-  const firstCode = findSpanAfter(sortSpans(findCodeTags(statement.tagged)), statement.end)?.code;
-  return namedSegments.filter(({ confirmationCode }) => firstCode && confirmationCode !== firstCode);
-}
-
-function selectByName(statement: Statement, segments: ParsedSegment[]): ParsedSegment[] {
-  const { tagged } = statement;
-  const index = createPhraseIndex(
-    segments.map(
-      (segment) =>
-        [segment, segment.name ?? compact([segment.carrierCode, segment.flightNumber]).join(' ')] as const,
-    ),
-  );
-  return findPhrases(tagged, listSpansIn(tagged.words, statement), index).flatMap(({ values }) => values);
+/** A code or a name selects among the segments of its type, as in "Your flights and Hotel Adler". */
+function selectByIdentityOrType(
+  statement: Statement,
+  segments: ParsedSegment[],
+  codes: CodeTag[],
+): ParsedSegment[] {
+  const identifiedSegments = listIdentifiedSegments(statement, segments, codes);
+  return [
+    ...identifiedSegments,
+    ...differenceBy(selectByType(statement, segments), identifiedSegments, ({ type }) => type),
+  ];
 }
 
 /** A leg is named by its origin and then its destination, and a stay or rental by its city. */
@@ -169,10 +160,9 @@ export function findSubjects(
   segments: ParsedSegment[],
   isPartial: boolean,
 ): ParsedSegment[] | undefined {
+  const getCodes = memoize((tagged: TaggedText) => sortSpans(findCodeTags(tagged)));
   const selectors: Selector[] = [
-    selectByCode,
-    selectByName,
-    selectByType,
+    (statement) => selectByIdentityOrType(statement, segments, getCodes(statement.tagged)),
     selectByDirection,
     ...(isPartial ? [selectByLocation, selectByDate, selectByPosition] : []),
   ];

@@ -85,7 +85,8 @@ function isInPreviousRemark(source: SourceText, tags: KeywordTags, value: Span):
 /** "Previous arrival: 21:50" directly above "New arrival: 22:35". */
 function isInPreviousField(source: SourceText, tags: KeywordTags, value: Span): boolean {
   const [line, nextLine] = [getLine(source, value), source.lines[value.line + 1]];
-  if (!nextLine || !containsOffset(listKeywords(tags, 'previous'), line.start)) return false;
+  if (!nextLine || value.start - line.start > MAX_LABEL_DISTANCE) return false;
+  if (!containsOffset(listKeywords(tags, 'previous'), line.start)) return false;
   const [roles, nextRoles] = [line, nextLine].map((row) =>
     compact(listSpansIn(tags.keywords, row).map(({ role }) => role)),
   );
