@@ -32,6 +32,7 @@ describe('the opening of a mail', () => {
     'Your refund is on its way',
     'Cancellation\nDear Ann,\nYour flights will be cancelled due to a strike.',
     'Order AB1234 has been cancelled.',
+    'Your booking has been cancelled, and only the taxes are refunded.',
     'Your booking has been cancelled, so call us if you have questions.',
     'Your trip from Frankfurt to Rome on 21 June 2027 has been cancelled.',
     'Without payment, your booking has been cancelled.',

@@ -48,8 +48,10 @@ function listDescribedSegments(
 ): ParsedSegment[] {
   const isPartial = hasAnyPhrase(cancellations, 'part');
   const hasRetention = hasAnyPhrase(statements, 'retention');
-  const subjects = findSubjects(cancellations, segments, isPartial || hasRetention);
-  if (subjects && isAmbiguousSubject(subjects, segments, isPartial || hasRetention)) return [];
+  // "Only" can narrow a cancellation, but implies no limit: "only the taxes are refunded".
+  const canBePartial = isPartial || hasRetention || hasAnyPhrase(cancellations, 'restriction');
+  const subjects = findSubjects(cancellations, segments, canBePartial);
+  if (subjects && isAmbiguousSubject(subjects, segments, canBePartial)) return [];
   const unretained = difference(subjects ?? segments, listRetainedSegments(statements, segments));
   const described = subjects && unretained.length === 0 ? subjects : unretained;
   const impliesLimit =

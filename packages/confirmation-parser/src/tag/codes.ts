@@ -173,9 +173,16 @@ function findCarrierPrefixedCodes(tagged: TaggedText, label: Keyword): CodeTag[]
     .map((span) => createTag(tagged, 'airlineCode', { span, isDirect: true }));
 }
 
+/** In "Ref: CF-88213", "CF" is part of the code and labels no second one. */
+function isSuffixOf(tag: Span, other: Span | undefined): boolean {
+  return other?.end === tag.end && other.start < tag.start;
+}
+
 export function findCodeTags(tagged: TaggedText): CodeTag[] {
   const labels = filterKeywords(tagged.keywords, ...CODE_KINDS);
-  const labelledCodes = flatMap(labels, (label) => findLabelledCode(tagged, label));
+  const labelledCodes = flatMap(labels, (label) => findLabelledCode(tagged, label)).filter(
+    (tag, index, tags) => !isSuffixOf(tag, tags[index - 1]),
+  );
   return [
     ...labelledCodes,
     ...flatMap(filterKeywords(labels, 'code', 'airlineCode'), (label) =>
