@@ -1,6 +1,6 @@
 import { compact, minBy, uniq } from 'es-toolkit';
 import { findCitiesInText } from '../resolve/cities';
-import { findCodeAt } from '../tag/code-shapes';
+import { consistsOfCode } from '../tag/code-shapes';
 import { listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn, findNextCell, getCell } from '../text/cells';
@@ -88,7 +88,7 @@ export function findLabelledAddress(tagged: TaggedText, name: Span, section: Spa
   const labels = listSpansNear(listKeywords(tagged, 'address'), name, MAX_LABEL_DISTANCE);
   const values = listSpansIn(labels, section)
     .flatMap((label) => findLabelledValue(tagged, label) ?? [])
-    .filter((value) => !getText(tagged, value).includes('@') && findCodeAt(tagged, value)?.end !== value.end);
+    .filter((value) => !getText(tagged, value).includes('@') && !consistsOfCode(tagged, value));
   const value =
     values.find(({ start }) => start > name.start) ?? minBy(values, (span) => getDistance(span, name));
   return value && readAddress(tagged, value);

@@ -10,7 +10,7 @@ import { getLine } from '../text/source-text';
 import { excludeSpans, joinSpans, listNeighbours, sortSpans, type Span } from '../text/spans';
 import { findAddressAfter } from './addresses';
 import { createBooking, type Booking } from './booking';
-import { findPhoneNumber, getSection } from './details';
+import { findPhoneNumber, getSection, listStayKeywords } from './details';
 import { readValue } from './labelled-values';
 import { findCompany, findUnlabelledCompany } from './rental-companies';
 import { findDesks } from './rental-desks';
@@ -40,8 +40,7 @@ function listOtherBookingLabels(tagged: TaggedText): Span[] {
   const labels = filterKeywords(tagged.keywords, ...OTHER_BOOKING_KINDS).filter(
     (label) => label.start === getLine(tagged, label).start,
   );
-  const hotelNames = hasKeyword(tagged, 'checkOut') ? listKeywords(tagged, 'lodging') : [];
-  return sortSpans([...labels, ...hotelNames]);
+  return sortSpans([...labels, ...listStayKeywords(tagged)]);
 }
 
 export function assembleCars(tagged: TaggedText, codes: CodeTag[]): Booking[] {

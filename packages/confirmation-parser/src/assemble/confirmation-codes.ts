@@ -99,10 +99,12 @@ export function hasSeparateCode(codes: CodeTag[], span: Span): boolean {
 }
 
 /** In "Booking 12345 has been cancelled", the code refers to the booking below that has it. */
-function isCancellationReference(tagged: TaggedText, tag: CodeTag, codes: CodeTag[]): boolean {
-  return (
-    overlapsAny(listStatusPhrases(tagged, 'cancellation'), getLine(tagged, tag)) &&
-    codes.some(({ code, line }) => code === tag.code && line > tag.line)
+function removeCancellationReferences(tagged: TaggedText, codes: CodeTag[]): CodeTag[] {
+  const cancellations = listStatusPhrases(tagged, 'cancellation');
+  return codes.filter(
+    (tag) =>
+      !overlapsAny(cancellations, getLine(tagged, tag)) ||
+      !codes.some(({ code, line }) => code === tag.code && line > tag.line),
   );
 }
 
@@ -113,10 +115,10 @@ export function selectConfirmationCodes(
   bookings: Booking[],
 ): (string | undefined)[] {
   const designators = new Set(bookings.map(({ segment }) => `${segment.carrierCode}${segment.flightNumber}`));
-  const codes = allCodes
+  const possibleCodes = allCodes
     .filter(({ code }) => !designators.has(code.replace(/(?<=^..)0+/, '')))
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .filter((tag, _index, tags) => !isCancellationReference(tagged, tag, tags));
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const codes = removeCancellationReferences(tagged, possibleCodes);
   const owners = findCodeOwners(tagged, codes, bookings);
   const [first] = bookings;
   const headerEnd = first && hasSeveralTypes(bookings) ? (findTypeHeading(tagged, first) ?? first).start : 0;

@@ -1,5 +1,5 @@
 import type { KeywordKind } from '../tag/keyword-kinds';
-import { listKeywords } from '../tag/keywords';
+import { hasKeyword, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { findCellInColumn } from '../text/cells';
 import { createSpan, getLine, getTextAfter, matchAt } from '../text/source-text';
@@ -44,4 +44,9 @@ export function getSection(tagged: TaggedText, center: Span, otherBookings: Span
   const end =
     findSpanAfter(sortSpans([...otherBookings, ...signOffs]), center.end)?.start ?? tagged.text.length;
   return createSpan(tagged, start, end - start);
+}
+
+/** Without a check-out, a lodging word marks no stay, and can be part of the name of a rental desk. */
+export function listStayKeywords(tagged: TaggedText): Span[] {
+  return hasKeyword(tagged, 'checkOut') ? listKeywords(tagged, 'lodging') : [];
 }

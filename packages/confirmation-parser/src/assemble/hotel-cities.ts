@@ -4,7 +4,7 @@ import { findCitiesNamed, isLargeCity } from '../places/cities';
 import { findCityInHotelName, findTownInHotelName } from '../resolve/cities';
 import { findPlaceNames } from '../tag/place-names';
 import type { TaggedText } from '../tag/tag-text';
-import { UNIVERSAL_LANGUAGES } from '../tag/vocabulary';
+import { hasDetectedLanguage } from '../tag/vocabulary';
 import { getTextBefore } from '../text/source-text';
 import { listSpansIn, listSpansNear, type Span } from '../text/spans';
 import { followsPersonLabel } from './hotel-names';
@@ -27,7 +27,7 @@ function findOnlyCity(tagged: TaggedText, span: Span, section: Span): City | und
 /** The city of a hotel that has no address, and that `span` states. */
 export function findHotelCity(tagged: TaggedText, name: string, span: Span, section: Span): City | undefined {
   // Every text counts as English too.
-  const isEnglish = tagged.languages.size === UNIVERSAL_LANGUAGES.size;
+  const isEnglish = !hasDetectedLanguage(tagged.languages);
   const languages = [...tagged.languages].filter((language) => isEnglish || language !== 'en');
   return (
     findCityInHotelName(name) ?? findTownInHotelName(name, languages) ?? findOnlyCity(tagged, span, section)

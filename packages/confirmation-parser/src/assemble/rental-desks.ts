@@ -1,7 +1,7 @@
 import { dropRightWhile, dropWhile, takeWhile } from 'es-toolkit';
 import { findStationCities } from '../resolve/cities';
 import type { KeywordKind } from '../tag/keyword-kinds';
-import { hasKeyword, hasKind, listKeywords } from '../tag/keywords';
+import { hasKind, listKeywords } from '../tag/keywords';
 import type { TaggedText } from '../tag/tag-text';
 import { isArticle, isNameWord, isParticle, type TaggedWord } from '../tag/word-classes';
 import { getCell } from '../text/cells';
@@ -18,7 +18,7 @@ import {
   sortSpans,
   type Span,
 } from '../text/spans';
-import { MAX_DETAIL_DISTANCE } from './details';
+import { listStayKeywords, MAX_DETAIL_DISTANCE } from './details';
 import { findLabelledValue, isLabel } from './labelled-values';
 import type { Period } from './periods';
 
@@ -103,7 +103,7 @@ function findSectionEnd(tagged: TaggedText, period: Span): Span | undefined {
   return listSpansBetween(tagged.lines, period.end, period.end + MAX_DETAIL_DISTANCE).find(
     (line) =>
       tagLists.some((tags) => containsOffset(tags, line.start)) ||
-      (hasKeyword(tagged, 'checkOut') && overlapsAny(listKeywords(tagged, 'lodging'), line)),
+      overlapsAny(listStayKeywords(tagged), line),
   );
 }
 

@@ -109,9 +109,13 @@ function hasRailEvidence(tagged: TaggedText, leg: Leg): boolean {
   return (hasStations || hasKeyword(tagged, 'journey')) && findAirlineTags(tagged).length === 0;
 }
 
+function isHeadingOf(train: Span, leg: Span): boolean {
+  return inRange(leg.line - train.line, 1, MAX_HEADING_LINE_COUNT + 1);
+}
+
 function findHeadingTrain(trains: TrainTag[], leg: Span): TrainTag | undefined {
   const train = findSpanBefore(trains, leg.start);
-  return train && inRange(leg.line - train.line, 1, MAX_HEADING_LINE_COUNT + 1) ? train : undefined;
+  return train && isHeadingOf(train, leg) ? train : undefined;
 }
 
 /** The train of each of `legs`: the one on or above its line, or else the next in order, or else the nearest. */
@@ -173,7 +177,7 @@ export function assembleTrains(tagged: TaggedText, otherBookings: Booking[]): Bo
   const bookings = legs.map((leg, index) => {
     const date = dates[index];
     const [legSpan, train] = [getLegSpan(leg), legTrains[index]];
-    const span = joinSpans(findHeadingTrain(compact([train]), legSpan) ?? legSpan, legSpan);
+    const span = train && isHeadingOf(train, legSpan) ? joinSpans(train, legSpan) : legSpan;
     return createBooking(span, leg.departure, leg.score, {
       type: 'rail',
       name: train?.name,

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { lookUpAirport } from '../places/airports';
 import type { DateMention } from '../tag/dates';
 import { OPENING_LENGTH } from '../tag/small-print';
-import { UNIVERSAL_LANGUAGES } from '../tag/vocabulary';
+import { hasDetectedLanguage } from '../tag/vocabulary';
 import { CJK_CHARACTER } from '../text/words';
 import { formatDate, matchesWeekday, resolveYear } from './year';
 
@@ -94,7 +94,7 @@ function findUsualOrder(
   const hasTwelveHourTime = TWELVE_HOUR_TIME.test(text);
   if (NON_US_CURRENCY.test(text)) return { isMonthFirst: false, isCertain: !hasTwelveHourTime };
   if (hasOnlyUsAirports(text)) return { isMonthFirst: true, isCertain: hasTwelveHourTime };
-  const hasOtherLanguage = languages.size > UNIVERSAL_LANGUAGES.size || CYRILLIC_OR_ARABIC_LETTER.test(text);
+  const hasOtherLanguage = hasDetectedLanguage(languages) || CYRILLIC_OR_ARABIC_LETTER.test(text);
   if (hasTwelveHourTime)
     return { isMonthFirst: true, isCertain: US_CURRENCY.test(text) && !hasOtherLanguage };
   return { isMonthFirst: false, isCertain: hasOtherLanguage };

@@ -45,3 +45,7 @@ export function findCodeAt(tagged: TaggedText, { start, line }: Span): Span | un
   const span = { start, end: start + (matchAt(tagged, CODE, start)?.[0].length ?? 0), line };
   return isCode(tagged, span) ? span : undefined;
 }
+
+export function consistsOfCode(tagged: TaggedText, span: Span): boolean {
+  return findCodeAt(tagged, span)?.end === span.end;
+}

@@ -10,7 +10,7 @@ import {
   matchAt,
 } from '../text/source-text';
 import { listSpansBetween, sortSpans, type Span } from '../text/spans';
-import { findCodeAt, isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
+import { consistsOfCode, findCodeAt, isCode, isPronounceable, RECORD_LOCATOR_LENGTH } from './code-shapes';
 import { CODE_KINDS, type CodeKind } from './keyword-kinds';
 import { filterKeywords, hasKind, type Keyword } from './keywords';
 import type { TaggedText } from './tag-text';
@@ -141,7 +141,7 @@ function listColumnCodes(tagged: TaggedText, first: CodeTag): CodeTag[] {
     cells,
     (cell) =>
       cell !== undefined &&
-      findCodeAt(tagged, cell)?.end === cell.end &&
+      consistsOfCode(tagged, cell) &&
       (cell.end - cell.start === first.code.length || /\d/.test(getText(tagged, cell))),
   );
   return [first, ...compact(codes).map((span) => createTag(tagged, first.kind, { span, isDirect: true }))];

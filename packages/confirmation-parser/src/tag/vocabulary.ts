@@ -91,3 +91,7 @@ export function isCommonWord(key: string, languages: ReadonlySet<string>): boole
   const entry = getCommonWordIndex().children.get(key);
   return entry !== undefined && entry.values.some((language) => languages.has(language));
 }
+
+export function hasDetectedLanguage(languages: ReadonlySet<string>): boolean {
+  return languages.size > UNIVERSAL_LANGUAGES.size;
+}
